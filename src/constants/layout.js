@@ -1,0 +1,7 @@
+export const TAB_BAR = { height: 62, padding: 4, inset: 25, gap: 16, slideMs: 240 };
+
+/** On a wide window the app sits in a centred column. */
+export const MAX_APP_WIDTH = 520;
+
+/** Text in fixed grids grows with the system setting only as far as its cell allows. */
+export const DENSE_FONT_SCALE = 1.3;

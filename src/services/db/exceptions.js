@@ -1,0 +1,19 @@
+import { defineTable } from './table';
+
+export const exceptionTable = defineTable('event_exceptions', {
+  fields: ['id', 'eventId', 'originalStart', 'kind', 'overrides'],
+  json: ['overrides'],
+  derived: ['movedFirstDay', 'movedLastDay'],
+  derive: ({ overrides }) => ({
+    movedFirstDay: overrides?.start?.slice(0, 10),
+    movedLastDay: overrides?.end?.slice(0, 10),
+  }),
+});
+
+export const listExceptions = (db, eventId) =>
+  exceptionTable.list(db, 'WHERE event_id = ?', [eventId]);
+
+export async function replaceExceptions(db, eventId, exceptions) {
+  await db.run('DELETE FROM event_exceptions WHERE event_id = ?', [eventId]);
+  await exceptionTable.put(db, exceptions);
+}

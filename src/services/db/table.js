@@ -1,0 +1,60 @@
+// Well under SQLite's limit of 32,766, and large enough that a restore takes few round trips.
+const PARAMS_PER_STATEMENT = 4000;
+
+const toColumn = (field) => `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
+
+/**
+ * Describes a table by its camelCase `fields`. `derive(row)` gives the `derived` columns, which
+ * serve indexes and stay out of backups. `booleans` and `json` name the fields to convert.
+ */
+export function defineTable(name, options) {
+  const { fields, derived = [], derive, booleans = [], json = [], key = ['id'] } = options;
+  const stored = [...fields, ...derived];
+  const columns = stored.map(toColumn);
+  const updates = stored.filter((field) => !key.includes(field)).map(toColumn);
+  // A true upsert: INSERT OR REPLACE would delete the row first and fire its cascades.
+  const onConflict = updates.length
+    ? `UPDATE SET ${updates.map((column) => `${column} = excluded.${column}`)}`
+    : 'NOTHING';
+  const placeholders = `(${columns.map(() => '?')})`;
+  const rowsPerStatement = Math.floor(PARAMS_PER_STATEMENT / columns.length);
+
+  const select = (names = fields) =>
+    names.map((field) => `${name}.${toColumn(field)} AS "${field}"`).join(', ');
+
+  function parse(row) {
+    for (const field of booleans) if (field in row) row[field] = row[field] === 1;
+    for (const field of json) if (field in row) row[field] = JSON.parse(row[field]);
+    return row;
+  }
+
+  function toParams(row) {
+    const full = { ...row, ...derive?.(row) };
+    for (const field of json) full[field] = row[field] && JSON.stringify(row[field]);
+    return stored.map((field) => full[field] ?? null);
+  }
+
+  async function list(db, clause = '', params = [], names = fields) {
+    return (await db.all(`SELECT ${select(names)} FROM ${name} ${clause}`, params)).map(parse);
+  }
+
+  return {
+    fields,
+    select,
+    parse,
+    list,
+    get: async (db, id) => (await list(db, 'WHERE id = ?', [id]))[0] ?? null,
+    remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, [id]),
+    clear: (db) => db.run(`DELETE FROM ${name}`),
+    async put(db, rows) {
+      for (let start = 0; start < rows.length; start += rowsPerStatement) {
+        const batch = rows.slice(start, start + rowsPerStatement);
+        await db.run(
+          `INSERT INTO ${name} (${columns}) VALUES ${batch.map(() => placeholders)}
+           ON CONFLICT (${key.map(toColumn)}) DO ${onConflict}`,
+          batch.flatMap(toParams),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** On phones NativeWind follows the system by itself. */
+export function applyColorScheme() {}

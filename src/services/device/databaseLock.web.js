@@ -1,0 +1,17 @@
+// Long enough for the page before a reload to let go.
+const WAIT_MS = 2000;
+
+let isHeld = false;
+
+/** Only one tab can open the database file. The lock is held until the tab closes. */
+export async function claimDatabase() {
+  isHeld ||= await new Promise((resolve) => {
+    navigator.locks
+      .request('calendar-notes-database', { signal: AbortSignal.timeout(WAIT_MS) }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+  return isHeld;
+}

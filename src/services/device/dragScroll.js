@@ -1,0 +1,2 @@
+/** On phones an active gesture already keeps the scroll view still. */
+export const holdScrollWhile = () => () => {};

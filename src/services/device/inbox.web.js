@@ -1,0 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+export async function pickIncomingFile() {
+  const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  if (!assets) return null;
+  const [{ file, uri }] = assets;
+  return {
+    size: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+    discard: () => URL.revokeObjectURL(uri),
+  };
+}

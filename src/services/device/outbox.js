@@ -1,0 +1,92 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+// Android crashes on an intent of about half a million characters, so long text goes as a file.
+const MAX_INLINE_TEXT = 100_000;
+const COPY_CHUNK_BYTES = 1 << 20;
+
+// Besides the app's own folder, those that the picker, print and image libraries write to.
+const TEMPORARY_FOLDERS = ['outbox', 'Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+/** A place for a file that is about to leave the app. It lasts until the next launch. */
+export function outboxFile(name) {
+  const folder = new Directory(Paths.cache, 'outbox');
+  folder.create({ intermediates: true, idempotent: true });
+  const file = new File(folder, name);
+  if (file.exists) file.delete();
+  return file;
+}
+
+/** The receiving app may read a shared file at any time, so it is deleted only on a launch. */
+export async function sweepOutbox() {
+  for (const name of TEMPORARY_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
+/** `finish()` gives the file for `shareFile` or `saveFileToFolder`. */
+export function startOutgoingFile(name) {
+  const file = outboxFile(name);
+  file.create();
+  const handle = file.open();
+  return {
+    write: (bytes) => handle.writeBytes(bytes),
+    finish() {
+      handle.close();
+      return file;
+    },
+    abandon() {
+      handle.close();
+      file.delete();
+    },
+  };
+}
+
+export const shareFile = (file, mimeType) =>
+  shareAsync(file.uri, { mimeType, dialogTitle: file.name });
+
+/** Resolves to 'shared', or in a browser that cannot share, to 'copied'. */
+export async function shareText(text, fileName) {
+  if (text.length <= MAX_INLINE_TEXT) {
+    await Share.share({ message: text });
+  } else {
+    const file = outboxFile(fileName);
+    file.create();
+    file.write(text);
+    await shareFile(file, 'text/plain');
+  }
+  return 'shared';
+}
+
+/** Resolves to the folder, or to null if the user cancelled. */
+export const pickFolder = () =>
+  Directory.pickDirectoryAsync().catch((error) => {
+    if (/CANCELLED/.test(error.code)) return null;
+    throw error;
+  });
+
+/** Resolves to 'saved', or in a browser, which does the writing itself, to 'downloading'. */
+export async function saveFileToFolder(file, folder, mimeType, onProgress) {
+  const copy = folder.createFile(file.name, mimeType);
+  const source = file.open('r');
+  try {
+    const target = copy.open('w');
+    try {
+      for (let done = 0; done < file.size; done += COPY_CHUNK_BYTES) {
+        target.writeBytes(source.readBytes(Math.min(COPY_CHUNK_BYTES, file.size - done)));
+        await onProgress(done / file.size);
+      }
+    } finally {
+      target.close();
+    }
+  } catch (error) {
+    // Half a backup must not lie there looking whole.
+    copy.delete();
+    throw error;
+  } finally {
+    source.close();
+  }
+  return 'saved';
+}

@@ -1,0 +1,16 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import { getCalendars } from 'expo-localization';
+import { isZone } from '../../utils/zones';
+
+dayjs.extend(timezone);
+
+/** Asked of the system each time, since Hermes can keep the old zone after travel. */
+export function currentZone() {
+  const { timeZone } = getCalendars()[0];
+  // Android can name a zone that Intl does not know, such as "GMT+05:00".
+  return isZone(timeZone) ? timeZone : dayjs.tz.guess();
+}
+
+/** 0 where weeks start on Sunday, otherwise 1. expo-localization counts Sunday as 1. */
+export const regionalWeekStart = () => (getCalendars()[0].firstWeekday === 1 ? 0 : 1);

@@ -1,0 +1,32 @@
+import { MAX_NAME_LENGTH } from '../constants/limits';
+import { t } from '../locales';
+import { isLongerThan, nameKey } from '../utils/text';
+import { UserError } from '../utils/UserError';
+import { categoryTable, listCategories } from './db/categories';
+import { write } from './db/connection';
+import { listTags, tagTable } from './db/tags';
+import { newId } from './device/ids';
+
+// Categories and tags share their naming rules.
+async function saveLabel(db, table, siblings, { id = newId(), name: typed, ...rest }) {
+  const name = typed.trim();
+  if (!name) throw new UserError(t('common.name.empty'));
+  if (isLongerThan(name, MAX_NAME_LENGTH)) {
+    throw new UserError(t('common.tooLong', { limit: MAX_NAME_LENGTH }));
+  }
+  const twin = siblings.find((other) => other.id !== id && nameKey(other.name) === nameKey(name));
+  if (twin) throw new UserError(t('common.name.taken', { name: twin.name }));
+  const label = { id, name, ...rest };
+  await table.put(db, [label]);
+  return label;
+}
+
+/** Takes `{ id?, name, color, scope }`, and gives back the stored category. */
+export const saveCategory = (category) =>
+  write(async (db) =>
+    saveLabel(db, categoryTable, await listCategories(db, category.scope), category),
+  );
+
+/** Takes `{ id?, name }`, and gives back the stored tag. */
+export const saveTag = (tag) =>
+  write(async (db) => saveLabel(db, tagTable, await listTags(db), tag));

@@ -1,0 +1,25 @@
+import { dayInMonth, formatDay, listDays, monthLength, weekdayOf } from './days';
+
+const A_SUNDAY = '2023-01-01';
+const weekdayNames = (pattern) => listDays(A_SUNDAY, 7).map((day) => formatDay(day, pattern));
+
+export const SHORT_WEEKDAYS = weekdayNames('ddd');
+export const LONG_WEEKDAYS = weekdayNames('dddd');
+
+/** The rows of a month's grid. A cell is `{ day, name }`, or null outside the month. */
+export function monthWeeks(month, weekStart) {
+  const first = dayInMonth(month, 1);
+  const lead = (weekdayOf(first) - weekStart + 7) % 7;
+  const length = monthLength(month);
+  const monthName = formatDay(first, 'MMMM YYYY');
+  return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, row) =>
+    LONG_WEEKDAYS.map((__, column) => {
+      const date = row * 7 + column - lead + 1;
+      if (date < 1 || date > length) return null;
+      return {
+        day: first.slice(0, 8) + String(date).padStart(2, '0'),
+        name: `${LONG_WEEKDAYS[(column + weekStart) % 7]} ${date} ${monthName}`,
+      };
+    }),
+  );
+}

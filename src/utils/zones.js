@@ -1,0 +1,104 @@
+import { DAY_MS, MINUTE_MS, formatMinute, fromDayNumber } from './days';
+
+// An instant is milliseconds since 1970. A wall is a zone's clock reading, counted as if it were UTC.
+
+// No zone changes its clocks twice within six days, so a block holds at most one change.
+const BLOCK_MS = 6 * DAY_MS;
+
+const zones = new Map();
+
+function zoneState(zone) {
+  let state = zones.get(zone);
+  if (!state) {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    state = { formatter, blocks: new Map() };
+    zones.set(zone, state);
+  }
+  return state;
+}
+
+// Hermes on iOS mislabels `formatToParts`, so the digits are read from the text.
+function askOffset(formatter, wholeMinute) {
+  const [month, date, year, hour, minute] = formatter.format(wholeMinute).match(/\d+/g);
+  return Date.UTC(year, month - 1, date, hour % 24, minute) - wholeMinute;
+}
+
+function readBlock({ formatter, blocks }, index) {
+  let low = index * BLOCK_MS;
+  let high = low + BLOCK_MS;
+  const before = blocks.get(index - 1)?.after ?? askOffset(formatter, low);
+  const after = askOffset(formatter, high);
+  while (before !== after && high - low > MINUTE_MS) {
+    const middle = low + Math.floor((high - low) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (askOffset(formatter, middle) === before) low = middle;
+    else high = middle;
+  }
+  const block = { before, after, changeAt: high };
+  blocks.set(index, block);
+  return block;
+}
+
+/** Milliseconds that the zone is ahead of UTC at an instant. */
+export function offsetAt(instant, zone) {
+  const state = zoneState(zone);
+  const index = Math.floor(instant / BLOCK_MS);
+  const block = state.blocks.get(index) ?? readBlock(state, index);
+  return instant < block.changeAt ? block.before : block.after;
+}
+
+export function isZone(zone) {
+  try {
+    return typeof zone === 'string' && Boolean(zoneState(zone));
+  } catch {
+    return false;
+  }
+}
+
+export const instantToWall = (instant, zone) => instant + offsetAt(instant, zone);
+
+/** A skipped time moves forward by the gap. A repeated time is its first pass. */
+export function wallToInstant(wall, zone) {
+  const before = offsetAt(wall - DAY_MS, zone);
+  const after = offsetAt(wall + DAY_MS, zone);
+  if (before === after || offsetAt(wall - before, zone) === before) return wall - before;
+  return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
+}
+
+export const toWall = (day, minute) => Date.parse(day) + minute * MINUTE_MS;
+export const dayOfWall = (wall) => fromDayNumber(Math.floor(wall / DAY_MS));
+export const minuteOfWall = (wall) =>
+  Math.floor((wall - Math.floor(wall / DAY_MS) * DAY_MS) / MINUTE_MS);
+
+export const dayAt = (instant, zone) => dayOfWall(instantToWall(instant, zone));
+export const minuteAt = (instant, zone) => minuteOfWall(instantToWall(instant, zone));
+
+function writeIso(wall, offset) {
+  const clock = new Date(wall).toISOString().slice(0, 19);
+  return `${clock}${offset < 0 ? '-' : '+'}${formatMinute(Math.abs(offset) / MINUTE_MS)}`;
+}
+
+/** `2027-03-15T09:00:00-04:00`. */
+export function instantToIso(instant, zone) {
+  const offset = offsetAt(instant, zone);
+  return writeIso(instant + offset, offset);
+}
+
+/** Keeps a skipped time as written, so that a series starting in a gap keeps its clock time. */
+export const wallToIso = (wall, zone) => writeIso(wall, wall - wallToInstant(wall, zone));
+
+export const isoToWall = (iso) => Date.parse(`${iso.slice(0, 19)}Z`);
+
+/** If the zone's rules have changed since the time was stored, its clock reading holds. */
+export function isoToInstant(iso, zone) {
+  const instant = Date.parse(iso);
+  const wall = isoToWall(iso);
+  return instantToWall(instant, zone) === wall ? instant : wallToInstant(wall, zone);
+}

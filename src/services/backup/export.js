@@ -1,0 +1,73 @@
+import { formatMinute } from '../../utils/days';
+import { minuteAt } from '../../utils/zones';
+import { readClock, timestampNow } from '../clock';
+import { read } from '../db/connection';
+import { readSnapshot } from '../db/snapshot';
+import { fileSize, readFile } from '../device/files';
+import { startOutgoingFile } from '../device/outbox';
+import { photoPath, withPhotoSet } from '../photos/store';
+import { writeArchive } from './archive';
+import { BACKUP_VERSION, assertWithinLimits, countsOf } from './format';
+import { validateData } from './validate';
+
+const READING_SHARE = 0.3;
+
+function backupName() {
+  const { now, today, zone } = readClock();
+  const time = formatMinute(minuteAt(now, zone)).replace(':', '');
+  return `calendar-notes-${today}-${time}.zip`;
+}
+
+const jsonEntry = (name, value) => ({
+  name,
+  bytes: new TextEncoder().encode(JSON.stringify(value)),
+  compress: true,
+});
+
+async function readRows(set) {
+  const data = await read(readSnapshot);
+  // A photo whose file is lost must not keep everything else from being backed up.
+  const present = [];
+  let photoBytes = 0;
+  for (const photo of data.attachments) {
+    const size = await fileSize(photoPath(set, photo.fileName));
+    if (size) present.push(photo);
+    photoBytes += size ?? 0;
+  }
+  const missingPhotos = data.attachments.length - present.length;
+  data.attachments = present;
+
+  const counts = countsOf(data);
+  validateData(data, counts);
+  const manifest = {
+    format: 'backup',
+    schemaVersion: BACKUP_VERSION,
+    exportedAt: timestampNow(),
+    counts,
+  };
+  const entries = [jsonEntry('manifest.json', manifest), jsonEntry('data.json', data)];
+  const dataBytes = entries[1].bytes.length;
+  assertWithinLimits({ dataBytes, totalBytes: entries[0].bytes.length + dataBytes + photoBytes });
+  return { entries, fileNames: present.map((photo) => photo.fileName), missingPhotos };
+}
+
+/** Writes the backup to a temporary file, and resolves to `{ file, missingPhotos }`. */
+export const buildBackup = (onProgress) =>
+  withPhotoSet(async (set) => {
+    await onProgress(0);
+    const { entries, fileNames, missingPhotos } = await readRows(set);
+    for (const [index, fileName] of fileNames.entries()) {
+      entries.push({ name: `photos/${fileName}`, bytes: await readFile(photoPath(set, fileName)) });
+      await onProgress((READING_SHARE * index) / fileNames.length);
+    }
+    const output = startOutgoingFile(backupName());
+    try {
+      await writeArchive(entries, output.write, (done) =>
+        onProgress(READING_SHARE + (1 - READING_SHARE) * done),
+      );
+    } catch (error) {
+      output.abandon();
+      throw error;
+    }
+    return { file: output.finish(), missingPhotos };
+  });

@@ -1,0 +1,65 @@
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
+import { openArchive } from './archive';
+import { MAX_FILE_BYTES, assertWithinLimits, invalidBackup } from './format';
+import { validateData, validateManifest } from './validate';
+
+const MAX_MANIFEST_BYTES = 1 << 20;
+
+// A backup that was unzipped and zipped again lies in one top folder, beside the system's litter.
+function findRoot(archive) {
+  if (archive.has('manifest.json')) return '';
+  const manifests = [...archive.keys()].filter(
+    (name) => name.endsWith('/manifest.json') && !name.startsWith('__MACOSX/'),
+  );
+  if (manifests.length !== 1) throw invalidBackup('no single manifest');
+  return manifests[0].slice(0, -'manifest.json'.length);
+}
+
+async function readJson(entry) {
+  await entry.verify();
+  return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await entry.read()));
+}
+
+async function inspectArchive(bytes, onProgress) {
+  const archive = await openArchive(bytes);
+  const root = findRoot(archive);
+  function entryAt(name) {
+    const entry = archive.get((root + name).normalize('NFC'));
+    if (!entry?.size) throw invalidBackup(`${name} is missing`);
+    return entry;
+  }
+
+  if (entryAt('manifest.json').size > MAX_MANIFEST_BYTES) throw invalidBackup('manifest');
+  const manifest = await readJson(entryAt('manifest.json'));
+  validateManifest(manifest);
+
+  assertWithinLimits({
+    totalBytes: [...archive.values()].reduce((total, entry) => total + entry.size, 0),
+    dataBytes: entryAt('data.json').size,
+  });
+  const data = await readJson(entryAt('data.json'));
+  validateData(data, manifest.counts);
+
+  const photos = data.attachments.map(({ fileName }) => ({
+    fileName,
+    entry: entryAt(`photos/${fileName}`),
+  }));
+  for (const [index, { entry }] of photos.entries()) {
+    await onProgress(index / photos.length);
+    await entry.verify();
+  }
+  return { manifest, data, photos };
+}
+
+/** Checks all of a picked file and touches no data. Resolves to what `restoreBackup` takes. */
+export async function inspectBackup(file, onProgress) {
+  if (file.size > MAX_FILE_BYTES) throw new UserError(t('backup.tooLarge'));
+  await onProgress(0);
+  const bytes = await file.read();
+  try {
+    return await inspectArchive(bytes, onProgress);
+  } catch (error) {
+    throw error instanceof UserError ? error : invalidBackup(error.message);
+  }
+}

@@ -1,0 +1,90 @@
+import { MAX_PHOTOS_PER_NOTE } from '../../constants/limits';
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
+import { timestampNow } from '../clock';
+import { attachmentTable, listNotePhotos } from '../db/attachments';
+import { read, write } from '../db/connection';
+import { touchNote } from '../db/notes';
+import {
+  adoptFile,
+  deleteFile,
+  discardTemporary,
+  fileSize,
+  fileUri,
+  releaseUri,
+} from '../device/files';
+import { newId } from '../device/ids';
+import { renderJpeg } from '../device/images';
+import { deleteFromSet, deletePhotoFiles, photoPath, thumbnailPath, withPhotoSet } from './store';
+
+const PHOTO_EDGE = 2048;
+const THUMBNAIL_EDGE = 320;
+
+const logFailure = (error) => console.error('A temporary image could not be deleted', error);
+
+const storePhoto = (noteId, { uri, width, height }) =>
+  withPhotoSet(async (set) => {
+    const id = newId();
+    const fileName = `${id}.jpg`;
+    try {
+      await adoptFile(uri, photoPath(set, fileName));
+      await write(async (db) => {
+        // Photos are ordered by this time, so no two of a note may share it.
+        const last = (await listNotePhotos(db, noteId)).at(-1);
+        const time = Math.max(Date.now(), last ? Date.parse(last.createdAt) + 1 : 0);
+        const createdAt = new Date(time).toISOString();
+        await attachmentTable.put(db, [{ id, noteId, fileName, width, height, createdAt }]);
+        await touchNote(db, noteId, timestampNow());
+      });
+    } catch (error) {
+      await deleteFromSet(set, fileName);
+      await discardTemporary(uri).catch(logFailure);
+      throw new UserError(t('notes.photos.notStored'), { cause: error });
+    }
+  });
+
+/** Stores picked images, deletes the picker's copies, and counts those that it could not take. */
+export async function addPhotos(noteId, uris, onProgress) {
+  const outcome = { leftOut: 0, unreadable: 0 };
+  try {
+    let room = MAX_PHOTOS_PER_NOTE - (await read((db) => listNotePhotos(db, noteId))).length;
+    for (const [index, uri] of uris.entries()) {
+      onProgress?.(index / uris.length);
+      const image = room > 0 && (await renderJpeg(uri, PHOTO_EDGE).catch(() => null));
+      if (image) {
+        await storePhoto(noteId, image);
+        room -= 1;
+      } else {
+        outcome[room > 0 ? 'unreadable' : 'leftOut'] += 1;
+      }
+    }
+  } finally {
+    for (const uri of uris) await discardTemporary(uri).catch(logFailure);
+  }
+  return outcome;
+}
+
+export async function removePhoto({ id, noteId, fileName }) {
+  await write(async (db) => {
+    await attachmentTable.remove(db, id);
+    await touchNote(db, noteId, timestampNow());
+  });
+  await deletePhotoFiles([fileName]);
+}
+
+export const loadPhotoUri = (fileName) => withPhotoSet((set) => fileUri(photoPath(set, fileName)));
+
+/** Thumbnails are made when first shown, so a backup need not hold them. */
+export const loadThumbnailUri = (fileName) =>
+  withPhotoSet(async (set) => {
+    const path = thumbnailPath(set, fileName);
+    if (!(await fileSize(path))) {
+      const photoUri = await fileUri(photoPath(set, fileName));
+      const { uri } = await renderJpeg(photoUri, THUMBNAIL_EDGE).finally(() =>
+        releaseUri(photoUri),
+      );
+      await deleteFile(path);
+      await adoptFile(uri, path);
+    }
+    return fileUri(path);
+  });

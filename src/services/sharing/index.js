@@ -1,0 +1,61 @@
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
+import { readClock } from '../clock';
+import { listNotePhotos } from '../db/attachments';
+import { categoryTable } from '../db/categories';
+import { read } from '../db/connection';
+import { noteTable } from '../db/notes';
+import { readFileAsBase64 } from '../device/files';
+import { shareText } from '../device/outbox';
+import { describeNoteLink } from '../notes/links';
+import { photoPath, withPhotoSet } from '../photos/store';
+import { fileNameFor } from './fileName';
+import { noteHtml } from './noteHtml';
+
+async function loadWholeNote(id) {
+  const note = await read(async (db) => {
+    const row = await noteTable.get(db, id);
+    return (
+      row && {
+        ...row,
+        category: await categoryTable.get(db, row.categoryId),
+        link: await describeNoteLink(db, id, readClock()),
+        photos: await listNotePhotos(db, id),
+      }
+    );
+  });
+  if (!note || !((note.title + note.body).trim() || note.photos.length > 0)) {
+    throw new UserError(t('sharing.empty'));
+  }
+  return note;
+}
+
+export const noteAsText = ({ title, link, body }) =>
+  [[title.trim(), link && `${link.title}, ${link.when}`].filter(Boolean).join('\n'), body]
+    .filter(Boolean)
+    .join('\n\n');
+
+async function buildPdf(note, onProgress) {
+  const photos = [];
+  await withPhotoSet(async (set) => {
+    for (const { fileName } of note.photos) {
+      // The last share of the bar is the printing itself.
+      await onProgress(photos.length / (note.photos.length + 1));
+      photos.push(await readFileAsBase64(photoPath(set, fileName)));
+    }
+  });
+  await onProgress(photos.length / (photos.length + 1));
+  const { preparePdf } = await import('../device/print');
+  return preparePdf(noteHtml(note, photos), fileNameFor(note.title, 'pdf'));
+}
+
+// Both resolve to a function that opens the share sheet, so that progress can close before it.
+
+export const prepareNotePdf = async (id, onProgress) =>
+  buildPdf(await loadWholeNote(id), onProgress);
+
+export async function prepareNoteShare(id, onProgress) {
+  const note = await loadWholeNote(id);
+  if (note.photos.length > 0) return buildPdf(note, onProgress);
+  return () => shareText(noteAsText(note), fileNameFor(note.title, 'txt'));
+}

@@ -1,0 +1,65 @@
+import { backupZip } from '../../test/data/backupZip';
+
+/** The steps that a user takes, by the names that a screen reader hears. */
+export function driveApp(page) {
+  const control = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
+  const button = (name) => control('button', name);
+  const press = (name) => button(name).click();
+  const field = (name) => control('textbox', name);
+  const text = (words) =>
+    page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+
+  async function chooseFiles(name, files) {
+    const chooser = page.waitForEvent('filechooser');
+    await press(name);
+    await (await chooser).setFiles(files);
+  }
+
+  async function importFile(buffer, name = 'backup.zip') {
+    await chooseFiles('Import backup', { name, mimeType: 'application/zip', buffer });
+  }
+
+  async function setTime(edge, time) {
+    await press(new RegExp(`^${edge} time, `));
+    await field('Time').fill(time);
+    await field('Time').press('Enter');
+  }
+
+  return {
+    control,
+    button,
+    press,
+    field,
+    text,
+    chooseFiles,
+    importFile,
+    setTime,
+    tab: (name) => control('tab', name).click(),
+    chip: (name) => control('checkbox', name).or(control('radio', name)),
+
+    /** Loads rows the way a user would, through a backup, then opens `path`. */
+    async seed(tables, path, options) {
+      await page.goto('/settings');
+      await importFile(await backupZip(tables, options));
+      await press('Replace all data');
+      await text('Backup restored').waitFor();
+      await page.goto(path);
+    },
+
+    async createEvent({ title, start, end, repeat }) {
+      await press('New event');
+      await field('Title').fill(title);
+      if (start) await setTime('Start', start);
+      if (end) await setTime('End', end);
+      if (repeat) await control('radio', repeat).click();
+      await press('Save');
+      await button('Save').waitFor({ state: 'hidden' });
+    },
+
+    async hold(target) {
+      await target.hover();
+      await page.mouse.down();
+      await page.waitForTimeout(700);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { BUSY_MONTH } from '../../test/data/busyMonth';
+
+export const TOUR_TIME = '2027-01-13T10:41:00+01:00';
+
+/** Visits every screen and sheet with a busy month's data, and calls `visit(name)` on each. */
+export async function tourScreens(page, app, visit) {
+  async function stop(name, landmark, path) {
+    if (path) await page.goto(path);
+    await landmark.first().waitFor();
+    await page.evaluate(() => document.fonts.ready);
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(400);
+    await visit(name);
+  }
+
+  await stop('notes-empty', app.text('No notes yet'), '/notes');
+  await app.seed(BUSY_MONTH, '/calendar/month/2027-01-13');
+  await stop('month', app.button(/^Team lunch/));
+  await app.press(/choose month and year/);
+  await stop('jump', app.button('March 2027'));
+  await stop('week', app.button(/^Client pitch/), '/calendar/week/2027-01-13');
+  await stop('day', app.button(/^Team lunch/), '/calendar/day/2027-01-13');
+  await stop('event', app.text('Standing agenda'), '/events/one-to-one?day=2027-01-13');
+  await app.press('Link note');
+  await stop('note-picker', app.button(/^Packing list/));
+  await app.press('Close');
+  await app.press('Delete');
+  await stop('question', app.button('This event only'));
+  await app.press('Cancel');
+  await app.press('Edit');
+  await stop('editor', app.chip('Q1 launch'));
+  await app.press(/^Start date/);
+  await stop('date-picker', app.button('Friday 15 January 2027'));
+  await app.press(/^Start time/);
+  await stop('time-picker', app.field('Time'));
+  await app.press('Custom');
+  await stop('custom-reminder', app.field('How long before'));
+  await stop('notes', app.button(/^Packing list/), '/notes');
+  await stop('note', app.field('Note text'), '/notes/today');
+  await app.press('More actions');
+  await stop('note-menu', app.button('Export PDF'));
+  await app.press('Cancel');
+  await app.press('Change event');
+  await stop('event-picker', app.button(/^Dentist/));
+  await stop('settings', app.text(/Scheduled through/), '/settings');
+  await app.press('Event categories');
+  await stop('categories', app.button('Clients'));
+  await app.press('Clients');
+  await stop('category', app.field('Name'));
+  await stop('default-reminder', app.chip('None'), '/settings/default-reminder');
+  await stop('first-day', app.chip('Monday'), '/settings/first-day');
+  await stop('about', app.text('Yours alone'), '/settings/about');
+}

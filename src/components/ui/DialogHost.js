@@ -1,0 +1,4 @@
+/** Phones draw their own alerts. */
+export default function DialogHost() {
+  return null;
+}

@@ -1,0 +1,76 @@
+import { useDeferredValue, useLayoutEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppWidth } from '../../hooks/useLayout';
+
+const SWIPE_START = 16;
+const SLIDE_MS = 140;
+
+/** pager-view has no web build. This one slides the current page and its two neighbours. */
+export default function Pager({ index, min, max, onIndexChange, renderPage }) {
+  const width = useAppWidth();
+  const slideMs = useReducedMotion() ? 0 : SLIDE_MS;
+  const [shift] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+  // The neighbours are drawn after the page that the user is waiting for.
+  const settled = useDeferredValue(index, null);
+
+  useLayoutEffect(() => shift.setValue(0), [index, shift]);
+
+  function handleRelease({ translationX, velocityX }) {
+    const thrown = translationX + velocityX * 0.15;
+    const step = Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown);
+    const next = Math.min(max, Math.max(min, index + step));
+    const toValue = (index - next) * width;
+    Animated.timing(shift, { toValue, duration: slideMs, useNativeDriver: false }).start(() => {
+      setIsSwiping(false);
+      if (next !== index) onIndexChange(next);
+    });
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_START, SWIPE_START])
+    .failOffsetY([-SWIPE_START, SWIPE_START])
+    .onStart(() => setIsSwiping(true))
+    .onUpdate(({ translationX }) => shift.setValue(translationX))
+    .onEnd(handleRelease);
+
+  const isFilled = (page) =>
+    page >= min &&
+    page <= max &&
+    (page === index || isSwiping || (settled !== null && Math.abs(page - settled) <= 1));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View style={styles.window}>
+        <Animated.View style={{ flex: 1, transform: [{ translateX: shift }] }}>
+          {[index - 1, index, index + 1].filter(isFilled).map((page) => (
+            <View
+              key={page}
+              aria-hidden={page !== index}
+              inert={page !== index}
+              style={[
+                styles.page,
+                { left: `${(page - index) * 100}%` },
+                page !== index && !isSwiping && styles.waiting,
+                // The mouse button that ends a swipe must not press what lies under it.
+                isSwiping && styles.untouchable,
+              ]}
+            >
+              {renderPage(page)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  page: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
+  waiting: { visibility: 'hidden' },
+  untouchable: { pointerEvents: 'none' },
+});

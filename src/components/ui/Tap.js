@@ -1,0 +1,13 @@
+import { Pressable } from 'react-native';
+import { cn } from '../../utils/cn';
+
+/** Anything that can be pressed: at least 44 high, and dimmed while held. */
+export default function Tap({ className, role = 'button', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      className={cn('min-h-11 justify-center active:opacity-70', className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { TextInput, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { cn } from '../../utils/cn';
+import FieldError from './FieldError';
+import Icon from './Icon';
+
+export default function TextField({ label, error, icon, accessory, className, ...props }) {
+  const colors = useColors();
+  return (
+    <View>
+      <View
+        className={cn(
+          'flex-row items-center gap-2 rounded-xl border bg-input pl-3.5',
+          error ? 'border-error' : 'border-transparent',
+        )}
+      >
+        {icon && <Icon name={icon} size={18} color="mutedStrong" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={label}
+          placeholderTextColor={colors.mutedStrong}
+          className={cn(
+            'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none',
+            className,
+          )}
+          {...props}
+        />
+        {accessory}
+      </View>
+      <FieldError message={error} className="px-1" />
+    </View>
+  );
+}

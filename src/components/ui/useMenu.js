@@ -1,0 +1,33 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors, useScheme } from '../../hooks/useColors';
+
+/** Returns `showMenu(title, items)`, where an item is `{ label, onPress, isDestructive }`. */
+export function useMenu() {
+  const { t } = useTranslation();
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { bottom } = useSafeAreaInsets();
+  const colors = useColors();
+  const scheme = useScheme();
+  return (title, items) =>
+    showActionSheetWithOptions(
+      {
+        title,
+        options: [...items.map((item) => item.label), t('common.cancel')],
+        cancelButtonIndex: items.length,
+        destructiveButtonIndex: items.flatMap((item, index) => (item.isDestructive ? [index] : [])),
+        userInterfaceStyle: scheme,
+        destructiveColor: colors.error,
+        textStyle: { color: colors.ink },
+        titleTextStyle: { color: colors.muted },
+        containerStyle: {
+          backgroundColor: colors.card,
+          borderTopLeftRadius: 16,
+          borderTopRightRadius: 16,
+          paddingBottom: bottom + 8,
+        },
+      },
+      (index) => items[index]?.onPress(),
+    );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import MonthYearPicker from '../../../components/domain/MonthYearPicker';
+import Icon from '../../../components/ui/Icon';
+import IconButton from '../../../components/ui/IconButton';
+import Sheet from '../../../components/ui/Sheet';
+import Tap from '../../../components/ui/Tap';
+import Txt from '../../../components/ui/Txt';
+import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { toMonthNumber } from '../../../utils/days';
+import { pageTitle } from '../utils/pages';
+
+const NARROW_WIDTH = 375;
+
+export default function CalendarToolbar({ view, day, weekStart, onStep, onToday, onJump }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const [isJumping, setIsJumping] = useState(false);
+  const title = pageTitle(view, day, weekStart, width / fontScale < NARROW_WIDTH);
+
+  function handlePick(month) {
+    setIsJumping(false);
+    onJump(month);
+  }
+
+  return (
+    <View className="min-h-14 flex-row items-center pl-4 pr-1">
+      <View className="flex-1 flex-row">
+        <Tap
+          aria-label={t('calendar.jumpFrom', { title })}
+          className="shrink flex-row items-center gap-1"
+          onPress={() => setIsJumping(true)}
+        >
+          <Txt
+            numberOfLines={1}
+            maxFontSizeMultiplier={DENSE_FONT_SCALE}
+            className="shrink text-xl font-extrabold"
+          >
+            {title}
+          </Txt>
+          <Icon name="chevron-down" size={16} />
+        </Tap>
+      </View>
+      <Tap className="px-1" onPress={onToday}>
+        <View className="rounded-full bg-accent-tint px-3 py-1.5">
+          <Txt
+            maxFontSizeMultiplier={DENSE_FONT_SCALE}
+            className="text-[11px] font-bold text-on-accent-tint"
+          >
+            {t('calendar.today')}
+          </Txt>
+        </View>
+      </Tap>
+      <IconButton
+        icon="chevron-back"
+        size={22}
+        label={t(`calendar.previous.${view}`)}
+        onPress={() => onStep(-1)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        size={22}
+        label={t(`calendar.next.${view}`)}
+        onPress={() => onStep(1)}
+      />
+      {isJumping && (
+        <Sheet title={t('calendar.jump')} onClose={() => setIsJumping(false)}>
+          <ScrollView>
+            <MonthYearPicker month={toMonthNumber(day)} onPick={handlePick} />
+          </ScrollView>
+        </Sheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { themedSheets } from '../../../hooks/useColors';
+import { fullDate } from '../../../services/events/describe';
+import { occurrenceKey } from '../../../services/occurrences/find';
+import { blockFrame, slotAt } from '../utils/timelineGeometry';
+import EventBlock from './EventBlock';
+import NowLine from './NowLine';
+
+export default function DayColumn({
+  day,
+  isToday,
+  blocks,
+  geometry,
+  colorOf,
+  scheme,
+  onPressSlot,
+  onPressEvent,
+  onPressMore,
+}) {
+  const { t } = useTranslation();
+  const styles = SHEETS[scheme];
+  const touchedY = useRef(undefined);
+
+  // A screen reader or a keyboard presses no place, and gets the editor's usual time.
+  function handlePressSlot() {
+    onPressSlot(
+      day,
+      touchedY.current === undefined ? undefined : slotAt(touchedY.current, geometry),
+    );
+    touchedY.current = undefined;
+  }
+
+  return (
+    <View style={styles.column}>
+      <Pressable
+        role="button"
+        aria-label={t('calendar.addOn', { date: fullDate(day) })}
+        style={styles.slots}
+        onPressIn={({ nativeEvent }) => {
+          touchedY.current = nativeEvent.locationY ?? nativeEvent.offsetY;
+        }}
+        onPress={handlePressSlot}
+      />
+      {blocks.map(({ occurrence, hidden, ...block }) =>
+        hidden ? (
+          <Pressable
+            key={`more/${block.top}`}
+            role="button"
+            aria-label={t('calendar.moreEvents', { count: hidden.length })}
+            style={[styles.more, blockFrame(block, geometry)]}
+            onPress={() => onPressMore({ day, occurrences: hidden })}
+          >
+            <Text allowFontScaling={false} style={styles.moreText}>
+              +{hidden.length}
+            </Text>
+          </Pressable>
+        ) : (
+          <EventBlock
+            key={occurrenceKey(occurrence)}
+            occurrence={occurrence}
+            frame={blockFrame(block, geometry)}
+            color={colorOf(occurrence.event.categoryId)}
+            scale={geometry.scale}
+            scheme={scheme}
+            onPress={onPressEvent}
+          />
+        ),
+      )}
+      {isToday && <NowLine minuteHeight={geometry.minuteHeight} />}
+    </View>
+  );
+}
+
+const SHEETS = themedSheets((colors) => ({
+  column: { flex: 1 },
+  slots: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  more: {
+    position: 'absolute',
+    alignItems: 'center',
+    paddingTop: 4,
+    borderRadius: 4,
+    backgroundColor: colors.accentTint,
+  },
+  moreText: {
+    width: 30,
+    textAlign: 'center',
+    fontSize: 10,
+    fontWeight: '700',
+    color: colors.onAccentTint,
+  },
+}));

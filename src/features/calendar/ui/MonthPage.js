@@ -1,0 +1,14 @@
+import { memo } from 'react';
+import ReadError from '../../../components/ui/ReadError';
+import { useEventColors } from '../../../hooks/queries/labels';
+import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
+import MonthGrid from './MonthGrid';
+
+function MonthPage(props) {
+  const occurrences = useMonthOccurrences(props.month);
+  const colorOf = useEventColors();
+  if (occurrences.isError) return <ReadError query={occurrences} />;
+  return <MonthGrid occurrences={occurrences.data} colorOf={colorOf} {...props} />;
+}
+
+export default memo(MonthPage);

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../../components/ui/Button';
+import ReadError from '../../../components/ui/ReadError';
+import Txt from '../../../components/ui/Txt';
+import { attempt } from '../../../hooks/queries/client';
+import { useEventNotes } from '../../../hooks/queries/notes';
+import { useOpen } from '../../../hooks/useOpen';
+import { targetOf } from '../../../services/occurrences/find';
+import { isSeries } from '../../../services/occurrences/series';
+import { linkExistingNote } from '../utils/linkExistingNote';
+import LinkedNoteGroup from './LinkedNoteGroup';
+import NotePickerSheet from './NotePickerSheet';
+
+export default function EventNotes({ occurrence }) {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const target = targetOf(occurrence);
+  const notes = useEventNotes(target);
+  const repeats = isSeries(occurrence.event);
+  const [isPicking, setIsPicking] = useState(false);
+
+  const handlePick = (noteId, isWholeSeries) =>
+    attempt(linkExistingNote(noteId, isWholeSeries ? { eventId: target.eventId } : target));
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2.5 px-4 pt-4">
+        <Button
+          icon="add"
+          label={t('notes.link.new')}
+          className="grow"
+          onPress={() => open.newNote(target)}
+        />
+        <Button
+          look="tinted"
+          icon="link"
+          label={t('notes.link.existing')}
+          className="grow"
+          onPress={() => setIsPicking(true)}
+        />
+      </View>
+      {notes.isError && <ReadError query={notes} />}
+      {notes.data && (
+        <>
+          <LinkedNoteGroup
+            label={t(repeats ? 'notes.groups.own' : 'notes.groups.all')}
+            notes={notes.data.own}
+          />
+          <LinkedNoteGroup label={t('notes.groups.series')} notes={notes.data.series} />
+          <LinkedNoteGroup label={t('notes.groups.others')} notes={notes.data.others} />
+          {Object.values(notes.data).every((group) => group.length === 0) && (
+            <Txt className="px-4 py-6 text-center text-sm text-muted">{t('notes.groups.none')}</Txt>
+          )}
+        </>
+      )}
+      {isPicking && (
+        <NotePickerSheet
+          offersSeries={repeats}
+          onPick={handlePick}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Thumbnail from '../../../components/domain/Thumbnail';
+import Badge from '../../../components/ui/Badge';
+import Dot from '../../../components/ui/Dot';
+import Icon from '../../../components/ui/Icon';
+import Tap from '../../../components/ui/Tap';
+import Txt from '../../../components/ui/Txt';
+
+function NoteCard({ note, color, onPress, onMenu }) {
+  const { t } = useTranslation();
+  const { excerpt, pinned, linkedEventId, firstPhoto } = note;
+  const heading = note.heading || t('notes.untitled');
+  const marks = [
+    pinned && t('notes.pinned'),
+    linkedEventId && t('notes.linked'),
+    firstPhoto && t('notes.hasPhotos'),
+  ];
+  return (
+    <Tap
+      aria-label={[heading, excerpt, ...marks].filter(Boolean).join(', ')}
+      className="mx-4 mb-2.5 flex-row items-center gap-3 rounded-xl border border-border bg-card p-4"
+      onPress={() => onPress(note)}
+      onLongPress={onMenu && (() => onMenu(note))}
+    >
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          {color && <Dot color={color} size={8} />}
+          <Txt numberOfLines={1} className="shrink font-medium">
+            {heading}
+          </Txt>
+          {pinned && <Badge label={t('notes.pinned')} />}
+          {linkedEventId && <Icon name="link" size={16} />}
+        </View>
+        {excerpt !== '' && (
+          <Txt numberOfLines={1} className="text-[13px] text-muted">
+            {excerpt}
+          </Txt>
+        )}
+      </View>
+      {firstPhoto && <Thumbnail fileName={firstPhoto} size={44} />}
+    </Tap>
+  );
+}
+
+export default memo(NoteCard);

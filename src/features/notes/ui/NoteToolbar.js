@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import LabelChips from '../../../components/domain/LabelChips';
+import Chip from '../../../components/ui/Chip';
+import IconButton from '../../../components/ui/IconButton';
+import Txt from '../../../components/ui/Txt';
+import { useMenu } from '../../../components/ui/useMenu';
+import { MAX_PHOTOS_PER_NOTE } from '../../../constants/limits';
+import { useLabels } from '../../../hooks/queries/labels';
+import { setCategory } from '../../../hooks/queries/notes';
+import { showToast } from '../../../store/toast';
+import { useDictation } from '../hooks/useDictation';
+import { addPhotosFrom } from '../utils/addPhotosFrom';
+
+export default function NoteToolbar({ session: { id, withStored }, categoryId, photoCount, body }) {
+  const { t } = useTranslation();
+  const showMenu = useMenu();
+  const dictation = useDictation(body);
+  const category = useLabels('note').data?.find((each) => each.id === categoryId);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function handleAddPhoto() {
+    const room = MAX_PHOTOS_PER_NOTE - photoCount;
+    if (room <= 0) return showToast('info', t('notes.photos.full', { limit: MAX_PHOTOS_PER_NOTE }));
+    Keyboard.dismiss();
+    // The note is stored first, since Android may end the app while the camera is open.
+    const from = (source) => ({
+      label: t(`notes.photos.${source}`),
+      onPress: () => withStored(() => addPhotosFrom(source, id, room), t('notes.photos.failed')),
+    });
+    return showMenu(t('notes.photos.add'), [from('camera'), from('gallery')]);
+  }
+
+  function handleToggleCategory(pressedId) {
+    setIsChoosing(false);
+    withStored(() => setCategory(id, pressedId === categoryId ? null : pressedId));
+  }
+
+  return (
+    <View className="border-t border-input">
+      {isChoosing && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          contentContainerClassName="gap-2 px-4 pt-1"
+        >
+          <LabelChips kind="note" chosenIds={[categoryId]} onToggle={handleToggleCategory} />
+        </ScrollView>
+      )}
+      <View className="flex-row items-center gap-1 py-1 pl-4 pr-2">
+        <View className="flex-1 flex-row">
+          <Chip
+            aria-label={category ? `${t('notes.category')}, ${category.name}` : undefined}
+            aria-expanded={isChoosing}
+            icon={category ? undefined : 'folder-outline'}
+            color={category?.color}
+            label={category?.name ?? t('notes.category')}
+            onPress={() => setIsChoosing(!isChoosing)}
+          />
+        </View>
+        {dictation.isListening && (
+          <Txt aria-live="polite" className="text-[13px] font-semibold text-error">
+            {t('notes.voice.listening')}
+          </Txt>
+        )}
+        <IconButton
+          icon={dictation.isListening ? 'stop-circle' : 'mic-outline'}
+          color={dictation.isListening ? 'error' : 'link'}
+          label={t(dictation.isListening ? 'notes.voice.stop' : 'notes.voice.start')}
+          onPress={dictation.toggle}
+        />
+        <IconButton
+          icon="camera-outline"
+          color="link"
+          label={t('notes.photos.add')}
+          onPress={handleAddPhoto}
+        />
+      </View>
+    </View>
+  );
+}

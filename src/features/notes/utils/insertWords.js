@@ -1,0 +1,16 @@
+// Scripts that write no spaces between words.
+const UNSPACED = /[\u0e00-\u0eff\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]/;
+
+const needsSpace = (left = '', right = '') =>
+  /\S/.test(left) && /[^\s.,;:!?)]/.test(right) && !UNSPACED.test(left + right);
+
+/** Puts dictated words at `cursor`, with the spaces that they need. Nothing is overwritten. */
+export function insertWords(text, cursor, words) {
+  const before = text.slice(0, cursor);
+  const after = text.slice(cursor);
+  const head = before + (needsSpace(before.at(-1), words[0]) ? ' ' : '') + words;
+  return {
+    text: head + (needsSpace(words.at(-1), after[0]) ? ' ' : '') + after,
+    cursor: head.length,
+  };
+}

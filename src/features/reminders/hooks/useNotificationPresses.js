@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { destinationsOf } from '../../../hooks/useOpen';
+import { useReminderState } from '../../../hooks/useReminderState';
+import { t } from '../../../locales';
+import { readClock } from '../../../services/clock';
+import { loadEventDetail } from '../../../services/events';
+import { reminderState } from '../../../services/reminders/state';
+import { showError, showToast } from '../../../store/toast';
+
+async function followPress(open, { action, ...target }) {
+  if (!(await loadEventDetail(target, readClock()))) {
+    open.calendar({ view: 'day', day: target.day });
+    showToast('info', t('events.gone'));
+  } else if (action === 'notes') {
+    await open.noteFor(target);
+  } else {
+    open.event(target);
+  }
+}
+
+/** A press that starts the app waits here until `navigation` is ready. */
+export function useNotificationPresses(navigation) {
+  const pressed = useReminderState((state) => state.pressed);
+  useEffect(() => {
+    if (!navigation || !pressed) return;
+    reminderState.setState({ pressed: null });
+    followPress(destinationsOf(navigation), pressed).catch((error) =>
+      showError(error, t('common.readFailed')),
+    );
+  }, [navigation, pressed]);
+}

@@ -1,0 +1,58 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import * as events from '../../services/events';
+import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurrences/load';
+import { searchOccurrences } from '../../services/occurrences/search';
+import { refreshReminders, startReminding } from '../../services/reminders';
+import { isDay } from '../../utils/days';
+import { useClock } from '../useClock';
+import { TOPICS, mutation } from './client';
+
+export function useOccurrences(from, to, { withNotes = false } = {}) {
+  const { zone } = useClock();
+  return useQuery({
+    queryKey: [TOPICS.events, 'range', from, to, zone, withNotes],
+    queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
+    structuralSharing: false,
+  });
+}
+
+export function useOccurrenceSearch(search) {
+  const clock = useClock();
+  return useQuery({
+    queryKey: [TOPICS.events, 'search', search, clock],
+    queryFn: () => searchOccurrences(search, clock),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+}
+
+/** Takes an address's `{ id, day }`. */
+export function useEventDetail({ id, day }, topic = TOPICS.events) {
+  const clock = useClock();
+  const target = { eventId: id, day: isDay(day) ? day : undefined };
+  return useQuery({
+    // A snapshot keeps its key at midnight, so an open form stays as it is.
+    queryKey: [topic, 'detail', target, topic === TOPICS.events && clock],
+    queryFn: () => events.loadEventDetail(target, clock),
+    placeholderData: keepPreviousData,
+  });
+}
+
+// Notes show the title and date of their events.
+const CHANGED = [TOPICS.events, TOPICS.notes];
+
+// Reminders follow once the screens have asked for their data, and nobody waits for them.
+const afterScreens = (task) => setTimeout(task);
+
+/** Takes `{ draft }` for a new event, or `{ eventId, day, draft, scope }`. */
+export const saveEvent = mutation(async (edit) => {
+  const saved = await (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft));
+  const hasReminders = edit.draft.reminderOffsets.length > 0;
+  afterScreens(() => (hasReminders ? startReminding(saved.eventId) : refreshReminders()));
+  return saved;
+}, CHANGED);
+
+export const removeEvent = mutation(async (target) => {
+  await events.deleteEvent(target);
+  afterScreens(() => refreshReminders());
+}, CHANGED);

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { newNoteParams, noteParamsFor } from '../services/notes/links';
+import { showError } from '../store/toast';
+
+/** The app's destinations. A target is `{ eventId, day }`. */
+export function destinationsOf(navigation) {
+  // Going back to a note that is open already keeps two editors from overwriting each other.
+  const note = (params) => navigation.navigate('Note', params, { pop: true });
+  return {
+    note,
+    newNote: (seed) => note(newNoteParams(seed)),
+    noteFor: (target) => noteParamsFor(target).then(note, showError),
+    event: ({ eventId, day }) => navigation.navigate('Event', { id: eventId, day }, { pop: true }),
+    eventEditor: (params) => navigation.navigate('EventEditor', params),
+    calendar: (params) =>
+      navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true }),
+  };
+}
+
+export const useOpen = () => destinationsOf(useNavigation());

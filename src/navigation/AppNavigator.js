@@ -1,0 +1,82 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useColors, useScheme } from '../hooks/useColors';
+import AboutScreen from '../screens/AboutScreen';
+import CalendarTabScreen from '../screens/CalendarTabScreen';
+import DefaultReminderScreen from '../screens/DefaultReminderScreen';
+import EventEditorScreen from '../screens/EventEditorScreen';
+import EventScreen from '../screens/EventScreen';
+import LabelsScreen from '../screens/LabelsScreen';
+import NoteScreen from '../screens/NoteScreen';
+import NotesTabScreen from '../screens/NotesTabScreen';
+import SettingsTabScreen from '../screens/SettingsTabScreen';
+import WeekStartScreen from '../screens/WeekStartScreen';
+import FloatingTabs from './FloatingTabs';
+import { LINKING } from './linking';
+
+// Off by default in a browser, where the tabs behind would otherwise stay in the focus order.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const NO_HEADER = { headerShown: false };
+// Not a native modal, which would cover the toasts on iOS.
+const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
+
+const renderTabBar = (props) => <FloatingTabs {...props} />;
+const idOf = ({ params }) => params?.id;
+
+function TabScreens() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER}>
+      <Tab.Screen name="Calendar" component={CalendarTabScreen} initialParams={{ view: 'month' }} />
+      <Tab.Screen name="Notes" component={NotesTabScreen} />
+      <Tab.Screen name="Settings" component={SettingsTabScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export default function AppNavigator() {
+  const { t } = useTranslation();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { page, card, ink, border, accent } = useColors();
+  const colors = { ...base.colors, background: page, card, text: ink, border, primary: accent };
+
+  useAppLifecycle();
+  useNotificationPresses(isReady ? navigation : null);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={LINKING}
+      theme={{ ...base, colors }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={TabScreens} />
+        <Stack.Screen name="Event" component={EventScreen} getId={idOf} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} options={SLIDE_UP} />
+        <Stack.Screen name="Note" component={NoteScreen} getId={idOf} />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Screen name="DefaultReminder" component={DefaultReminderScreen} />
+        <Stack.Screen name="WeekStart" component={WeekStartScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

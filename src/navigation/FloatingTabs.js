@@ -1,0 +1,113 @@
+import { BlurView } from 'expo-blur';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Icon from '../components/ui/Icon';
+import { TAB_BAR } from '../constants/layout';
+import { themedSheets, useScheme } from '../hooks/useColors';
+import { useAppWidth, useTabBarBottom } from '../hooks/useLayout';
+import { destinationsOf } from '../hooks/useOpen';
+import { useNoteFilterStore } from '../store/noteFilterStore';
+import TabGlyph from './TabGlyph';
+
+const { height, padding, inset, gap, slideMs } = TAB_BAR;
+
+function Frosted({ styles, scheme }) {
+  return (
+    <View style={styles.frosted}>
+      <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
+      <View style={styles.veil} />
+    </View>
+  );
+}
+
+export default function FloatingTabs({ state: { routes, index }, navigation }) {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const styles = SHEETS[scheme];
+  const bottom = useTabBarBottom();
+  const tabWidth = (useAppWidth() - 2 * inset - gap - height - 2 * padding) / routes.length;
+  const isOnNotes = routes[index].name === 'Notes';
+
+  const position = useSharedValue(index);
+  useEffect(() => position.set(withTiming(index, { duration: slideMs })), [index, position]);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get() * tabWidth }],
+  }));
+
+  function handleAdd() {
+    const open = destinationsOf(navigation);
+    if (isOnNotes)
+      open.newNote({ categoryId: useNoteFilterStore.getState().categoryId ?? undefined });
+    else open.eventEditor({ day: routes.find(({ name }) => name === 'Calendar').params?.day });
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { bottom }]}>
+      <View style={styles.capsule}>
+        <Frosted styles={styles} scheme={scheme} />
+        <Animated.View style={[styles.pill, { width: tabWidth }, slide]} />
+        <View role="tablist" style={styles.tabs}>
+          {routes.map(({ key, name }, place) => (
+            <Pressable
+              key={key}
+              role="tab"
+              aria-label={t(`common.tabs.${name}`)}
+              aria-selected={place === index}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name, undefined, { merge: true })}
+            >
+              <TabGlyph name={name} isActive={place === index} />
+              <Text
+                maxFontSizeMultiplier={1.2}
+                style={[styles.label, place === index && styles.activeLabel]}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t(isOnNotes ? 'notes.new' : 'events.new')}
+        className="active:opacity-70"
+        onPress={handleAdd}
+      >
+        <View style={styles.add}>
+          <Frosted styles={styles} scheme={scheme} />
+          <Icon name="add" size={30} color="ink" />
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
+
+const SHEETS = themedSheets((colors) => ({
+  bar: { position: 'absolute', left: inset, right: inset, height, flexDirection: 'row', gap },
+  capsule: { flex: 1 },
+  frosted: { ...FILL, borderRadius: height / 2, overflow: 'hidden' },
+  veil: {
+    ...FILL,
+    borderRadius: height / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: `${colors.card}B8`,
+  },
+  pill: {
+    position: 'absolute',
+    top: padding,
+    bottom: padding,
+    left: padding,
+    borderRadius: height / 2,
+    backgroundColor: colors.accent,
+  },
+  tabs: { flex: 1, flexDirection: 'row', padding },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  label: { fontSize: 10, fontWeight: '500', color: colors.mutedStrong },
+  activeLabel: { color: colors.onAccent },
+  add: { width: height, height, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '../components/ui/Page';
+import Unavailable from '../components/ui/Unavailable';
+import EventForm from '../features/events/ui/EventForm';
+import { startingDraft } from '../features/events/utils/startingDraft';
+import { TOPICS } from '../hooks/queries/client';
+import { useEventDetail } from '../hooks/queries/events';
+import { usePreferences } from '../hooks/queries/settings';
+import { draftOf } from '../services/events/draft';
+
+function NewEvent({ params }) {
+  const { defaultReminder } = usePreferences();
+  const [initial] = useState(() => startingDraft(params, defaultReminder));
+  return <EventForm initial={initial} />;
+}
+
+function StoredEvent({ params }) {
+  const { t } = useTranslation();
+  const detail = useEventDetail(params, TOPICS.snapshot);
+  if (!detail.data)
+    return <Unavailable title={t('events.edit')} query={detail} goneMessage={t('events.gone')} />;
+  return <EventForm initial={draftOf(detail.data)} occurrence={detail.data.occurrence} />;
+}
+
+export default function EventEditorScreen({ route: { params = {} } }) {
+  return (
+    <Page className="bg-card">
+      {params.id ? <StoredEvent params={params} /> : <NewEvent params={params} />}
+    </Page>
+  );
+}

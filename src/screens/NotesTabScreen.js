@@ -1,0 +1,63 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Page from '../components/ui/Page';
+import PageTitle from '../components/ui/PageTitle';
+import SearchField from '../components/ui/SearchField';
+import { useMenu } from '../components/ui/useMenu';
+import CategoryFilter from '../features/notes/ui/CategoryFilter';
+import NoteList from '../features/notes/ui/NoteList';
+import TodayCard from '../features/notes/ui/TodayCard';
+import { confirmNoteDelete } from '../features/notes/utils/confirmNoteDelete';
+import { shareNote } from '../features/sharing/utils/shareNote';
+import { attempt } from '../hooks/queries/client';
+import { removeNote, setPinned } from '../hooks/queries/notes';
+import { useTabBarClearance } from '../hooks/useLayout';
+import { useOpen } from '../hooks/useOpen';
+import { useNoteFilterStore } from '../store/noteFilterStore';
+
+export default function NotesTabScreen() {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const showMenu = useMenu();
+  const { categoryId } = useNoteFilterStore();
+  const [query, setQuery] = useState('');
+
+  const handleMenu = ({ id, heading, pinned }) =>
+    showMenu(heading || t('notes.untitled'), [
+      {
+        label: t(pinned ? 'notes.unpin' : 'notes.pin'),
+        onPress: () => attempt(setPinned(id, !pinned)),
+      },
+      { label: t('sharing.share'), onPress: () => shareNote(id) },
+      {
+        label: t('common.delete'),
+        isDestructive: true,
+        onPress: async () => (await confirmNoteDelete()) && attempt(removeNote(id)),
+      },
+    ]);
+
+  return (
+    <Page>
+      <PageTitle>{t('common.tabs.Notes')}</PageTitle>
+      <NoteList
+        query={useDeferredValue(query)}
+        categoryId={categoryId}
+        clearance={useTabBarClearance()}
+        header={
+          <View>
+            {/* A full day would push the matches under the keyboard. */}
+            {query === '' && <TodayCard />}
+            <CategoryFilter />
+            <View className="px-4 pb-3 pt-1">
+              <SearchField label={t('notes.search')} onSearch={setQuery} />
+            </View>
+          </View>
+        }
+        onCreate={() => open.newNote()}
+        onPress={({ id }) => open.note({ id })}
+        onMenu={handleMenu}
+      />
+    </Page>
+  );
+}

@@ -2,5 +2,7 @@ module.exports = function (api) {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Metro handles `import()` itself, and Jest does not.
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };
 };

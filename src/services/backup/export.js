@@ -15,7 +15,9 @@ const READING_SHARE = 0.3;
 function backupName() {
   const { now, today, zone } = readClock();
   const time = formatMinute(minuteAt(now, zone)).replace(':', '');
-  return `calendar-notes-${today}-${time}.zip`;
+  // iOS refuses to save over a file, so two backups in one minute need different names.
+  const seconds = new Date(now).toISOString().slice(17, 19);
+  return `calendar-notes-${today}-${time}${seconds}.zip`;
 }
 
 const jsonEntry = (name, value) => ({

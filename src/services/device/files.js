@@ -1,13 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { uriIn } from './uriIn';
 
 // A path is a list of names under the app's documents folder.
+const fileAt = (path) => new File(uriIn(Paths.document, path));
+const folderAt = (path) => new Directory(uriIn(Paths.document, path));
 
 function placeFile(path) {
-  new Directory(Paths.document, ...path.slice(0, -1)).create({
+  folderAt(path.slice(0, -1)).create({
     intermediates: true,
     idempotent: true,
   });
-  return new File(Paths.document, ...path);
+  return fileAt(path);
 }
 
 export async function writeFile(path, bytes) {
@@ -24,27 +27,27 @@ export async function discardTemporary(uri) {
   if (file.exists) file.delete();
 }
 
-export const readFile = (path) => new File(Paths.document, ...path).bytes();
-export const readFileAsBase64 = (path) => new File(Paths.document, ...path).base64();
+export const readFile = (path) => fileAt(path).bytes();
+export const readFileAsBase64 = (path) => fileAt(path).base64();
 
 /** The size in bytes, or null if there is no such file. */
 export async function fileSize(path) {
-  const file = new File(Paths.document, ...path);
+  const file = fileAt(path);
   return file.exists ? file.size : null;
 }
 
 /** An address that an `Image` can show. Pass it to `releaseUri` when done. */
-export const fileUri = async (path) => new File(Paths.document, ...path).uri;
+export const fileUri = async (path) => fileAt(path).uri;
 export function releaseUri() {}
 
 export async function listFolder(path) {
-  const folder = new Directory(Paths.document, ...path);
+  const folder = folderAt(path);
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 }
 
-export const deleteFile = (path) => discardTemporary(new File(Paths.document, ...path).uri);
+export const deleteFile = (path) => discardTemporary(fileAt(path).uri);
 
 export async function deleteFolder(path) {
-  const folder = new Directory(Paths.document, ...path);
+  const folder = folderAt(path);
   if (folder.exists) folder.delete();
 }

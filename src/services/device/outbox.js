@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { uriIn } from './uriIn';
 
 // Android crashes on an intent of about half a million characters, so long text goes as a file.
 const MAX_INLINE_TEXT = 100_000;
@@ -13,7 +14,7 @@ const TEMPORARY_FOLDERS = ['outbox', 'Print', 'DocumentPicker', 'ImagePicker', '
 export function outboxFile(name) {
   const folder = new Directory(Paths.cache, 'outbox');
   folder.create({ intermediates: true, idempotent: true });
-  const file = new File(folder, name);
+  const file = new File(uriIn(folder, [name]));
   if (file.exists) file.delete();
   return file;
 }

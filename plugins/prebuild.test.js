@@ -1,0 +1,104 @@
+const { execFileSync } = require('node:child_process');
+const { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } = require('node:fs');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
+
+// Prebuild runs on a copy, so that a developer's own android/ and ios/ are left alone.
+const project = path.resolve(__dirname, '..');
+const copy = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+const readOutput = (file) => readFileSync(path.join(copy, file), 'utf8');
+const manifestOf = (variant) => readOutput(`android/app/src/${variant}/AndroidManifest.xml`);
+
+function permissionsOf(variant, { removed = false } = {}) {
+  const tags = [
+    ...manifestOf(variant).matchAll(
+      /<uses-permission android:name="android\.permission\.(\w+)"[^>]*>/g,
+    ),
+  ];
+  return tags
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name)
+    .sort();
+}
+
+beforeAll(() => {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'plugins', 'src/constants']) {
+    cpSync(path.join(project, name), path.join(copy, name), { recursive: true });
+  }
+  symlinkSync(path.join(project, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
+  execFileSync(
+    process.execPath,
+    [path.join(project, 'scripts/expo.js'), 'prebuild', '--no-install'],
+    { cwd: copy, stdio: 'pipe' },
+  );
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('Android asks for alarms, boot and notifications, and nothing that the app does not use', () => {
+  expect(permissionsOf('main')).toEqual([
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(manifestOf('main')).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
+  expect(permissionsOf('main', { removed: true })).toEqual([
+    'ACCESS_NOTIFICATION_POLICY',
+    'FOREGROUND_SERVICE',
+    'READ_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+  ]);
+});
+
+test('only debug builds may use the network', () => {
+  expect(permissionsOf('release', { removed: true })).toEqual(['ACCESS_NETWORK_STATE', 'INTERNET']);
+  expect(permissionsOf('debug')).toContain('INTERNET');
+});
+
+test("Gradle finds Notifee's Maven repository, and notifications find their icon", () => {
+  const [{ url }] = JSON.parse(
+    /^android\.extraMavenRepos=(.*)$/m.exec(readOutput('android/gradle.properties'))[1],
+  );
+  expect(
+    existsSync(path.join(copy, 'android/app', url, 'app/notifee/core/maven-metadata.xml')),
+  ).toBe(true);
+  expect(
+    existsSync(path.join(copy, 'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png')),
+  ).toBe(true);
+});
+
+test('neither phone backs the data up to a cloud', () => {
+  expect(manifestOf('main')).toContain('android:allowBackup="false"');
+  expect(manifestOf('main')).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+  expect(readOutput('android/app/src/main/res/xml/data_extraction_rules.xml')).toContain(
+    '<exclude domain="root"',
+  );
+  expect(readOutput('ios/CalendarNotes/AppDelegate.swift')).toMatch(
+    /didFinishLaunching[^}]+\.documentDirectory[^}]+isExcludedFromBackup = true/,
+  );
+});
+
+test("iOS explains each permission in the app's own words, and has no push entitlement", () => {
+  const texts = [
+    ...readOutput('ios/CalendarNotes/Info.plist').matchAll(
+      /NS(\w+)UsageDescription<\/key>\s*<string>(.*)</g,
+    ),
+  ];
+  expect(Object.fromEntries(texts.map(([, name, text]) => [name, text]))).toEqual({
+    Camera: expect.stringContaining('photos for your notes'),
+    Microphone: expect.stringContaining('only while you dictate'),
+    PhotoLibrary: expect.stringContaining('copied into your note'),
+    SpeechRecognition: expect.stringContaining('on this device'),
+    // expo-dev-client adds this one, and a build phase of its own strips it from release builds.
+    LocalNetwork: expect.stringContaining('Expo Dev Launcher'),
+  });
+  expect(readOutput('ios/CalendarNotes.xcodeproj/project.pbxproj')).toContain(
+    'Strip Local Network Keys for Release',
+  );
+  expect(readOutput('ios/CalendarNotes/CalendarNotes.entitlements')).not.toContain(
+    'aps-environment',
+  );
+});

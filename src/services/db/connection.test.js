@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { eventRow, noteRow } from '../../../test/data/rows';
+import { databasePath } from '../../../test/fakes/sqlite';
+import { restartProcess, storeRows, storedRows } from '../../../test/store';
+import { read, write } from './connection';
+import { eventTable } from './events';
+import { noteTable } from './notes';
+
+test('a database from a newer version is refused and left untouched', async () => {
+  await read((db) => db.exec('PRAGMA journal_mode = DELETE; PRAGMA user_version = 99'));
+  await restartProcess();
+  const before = readFileSync(databasePath());
+  await expect(storedRows()).rejects.toThrow('from a newer version');
+  expect(readFileSync(databasePath()).equals(before)).toBe(true);
+});
+
+test('overlapping transactions take turns, and one that fails leaves the others whole', async () => {
+  const add = (id, shouldFail) =>
+    write(async (db) => {
+      await noteTable.put(db, [noteRow(id)]);
+      await new Promise((resolve) => setTimeout(resolve));
+      if (shouldFail) throw new Error('Refused');
+    });
+  await Promise.allSettled([add('first'), add('second', true), add('third')]);
+  expect((await storedRows()).notes.map(({ id }) => id)).toEqual(['first', 'third']);
+});
+
+test('references and field rules are enforced', async () => {
+  const put = (fields) => write((db) => eventTable.put(db, [eventRow('e', '2027-01-06', fields)]));
+  await expect(put({ categoryId: 'nowhere' })).rejects.toThrow('FOREIGN KEY');
+  await expect(put({ title: '' })).rejects.toThrow('CHECK');
+});
+
+test('text stays text, and a NUL costs no word', async () => {
+  await storeRows({
+    notes: [noteRow('n', { title: "'); DROP TABLE notes; --", body: 'before\0 after' })],
+  });
+  expect((await storedRows()).notes).toMatchObject([
+    { title: "'); DROP TABLE notes; --", body: 'before after' },
+  ]);
+});

@@ -1,0 +1,48 @@
+import { Share } from 'react-native';
+import { eventRow, linkRow, noteRow } from '../../../test/data/rows';
+import { filesUnder } from '../../../test/fakes/fileSystem';
+import { media } from '../../../test/fakes/media';
+import { storeRows } from '../../../test/store';
+import { sweepOutbox } from '../device/outbox';
+import { prepareNotePdf, prepareNoteShare } from '.';
+import { fileNameFor } from './fileName';
+
+const run = async (prepare) => (await prepare('n', () => {}))();
+
+test.each([
+  ['', 'Note.pdf'],
+  ['///', 'Note.pdf'],
+  ['..', 'Note.pdf'],
+  ['Q1: plan / "final"?', 'Q1 plan final.pdf'],
+  ['../../secret', 'secret.pdf'],
+  ['con', 'con_.pdf'],
+  ['😀'.repeat(200), `${'😀'.repeat(45)}.pdf`],
+  ['[Draft] 50% ^ #2', '[Draft] 50% ^ #2.pdf'],
+])('title %# gives a file name that the phone accepts', async (title, name) => {
+  expect(fileNameFor(title, 'pdf')).toBe(name);
+  await storeRows({ notes: [noteRow('n', { title, body: 'text' })] });
+  await run(prepareNotePdf);
+  expect(media.shared).toMatchObject([{ name, mimeType: 'application/pdf' }]);
+});
+
+test('shared text is the title, the event and its date, then the body', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await storeRows({
+    events: [eventRow('Vendor sync', '2027-03-15T13:00')],
+    notes: [noteRow('n', { title: 'Minutes', body: 'One\nTwo' })],
+    noteEventLinks: [linkRow('n', 'Vendor sync')],
+  });
+  await run(prepareNoteShare);
+  expect(share).toHaveBeenCalledWith({
+    message: 'Minutes\nVendor sync, Mon 15 Mar 2027, 13:00 – 14:00\n\nOne\nTwo',
+  });
+});
+
+test('text too long for the share sheet goes whole, as a file that the next launch sweeps', async () => {
+  const body = 'é'.repeat(600_000);
+  await storeRows({ notes: [noteRow('n', { title: '', body })] });
+  await run(prepareNoteShare);
+  expect(media.shared[0].bytes.toString()).toBe(body);
+  await sweepOutbox();
+  expect(filesUnder('/cache')).toEqual([]);
+});

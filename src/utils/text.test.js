@@ -1,0 +1,24 @@
+import { foldText } from './text';
+
+const finds = (text, query) => foldText(text).includes(foldText(query));
+
+test.each([
+  ['Søren Đặng', 'soren dang'],
+  ['STRAẞE', 'strasse'],
+  ['İstanbul ılık', 'istanbul ilik'],
+  ['l’été', "l'ete"],
+  ['ΟΔΟΣ', 'οδός'],
+  ['ΟΔΟΣΤΡΩΜΑ', 'οδος'],
+  ['cafe\u0301', 'café'],
+  ['ёлка', 'елка'],
+  ['مُحَمَّد', 'محمد'],
+  ['ＡＢＣ ｶﾞ', 'abc ガ'],
+])('"%s" is found by "%s"', (text, query) => expect(finds(text, query)).toBe(true));
+
+test.each([
+  ['かぎ', 'かき'],
+  ['がっこう', 'か'],
+  ['한국', '하'],
+  ['कुल', 'कल'],
+  ['мой', 'мои'],
+])('"%s" is not found by "%s"', (text, query) => expect(finds(text, query)).toBe(false));

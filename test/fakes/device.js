@@ -1,0 +1,14 @@
+/** The phone's clock and zone. Time stands still until a test moves it. */
+export const device = {
+  now: 0,
+  zone: 'Europe/Berlin',
+  reset() {
+    this.now = Date.parse('2027-01-06T12:00:00+01:00');
+    this.zone = 'Europe/Berlin';
+  },
+};
+
+export const localization = {
+  getCalendars: () => [{ timeZone: device.zone, firstWeekday: 2 }],
+  getLocales: () => [{ languageCode: 'en', languageRegionCode: 'GB', regionCode: 'GB' }],
+};

@@ -1,0 +1,88 @@
+import { disk, pathOf, putFile } from './fileSystem';
+
+// The pickers, the image renderer, the printer and the share sheet. An image here is JSON,
+// `{ width, height, label, gps }`. The browser tests use real ones.
+
+export const media = {
+  reset() {
+    Object.assign(this, {
+      picked: [],
+      isCameraAllowed: true,
+      document: null,
+      printed: [],
+      shared: [],
+      heldImages: 0,
+    });
+  },
+};
+
+let counter = 0;
+const temporary = (folder, extension, content) =>
+  putFile(`/cache/${folder}/${counter++}.${extension}`, content);
+
+async function pick() {
+  const assets = media.picked.map((image) => ({
+    uri: temporary('ImagePicker', 'jpg', JSON.stringify(image)),
+  }));
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+export const imagePicker = {
+  requestCameraPermissionsAsync: async () => ({ granted: media.isCameraAllowed }),
+  launchCameraAsync: pick,
+  launchImageLibraryAsync: pick,
+};
+
+function hold(object) {
+  media.heldImages += 1;
+  return Object.assign(object, { release: () => (media.heldImages -= 1) });
+}
+
+function manipulate(uri) {
+  let size = null;
+  const context = hold({
+    resize(wanted) {
+      size = wanted;
+      return context;
+    },
+    async renderAsync() {
+      const { width, height, label } = { ...JSON.parse(disk.get(pathOf(uri))), ...size };
+      if (!width) throw new Error('Could not load the image');
+      // Encoding from pixels is what leaves the metadata behind.
+      const saveAsync = async (options) => ({
+        uri: temporary(
+          'ImageManipulator',
+          'jpg',
+          JSON.stringify({ width, height, label, ...options }),
+        ),
+        width,
+        height,
+      });
+      return hold({ width, height, saveAsync });
+    },
+  });
+  return context;
+}
+
+export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+
+export const printer = {
+  async printToFileAsync(options) {
+    media.printed.push(options);
+    return { uri: temporary('Print', 'pdf', options.html) };
+  },
+};
+
+export const sharing = {
+  async shareAsync(uri, { mimeType }) {
+    const path = pathOf(uri);
+    media.shared.push({ name: path.split('/').pop(), mimeType, bytes: disk.get(path) });
+  },
+};
+
+export const documentPicker = {
+  getDocumentAsync: async () =>
+    media.document
+      ? { canceled: false, assets: [{ uri: temporary('DocumentPicker', 'bin', media.document) }] }
+      : { canceled: true, assets: null },
+};

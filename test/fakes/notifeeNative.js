@@ -1,0 +1,173 @@
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { instantToWall, wallToInstant } from '../../src/utils/zones';
+import { device } from './device';
+
+// Notifee 9.1.8's native side, as its source behaves. Notifee's own JavaScript runs on top.
+
+const EVENT = 'app.notifee.notification-event';
+const TYPES = { press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 };
+const EXACT_ALARM_TYPES = [2, 3, 4];
+const IOS_PENDING_LIMIT = 64;
+const INEXACT_DELAY_MS = 4 * 60_000;
+const isAndroid = () => Platform.OS === 'android';
+
+export const headlessTasks = new Map();
+
+export const system = {
+  reset() {
+    Object.assign(this, {
+      permission: 'unasked',
+      answer: 'granted',
+      timesAsked: 0,
+      allowsExact: true,
+      isChannelBlocked: false,
+      isForeground: true,
+      isPoweredOn: true,
+      channels: new Map(),
+      categories: [],
+      triggers: new Map(),
+      tray: new Map(),
+      // Everything that made a sound, with the time that it did.
+      alerts: [],
+      initial: null,
+      openedPages: [],
+      rejects: () => false,
+    });
+  },
+
+  /** Lets time pass, firing each armed trigger at its moment. `settle` lets the app catch up. */
+  async advanceTo(instant, settle) {
+    for (;;) {
+      const armed = [...this.triggers.values()].filter((row) => this.isPoweredOn && row.isArmed);
+      const next = Math.min(...armed.map(dueAt));
+      if (next > instant) break;
+      device.now = Math.max(device.now, next);
+      await fire(armed.find((row) => dueAt(row) === next));
+      await settle?.();
+    }
+    device.now = instant;
+  },
+
+  /** Android forgets its alarms, and Notifee's boot receiver arms the stored ones with no JavaScript. */
+  powerOff() {
+    Object.assign(this, { isPoweredOn: false, isForeground: false });
+    if (isAndroid()) this.tray.clear();
+  },
+
+  powerOn() {
+    this.isPoweredOn = true;
+    this.triggers.forEach(arm);
+  },
+
+  /** Taking the permission away cancels exact alarms. Giving it back arms the stored ones again. */
+  setExactAlarms(isAllowed) {
+    this.allowsExact = isAllowed;
+    this.triggers.forEach(arm);
+  },
+
+  /** A press that starts the app is reported as an event, and again as the initial notification. */
+  press(notification, id = 'default') {
+    const detail = { notification, pressAction: { id } };
+    if (id === 'default') this.tray.delete(notification.id);
+    this.initial = detail;
+    return emit(id === 'default' ? TYPES.press : TYPES.actionPress, detail);
+  },
+};
+
+const isExact = ({ trigger }) => EXACT_ALARM_TYPES.includes(trigger.alarmManager?.type);
+
+function arm(row) {
+  row.isArmed = !isAndroid() || system.allowsExact || !isExact(row);
+}
+
+function dueAt(row) {
+  if (isAndroid()) return row.trigger.timestamp + (isExact(row) ? 0 : INEXACT_DELAY_MS);
+  // iOS stores a clock reading with no zone, and matches it wherever the phone then is.
+  return row.zone === device.zone ? row.trigger.timestamp : wallToInstant(row.wall, device.zone);
+}
+
+async function emit(type, detail) {
+  if (system.isForeground) DeviceEventEmitter.emit(EVENT, { type, detail });
+  else if (isAndroid()) await headlessTasks.get(EVENT)()({ type, detail });
+  else if (type !== TYPES.delivered)
+    DeviceEventEmitter.emit(`${EVENT}-background`, { type, detail });
+}
+
+function display(notification) {
+  const channel = system.channels.get(notification.android?.channelId);
+  const isBlocked = isAndroid() && (!channel || system.isChannelBlocked);
+  if (system.permission !== 'granted' || isBlocked) return;
+  const isSilentUpdate = system.tray.has(notification.id) && notification.android?.onlyAlertOnce;
+  system.tray.set(notification.id, notification);
+  if (!isSilentUpdate) system.alerts.push({ ...notification, at: device.now });
+}
+
+async function fire(row) {
+  const { notification } = row;
+  row.isArmed = false;
+  display(notification);
+  if (!isAndroid()) system.triggers.delete(notification.id);
+  // Android reports the delivery before it deletes the trigger's row.
+  await emit(TYPES.delivered, { notification });
+  system.triggers.delete(notification.id);
+}
+
+function settings() {
+  const unasked = isAndroid() ? 0 : -1;
+  const authorizationStatus = { granted: 1, denied: 0, unasked }[system.permission];
+  return { authorizationStatus, ios: {}, android: { alarm: Number(system.allowsExact) } };
+}
+
+const forget = (map) => async (ids) => [ids].flat().forEach((id) => system[map].delete(id));
+const openPage = (page) => async () => system.openedPages.push(page);
+
+export const nativeNotifee = {
+  ANDROID_API_LEVEL: 35,
+  addListener() {},
+  removeListeners() {},
+  getNotificationSettings: async () => settings(),
+  async requestPermission() {
+    system.timesAsked += 1;
+    if (system.permission === 'unasked') system.permission = system.answer;
+    return settings();
+  },
+  async createChannel(channel) {
+    if (!system.channels.has(channel.id)) system.channels.set(channel.id, channel);
+  },
+  isChannelBlocked: async () => system.isChannelBlocked,
+  async setNotificationCategories(categories) {
+    system.categories = categories;
+  },
+  async createTriggerNotification(notification, trigger) {
+    if (system.rejects(notification)) throw new Error('The trigger was refused');
+    const row = {
+      notification,
+      trigger,
+      zone: device.zone,
+      wall: instantToWall(trigger.timestamp, device.zone),
+    };
+    arm(row);
+    system.triggers.set(notification.id, row);
+    if (!isAndroid() && system.triggers.size > IOS_PENDING_LIMIT) {
+      const [latest] = [...system.triggers.values()].sort((a, b) => dueAt(b) - dueAt(a));
+      system.triggers.delete(latest.notification.id);
+    }
+    emit(TYPES.triggerCreated, { notification });
+  },
+  async displayNotification(notification) {
+    display(notification);
+    if (isAndroid()) emit(TYPES.delivered, { notification });
+  },
+  getTriggerNotificationIds: async () => [...system.triggers.keys()],
+  getTriggerNotifications: async () =>
+    [...system.triggers.values()].map(({ notification, trigger }) => ({ notification, trigger })),
+  getDisplayedNotifications: async () =>
+    [...system.tray].map(([id, notification]) => ({ id, notification })),
+  cancelTriggerNotificationsWithIds: forget('triggers'),
+  cancelDisplayedNotification: forget('tray'),
+  // Android's one call for both: 1 is the tray, and 2 the triggers.
+  cancelAllNotificationsWithIds: (ids, type) => forget(type === 1 ? 'tray' : 'triggers')(ids),
+  getInitialNotification: async () => system.initial,
+  openNotificationSettings: openPage('notifications'),
+  openAlarmPermissionSettings: openPage('alarms'),
+};

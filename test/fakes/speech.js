@@ -1,0 +1,32 @@
+import { EventEmitter } from 'node:events';
+
+const events = new EventEmitter();
+
+export const speech = {
+  reset() {
+    events.removeAllListeners();
+    Object.assign(this, {
+      isAllowed: true,
+      isOnDevice: true,
+      installedLocales: ['en-GB'],
+      started: [],
+    });
+  },
+  hear: (transcript) => events.emit('result', { isFinal: false, results: [{ transcript }] }),
+};
+
+export const nativeSpeech = {
+  isRecognitionAvailable: () => true,
+  supportsOnDeviceRecognition: () => speech.isOnDevice,
+  getSupportedLocales: async () => ({
+    locales: ['en-GB'],
+    installedLocales: speech.installedLocales,
+  }),
+  requestPermissionsAsync: async () => ({ granted: speech.isAllowed }),
+  start: (options) => speech.started.push(options),
+  stop: () => events.emit('end'),
+  addListener(name, listener) {
+    events.on(name, listener);
+    return { remove: () => events.off(name, listener) };
+  },
+};

@@ -1,0 +1,49 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Database } from 'node-sqlite3-wasm';
+import { faults } from './faults';
+
+// expo-sqlite's async API over real SQLite, on a real file.
+
+let folder = null;
+let connection = null;
+
+export function databasePath(name = 'calendar-notes.db') {
+  folder ??= mkdtempSync(path.join(tmpdir(), 'calendar-notes-'));
+  return path.join(folder, name);
+}
+
+/** As when the process dies: whatever was not committed is gone. */
+export function dropConnection() {
+  if (connection?.isOpen) connection.close();
+}
+
+export function eraseDatabase() {
+  dropConnection();
+  if (folder) rmSync(folder, { recursive: true });
+  folder = null;
+}
+
+export async function openDatabaseAsync(name) {
+  dropConnection();
+  const db = new Database(databasePath(name));
+  connection = db;
+  // This build has no shared memory, so WAL needs the exclusive lock. As on phones, foreign keys
+  // start off.
+  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF; PRAGMA foreign_keys = OFF');
+  const call = (method) => async (sql, params) => {
+    faults.step(`sql ${sql.trim().slice(0, 40)}`);
+    return db[method](
+      sql,
+      params?.map((value) => value ?? null),
+    );
+  };
+  return {
+    getAllAsync: call('all'),
+    getFirstAsync: call('get'),
+    runAsync: call('run'),
+    execAsync: call('exec'),
+    closeAsync: async () => db.isOpen && db.close(),
+  };
+}

@@ -1,0 +1,1 @@
+// Metro turns global.css into styles. Jest has nothing to draw.

@@ -1,0 +1,30 @@
+import { format } from 'node:util';
+import { disconnect } from '../src/services/db/connection';
+import { device } from './fakes/device';
+import { faults } from './fakes/faults';
+import { eraseDisk } from './fakes/fileSystem';
+import { media } from './fakes/media';
+import { system } from './fakes/notifeeNative';
+import { speech } from './fakes/speech';
+import { eraseDatabase } from './fakes/sqlite';
+import { loggedErrors, takeLoggedErrors } from './loggedErrors';
+
+Date.now = () => device.now;
+
+console.error = (...parts) => {
+  // Queries and reminders finish in their own time, as they do on a phone.
+  if (!String(parts[0]).includes('not wrapped in act')) loggedErrors.push(format(...parts));
+};
+
+// Every test starts with a fresh install.
+beforeEach(() => {
+  eraseDisk();
+  for (const fake of [device, faults, media, speech, system]) fake.reset();
+});
+
+afterEach(async () => {
+  faults.reset();
+  await disconnect();
+  eraseDatabase();
+  expect(takeLoggedErrors()).toEqual([]);
+});

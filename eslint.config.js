@@ -72,6 +72,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: TESTS, languageOptions: { globals: globals.jest } },
+  // The benchmarks install their own peers, so a plain install does not have them.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
   // Playwright's fixtures take a callback named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -3,6 +3,9 @@ const { AppRegistry, NativeModules } = require('react-native');
 const { headlessTasks, nativeNotifee } = require('./fakes/notifeeNative');
 
 NativeModules.NotifeeApiModule = nativeNotifee;
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${picker}`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 AppRegistry.registerHeadlessTask = (name, task) => headlessTasks.set(name, task);
 
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));

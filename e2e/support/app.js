@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { backupZip } from '../../test/data/backupZip';
 
 /** The steps that a user takes, by the names that a screen reader hears. */
@@ -9,9 +10,20 @@ export function driveApp(page) {
   const text = (words) =>
     page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
 
-  async function chooseFiles(name, files) {
+  // A menu ignores presses until it has slid in.
+  const pick = (name) =>
+    expect(async () => {
+      if (await button(name).isVisible()) await button(name).click({ timeout: 2000 });
+      await expect(button(name)).toBeHidden({ timeout: 1000 });
+    }).toPass({ timeout: 20_000 });
+  const pickFromMenu = (name) =>
+    button(name)
+      .waitFor()
+      .then(() => pick(name));
+
+  async function chooseFiles(name, files, open = press) {
     const chooser = page.waitForEvent('filechooser');
-    await press(name);
+    await open(name);
     await (await chooser).setFiles(files);
   }
 
@@ -32,6 +44,7 @@ export function driveApp(page) {
     field,
     text,
     chooseFiles,
+    pickFromMenu,
     importFile,
     setTime,
     tab: (name) => control('tab', name).click(),

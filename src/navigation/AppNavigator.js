@@ -8,7 +8,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useColors, useScheme } from '../hooks/useColors';
@@ -22,11 +21,11 @@ import NoteScreen from '../screens/NoteScreen';
 import NotesTabScreen from '../screens/NotesTabScreen';
 import SettingsTabScreen from '../screens/SettingsTabScreen';
 import WeekStartScreen from '../screens/WeekStartScreen';
+import { detachHiddenScreens } from './detachHiddenScreens';
 import FloatingTabs from './FloatingTabs';
 import { LINKING } from './linking';
 
-// Off by default in a browser, where the tabs behind would otherwise stay in the focus order.
-enableScreens();
+detachHiddenScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

@@ -7,6 +7,9 @@ const BLOCK_MS = 6 * DAY_MS;
 
 const zones = new Map();
 
+/** Lets a benchmark start from empty caches. */
+export const forgetZones = () => zones.clear();
+
 function zoneState(zone) {
   let state = zones.get(zone);
   if (!state) {

@@ -18,6 +18,14 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
 
   useLayoutEffect(() => shift.setValue(0), [index, shift]);
 
+  // The mouse button that ends a swipe must not press what it went down on.
+  useLayoutEffect(() => {
+    if (!isSwiping) return undefined;
+    const swallow = (event) => event.stopPropagation();
+    document.addEventListener('click', swallow, true);
+    return () => document.removeEventListener('click', swallow, true);
+  }, [isSwiping]);
+
   function handleRelease({ translationX, velocityX }) {
     const thrown = translationX + velocityX * 0.15;
     const step = Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown);
@@ -55,8 +63,6 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
                 styles.page,
                 { left: `${(page - index) * 100}%` },
                 page !== index && !isSwiping && styles.waiting,
-                // The mouse button that ends a swipe must not press what lies under it.
-                isSwiping && styles.untouchable,
               ]}
             >
               {renderPage(page)}
@@ -72,5 +78,4 @@ const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
   page: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
   waiting: { visibility: 'hidden' },
-  untouchable: { pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import JSZip from 'jszip';
 import { backupZip } from '../../../test/data/backupZip';
 import { BUSY_MONTH } from '../../../test/data/busyMonth';

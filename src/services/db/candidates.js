@@ -8,10 +8,11 @@ const MARGIN_DAYS = 3;
 
 export const widenRange = (from, to) => [addDays(from, -MARGIN_DAYS), addDays(to, MARGIN_DAYS)];
 
-/** The ids of events that may show between the days ?1 and ?2. Both halves are index scans. */
+// The ids of events that may show between the days ?1 and ?2. With a plain UNION, SQLite would walk
+// the whole table in id order instead of using the day indexes.
 export const CANDIDATE_IDS = `
   SELECT id FROM events WHERE last_day >= ?1 AND first_day <= ?2
-  UNION
+  UNION ALL
   SELECT event_id FROM event_exceptions WHERE moved_last_day >= ?1 AND moved_first_day <= ?2`;
 
 /** The events and exceptions that can matter from one day to another, whatever the device zone. */
@@ -29,7 +30,7 @@ export async function readCandidates(db, from, to) {
        SELECT x.rowid FROM events e CROSS JOIN event_exceptions x ON x.event_id = e.id
        WHERE e.last_day >= ?1 AND e.first_day <= ?2
          AND x.original_start BETWEEN date(?1, -e.span_days || ' days') AND ?2
-       UNION
+       UNION ALL
        SELECT rowid FROM event_exceptions WHERE moved_last_day >= ?1 AND moved_first_day <= ?2)`,
     range,
   );

@@ -14,11 +14,11 @@ export const listLinksInRange = (db, from, to) =>
     `WHERE rowid IN (
        SELECT rowid FROM note_event_links
        WHERE event_id IN (${CANDIDATE_IDS}) AND occurrence_start IS NULL
-       UNION
+       UNION ALL
        SELECT l.rowid FROM events e CROSS JOIN note_event_links l ON l.event_id = e.id
        WHERE e.last_day >= ?1 AND e.first_day <= ?2
          AND l.occurrence_start BETWEEN date(?1, -e.span_days || ' days') AND ?2
-       UNION
+       UNION ALL
        SELECT l.rowid FROM event_exceptions x CROSS JOIN note_event_links l
          ON l.event_id = x.event_id AND l.occurrence_start = x.original_start
        WHERE x.moved_last_day >= ?1 AND x.moved_first_day <= ?2)`,

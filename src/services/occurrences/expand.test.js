@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { eventRow } from '../../../test/data/rows';
 import { faults } from '../../../test/fakes/faults';

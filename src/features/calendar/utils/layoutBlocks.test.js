@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { eventRow } from '../../../../test/data/rows';
 import { expandEvents } from '../../../services/occurrences/expand';
 import { addDays, formatMinute, listDays } from '../../../utils/days';

@@ -1,0 +1,2 @@
+/** Phones do this by default. */
+export function detachHiddenScreens() {}

@@ -21,7 +21,7 @@ export default function TextField({ label, error, icon, accessory, className, ..
           placeholder={label}
           placeholderTextColor={colors.mutedStrong}
           className={cn(
-            'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none',
+            'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none web:placeholder-shown:text-muted-strong',
             className,
           )}
           {...props}

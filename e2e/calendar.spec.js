@@ -68,10 +68,7 @@ test('a drag moves an event, a swipe turns the page, and a tap on a slot starts 
   await page.mouse.up();
   await expect(app.button('Sync, 10:30 to 11:30')).toBeVisible();
 
-  await page.mouse.move(340, 600);
-  await page.mouse.down();
-  await page.mouse.move(60, 600, { steps: 4 });
-  await page.mouse.up();
+  await app.swipe(600);
   await expect(page).toHaveURL(/week\/2027-01-19/);
   await app
     .button('Add an event on Tuesday 19 January 2027')

@@ -69,6 +69,14 @@ export function driveApp(page) {
       await button('Save').waitFor({ state: 'hidden' });
     },
 
+    /** Turns to the next page with a drag across the screen at the height `y`. */
+    async swipe(y) {
+      await page.mouse.move(340, y);
+      await page.mouse.down();
+      await page.mouse.move(60, y, { steps: 4 });
+      await page.mouse.up();
+    },
+
     async hold(target) {
       await target.hover();
       await page.mouse.down();

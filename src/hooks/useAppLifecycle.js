@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { sweepOutbox } from '../services/device/outbox';
 import { sweepPhotos } from '../services/photos/store';
 import { followLaunchPress, refreshReminders } from '../services/reminders';
 import { tickClock } from '../store/clockStore';
@@ -25,7 +24,6 @@ export function useAppLifecycle() {
 
     wake();
     followLaunchPress().catch(console.error);
-    sweepOutbox().catch(console.error);
     const sweepTimer = setTimeout(sweepPhotos, SWEEP_DELAY_MS);
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') wake();

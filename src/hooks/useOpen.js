@@ -6,10 +6,12 @@ import { showError } from '../store/toast';
 export function destinationsOf(navigation) {
   // Going back to a note that is open already keeps two editors from overwriting each other.
   const note = (params) => navigation.navigate('Note', params, { pop: true });
+  // The second of two quick taps finds its screen covered, and must not start another note.
+  const noteOnce = (params) => navigation.isFocused() && note(params);
   return {
     note,
-    newNote: (seed) => note(newNoteParams(seed)),
-    noteFor: (target) => noteParamsFor(target).then(note, showError),
+    newNote: (seed) => noteOnce(newNoteParams(seed)),
+    noteFor: (target) => noteParamsFor(target).then(noteOnce, showError),
     event: ({ eventId, day }) => navigation.navigate('Event', { id: eventId, day }, { pop: true }),
     eventEditor: (params) => navigation.navigate('EventEditor', params),
     calendar: (params) =>

@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecoveredPhotos } from '../features/notes/hooks/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useColors, useScheme } from '../hooks/useColors';
@@ -57,6 +58,7 @@ export default function AppNavigator() {
 
   useAppLifecycle();
   useNotificationPresses(isReady ? navigation : null);
+  useRecoveredPhotos(isReady ? navigation : null);
 
   return (
     <NavigationContainer

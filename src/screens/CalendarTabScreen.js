@@ -10,6 +10,7 @@ import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { usePreferences } from '../hooks/queries/settings';
 import { useClock } from '../hooks/useClock';
 import { captureBackButton } from '../services/device/backButton';
+import { clamp } from '../utils/clamp';
 import { clampDay, isDay } from '../utils/days';
 
 // The view and the selected day live in the address. With no day there, it is today.
@@ -39,7 +40,7 @@ export default function CalendarTabScreen({ navigation, route: { params } }) {
         view={view}
         day={day}
         weekStart={weekStart}
-        onStep={(step) => turnTo(view, Math.min(max, Math.max(min, index + step)))}
+        onStep={(step) => turnTo(view, clamp(index + step, min, max))}
         onToday={() => navigation.setParams({ view, day: today })}
         onJump={(month) => turnTo('month', month)}
       />

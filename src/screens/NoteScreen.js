@@ -22,7 +22,12 @@ export default function NoteScreen({ route: { params } }) {
   return (
     <Page className="bg-card">
       {text && context.data ? (
-        <NoteEditor id={id} text={text} seed={stored.data ? null : seed} context={context.data} />
+        <NoteEditor
+          id={id}
+          storedText={text}
+          seed={stored.data ? null : seed}
+          context={context.data}
+        />
       ) : (
         <Unavailable
           title={t('notes.note')}

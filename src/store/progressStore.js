@@ -1,6 +1,21 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 const REDRAW_MS = 80;
+
+// Android stops timers in the background, and a backup must go on there.
+function letScreenDraw() {
+  if (AppState.currentState === 'background') return undefined;
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', goOn);
+    const timer = setTimeout(goOn);
+    function goOn() {
+      subscription.remove();
+      clearTimeout(timer);
+      resolve();
+    }
+  });
+}
 
 export const useProgressStore = create(() => ({ label: null, done: 0 }));
 
@@ -13,7 +28,7 @@ export async function withProgress(label, task) {
   async function onProgress(done) {
     if (performance.now() - drawnAt < REDRAW_MS) return;
     useProgressStore.setState({ done });
-    await new Promise((resolve) => setTimeout(resolve));
+    await letScreenDraw();
     drawnAt = performance.now();
   }
   useProgressStore.setState({ label, done: 0 });

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { FIRST_DAY, LAST_DAY } from '../constants/limits';
+import { clamp } from './clamp';
 
 dayjs.extend(utc);
 
@@ -35,7 +36,7 @@ export const monthLength = (month) => monthStartNumber(month + 1) - monthStartNu
 export const dayInMonth = (month, date) =>
   fromDayNumber(monthStartNumber(month) + Math.min(date, monthLength(month)) - 1);
 
-export const clampDay = (day) => (day < FIRST_DAY ? FIRST_DAY : day > LAST_DAY ? LAST_DAY : day);
+export const clampDay = (day) => clamp(day, FIRST_DAY, LAST_DAY);
 
 /** True for a real date that the app covers. */
 export const isDay = (text) =>

@@ -91,6 +91,14 @@ class FileSystemFile extends Entry {
     this.uri = target.uri;
   }
 
+  // As on a real disk, a failure leaves the part that was written.
+  async copy(folder) {
+    const path = `${folder.path}/${this.path.split('/').pop()}`;
+    if (disk.has(path)) throw new Error(`${path} already exists`);
+    store(path, disk.get(this.path).subarray(0, 1));
+    store(path, disk.get(this.path));
+  }
+
   open() {
     const { path } = this;
     if (!this.exists) throw new Error(`${path} does not exist`);
@@ -107,12 +115,6 @@ class FileSystemDirectory extends Entry {
   create() {
     faults.step(`mkdir ${this.path}`);
     for (let path = this.path; path; path = parentOf(path)) disk.set(path, null);
-  }
-
-  createFile(name) {
-    const file = new FileSystemFile(uriOf(`${this.path}/${name}`));
-    file.create();
-    return file;
   }
 
   listAsRecords() {

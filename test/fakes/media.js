@@ -7,6 +7,7 @@ export const media = {
   reset() {
     Object.assign(this, {
       picked: [],
+      unclaimed: null,
       isCameraAllowed: true,
       document: null,
       printed: [],
@@ -31,6 +32,7 @@ export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: media.isCameraAllowed }),
   launchCameraAsync: pick,
   launchImageLibraryAsync: pick,
+  getPendingResultAsync: async () => media.unclaimed,
 };
 
 function hold(object) {

@@ -29,6 +29,10 @@ export const reminderScheduler = {
   async cancelAll() {
     this.pending = [];
   },
+  async replaceAll(notices) {
+    await this.cancelAll();
+    return this.scheduleAll(notices);
+  },
   async getPermissionStatus() {
     return this.status;
   },

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { Platform } from 'react-native';
 
 const events = new EventEmitter();
 
@@ -10,9 +11,11 @@ export const speech = {
       isOnDevice: true,
       installedLocales: ['en-GB'],
       started: [],
+      isAudioActive: false,
     });
   },
   hear: (transcript) => events.emit('result', { isFinal: false, results: [{ transcript }] }),
+  fail: (error) => events.emit('error', { error }),
 };
 
 export const nativeSpeech = {
@@ -23,7 +26,13 @@ export const nativeSpeech = {
     installedLocales: speech.installedLocales,
   }),
   requestPermissionsAsync: async () => ({ granted: speech.isAllowed }),
-  start: (options) => speech.started.push(options),
+  start(options) {
+    speech.started.push(options);
+    speech.isAudioActive = Platform.OS === 'ios';
+  },
+  setAudioSessionActiveIOS(isActive) {
+    speech.isAudioActive = isActive;
+  },
   stop: () => events.emit('end'),
   addListener(name, listener) {
     events.on(name, listener);

@@ -3,9 +3,17 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppWidth } from '../../hooks/useLayout';
+import { clamp } from '../../utils/clamp';
 
 const SWIPE_START = 16;
 const SLIDE_MS = 140;
+
+// The mouse button that ends a swipe must not press what it went down on.
+function swallowClick() {
+  const swallow = (event) => event.stopPropagation();
+  document.addEventListener('click', swallow, true);
+  setTimeout(() => document.removeEventListener('click', swallow, true));
+}
 
 /** pager-view has no web build. This one slides the current page and its two neighbours. */
 export default function Pager({ index, min, max, onIndexChange, renderPage }) {
@@ -18,18 +26,11 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
 
   useLayoutEffect(() => shift.setValue(0), [index, shift]);
 
-  // The mouse button that ends a swipe must not press what it went down on.
-  useLayoutEffect(() => {
-    if (!isSwiping) return undefined;
-    const swallow = (event) => event.stopPropagation();
-    document.addEventListener('click', swallow, true);
-    return () => document.removeEventListener('click', swallow, true);
-  }, [isSwiping]);
-
   function handleRelease({ translationX, velocityX }) {
+    swallowClick();
     const thrown = translationX + velocityX * 0.15;
     const step = Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown);
-    const next = Math.min(max, Math.max(min, index + step));
+    const next = clamp(index + step, min, max);
     const toValue = (index - next) * width;
     Animated.timing(shift, { toValue, duration: slideMs, useNativeDriver: false }).start(() => {
       setIsSwiping(false);

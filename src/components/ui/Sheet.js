@@ -2,12 +2,14 @@ import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_APP_WIDTH } from '../../constants/layout';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { cn } from '../../utils/cn';
 import Header from './Header';
 
 /** Open for as long as it is mounted. A sheet with a list in it needs `isTall`. */
 export default function Sheet({ title, action, isTall = false, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       transparent

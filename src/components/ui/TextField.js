@@ -3,11 +3,26 @@ import { useColors } from '../../hooks/useColors';
 import { cn } from '../../utils/cn';
 import FieldError from './FieldError';
 import Icon from './Icon';
+import Txt from './Txt';
 
-export default function TextField({ label, error, icon, accessory, className, ...props }) {
+/** The label is the placeholder, or with `keepsLabel` a line over the field. */
+export default function TextField({
+  label,
+  keepsLabel,
+  error,
+  icon,
+  accessory,
+  className,
+  ...props
+}) {
   const colors = useColors();
   return (
     <View>
+      {keepsLabel && (
+        <Txt aria-hidden className="px-1 pb-1 text-sm font-bold text-muted">
+          {label}
+        </Txt>
+      )}
       <View
         className={cn(
           'flex-row items-center gap-2 rounded-xl border bg-input pl-3.5',
@@ -18,7 +33,7 @@ export default function TextField({ label, error, icon, accessory, className, ..
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          placeholder={label}
+          placeholder={keepsLabel ? undefined : label}
           placeholderTextColor={colors.mutedStrong}
           className={cn(
             'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none web:placeholder-shown:text-muted-strong',

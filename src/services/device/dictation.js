@@ -5,15 +5,32 @@ import { Platform } from 'react-native';
 const ANDROID_13 = 33;
 const QUIET_ENDINGS = ['no-speech', 'speech-timeout', 'aborted', 'interrupted'];
 
-// Both systems send speech to a server unless the locale has a model on the device.
+// Android names Mandarin "cmn".
+const languageOf = (locale) => locale.split('-')[0].replace('cmn', 'zh');
+
+// Both systems send speech to a server unless the locale has a model on the device. iOS lists every
+// locale as installed, so there the module's patch refuses one that has no model.
 async function findOnDeviceLocale() {
-  const [{ languageCode, languageRegionCode, regionCode }] = getLocales();
-  const locale = `${languageCode}-${languageRegionCode ?? regionCode}`;
   if (!speech.isRecognitionAvailable() || !speech.supportsOnDeviceRecognition()) return null;
-  if (Platform.OS === 'ios') return locale;
-  if (Platform.Version < ANDROID_13) return null;
+  if (Platform.OS === 'android' && Platform.Version < ANDROID_13) return null;
+  const [{ languageCode, languageRegionCode, regionCode }] = getLocales();
   const { installedLocales } = await speech.getSupportedLocales({});
-  return installedLocales.includes(locale) ? locale : null;
+  const spoken = installedLocales.filter((locale) => languageOf(locale) === languageCode);
+  // A pair such as English in Germany has no model of its own.
+  const nearest = [languageRegionCode ?? regionCode, languageCode.toUpperCase(), 'US']
+    .map((region) => spoken.find((locale) => locale.endsWith(`-${region}`)))
+    .find(Boolean);
+  return nearest ?? spoken[0];
+}
+
+// The module leaves iOS's audio session active, which keeps the user's music paused.
+function releaseAudio() {
+  if (Platform.OS !== 'ios') return;
+  try {
+    speech.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch (error) {
+    console.error('The audio session could not be released', error);
+  }
 }
 
 /**
@@ -24,17 +41,19 @@ export async function startDictation({ onWords, onEnd }) {
   const lang = await findOnDeviceLocale();
   if (!lang || !(await speech.requestPermissionsAsync()).granted) return null;
 
-  let hasFailed = false;
+  function finish(hasFailed) {
+    subscriptions.forEach((subscription) => subscription.remove());
+    onEnd(hasFailed);
+  }
   const subscriptions = [
     speech.addListener('result', ({ results }) => {
       if (results[0]?.transcript) onWords(results[0].transcript);
     }),
-    speech.addListener('error', ({ error }) => {
-      hasFailed = !QUIET_ENDINGS.includes(error);
-    }),
+    // On iOS no end follows a failure to start.
+    speech.addListener('error', ({ error }) => QUIET_ENDINGS.includes(error) || finish(true)),
     speech.addListener('end', () => {
-      subscriptions.forEach((subscription) => subscription.remove());
-      onEnd(hasFailed);
+      finish(false);
+      releaseAudio();
     }),
   ];
   speech.start({

@@ -28,7 +28,7 @@ export async function discardTemporary(uri) {
 }
 
 export const readFile = (path) => fileAt(path).bytes();
-export const readFileAsBase64 = (path) => fileAt(path).base64();
+export const readUriAsBase64 = (uri) => new File(uri).base64();
 
 /** The size in bytes, or null if there is no such file. */
 export async function fileSize(path) {

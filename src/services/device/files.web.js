@@ -11,6 +11,8 @@ const openFile = async (path, create = false) =>
 
 const readBlob = async (path) => (await openFile(path)).getFile();
 
+const readUri = async (uri) => (await fetch(uri)).blob();
+
 const ifMissing = (fallback) => (error) => {
   if (error.name === 'NotFoundError') return fallback;
   throw error;
@@ -26,15 +28,15 @@ export const releaseUri = (uri) => URL.revokeObjectURL(uri);
 export const discardTemporary = async (uri) => releaseUri(uri);
 
 export async function adoptFile(uri, path) {
-  await writeFile(path, await (await fetch(uri)).blob());
+  await writeFile(path, await readUri(uri));
   releaseUri(uri);
 }
 
 export const readFile = async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer());
 
-export async function readFileAsBase64(path) {
+export async function readUriAsBase64(uri) {
   const reader = new FileReader();
-  reader.readAsDataURL(await readBlob(path));
+  reader.readAsDataURL(await readUri(uri));
   await new Promise((resolve, reject) => {
     reader.onload = resolve;
     reader.onerror = () => reject(reader.error);

@@ -5,6 +5,8 @@ import { UserError } from '../../utils/UserError';
 
 const JPEG_QUALITY = 0.8;
 
+const urisOf = (result) => result?.assets?.map((asset) => asset.uri) ?? [];
+
 /** Temporary addresses of the photos taken or chosen: none if the user cancelled. */
 export async function pickImages(source, limit) {
   const options = { mediaTypes: ['images'], quality: 1 };
@@ -12,7 +14,7 @@ export async function pickImages(source, limit) {
     throw new UserError(t('notes.photos.cameraDenied'));
   }
   // The system's photo picker asks for itself, photo by photo, so the app needs no library access.
-  const { assets } = await (source === 'camera'
+  const result = await (source === 'camera'
     ? ImagePicker.launchCameraAsync(options)
     : ImagePicker.launchImageLibraryAsync({
         ...options,
@@ -20,8 +22,11 @@ export async function pickImages(source, limit) {
         orderedSelection: true,
         selectionLimit: limit,
       }));
-  return assets?.map((asset) => asset.uri) ?? [];
+  return urisOf(result);
 }
+
+/** What the picker gave after Android had ended the app that opened it. */
+export const takeUnclaimedImages = async () => urisOf(await ImagePicker.getPendingResultAsync());
 
 /**
  * Writes an upright JPEG whose longest edge is at most `maxEdge`, as `{ uri, width, height }`.

@@ -5,7 +5,6 @@ import { uriIn } from './uriIn';
 
 // Android crashes on an intent of about half a million characters, so long text goes as a file.
 const MAX_INLINE_TEXT = 100_000;
-const COPY_CHUNK_BYTES = 1 << 20;
 
 // Besides the app's own folder, those that the picker, print and image libraries write to.
 const TEMPORARY_FOLDERS = ['outbox', 'Print', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -69,25 +68,17 @@ export const pickFolder = () =>
   });
 
 /** Resolves to 'saved', or in a browser, which does the writing itself, to 'downloading'. */
-export async function saveFileToFolder(file, folder, mimeType, onProgress) {
-  const copy = folder.createFile(file.name, mimeType);
-  const source = file.open('r');
+export async function saveFileToFolder(file, folder) {
   try {
-    const target = copy.open('w');
-    try {
-      for (let done = 0; done < file.size; done += COPY_CHUNK_BYTES) {
-        target.writeBytes(source.readBytes(Math.min(COPY_CHUNK_BYTES, file.size - done)));
-        await onProgress(done / file.size);
-      }
-    } finally {
-      target.close();
-    }
+    // Not through a handle: on Android the garbage collector closes a picked folder's descriptor.
+    await file.copy(folder);
   } catch (error) {
     // Half a backup must not lie there looking whole.
-    copy.delete();
+    folder
+      .list()
+      .find(({ name }) => name.endsWith(file.name))
+      ?.delete();
     throw error;
-  } finally {
-    source.close();
   }
   return 'saved';
 }

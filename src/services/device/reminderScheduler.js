@@ -93,6 +93,11 @@ async function arm(notice, type) {
   }
 }
 
+// By id: with no ids, Android resolves early and then deletes the next list's rows as well.
+async function cancel(ids) {
+  if (ids.length > 0) await notifee.cancelTriggerNotifications(ids);
+}
+
 /** One failure leaves the other notices alone. */
 async function tryEach(notices, task) {
   const failedIds = [];
@@ -131,10 +136,16 @@ export const reminderScheduler = {
     return { status, failedIds: await tryEach(notices, (notice) => arm(notice, type)) };
   },
 
-  // By id: with no ids, Android resolves early and then deletes the next list's rows as well.
-  async cancelAll() {
-    const ids = await notifee.getTriggerNotificationIds();
-    if (ids.length > 0) await notifee.cancelTriggerNotifications(ids);
+  cancelAll: async () => cancel(await notifee.getTriggerNotificationIds()),
+
+  // Android may end a background run at any step, so there the old list goes last. iOS has no
+  // room for two lists.
+  async replaceAll(notices) {
+    const oldIds = await notifee.getTriggerNotificationIds();
+    if (Platform.OS === 'ios') await cancel(oldIds);
+    const outcome = await this.scheduleAll(notices);
+    if (Platform.OS === 'android') await cancel(oldIds);
+    return outcome;
   },
 
   getPermissionStatus: async () => (await readSettings()).status,

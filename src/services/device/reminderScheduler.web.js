@@ -56,6 +56,10 @@ export const reminderScheduler = {
     waitForNext();
   },
 
+  replaceAll(notices) {
+    return this.scheduleAll(notices);
+  },
+
   getPermissionStatus: async () => readStatus(),
 
   async requestPermission() {

@@ -1,9 +1,6 @@
-/** Calls `onUnload` and has the browser ask before the tab closes. Returns the way to stop. */
-export function guardUnload(onUnload) {
-  const handleUnload = (event) => {
-    event.preventDefault();
-    onUnload?.();
-  };
+/** Has the browser ask before the tab closes, if `hasUnsaved()`. Returns the way to stop. */
+export function guardUnload(hasUnsaved) {
+  const handleUnload = (event) => hasUnsaved() && event.preventDefault();
   window.addEventListener('beforeunload', handleUnload);
   return () => window.removeEventListener('beforeunload', handleUnload);
 }

@@ -7,15 +7,15 @@ import { firstDayOf } from '../occurrences/series';
 export const fullDate = (day) => formatDay(day, 'dddd D MMMM YYYY');
 export const shortDate = (day) => formatDay(day, 'ddd D MMM YYYY');
 
-/** "13:00 to 14:00" or "all day", as in accessible names. */
-export const spokenTimes = ({ allDay, startMinute, endMinute }) =>
-  allDay
-    ? t('events.spokenAllDay')
-    : t('events.spokenTimes', { start: formatMinute(startMinute), end: formatMinute(endMinute) });
+// Looked up once: a week names hundreds of blocks.
+const SPOKEN = t('events.spoken', { returnObjects: true });
+
+const spokenTimes = ({ allDay, startMinute, endMinute }) =>
+  allDay ? SPOKEN.allDay : `${formatMinute(startMinute)} ${SPOKEN.to} ${formatMinute(endMinute)}`;
 
 /** "Vendor sync, 13:00 to 14:00". */
 export const spokenOccurrence = (occurrence) =>
-  `${occurrence.title}, ${spokenTimes(occurrence)}${occurrence.hasNotes ? t('events.spokenNotes') : ''}`;
+  `${occurrence.title}, ${spokenTimes(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
 
 export const shownTimes = ({ allDay, startMinute, endMinute }) =>
   allDay ? t('events.allDay') : `${formatMinute(startMinute)} – ${formatMinute(endMinute)}`;
@@ -48,11 +48,15 @@ export function describeInOtherZone({ start, end }, zone, shownZone) {
 
 export function describeRepeat(event) {
   const day = firstDayOf(event);
-  const rule = t(`events.rule.${event.recurrence}`, {
+  const every = t(`events.rule.${event.recurrence}`, {
     weekday: formatDay(day, 'dddd'),
     date: formatDay(day, 'D'),
     dayAndMonth: formatDay(day, 'D MMMM'),
   });
+  const rule =
+    event.recurrence === 'yearly'
+      ? t('events.ruleSince', { rule: every, year: day.slice(0, 4) })
+      : every;
   return event.recurrenceUntil
     ? t('events.ruleUntil', { rule, date: shortDate(event.recurrenceUntil) })
     : rule;

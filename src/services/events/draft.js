@@ -52,11 +52,15 @@ export function newDraft({ day, minute, timeZone, defaultReminder }) {
 export function draftOf({ occurrence, tagIds, reminderOffsets }) {
   const { event, title, allDay, start, end, firstDay, lastDay } = occurrence;
   const { timeZone, recurrence, recurrenceUntil, categoryId, location, description } = event;
+  // The times that turning "All day" off will show.
+  const usual = event.allDay
+    ? ALL_DAY_FALLBACK
+    : timesBetween(Date.parse(event.start), Date.parse(event.end), timeZone);
   return {
     title,
     allDay,
     ...(allDay
-      ? { startDay: firstDay, endDay: lastDay, ...ALL_DAY_FALLBACK }
+      ? { ...usual, startDay: firstDay, endDay: lastDay }
       : timesBetween(start, end, timeZone)),
     timeZone,
     recurrence,

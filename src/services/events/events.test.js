@@ -5,7 +5,7 @@ import { faults } from '../../../test/fakes/faults';
 import { storeRows, storedRows } from '../../../test/store';
 import { loadEventNotes } from '../notes/links';
 import { loadOccurrencesWithNotes } from '../occurrences/load';
-import { countDroppedEdits, createEvent, deleteEvent, updateEvent } from '.';
+import { createEvent, deleteEvent, previewEdit, updateEvent } from '.';
 
 // Mondays at 09:00 from 4 January, with a note on the 11th.
 const storeSeries = (fields, at = '2027-01-04T09:00') =>
@@ -82,7 +82,7 @@ describe('"All events"', () => {
     await storeSeries();
     await edit('sync', '2027-01-11', 'one', { title: 'Special' });
     const change = await editOf('sync', '2027-01-25', 'all', { recurrence: 'monthly' });
-    expect(await countDroppedEdits(change)).toBe(1);
+    expect(await previewEdit(change)).toMatchObject({ dropped: 1, undated: 1 });
     await updateEvent(change);
     expect(await shown('2027-01-01', '2027-02-28')).toEqual([
       '2027-01-25 09:00 – 10:00 sync',
@@ -96,8 +96,8 @@ describe('"All events"', () => {
       recurrenceUntil: '2027-01-12',
       title: 'Short',
     });
-    expect(await countDroppedEdits(change)).toBe(0);
-    await updateEvent(change);
+    expect(await previewEdit(change)).toMatchObject({ dropped: 0, undated: 0 });
+    expect(await updateEvent(change)).toEqual({ eventId: 'sync', day: undefined });
     expect(await january()).toHaveLength(2);
   });
 

@@ -8,7 +8,7 @@ import { linkTable, listEventLinks } from '../db/links';
 import { listReminderOffsets, setReminderOffsets } from '../db/reminders';
 import { listEventTagIds, setEventTagIds } from '../db/tags';
 import { newId } from '../device/ids';
-import { exceptionOn } from '../occurrences/find';
+import { exceptionOn, hasOccurrences } from '../occurrences/find';
 import { readOccurrence } from '../occurrences/load';
 import { isSeries, originalDayOf, originalStartOf } from '../occurrences/series';
 import { changedFields, draftDuration, draftOf, storedTimes, validateDraft } from './draft';
@@ -78,9 +78,8 @@ async function readPlan(db, { eventId, day, draft, scope }) {
   });
 }
 
-/** How many edited occurrences `updateEvent` would drop. */
-export const countDroppedEdits = (edit) =>
-  read(async (db) => (await readPlan(db, edit))?.dropped ?? 0);
+/** What `updateEvent` would store, as `planEdit` gives it, or null if nothing changed. */
+export const previewEdit = (edit) => read((db) => readPlan(db, edit));
 
 /** Takes `{ eventId, day, draft, scope }`, and gives back where that occurrence now is. */
 export const updateEvent = (edit) =>
@@ -91,7 +90,7 @@ export const updateEvent = (edit) =>
       await replaceExceptions(db, edit.eventId, plan.exceptions);
       await linkTable.put(db, plan.links);
     }
-    return { eventId: edit.eventId, day: plan?.day ?? edit.day };
+    return { eventId: edit.eventId, day: (plan ?? edit).day };
   });
 
 /** Links to what is deleted go with it. The notes stay. */
@@ -112,6 +111,9 @@ export const deleteEvent = ({ eventId, day, scope }) =>
         overrides: null,
       },
     ]);
+    // A series with no date left could never be seen or deleted again.
+    if (!hasOccurrences(event, await listExceptions(db, eventId)))
+      await eventTable.remove(db, eventId);
     for (const { id, occurrenceStart } of await listEventLinks(db, eventId)) {
       if (occurrenceStart && originalDayOf(event, occurrenceStart) === day) {
         await linkTable.remove(db, id);

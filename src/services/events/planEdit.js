@@ -1,7 +1,7 @@
 import { t } from '../../locales';
-import { isDay } from '../../utils/days';
+import { addDays, daysBetween, isDay } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
-import { exceptionOn, linkStartOf } from '../occurrences/find';
+import { exceptionOn, hasOccurrences, linkStartOf } from '../occurrences/find';
 import {
   firstDayOf,
   isSeries,
@@ -42,7 +42,8 @@ function assertStorable(event) {
 
 /**
  * What the rows become when the occurrence of `day` is edited from the draft `before` to `after`,
- * for `scope` 'one' or 'all'. `dropped` counts the edited occurrences that would cease to exist.
+ * for `scope` 'one' or 'all'. `dropped` counts the edited occurrences that would cease to exist, and
+ * `undated` the notes whose date would. `day` is where the occurrence went, if it remains.
  */
 export function planEdit({ event, exceptions, links }, { day, before, after, scope, exceptionId }) {
   const changed = changedFields(before, after);
@@ -57,10 +58,14 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
   // Under a new rule the series takes the form as it stands: that is the date the user sees.
   let slot = slotOf(event, day);
   const isMoved = Boolean(own?.overrides?.start);
-  if (isForAll && isNewRule && isMoved) slot = { ...after, duration };
+  const takesForm = isForAll && isNewRule && isMoved;
+  if (takesForm) slot = { ...after, duration };
   else if (isForAll && isRetimed) slot = shiftSlot(slot, { before, after, isMoved });
 
-  const { shifted, follow } = shiftSeries(event, day, slot, after);
+  // The other dates move by this edit alone, not by an earlier move of this one.
+  const to = takesForm ? addDays(day, daysBetween(before.startDay, after.startDay)) : slot.startDay;
+  const { shifted, follow } = shiftSeries(event, { from: day, to }, slot, after);
+  const ownDay = takesForm ? slot.startDay : follow(day);
   const keepsTimes = !isNewRule && !(isForAll && isRetimed);
   const next = {
     ...shifted,
@@ -89,7 +94,9 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
   ];
 
   function followStart(originalStart) {
-    const newDay = follow(originalDayOf(event, originalStart));
+    const oldDay = originalDayOf(event, originalStart);
+    const newDay = oldDay === day ? ownDay : follow(oldDay);
+    if (oldDay !== day && newDay === ownDay) return null;
     return newDay && isSeries(next) && isSeriesDay(next, newDay) ? newDay : null;
   }
 
@@ -110,9 +117,23 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
   });
 
   const nextLinks = links.map((link) => {
-    const newDay = link.occurrenceStart && followStart(link.occurrenceStart);
+    // The notes of an event that begins to repeat were written for its first date.
+    const start = isSeries(event) ? link.occurrenceStart : event.start;
+    const newDay = start && followStart(start);
     return { ...link, occurrenceStart: newDay ? linkStartOf(next, newDay) : null };
   });
+  const undated = links.filter(
+    (link, index) => isSeries(next) && link.occurrenceStart && !nextLinks[index].occurrenceStart,
+  ).length;
 
-  return { event: next, exceptions: nextExceptions, links: nextLinks, dropped, day: slot.startDay };
+  if (!hasOccurrences(next, nextExceptions)) throw new UserError(t('events.errors.noDates'));
+  return {
+    previous: event,
+    event: next,
+    exceptions: nextExceptions,
+    links: nextLinks,
+    dropped,
+    undated,
+    day: isSeries(next) ? (followStart(originalStartOf(event, day)) ?? undefined) : slot.startDay,
+  };
 }

@@ -5,6 +5,7 @@ import {
   dayOfMonth,
   daysBetween,
   monthLength,
+  toDayNumber,
   toMonthNumber,
 } from '../../utils/days';
 import { isoToWall, minuteOfWall } from '../../utils/zones';
@@ -21,23 +22,29 @@ export const slotOf = (event, day) => ({
 
 /** The slot after the change from `before` to `after`. Only what the user changed moves. */
 export function shiftSlot(slot, { before, after, isMoved }) {
+  // An occurrence that is put back to the series' own value rejoins it, and moves nothing else.
+  const change = (usual, from, to) => (to === usual ? 0 : to - from);
   const duration = draftDuration(after);
-  const startDay = addDays(slot.startDay, daysBetween(before.startDay, after.startDay));
+  const startDay = addDays(
+    slot.startDay,
+    change(...[slot, before, after].map((each) => toDayNumber(each.startDay))),
+  );
   if (before.allDay !== after.allDay) {
     return { allDay: after.allDay, startDay, startMinute: after.startMinute, duration };
   }
   // The times of an occurrence that alone is all-day, or alone is timed, say nothing of the rest.
   if (after.allDay !== slot.allDay) return { ...slot, startDay };
 
-  const shift = after.allDay ? 0 : after.startMinute - before.startMinute;
+  const shift = after.allDay ? 0 : change(slot.startMinute, before.startMinute, after.startMinute);
   // An unmoved occurrence differs from its slot only in a clock gap, and then the typed time holds.
   const minute = isMoved || shift === 0 ? slot.startMinute + shift : after.startMinute;
   const carriedDays = Math.floor(minute / DAY_MINUTES);
+  const stretched = slot.duration + change(slot.duration, draftDuration(before), duration);
   return {
     allDay: slot.allDay,
     startDay: addDays(startDay, carriedDays),
     startMinute: minute - carriedDays * DAY_MINUTES,
-    duration: duration === draftDuration(before) ? slot.duration : duration,
+    duration: stretched > 0 || (slot.allDay && stretched === 0) ? stretched : duration,
   };
 }
 
@@ -64,15 +71,27 @@ function carryUntil(event, shifted, nearest) {
 }
 
 /**
- * Rebuilds the series so that its occurrence of `day` falls on `slot` under the new rule.
+ * Rebuilds the series under the new rule, through `slot`, with its day `from` moved to `to`.
  * `follow(day)` gives where each old series day went, or null if it has no match.
  */
-export function shiftSeries(event, day, slot, { recurrence, recurrenceUntil }) {
-  const { follow, nearest } = createDayMap(event.recurrence, day, slot.startDay);
+export function shiftSeries(event, { from, to }, slot, { recurrence, recurrenceUntil }) {
+  // A date set years back in a yearly series is a birth date: the series starts then, and each
+  // occurrence stays in its year.
+  const isBirthDate =
+    recurrence === 'yearly' &&
+    event.recurrence === 'yearly' &&
+    toMonthNumber(from) - toMonthNumber(to) > 12;
+  const { follow, nearest } = createDayMap(
+    event.recurrence,
+    isBirthDate ? to.slice(0, 4) + from.slice(4) : from,
+    to,
+  );
   const isOnce = recurrence === 'none';
-  const startDay = isOnce
-    ? slot.startDay
-    : nextRuleDay(recurrence, slot.startDay, nearest(firstDayOf(event)));
+  const first = nearest(firstDayOf(event));
+  const startDay =
+    isOnce || isBirthDate || slot.startDay < first
+      ? slot.startDay
+      : nextRuleDay(recurrence, slot.startDay, first);
   const shifted = {
     ...event,
     ...storedTimes({ ...slot, startDay, timeZone: event.timeZone }, slot.duration),

@@ -1,6 +1,9 @@
 import { t } from '../../locales';
+import { isDay } from '../../utils/days';
 import { compareText } from '../../utils/text';
 import { UserError } from '../../utils/UserError';
+import { dayAt } from '../../utils/zones';
+import { readClock } from '../clock';
 import { read, write } from '../db/connection';
 import { eventTable } from '../db/events';
 import { listExceptions } from '../db/exceptions';
@@ -18,7 +21,8 @@ import { isSeries, originalDayOf } from '../occurrences/series';
 export async function storeLink(db, noteId, { eventId, day }) {
   const event = await eventTable.get(db, eventId);
   if (!event) return false;
-  const occurrenceStart = day ? linkStartOf(event, day) : null;
+  const exists = day && (await readOccurrence(db, { eventId, day }, readClock()));
+  const occurrenceStart = exists ? linkStartOf(event, day) : null;
   await deleteNoteLink(db, noteId);
   await linkTable.put(db, [{ id: newId(), noteId, eventId, occurrenceStart }]);
   return true;
@@ -66,12 +70,17 @@ export const loadEventNotes = ({ eventId, day }) =>
     if (!event) return groups;
     const exceptions = await listExceptions(db, eventId);
     const movedTo = new Map(exceptions.map((edit) => [edit.originalStart, edit.overrides?.start]));
+    const { zone } = readClock();
+    const shownDay = (start) => (isDay(start) ? start : dayAt(Date.parse(start), zone));
     for (const { occurrenceStart, ...note } of await listLinkedNotes(db, eventId)) {
       const noteDay = occurrenceStart && originalDayOf(event, occurrenceStart);
       if (!isSeries(event) || noteDay === day) groups.own.push(note);
       else if (!noteDay) groups.series.push(note);
       else
-        groups.others.push({ ...note, day: movedTo.get(occurrenceStart)?.slice(0, 10) ?? noteDay });
+        groups.others.push({
+          ...note,
+          day: shownDay(movedTo.get(occurrenceStart) ?? occurrenceStart),
+        });
     }
     groups.others.sort((a, b) => compareText(b.day, a.day));
     return groups;

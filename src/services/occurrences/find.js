@@ -36,6 +36,9 @@ export function findNearestOccurrence(event, exceptions, today, deviceZone) {
   return between(addDays(to, -LOOK_AHEAD_DAYS.at(-1)), to).at(-1) ?? null;
 }
 
+export const hasOccurrences = (event, exceptions) =>
+  findNearestOccurrence(event, exceptions, firstDayOf(event), event.timeZone) !== null;
+
 /** By day, all-day first, then by start, with the longer one first. */
 export const compareOccurrences = (a, b) =>
   compareText(a.firstDay, b.firstDay) ||

@@ -11,6 +11,7 @@ import {
   discardTemporary,
   fileSize,
   fileUri,
+  readUriAsBase64,
   releaseUri,
 } from '../device/files';
 import { newId } from '../device/ids';
@@ -87,4 +88,17 @@ export const loadThumbnailUri = (fileName) =>
       await adoptFile(uri, path);
     }
     return fileUri(path);
+  });
+
+/** A photo as a base64 JPEG whose longest edge is at most `maxEdge`. */
+export const loadPhotoAsBase64 = ({ fileName, width, height }, maxEdge) =>
+  withPhotoSet(async (set) => {
+    const photoUri = await fileUri(photoPath(set, fileName));
+    try {
+      if (Math.max(width, height) <= maxEdge) return await readUriAsBase64(photoUri);
+      const { uri } = await renderJpeg(photoUri, maxEdge);
+      return await readUriAsBase64(uri).finally(() => discardTemporary(uri));
+    } finally {
+      releaseUri(photoUri);
+    }
   });

@@ -20,7 +20,7 @@ let waiting = null;
  * Rebuilds the alarm list. One rebuild runs at a time, and calls that arrive meanwhile share the
  * next. It never rejects: a failure is logged, shown in Settings, and retried on the next open.
  */
-export function refreshReminders({ save, deliveredId } = {}) {
+export function refreshReminders({ save, deliveredId, isUnattended } = {}) {
   if (!waiting) {
     const request = { saves: [], deliveredIds: new Set() };
     request.done = enqueue(async () => {
@@ -37,6 +37,7 @@ export function refreshReminders({ save, deliveredId } = {}) {
   }
   if (save) waiting.saves.push(save);
   if (deliveredId) waiting.deliveredIds.add(deliveredId);
+  waiting.isUnattended ||= isUnattended;
   return waiting.done;
 }
 
@@ -86,7 +87,7 @@ async function handlePress({ id, targets: [{ eventId, day }] }, action) {
     return action !== 'snooze';
   });
   if (!isNew) return;
-  if (action === 'snooze') await refreshReminders();
+  if (action === 'snooze') await refreshReminders({ isUnattended: true });
   else reminderState.setState({ pressed: { action: action ?? 'open', eventId, day } });
   await reminderScheduler.dismiss(id);
 }
@@ -94,7 +95,7 @@ async function handlePress({ id, targets: [{ eventId, day }] }, action) {
 /** Called once as the bundle loads, because Android runs it with no screen after a delivery. */
 export const listenToReminders = () =>
   reminderScheduler.listen({
-    onDelivered: (id) => refreshReminders({ deliveredId: id }),
+    onDelivered: (id) => refreshReminders({ deliveredId: id, isUnattended: true }),
     onPress: handlePress,
   });
 

@@ -12,18 +12,21 @@ const FIRST_STEP_MS = 4 * DAY_MS;
 const LONGEST_STEP_MS = 366 * DAY_MS;
 const END_OF_TIME = Date.parse(LAST_DAY) + 2 * DAY_MS;
 
+export const fireTimeOf = ({ allDay, start, firstDay }, offset, zone) =>
+  allDay
+    ? wallToInstant(toWall(firstDay, ALL_DAY_MINUTE - offset), zone)
+    : start - offset * MINUTE_MS;
+
 /**
  * One reminder of one occurrence. Its `key` survives rebuilds and travel, and changes when the
  * occurrence moves, so it tells whether this very alert was given already.
  */
 export function alarmFor(occurrence, reminder, zone) {
-  const { event, day, allDay, start, firstDay } = occurrence;
+  const { event, day, start, firstDay } = occurrence;
   const offset = reminder.offsetMinutes;
   return {
     key: `${offset}/${day}/${start ?? firstDay}/${event.id}`,
-    fireAt: allDay
-      ? wallToInstant(toWall(firstDay, ALL_DAY_MINUTE - offset), zone)
-      : start - offset * MINUTE_MS,
+    fireAt: fireTimeOf(occurrence, offset, zone),
     occurrence,
     reminder,
   };

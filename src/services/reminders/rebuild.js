@@ -56,8 +56,9 @@ const toRecord = ({ key, occurrence, reminder, fireAt }, notice) => ({
 /**
  * Replaces the pending notifications with the current plan. `saves` are the events just saved, and
  * `deliveredIds` the notifications that the system has reported, but may still list as pending.
+ * `isUnattended` marks a run that a notification started, perhaps with the app closed.
  */
-export async function rebuildAlarms({ saves, deliveredIds }) {
+export async function rebuildAlarms({ saves, deliveredIds, isUnattended }) {
   const clock = readClock();
   const { now, zone } = clock;
   const pending = (await reminderScheduler.listPending()).filter(({ id }) => !deliveredIds.has(id));
@@ -97,8 +98,9 @@ export async function rebuildAlarms({ saves, deliveredIds }) {
   ].map((notice) => ({ ...notice, previousId: pendingIds.get(notice.targets[0].key) }));
 
   const shown = await reminderScheduler.showAll(dueNow);
-  await reminderScheduler.cancelAll();
-  const { failedIds } = await reminderScheduler.scheduleAll(notices);
+  const { failedIds } = await (isUnattended
+    ? reminderScheduler.replaceAll(notices)
+    : reminderScheduler.cancelAll().then(() => reminderScheduler.scheduleAll(notices)));
 
   const isSet = (notice) => !failedIds.includes(notice.id);
   for (const { targets, fireAt } of notices.filter(isSet)) {

@@ -5,12 +5,15 @@ import { listNotePhotos } from '../db/attachments';
 import { categoryTable } from '../db/categories';
 import { read } from '../db/connection';
 import { noteTable } from '../db/notes';
-import { readFileAsBase64 } from '../device/files';
 import { shareText } from '../device/outbox';
 import { describeNoteLink } from '../notes/links';
-import { photoPath, withPhotoSet } from '../photos/store';
+import { loadPhotoAsBase64 } from '../photos';
 import { fileNameFor } from './fileName';
 import { noteHtml } from './noteHtml';
+
+// Android's printer drops a page with more than about 11 MB of photos, so all of a PDF's photos
+// share the pixels of one square this wide. Twenty still print at about 140 dpi.
+const SHARED_EDGE = 4096;
 
 async function loadWholeNote(id) {
   const note = await read(async (db) => {
@@ -37,13 +40,12 @@ export const noteAsText = ({ title, link, body }) =>
 
 async function buildPdf(note, onProgress) {
   const photos = [];
-  await withPhotoSet(async (set) => {
-    for (const { fileName } of note.photos) {
-      // The last share of the bar is the printing itself.
-      await onProgress(photos.length / (note.photos.length + 1));
-      photos.push(await readFileAsBase64(photoPath(set, fileName)));
-    }
-  });
+  const maxEdge = Math.floor(SHARED_EDGE / Math.sqrt(note.photos.length));
+  for (const photo of note.photos) {
+    // The last share of the bar is the printing itself.
+    await onProgress(photos.length / (note.photos.length + 1));
+    photos.push(await loadPhotoAsBase64(photo, maxEdge));
+  }
   await onProgress(photos.length / (photos.length + 1));
   const { preparePdf } = await import('../device/print');
   return preparePdf(noteHtml(note, photos), fileNameFor(note.title, 'pdf'));

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
+import MonthTitleButton from '../../../components/domain/MonthTitleButton';
 import MonthYearPicker from '../../../components/domain/MonthYearPicker';
-import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import Sheet from '../../../components/ui/Sheet';
 import Tap from '../../../components/ui/Tap';
@@ -27,20 +27,11 @@ export default function CalendarToolbar({ view, day, weekStart, onStep, onToday,
   return (
     <View className="min-h-14 flex-row items-center pl-4 pr-1">
       <View className="flex-1 flex-row">
-        <Tap
-          aria-label={t('calendar.jumpFrom', { title })}
-          className="shrink flex-row items-center gap-1"
+        <MonthTitleButton
+          title={title}
+          textClassName="text-xl font-extrabold"
           onPress={() => setIsJumping(true)}
-        >
-          <Txt
-            numberOfLines={1}
-            maxFontSizeMultiplier={DENSE_FONT_SCALE}
-            className="shrink text-xl font-extrabold"
-          >
-            {title}
-          </Txt>
-          <Icon name="chevron-down" size={16} />
-        </Tap>
+        />
       </View>
       <Tap className="px-1" onPress={onToday}>
         <View className="rounded-full bg-accent-tint px-3 py-1.5">

@@ -1,11 +1,13 @@
+/** @jsxImportSource react */
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { themedSheets } from '../../../hooks/useColors';
+import { t } from '../../../locales';
 import { fullDate } from '../../../services/events/describe';
 import { occurrenceKey } from '../../../services/occurrences/find';
 import { blockFrame, slotAt } from '../utils/timelineGeometry';
 import EventBlock from './EventBlock';
+import GridButton from './GridButton';
 import NowLine from './NowLine';
 
 export default function DayColumn({
@@ -19,7 +21,6 @@ export default function DayColumn({
   onPressEvent,
   onPressMore,
 }) {
-  const { t } = useTranslation();
   const styles = SHEETS[scheme];
   const touchedY = useRef(undefined);
 
@@ -34,8 +35,7 @@ export default function DayColumn({
 
   return (
     <View style={styles.column}>
-      <Pressable
-        role="button"
+      <GridButton
         aria-label={t('calendar.addOn', { date: fullDate(day) })}
         style={styles.slots}
         onPressIn={({ nativeEvent }) => {
@@ -45,9 +45,8 @@ export default function DayColumn({
       />
       {blocks.map(({ occurrence, hidden, ...block }) =>
         hidden ? (
-          <Pressable
+          <GridButton
             key={`more/${block.top}`}
-            role="button"
             aria-label={t('calendar.moreEvents', { count: hidden.length })}
             style={[styles.more, blockFrame(block, geometry)]}
             onPress={() => onPressMore({ day, occurrences: hidden })}
@@ -55,7 +54,7 @@ export default function DayColumn({
             <Text allowFontScaling={false} style={styles.moreText}>
               +{hidden.length}
             </Text>
-          </Pressable>
+          </GridButton>
         ) : (
           <EventBlock
             key={occurrenceKey(occurrence)}

@@ -1,4 +1,5 @@
-import { Pressable, Text, View } from 'react-native';
+/** @jsxImportSource react */
+import { Text, View } from 'react-native';
 import { weekdayTone } from '../../../components/domain/WeekdayLabels';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets, useColors, useScheme } from '../../../hooks/useColors';
@@ -6,6 +7,7 @@ import { fullDate } from '../../../services/events/describe';
 import { dayOfMonth, weekdayOf } from '../../../utils/days';
 import { SHORT_WEEKDAYS } from '../../../utils/monthWeeks';
 import { dayNumberStyles } from '../utils/dayNumberStyles';
+import GridButton from './GridButton';
 
 /** A week's dates. Over the week view they head its columns, and over the day view they pick. */
 export default function DayHeadings({ days, today, selectedDay, indent = 0, onPress }) {
@@ -14,9 +16,8 @@ export default function DayHeadings({ days, today, selectedDay, indent = 0, onPr
   return (
     <View style={[styles.row, { paddingLeft: indent }]}>
       {days.map((day) => (
-        <Pressable
+        <GridButton
           key={day}
-          role="button"
           aria-label={fullDate(day)}
           aria-current={day === today ? 'date' : undefined}
           style={styles.heading}
@@ -36,7 +37,7 @@ export default function DayHeadings({ days, today, selectedDay, indent = 0, onPr
           >
             {dayOfMonth(day)}
           </Text>
-        </Pressable>
+        </GridButton>
       ))}
     </View>
   );

@@ -1,8 +1,11 @@
-import { Pressable, Text } from 'react-native';
+/** @jsxImportSource react */
+import { Text } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
 import { shownTimes, spokenOccurrence } from '../../../services/events/describe';
+import { colorStyles } from '../utils/colorStyles';
+import GridButton from './GridButton';
 
 const ROOMY_WIDTH = 90;
 // Narrower than this, wrapping would break every word into scraps.
@@ -19,14 +22,13 @@ export default function EventBlock({ occurrence, frame, color, scale, scheme, on
   // In a narrow block the mark takes the last line, or the end of the only one.
   const markLines = hasNotes && !isRoomy && lines > 1 ? 1 : 0;
   return (
-    <Pressable
-      role="button"
+    <GridButton
       aria-label={spokenOccurrence(occurrence)}
       style={[
         isRoomy ? styles.roomyBlock : styles.block,
         hasNotes && !markLines && styles.beforeMark,
+        colorStyles(color)[scheme],
         frame,
-        { backgroundColor: `${color}${scheme === 'dark' ? '55' : '2E'}`, borderLeftColor: color },
       ]}
       onPress={() => onPress(occurrence)}
     >
@@ -50,7 +52,7 @@ export default function EventBlock({ occurrence, frame, color, scale, scheme, on
           <Icon name="document-text" size={isRoomy ? 13 : 10} color="mutedStrong" />
         </Text>
       )}
-    </Pressable>
+    </GridButton>
   );
 }
 

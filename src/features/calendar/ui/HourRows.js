@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { StyleSheet, Text, View } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets, useScheme } from '../../../hooks/useColors';

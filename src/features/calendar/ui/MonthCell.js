@@ -1,9 +1,12 @@
+/** @jsxImportSource react */
 import { memo } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
 import { dayOfMonth } from '../../../utils/days';
+import { colorStyles } from '../utils/colorStyles';
 import { dayNumberStyles } from '../utils/dayNumberStyles';
+import GridButton from './GridButton';
 
 const MAX_DOTS = 3;
 
@@ -12,8 +15,7 @@ function MonthCell({ day, name, colors, isToday, isSelected, scheme, onPress }) 
   const styles = SHEETS[scheme];
   const dots = colors ? colors.split(',') : [];
   return (
-    <Pressable
-      role="button"
+    <GridButton
       aria-label={name}
       aria-current={isToday ? 'date' : undefined}
       style={styles.cell}
@@ -28,7 +30,7 @@ function MonthCell({ day, name, colors, isToday, isSelected, scheme, onPress }) 
       {dots.length > 0 && (
         <View style={styles.dots}>
           {dots.slice(0, MAX_DOTS).map((color) => (
-            <View key={color} style={[styles.dot, { backgroundColor: color }]} />
+            <View key={color} style={colorStyles(color).dot} />
           ))}
           {dots.length > MAX_DOTS && (
             <Text allowFontScaling={false} style={styles.more}>
@@ -37,7 +39,7 @@ function MonthCell({ day, name, colors, isToday, isSelected, scheme, onPress }) 
           )}
         </View>
       )}
-    </Pressable>
+    </GridButton>
   );
 }
 
@@ -47,6 +49,5 @@ const SHEETS = themedSheets((colors) => ({
   cell: { flex: 1, alignItems: 'center', paddingTop: 3 },
   ...dayNumberStyles(colors),
   dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
   more: { fontSize: 10, lineHeight: 10, fontWeight: '700', color: colors.muted },
 }));

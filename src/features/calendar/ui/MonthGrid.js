@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { themedSheets, useScheme } from '../../../hooks/useColors';

@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Sheet from '../../../components/ui/Sheet';
 import { useScheme } from '../../../hooks/useColors';
 import { useAppWidth, useTabBarClearance } from '../../../hooks/useLayout';
-import { readClock } from '../../../services/clock';
 import { shortDate } from '../../../services/events/describe';
+import { lastTick } from '../../../store/clockStore';
 import { DAY_MINUTES, listDays } from '../../../utils/days';
 import { minuteAt } from '../../../utils/zones';
 import { useTimelineDrag } from '../hooks/useTimelineDrag';
@@ -21,7 +21,7 @@ import ScheduleList from './ScheduleList';
 const NOTHING = [];
 
 function nowMinuteOn(days) {
-  const { now, zone, today } = readClock();
+  const { now, zone, today } = lastTick();
   return days.includes(today) ? minuteAt(now, zone) : null;
 }
 

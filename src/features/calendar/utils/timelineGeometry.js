@@ -1,4 +1,5 @@
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { clamp } from '../../../utils/clamp';
 import { DAY_MINUTES } from '../../../utils/days';
 
 const HOUR_HEIGHT = 60;
@@ -8,7 +9,7 @@ const SLOT_MINUTES = 30;
 
 /** Sizes for a timeline of `dayCount` columns. Hours grow with the system's text size. */
 export function measureTimeline(width, dayCount, fontScale) {
-  const scale = Math.min(Math.max(fontScale, 1), DENSE_FONT_SCALE);
+  const scale = clamp(fontScale, 1, DENSE_FONT_SCALE);
   const gutter = GUTTER_WIDTH * scale;
   const dayWidth = (width - gutter) / dayCount;
   return {
@@ -27,13 +28,11 @@ export function blockFrame({ top, bottom, column, columns }, { dayWidth, minuteH
   const width = (dayWidth - 2) / columns;
   return {
     top: top * minuteHeight + 1,
-    height: (bottom - top) * minuteHeight - 1,
+    height: (bottom - top) * minuteHeight - 2,
     left: 1 + column * width,
     width: width - 1,
   };
 }
-
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export const slotAt = (y, { minuteHeight }) =>
   clamp(Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES, 0, DAY_MINUTES - SLOT_MINUTES);
@@ -45,7 +44,7 @@ export function pickUp({ x, y }, blocksByDay, geometry) {
   const inDay = x - gutter - dayIndex * dayWidth;
   const block = blocksByDay[dayIndex].find((each) => {
     const { top, height, left, width } = blockFrame(each, geometry);
-    return y >= top - 1 && y <= top + height && inDay >= left - 1 && inDay <= left + width + 1;
+    return y >= top - 1 && y <= top + height + 1 && inDay >= left - 1 && inDay <= left + width + 1;
   });
   if (block?.hidden) return null;
   const top = block?.top ?? slotAt(y, geometry);

@@ -43,7 +43,7 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
     navigate();
   }
 
-  useEffect(() => (isChanged ? guardUnload() : undefined), [isChanged]);
+  useEffect(() => guardUnload(() => isChanged), [isChanged]);
   usePreventRemove(isChanged, async ({ data }) => {
     const mayLeave =
       isLeaving.current ||

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import MonthTitleButton from '../../../components/domain/MonthTitleButton';
 import MonthYearPicker from '../../../components/domain/MonthYearPicker';
 import WeekdayLabels from '../../../components/domain/WeekdayLabels';
-import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
@@ -28,14 +28,7 @@ export default function DayGridPicker({ day, onPick }) {
   return (
     <View className="px-2 pb-2">
       <View className="flex-row items-center justify-between pl-2">
-        <Tap
-          aria-label={t('calendar.jumpFrom', { title })}
-          className="mr-auto flex-row items-center gap-1"
-          onPress={() => setIsJumping(true)}
-        >
-          <Txt className="font-bold">{title}</Txt>
-          <Icon name="chevron-down" size={16} />
-        </Tap>
+        <MonthTitleButton title={title} onPress={() => setIsJumping(true)} />
         <IconButton
           icon="chevron-back"
           label={t('calendar.previous.month')}

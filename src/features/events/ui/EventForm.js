@@ -23,7 +23,13 @@ export default function EventForm({ initial, occurrence }) {
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
   const [openName, setOpenName] = useState(null);
-  const picker = { openName, onOpen: setOpenName };
+  // While the open picker holds text that is no time, it shows why and Save waits.
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  function handleOpen(name) {
+    setIsUnreadable(false);
+    setOpenName(name);
+  }
+  const picker = { openName, onOpen: handleOpen, onUnreadable: setIsUnreadable };
 
   function showFirstError({ description, ...nearTheTop }) {
     setOpenName(null);
@@ -40,6 +46,7 @@ export default function EventForm({ initial, occurrence }) {
     change((now) => ({ ...now, [field]: toggled(now[field], item) }));
   const textProps = (field) => ({
     label: t(`events.fields.${field}`),
+    keepsLabel: true,
     value: draft[field],
     error: errors[field],
     onChangeText: (text) => change({ [field]: text }),
@@ -48,7 +55,11 @@ export default function EventForm({ initial, occurrence }) {
   return (
     <>
       <Header title={t(occurrence ? 'events.edit' : 'events.new')} onClose={navigation.goBack}>
-        <Button look="plain" label={t('common.save')} onPress={save} />
+        <Button
+          look="plain"
+          label={t('common.save')}
+          onPress={() => (isUnreadable && !draft.allDay) || save()}
+        />
       </Header>
       <KeyboardAwareScrollView
         ref={scroller}
@@ -67,11 +78,7 @@ export default function EventForm({ initial, occurrence }) {
           change={change}
           picker={picker}
         />
-        <ReminderFields
-          offsets={draft.reminderOffsets}
-          allDay={draft.allDay}
-          onToggle={toggleIn('reminderOffsets')}
-        />
+        <ReminderFields draft={draft} onToggle={toggleIn('reminderOffsets')} />
         <ChipGroup label={t('events.fields.categoryId')}>
           <LabelChips
             kind="event"

@@ -4,10 +4,29 @@ import CustomOffsetSheet from '../../../components/domain/CustomOffsetSheet';
 import Chip from '../../../components/ui/Chip';
 import ChipGroup from '../../../components/ui/ChipGroup';
 import Txt from '../../../components/ui/Txt';
+import { useClock, useNow } from '../../../hooks/useClock';
 import { describeOffset, offsetChoices } from '../../../services/events/describe';
+import { draftInstants } from '../../../services/events/draft';
+import { fireTimeOf } from '../../../services/reminders/plan';
+import { MINUTE_MS } from '../../../utils/days';
 
-export default function ReminderFields({ offsets, allDay, onToggle }) {
+// Ten minutes before an event, the usual reminder of fifteen would silently never come.
+function isTooLateToRemind(draft, now, zone) {
+  const { recurrence, allDay, startDay, reminderOffsets } = draft;
+  const occurrence = { allDay, firstDay: startDay, ...draftInstants(draft) };
+  const isPast = (offset) => fireTimeOf(occurrence, offset, zone) < now - MINUTE_MS;
+  return (
+    recurrence === 'none' &&
+    !isPast(0) &&
+    reminderOffsets.length > 0 &&
+    reminderOffsets.every(isPast)
+  );
+}
+
+export default function ReminderFields({ draft, onToggle }) {
   const { t } = useTranslation();
+  const { reminderOffsets: offsets, allDay } = draft;
+  const isTooLate = isTooLateToRemind(draft, useNow(), useClock().zone);
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
@@ -23,6 +42,9 @@ export default function ReminderFields({ offsets, allDay, onToggle }) {
         ))}
         <Chip icon="add" label={t('events.custom.open')} onPress={() => setIsAdding(true)} />
       </ChipGroup>
+      {isTooLate && (
+        <Txt className="px-4 text-[13px] text-warning">{t('events.reminderPassed')}</Txt>
+      )}
       {allDay && offsets.length > 0 && (
         <Txt className="px-4 text-[13px] text-muted">{t('events.allDayReminders')}</Txt>
       )}

@@ -12,15 +12,19 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour * 60);
 const MINUTES = Array.from({ length: 12 }, (_, step) => step * 5);
 
 /** A time, typed or tapped. */
-export default function TimeGridPicker({ minute, onChange, onDone }) {
+export default function TimeGridPicker({ minute, onChange, onUnreadable, onDone }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
+  const [minuteBefore, setMinuteBefore] = useState(minute);
+  const isUnreadable = Boolean(typed) && parseClockTime(typed) === null;
   const hourStart = minute - (minute % 60);
 
   function handleType(text) {
     setTyped(text);
     const parsed = parseClockTime(text);
-    if (parsed !== null) onChange(parsed);
+    onUnreadable(text !== '' && parsed === null);
+    // "1475" passes through "147", which must not stay behind as 01:47.
+    onChange(parsed ?? minuteBefore);
   }
 
   const renderCell = (value, text) => (
@@ -30,6 +34,8 @@ export default function TimeGridPicker({ minute, onChange, onDone }) {
       className={cn('w-1/6 items-center rounded-lg', value === minute && 'bg-accent')}
       onPress={() => {
         setTyped(null);
+        setMinuteBefore(value);
+        onUnreadable(false);
         onChange(value);
       }}
     >
@@ -44,9 +50,9 @@ export default function TimeGridPicker({ minute, onChange, onDone }) {
         icon="time-outline"
         label={t('events.time')}
         value={typed ?? formatMinute(minute)}
-        error={typed && parseClockTime(typed) === null ? t('events.errors.time') : null}
+        error={isUnreadable ? t('events.errors.time') : null}
         onChangeText={handleType}
-        onSubmitEditing={onDone}
+        onSubmitEditing={isUnreadable ? undefined : onDone}
       />
       <View role="group" aria-label={t('events.hour')} className="flex-row flex-wrap">
         {HOURS.map((hour) => renderCell(hour + (minute % 60), formatMinute(hour).slice(0, 2)))}

@@ -2,9 +2,16 @@ import DayGridPicker from './DayGridPicker';
 import TimeGridPicker from './TimeGridPicker';
 
 /** datetimepicker has no web build. */
-export default function WallPicker({ mode, value, onChange, onClose }) {
+export default function WallPicker({ mode, value, onChange, onUnreadable, onClose }) {
   if (mode === 'time')
-    return <TimeGridPicker minute={value} onChange={onChange} onDone={onClose} />;
+    return (
+      <TimeGridPicker
+        minute={value}
+        onChange={onChange}
+        onUnreadable={onUnreadable}
+        onDone={onClose}
+      />
+    );
   return (
     <DayGridPicker
       day={value}

@@ -11,7 +11,7 @@ import WallPicker from './WallPicker';
  * A row of date and time chips, each `{ name, mode, value, onChange }`. The chip whose name is
  * `openName` has its picker under the row.
  */
-export default function WhenRow({ label, chips, error, openName, onOpen }) {
+export default function WhenRow({ label, chips, error, openName, onOpen, onUnreadable }) {
   const openChip = chips.find((chip) => chip.name === openName);
   return (
     <View>
@@ -45,7 +45,14 @@ export default function WhenRow({ label, chips, error, openName, onOpen }) {
         </View>
         <FieldError message={error} className="pb-2 pt-0" />
       </View>
-      {openChip && <WallPicker key={openName} {...openChip} onClose={() => onOpen(null)} />}
+      {openChip && (
+        <WallPicker
+          key={openName}
+          {...openChip}
+          onUnreadable={onUnreadable}
+          onClose={() => onOpen(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,40 +1,70 @@
 import { ask } from '../../../components/ui/dialog';
 import { saveEvent } from '../../../hooks/queries/events';
 import { t } from '../../../locales';
-import { countDroppedEdits } from '../../../services/events';
+import { previewEdit } from '../../../services/events';
+import { shortDate, shownTimes } from '../../../services/events/describe';
+import { draftDuration } from '../../../services/events/draft';
 import { seriesWideChanges } from '../../../services/events/planEdit';
+import { slotOf } from '../../../services/events/shiftSeries';
+import { firstDayOf } from '../../../services/occurrences/series';
+import { MINUTE_MS } from '../../../utils/days';
 import { askScope } from './askScope';
 
-function chooseScope(before, draft) {
+const joinSentences = (sentences) => sentences.filter(Boolean).join(' ') || undefined;
+
+const timesOf = ({ allDay, startMinute }, duration) =>
+  shownTimes({ allDay, startMinute, endMinute: startMinute + duration / MINUTE_MS });
+
+// From a date that has its own times, the rest shift to times that the form does not show.
+async function describeOtherDates(edit) {
+  // Whatever is wrong with that choice is reported if the user makes it.
+  const plan = await previewEdit({ ...edit, scope: 'all' }).catch(() => null);
+  if (!plan) return null;
+  const timesOfSeries = (event) => timesOf(slotOf(event), slotOf(event).duration);
+  const times = timesOfSeries(plan.event);
+  const isKnown = [timesOfSeries(plan.previous), timesOf(edit.draft, draftDuration(edit.draft))];
+  return !isKnown.includes(times) && t('events.scope.otherDates', { times });
+}
+
+async function chooseScope(before, edit) {
   // An event that stops repeating has no other occurrences to leave alone.
-  if (before.recurrence === 'none' || draft.recurrence === 'none') return 'all';
-  const shared = seriesWideChanges(before, draft).map((field) => t(`events.fields.${field}`));
+  if (before.recurrence === 'none' || edit.draft.recurrence === 'none') return 'all';
+  const shared = seriesWideChanges(before, edit.draft).map((field) => t(`events.fields.${field}`));
   return askScope({
     title: t('events.scope.editTitle'),
-    message:
-      shared.length > 0 ? t('events.scope.shared', { fields: shared.join(', ') }) : undefined,
+    message: joinSentences([
+      shared.length > 0 && t('events.scope.shared', { fields: shared.join(', ') }),
+      await describeOtherDates(edit),
+    ]),
+  });
+}
+
+/** Resolves to whether the user accepts what a series would lose. */
+async function confirmLosses({ previous, event, dropped, undated }) {
+  const endsSeries = event.recurrence === 'none';
+  const startsLater =
+    !endsSeries &&
+    event.recurrence !== previous.recurrence &&
+    firstDayOf(event) > firstDayOf(previous);
+  const message = joinSentences([
+    endsSeries && t('events.drop.endMessage'),
+    startsLater && t('events.drop.startsLater', { date: shortDate(firstDayOf(event)) }),
+    dropped > 0 && t('events.drop.message', { count: dropped }),
+    undated > 0 && t('events.drop.undated', { count: undated }),
+  ]);
+  if (!message) return true;
+  return ask({
+    title: t(endsSeries ? 'events.drop.endTitle' : 'events.drop.title'),
+    message,
+    choices: [{ label: t('events.drop.confirm'), isDestructive: true }],
   });
 }
 
 /** Asks what it must, then saves. Resolves to the occurrence's new target, or null if cancelled. */
 export async function commitEdit(target, before, draft) {
-  const scope = await chooseScope(before, draft);
+  const scope = await chooseScope(before, { ...target, draft });
   if (!scope) return null;
   const edit = { ...target, draft, scope };
-  const count = before.recurrence === 'none' ? 0 : await countDroppedEdits(edit);
-  const endsSeries = before.recurrence !== 'none' && draft.recurrence === 'none';
-  if (count > 0 || endsSeries) {
-    const isConfirmed = await ask({
-      title: t(endsSeries ? 'events.drop.endTitle' : 'events.drop.title', { count }),
-      message: [
-        endsSeries && t('events.drop.endMessage'),
-        count > 0 && t('events.drop.message', { count }),
-      ]
-        .filter(Boolean)
-        .join(' '),
-      choices: [{ label: t('events.drop.confirm'), isDestructive: true }],
-    });
-    if (!isConfirmed) return null;
-  }
-  return saveEvent(edit);
+  const plan = before.recurrence !== 'none' && (await previewEdit(edit));
+  return !plan || (await confirmLosses(plan)) ? saveEvent(edit) : null;
 }

@@ -5,12 +5,10 @@ import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
-import { useOpen } from '../../../hooks/useOpen';
 import EventPickerSheet from './EventPickerSheet';
 
-export default function LinkedEventRow({ link, onChange }) {
+export default function LinkedEventRow({ link, onOpen, onChange }) {
   const { t } = useTranslation();
-  const open = useOpen();
   const [isPicking, setIsPicking] = useState(false);
 
   return (
@@ -18,7 +16,7 @@ export default function LinkedEventRow({ link, onChange }) {
       <Tap
         aria-label={`${t('notes.link.row')}, ${link ? `${link.title}, ${link.when}` : t('notes.link.choose')}`}
         className="flex-1 flex-row items-center gap-2.5 py-1.5 pl-3"
-        onPress={() => (link ? open.event(link) : setIsPicking(true))}
+        onPress={() => (link ? onOpen() : setIsPicking(true))}
       >
         <Icon name={link ? 'calendar' : 'calendar-outline'} color={link ? 'link' : 'mutedStrong'} />
         <View className="flex-1">

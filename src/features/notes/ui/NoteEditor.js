@@ -1,33 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setLink } from '../../../hooks/queries/notes';
 import { useColors } from '../../../hooks/useColors';
+import { useOpen } from '../../../hooks/useOpen';
 import { useNoteSession } from '../hooks/useNoteSession';
 import LinkedEventRow from './LinkedEventRow';
 import NoteBodyInput from './NoteBodyInput';
 import NoteHeader from './NoteHeader';
 import NoteToolbar from './NoteToolbar';
 import PhotoStrip from './PhotoStrip';
-import SaveGuard from './SaveGuard';
+import SaveFailedBanner from './SaveFailedBanner';
 import WholeSeriesSwitch from './WholeSeriesSwitch';
 
-/** `text` is read once. `context` is what lies around it: pin, category, link and photos. */
+/** `storedText` is read once. `context` is what lies around it: pin, category, link and photos. */
 export default function NoteEditor({
   id,
-  text,
+  storedText,
   seed,
   context: { pinned, categoryId, link, photos },
 }) {
   const { t } = useTranslation();
   const { muted } = useColors();
   const { bottom } = useSafeAreaInsets();
-  const session = useNoteSession(id, text, seed, useNavigation());
+  const session = useNoteSession(id, storedText, seed);
+  const [text] = useState(session.autosave.currentText);
+  const open = useOpen();
   const body = useRef(null);
   const handleLink = (target) => session.withStored(() => setLink(id, target));
+  // Stored first, so that the link follows if the event is moved from there.
+  const handleOpenEvent = () => session.withStored(async () => open.event(link));
 
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
@@ -39,7 +43,7 @@ export default function NoteEditor({
     >
       <View className="flex-1" style={{ paddingBottom: bottom }}>
         <NoteHeader session={session} pinned={pinned} />
-        <SaveGuard autosave={session.autosave} />
+        <SaveFailedBanner autosave={session.autosave} />
         <TextInput
           aria-label={t('notes.title')}
           placeholder={t('notes.title')}
@@ -51,7 +55,7 @@ export default function NoteEditor({
           onChangeText={(title) => session.autosave.change({ title })}
           onSubmitEditing={() => body.current.focus()}
         />
-        <LinkedEventRow link={link} onChange={handleLink} />
+        <LinkedEventRow link={link} onOpen={handleOpenEvent} onChange={handleLink} />
         {link?.isSeries && (
           <WholeSeriesSwitch key={link.eventId} link={link} onChange={handleLink} />
         )}

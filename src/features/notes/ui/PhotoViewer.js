@@ -3,11 +3,13 @@ import { Image, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../components/ui/IconButton';
 import Txt from '../../../components/ui/Txt';
+import { useCloseOnBlur } from '../../../hooks/useCloseOnBlur';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
 
 export default function PhotoViewer({ photos, index, onShow, onRemove, onClose }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   const { uri, hasFailed } = usePhotoUri(photos[index].fileName, false);
   const name = t('notes.photos.named', { number: index + 1, count: photos.length });
   const step = (by) => onShow((index + by + photos.length) % photos.length);

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import OccurrenceRow from '../../../components/domain/OccurrenceRow';
+import Button from '../../../components/ui/Button';
 import IconButton from '../../../components/ui/IconButton';
 import ReadError from '../../../components/ui/ReadError';
 import Txt from '../../../components/ui/Txt';
@@ -11,6 +13,18 @@ import { useOpen } from '../../../hooks/useOpen';
 import { compareOnDay, occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { formatDay } from '../../../utils/days';
 
+// A longer list would push every note off the screen.
+const MAX_UNFOLDED = 8;
+const FOLDED_ROWS = 6;
+
+/** What is all-day, on now or next. Finished events stay only to fill the rows. */
+function foldSchedule(occurrences, now) {
+  const isOver = ({ allDay, end }) => !allDay && end <= now;
+  const ahead = occurrences.filter((each) => !isOver(each));
+  const kept = [...ahead, ...occurrences.filter(isOver).reverse()].slice(0, FOLDED_ROWS);
+  return occurrences.filter((each) => kept.includes(each));
+}
+
 export default function TodayCard() {
   const { t } = useTranslation();
   const open = useOpen();
@@ -19,6 +33,9 @@ export default function TodayCard() {
   const colorOf = useEventColors();
   const schedule = useOccurrences(today, today, { withNotes: true });
   const occurrences = schedule.data && [...schedule.data].sort(compareOnDay);
+  const [isOpen, setIsOpen] = useState(false);
+  const canFold = occurrences?.length > MAX_UNFOLDED;
+  const shown = canFold && !isOpen ? foldSchedule(occurrences, now) : occurrences;
 
   return (
     <View
@@ -36,7 +53,7 @@ export default function TodayCard() {
       {occurrences?.length === 0 && (
         <Txt className="text-sm text-muted">{t('notes.nothingToday')}</Txt>
       )}
-      {occurrences?.map((occurrence) => (
+      {shown?.map((occurrence) => (
         <OccurrenceRow
           key={occurrenceKey(occurrence)}
           occurrence={occurrence}
@@ -54,6 +71,15 @@ export default function TodayCard() {
           />
         </OccurrenceRow>
       ))}
+      {canFold && (
+        <Button
+          look="plain"
+          aria-expanded={isOpen}
+          label={isOpen ? t('notes.showFewer') : t('notes.showAll', { count: occurrences.length })}
+          className="-mb-2"
+          onPress={() => setIsOpen(!isOpen)}
+        />
+      )}
     </View>
   );
 }

@@ -8,13 +8,15 @@ import { reminderState } from '../../../services/reminders/state';
 import { showError, showToast } from '../../../store/toast';
 
 async function followPress(open, { action, ...target }) {
-  if (!(await loadEventDetail(target, readClock()))) {
-    open.calendar({ view: 'day', day: target.day });
-    showToast('info', t('events.gone'));
-  } else if (action === 'notes') {
-    await open.noteFor(target);
+  const { eventId, day } = target;
+  if (await loadEventDetail(target, readClock())) {
+    await (action === 'notes' ? open.noteFor(target) : open.event(target));
+  } else if (await loadEventDetail({ eventId }, readClock())) {
+    open.event({ eventId });
+    showToast('info', t('events.dateGone'));
   } else {
-    open.event(target);
+    open.calendar({ view: 'day', day });
+    showToast('info', t('events.gone'));
   }
 }
 

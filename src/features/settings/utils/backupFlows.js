@@ -26,9 +26,7 @@ export async function saveBackupToFolder() {
   const folder = await pickFolder();
   if (!folder) return;
   const { file, missingPhotos } = await build();
-  const outcome = await withProgress(t('backup.saving'), (onProgress) =>
-    saveFileToFolder(file, folder, ZIP, onProgress),
-  );
+  const outcome = await withProgress(t('backup.saving'), () => saveFileToFolder(file, folder));
   showToast('success', t(`backup.${outcome}`), describeMissing(missingPhotos) ?? file.name);
 }
 

@@ -75,3 +75,36 @@ test('a drag moves an event, a swipe turns the page, and a tap on a slot starts 
     .click({ position: { x: 10, y: 610 } });
   await expect(app.button('Start time, 10:00')).toBeVisible();
 });
+
+test('a typed time that is no time holds the form open', async ({ page, app }) => {
+  await page.goto('/event-editor?day=2027-01-07');
+  await app.field('Title').fill('Call');
+  await app.press(/^Start time/);
+  await app.field('Time').fill('');
+  await app.field('Time').pressSequentially('1475');
+  await app.press('Save');
+  await expect(app.text('Type a time such as 14:30')).toBeVisible();
+  await expect(app.button('Start time, 09:00')).toBeVisible();
+  await app.field('Time').fill('1445');
+  await app.press('Save');
+  await app.press(/^Thursday 7 January 2027, 1 event/);
+  await expect(app.button('Call, 14:45 to 15:45')).toBeVisible();
+});
+
+test('a birthday in 1961 takes seven taps', async ({ page, app }) => {
+  await page.goto('/event-editor');
+  await app.field('Title').fill('Mum');
+  const taps = [
+    /^Start date/,
+    /choose month and year/,
+    /^2027/,
+    '1960s',
+    '1961',
+    'January 1961',
+    'Saturday 14 January 1961',
+  ];
+  for (const name of taps) await app.press(name);
+  await app.chip('Yearly').click();
+  await app.press('Save');
+  await expect(app.button('Thursday 14 January 2027, 1 event')).toBeVisible();
+});

@@ -1,18 +1,25 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backupZip } from '../test/data/backupZip';
-import { eventRow, noteRow } from '../test/data/rows';
+import { eventRow, noteRow, notesByAge, reminderRow } from '../test/data/rows';
 import { device } from '../test/fakes/device';
+import { disk, filesUnder } from '../test/fakes/fileSystem';
 import { media } from '../test/fakes/media';
-import { nativeNotifee, system } from '../test/fakes/notifeeNative';
-import { speech } from '../test/fakes/speech';
-import { answer, eventually, find, findField, findText, launch, press, type } from '../test/launch';
-import { storeRows, storedRows } from '../test/store';
-
-async function addEventAt(minute, title) {
-  launch(`/event-editor?day=2027-01-06&minute=${minute}`);
-  await type('Title', title);
-  await press('Save');
-}
+import { system } from '../test/fakes/notifeeNative';
+import {
+  addEventAt,
+  addFromGallery,
+  answer,
+  eventually,
+  find,
+  findText,
+  launch,
+  listedNotes,
+  pickFromMenu,
+  press,
+  quit,
+  type,
+} from '../test/launch';
+import { reinstall, storeRows, storedPhotos, storedRows } from '../test/store';
 
 test('acceptance 1: a fresh install has no notes and nothing today', async () => {
   launch('/notes');
@@ -36,6 +43,16 @@ test('acceptance 3: the reminder comes a minute later, and its tap opens the eve
   expect(system.alerts).toMatchObject([{ title: 'Call', body: 'Starts at 12:16' }]);
   await act(() => system.press(system.alerts[0]));
   await findText('Wed 6 Jan 2027, 12:16 – 13:16');
+});
+
+test('acceptance 4: after a restart the reminder comes with the app closed', async () => {
+  await addEventAt(12 * 60 + 16, 'Call');
+  await eventually(() => expect(system.triggers.size).toBe(1));
+  await quit();
+  system.powerOff();
+  system.powerOn();
+  await system.advanceTo(device.now + 60_000);
+  expect(system.alerts).toMatchObject([{ title: 'Call', at: device.now }]);
 });
 
 test('acceptance 5: a monthly event on the 31st skips February', async () => {
@@ -69,6 +86,63 @@ test('acceptance 7: changing a link leaves it on the second event only', async (
   expect((await storedRows()).noteEventLinks).toMatchObject([{ eventId: 'Second' }]);
 });
 
+test('acceptance 8: the pinned note is first, and search ignores case', async () => {
+  await storeRows({ notes: notesByAge(['budget', 'roof', 'trip']) });
+  launch('/notes');
+  fireEvent(await find(/^Note 0/), 'longPress');
+  await pickFromMenu('Pin');
+  await eventually(() => expect(listedNotes()).toEqual(['Note 0', 'Note 2', 'Note 1']));
+  await type('Search notes', 'BUDGET');
+  await eventually(() => expect(listedNotes()).toEqual(['Note 0']));
+});
+
+const TWO_IMAGES = ['front', 'back'].map((label) => ({ width: 4000, height: 3000, label }));
+
+test('acceptance 9: the PDF is A4, with the text just typed and both images', async () => {
+  await storeRows({ notes: [noteRow('Visit')] });
+  launch('/notes/Visit');
+  await addFromGallery(TWO_IMAGES);
+  await find('Photo 2 of 2');
+  await type('Note text', 'The roof leaks');
+  await press('More actions');
+  await pickFromMenu('Export PDF');
+  await eventually(() => expect(media.shared).toMatchObject([{ name: 'Visit.pdf' }]));
+  expect(media.printed).toMatchObject([
+    { width: 595, height: 842, html: expect.stringContaining('The roof leaks') },
+  ]);
+  expect(media.printedImages()).toMatchObject([{ label: 'front' }, { label: 'back' }]);
+});
+
+test('acceptance 10: a backup brings everything back to a new install', async () => {
+  await storeRows({
+    events: [eventRow('Fair', '2027-01-20')],
+    reminders: [reminderRow('Fair', 0)],
+  });
+  launch('/events/Fair');
+  await press('New linked note');
+  await type('Title', 'Stand');
+  await addFromGallery(TWO_IMAGES);
+  await find('Photo 2 of 2');
+  await quit();
+  launch('/settings');
+  await press('Export backup');
+  await pickFromMenu('Save to folder');
+  await findText('Backup saved');
+  await quit();
+  const { scheduledAlarms, ...rows } = await storedRows();
+  const photos = storedPhotos();
+  media.document = disk.get(filesUnder('/picked')[0]);
+
+  await reinstall();
+  system.reset();
+  launch('/settings');
+  await press('Import backup');
+  expect(await answer('Replace all data')).toContain('1 event, 1 note and 2 photos');
+  await findText('Scheduled through Wed 20 Jan 2027');
+  expect(await storedRows()).toMatchObject({ ...rows, noteEventLinks: [{ eventId: 'Fair' }] });
+  expect([storedPhotos(), system.triggers.size]).toEqual([photos, 1]);
+});
+
 test('acceptance 11: a text file is refused, and a backup restores', async () => {
   await storeRows({ notes: [noteRow('old')] });
   launch('/settings');
@@ -89,34 +163,4 @@ test('acceptance 12: with permission denied the event saves and the banner shows
   await addEventAt(14 * 60, 'Review');
   await findText('Reminders are off — enable notifications in Settings');
   expect((await storedRows()).events).toMatchObject([{ title: 'Review' }]);
-});
-
-test('an empty title gets a message and keeps the form', async () => {
-  await addEventAt(14 * 60, ' ');
-  await findText('Enter a title');
-  expect((await storedRows()).events).toEqual([]);
-});
-
-test('dictated words join the note, on the device only, and going back keeps them', async () => {
-  await storeRows({ notes: [noteRow('n', { body: 'Buy' })] });
-  launch('/notes/n');
-  await press('Dictate');
-  await find('Stop dictating');
-  act(() => speech.hear('milk'));
-  expect((await findField('Note text')).props.value).toBe('Buy milk');
-  expect(speech.started).toMatchObject([{ requiresOnDeviceRecognition: true }]);
-  await press('Back');
-  await find('New event');
-  expect((await storedRows()).notes).toMatchObject([{ body: 'Buy milk' }]);
-});
-
-test('Save does not wait for the rebuild', async () => {
-  let finishRebuild;
-  const stalled = new Promise((resolve) => (finishRebuild = resolve));
-  jest.spyOn(nativeNotifee, 'getTriggerNotifications').mockReturnValueOnce(stalled);
-  await addEventAt(14 * 60, 'Review');
-  await find('Wednesday 6 January 2027, 1 event');
-  expect(system.triggers.size).toBe(0);
-  finishRebuild([]);
-  await eventually(() => expect(system.triggers.size).toBe(1));
 });

@@ -1,22 +1,32 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Alert, Linking } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ActionSheetIOS, Alert, Linking, Platform } from 'react-native';
 import App from '../src/App';
 import { queryClient } from '../src/hooks/queries/client';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
 import { tickClock } from '../src/store/clockStore';
+import { media } from './fakes/media';
 import { settle } from './store';
 
 const PATIENCE = { timeout: 10_000 };
 const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+const iosMenu = jest
+  .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+  .mockImplementation(() => {});
 
 beforeAll(listenToReminders);
-afterEach(async () => {
+afterEach(quit);
+
+/** Ends the app, and leaves what it stored. */
+export async function quit() {
+  await settle();
+  cleanup();
   await settle();
   queryClient.clear();
   alert.mockClear();
   reminderState.setState(reminderState.getInitialState());
-});
+}
 
 /** Starts the whole app at an address. */
 export function launch(path) {
@@ -36,9 +46,45 @@ export async function press(name, role) {
   fireEvent.press(await find(name, role));
 }
 
-/** Presses a button of the system's alert. */
+export const isAsking = () => alert.mock.calls.length > 0;
+
+/** Presses a button of the system's alert, and gives back what the alert said. */
 export async function answer(label) {
-  await eventually(() => expect(alert).toHaveBeenCalled());
-  const [, , buttons] = alert.mock.calls.pop();
+  await eventually(() => expect(isAsking()).toBe(true));
+  const [title, message, buttons] = alert.mock.calls.pop();
   buttons.find(({ text }) => text === label).onPress();
+  return [title, message].filter(Boolean).join(' ');
 }
+
+/** iOS draws the menu itself. On Android it is a sheet that ignores presses as it slides in. */
+export async function pickFromMenu(label) {
+  if (Platform.OS === 'ios') {
+    await eventually(() => expect(iosMenu).toHaveBeenCalled());
+    const [{ options }, onChoose] = iosMenu.mock.calls.pop();
+    onChoose(options.indexOf(label));
+    return;
+  }
+  const item = await findText(label);
+  await eventually(() => {
+    fireEvent.press(item);
+    expect(screen.queryAllByText('Cancel').length).toBe(0);
+  });
+}
+
+export async function addEventAt(minute, title) {
+  launch(`/event-editor?day=2027-01-06&minute=${minute}`);
+  await type('Title', title);
+  await press('Save');
+}
+
+export async function addFromGallery(images) {
+  media.picked = images;
+  await press('Add photo');
+  await pickFromMenu('Gallery');
+}
+
+/** The headings of the note list's cards, from the top. */
+export const listedNotes = () =>
+  screen
+    .UNSAFE_queryAllByType(FlashList)
+    .flatMap((list) => list.props.data.map(({ heading }) => heading));

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { backupZip } from '../../test/data/backupZip';
 
@@ -67,6 +68,19 @@ export function driveApp(page) {
       if (repeat) await control('radio', repeat).click();
       await press('Save');
       await button('Save').waitFor({ state: 'hidden' });
+    },
+
+    async addPhotos(files) {
+      await press('Add photo');
+      await chooseFiles('Gallery', files, pickFromMenu);
+      await button(`Photo ${files.length} of ${files.length}`).waitFor({ timeout: 120_000 });
+    },
+
+    async exportBackup() {
+      await press('Export backup');
+      const download = page.waitForEvent('download');
+      await pickFromMenu('Save to folder');
+      return readFile(await (await download).path());
     },
 
     /** Turns to the next page with a drag across the screen at the height `y`. */

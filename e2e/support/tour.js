@@ -1,17 +1,20 @@
 import { BUSY_MONTH } from '../../test/data/busyMonth';
+import { CROWDED_DAY } from '../../test/data/crowdedDay';
 
 export const TOUR_TIME = '2027-01-13T10:41:00+01:00';
 
+const stopper = (page, visit) => async (name, landmark, path) => {
+  if (path) await page.goto(path);
+  await landmark.first().waitFor();
+  await page.evaluate(() => document.fonts.ready);
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(400);
+  await visit(name);
+};
+
 /** Visits every screen and sheet with a busy month's data, and calls `visit(name)` on each. */
 export async function tourScreens(page, app, visit) {
-  async function stop(name, landmark, path) {
-    if (path) await page.goto(path);
-    await landmark.first().waitFor();
-    await page.evaluate(() => document.fonts.ready);
-    await page.mouse.move(0, 0);
-    await page.waitForTimeout(400);
-    await visit(name);
-  }
+  const stop = stopper(page, visit);
 
   await stop('notes-empty', app.text('No notes yet'), '/notes');
   await app.seed(BUSY_MONTH, '/calendar/month/2027-01-13');
@@ -42,6 +45,11 @@ export async function tourScreens(page, app, visit) {
   await app.press('Cancel');
   await app.press('Change event');
   await stop('event-picker', app.button(/^Dentist/));
+  await app.press('Close');
+  await app.addPhotos(['test/fixtures/portrait-with-gps.jpg', 'assets/icon.png']);
+  await stop('photos', app.button('Photo 2 of 2').locator('img'));
+  await app.press('Photo 1 of 2');
+  await stop('photo', app.button('Remove photo'));
   await stop('settings', app.text(/Scheduled through/), '/settings');
   await app.press('Event categories');
   await stop('categories', app.button('Clients'));
@@ -50,4 +58,20 @@ export async function tourScreens(page, app, visit) {
   await stop('default-reminder', app.chip('None'), '/settings/default-reminder');
   await stop('first-day', app.chip('Monday'), '/settings/first-day');
   await stop('about', app.text('Yours alone'), '/settings/about');
+}
+
+/** Visits the main screens on a day with 40 events and the longest titles, with reminders off. */
+export async function tourCrowdedDay(page, app, visit) {
+  const stop = stopper(page, visit);
+  const long = app.button(/^Quarterly planning/);
+  await app.seed(CROWDED_DAY, '/calendar/month/2027-01-13');
+  await stop('month', long);
+  await stop('week', long, '/calendar/week/2027-01-13');
+  await stop('day', long, '/calendar/day/2027-01-13');
+  await stop('event', app.button(/^Unlink/), '/events/long');
+  await app.press('Edit');
+  await stop('editor', app.field('Title'));
+  await stop('notes', app.button('Show all 40'), '/notes');
+  await stop('note', app.field('Note text'), '/notes/long');
+  await stop('settings', app.button(/^Notifications/), '/settings');
 }

@@ -53,6 +53,12 @@ export const noteRow = (id, fields) => ({
   ...fields,
 });
 
+/** "Note 0", "Note 1" and so on with these bodies, the oldest first. */
+export const notesByAge = (bodies) =>
+  bodies.map((body, index) =>
+    noteRow(`Note ${index}`, { body, updatedAt: `2026-12-0${index + 1}T00:00:00.000Z` }),
+  );
+
 export const reminderRow = (eventId, offsetMinutes) => ({
   id: `${eventId}-${offsetMinutes}`,
   eventId,

@@ -15,6 +15,12 @@ export const media = {
       heldImages: 0,
     });
   },
+
+  /** The images in the page that was printed last. */
+  printedImages() {
+    const found = this.printed.at(-1).html.matchAll(/base64,([^"]+)/g);
+    return [...found].map(([, base64]) => JSON.parse(Buffer.from(base64, 'base64')));
+  },
 };
 
 let counter = 0;

@@ -9,6 +9,10 @@ import { faults } from './faults';
 let folder = null;
 let connection = null;
 
+export function keepDatabaseIn(chosen) {
+  folder = chosen;
+}
+
 export function databasePath(name = 'calendar-notes.db') {
   folder ??= mkdtempSync(path.join(tmpdir(), 'calendar-notes-'));
   return path.join(folder, name);

@@ -1,23 +1,11 @@
-import { eventRow, linkRow, noteRow, reminderRow } from '../../../test/data/rows';
+import { eventRow, linkRow, reminderRow } from '../../../test/data/rows';
 import { draftAt, edit, editOf, minuteOf, openDraft, shown } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { faults } from '../../../test/fakes/faults';
 import { storeRows, storedRows } from '../../../test/store';
-import { loadEventNotes } from '../notes/links';
+import { january, overrides, ownNotes, storeSeries } from '../../../test/weeklySync';
 import { loadOccurrencesWithNotes } from '../occurrences/load';
 import { createEvent, deleteEvent, previewEdit, updateEvent } from '.';
-
-// Mondays at 09:00 from 4 January, with a note on the 11th.
-const storeSeries = (fields, at = '2027-01-04T09:00') =>
-  storeRows({
-    events: [eventRow('sync', at, { recurrence: 'weekly', ...fields })],
-    notes: [noteRow('minutes')],
-    noteEventLinks: [linkRow('minutes', 'sync', '2027-01-11T09:00:00+01:00')],
-  });
-const january = () => shown('2027-01-01', '2027-01-31');
-const ownNotes = async (day) =>
-  (await loadEventNotes({ eventId: 'sync', day })).own.map(({ id }) => id);
-const overrides = async () => (await storedRows()).eventExceptions.map((row) => row.overrides);
 
 describe('"All events"', () => {
   test('renaming from the fourth date keeps the first three', async () => {

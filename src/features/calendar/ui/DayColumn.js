@@ -10,6 +10,14 @@ import EventBlock from './EventBlock';
 import GridButton from './GridButton';
 import NowLine from './NowLine';
 
+// A "+N" block can outrun the screen, so its label repeats.
+const LABEL_MINUTES = 180;
+const labelTops = ({ top, bottom }) =>
+  Array.from(
+    { length: Math.ceil((bottom - top - 20) / LABEL_MINUTES) },
+    (_, index) => index * LABEL_MINUTES + 4,
+  );
+
 export default function DayColumn({
   day,
   isToday,
@@ -51,9 +59,15 @@ export default function DayColumn({
             style={[styles.more, blockFrame(block, geometry)]}
             onPress={() => onPressMore({ day, occurrences: hidden })}
           >
-            <Text allowFontScaling={false} style={styles.moreText}>
-              +{hidden.length}
-            </Text>
+            {labelTops(block).map((top) => (
+              <Text
+                key={top}
+                allowFontScaling={false}
+                style={[styles.moreText, { top: top * geometry.minuteHeight }]}
+              >
+                +{hidden.length}
+              </Text>
+            ))}
           </GridButton>
         ) : (
           <EventBlock
@@ -78,11 +92,11 @@ const SHEETS = themedSheets((colors) => ({
   more: {
     position: 'absolute',
     alignItems: 'center',
-    paddingTop: 4,
     borderRadius: 4,
     backgroundColor: colors.accentTint,
   },
   moreText: {
+    position: 'absolute',
     width: 30,
     textAlign: 'center',
     fontSize: 10,

@@ -19,7 +19,7 @@ export function measureTimeline(width, dayCount, fontScale) {
     minuteHeight: (HOUR_HEIGHT * scale) / 60,
     // A 5-minute event is drawn this long, so that it can be read and tapped.
     minMinutes: 30,
-    maxColumns: Math.max(2, Math.floor(dayWidth / (dayCount === 1 ? 40 : 16))),
+    maxColumns: Math.max(2, Math.floor(dayWidth / (dayCount === 1 ? 64 * scale : 16))),
   };
 }
 

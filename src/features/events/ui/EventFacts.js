@@ -13,6 +13,9 @@ import {
 } from '../../../services/events/describe';
 import { isSeries } from '../../../services/occurrences/series';
 
+// Past this, a heading at full size would push the time off a small screen.
+const LONG_TITLE = 80;
+
 export default function EventFacts({ detail: { occurrence, tagIds, reminderOffsets } }) {
   const { t } = useTranslation();
   const { zone } = useClock();
@@ -40,7 +43,14 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
           style={{ backgroundColor: category?.color ?? NO_CATEGORY_COLOR }}
         />
         <View className="flex-1 gap-0.5">
-          <Txt selectable role="heading" aria-level={2} className="text-xl font-extrabold">
+          <Txt
+            selectable
+            role="heading"
+            aria-level={2}
+            className={
+              occurrence.title.length > LONG_TITLE ? 'font-bold' : 'text-xl font-extrabold'
+            }
+          >
             {occurrence.title}
           </Txt>
           <Txt className="text-[15px] text-muted">{describeWhen(occurrence)}</Txt>

@@ -1,0 +1,51 @@
+import { noteRow } from '../test/data/rows';
+import { expect, test } from './support/fixtures';
+
+test('jszip, printing and dictation load only when used', async ({ page, app }) => {
+  await app.seed({ notes: [noteRow('Plan')] }, 'about:blank');
+  await page.addInitScript(() => {
+    window.print = () => {};
+  });
+  const scripts = [];
+  page.on(
+    'response',
+    (response) => response.url().endsWith('.js') && scripts.push(response.text()),
+  );
+  const marks = {
+    jszip: 'Corrupted zip',
+    print: 'contentWindow.print',
+    dictation: '"startDictation"',
+  };
+  async function loaded() {
+    const code = (await Promise.all(scripts)).join();
+    return Object.keys(marks).filter((name) => code.includes(marks[name]));
+  }
+
+  await page.goto('/notes/Plan');
+  await app.field('Note text').waitFor();
+  expect(await loaded()).toEqual([]);
+  await app.press('Dictate');
+  await expect.poll(loaded).toEqual(['dictation']);
+  await app.press('More actions');
+  await app.pickFromMenu('Export PDF');
+  await expect.poll(loaded).toEqual(['print', 'dictation']);
+  await app.press('Back');
+  await app.tab('Settings');
+  await app.exportBackup();
+  await expect.poll(loaded).toEqual(['jszip', 'print', 'dictation']);
+});
+
+test('a second tab says why it cannot open, and opens once the first has closed', async ({
+  page,
+  context,
+  app,
+}) => {
+  await app.seed({ notes: [noteRow('Plan')] }, '/notes');
+  await app.button('Plan').waitFor();
+  const second = await context.newPage();
+  await second.goto('/notes');
+  await expect(second.getByText(/open in another tab/)).toBeVisible();
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByRole('button', { name: 'Plan' })).toBeVisible();
+});

@@ -1,0 +1,104 @@
+import { eventRow, linkRow, noteRow } from '../../../test/data/rows';
+import { edit, editOf, minuteOf, openDraft, shown } from '../../../test/edit';
+import { storeRows, storedRows } from '../../../test/store';
+import { january, overrides, ownNotes, storeSeries } from '../../../test/weeklySync';
+import { linkNote, loadEventNotes } from '../notes/links';
+import { deleteEvent, previewEdit } from '.';
+
+describe('"All events" from a date with its own times', () => {
+  beforeEach(async () => {
+    await storeSeries();
+    const moved = {
+      startDay: '2027-01-20',
+      startMinute: minuteOf('14:00'),
+      endMinute: minuteOf('16:00'),
+    };
+    await edit('sync', '2027-01-18', 'one', moved);
+  });
+
+  test('putting it back rejoins the series and moves nothing else', async () => {
+    const usual = {
+      startDay: '2027-01-18',
+      startMinute: minuteOf('09:00'),
+      endMinute: minuteOf('10:00'),
+    };
+    await edit('sync', '2027-01-18', 'all', usual);
+    expect(await january()).toEqual(
+      ['04', '11', '18', '25'].map((date) => `2027-01-${date} 09:00 – 10:00 sync`),
+    );
+    expect(await overrides()).toEqual([]);
+  });
+
+  test('a later end lengthens the others by as much', async () => {
+    await edit('sync', '2027-01-18', 'all', { endMinute: minuteOf('16:15') });
+    expect((await january()).slice(1, 3)).toEqual([
+      '2027-01-11 09:00 – 10:15 sync',
+      '2027-01-20 14:00 – 16:15 sync',
+    ]);
+  });
+
+  test("a new rule leaves the series' start and the other notes on their dates", async () => {
+    await edit('sync', '2027-01-18', 'all', { recurrence: 'daily' });
+    expect((await january())[0]).toBe('2027-01-04 14:00 – 16:00 sync');
+    expect(await ownNotes('2027-01-11')).toEqual(['minutes']);
+  });
+
+  test('a new rule keeps it when it lies on a cancelled date', async () => {
+    await edit('sync', '2027-01-18', 'one', { startDay: '2027-01-25' });
+    await deleteEvent({ eventId: 'sync', day: '2027-01-25', scope: 'one' });
+    await edit('sync', '2027-01-18', 'all', { recurrence: 'daily' });
+    expect(await shown('2027-01-25', '2027-01-25')).toEqual(['2027-01-25 14:00 – 16:00 sync']);
+  });
+});
+
+test("a date that alone is all-day gets the series' times back", async () => {
+  await storeSeries({ minutes: 45 }, '2027-01-04T10:00');
+  await edit('sync', '2027-01-18', 'one', { allDay: true });
+  expect(await openDraft('sync', '2027-01-18')).toMatchObject({ startMinute: 600, endMinute: 645 });
+});
+
+test('the notes of an event that begins to repeat stay on its date', async () => {
+  await storeRows({
+    events: [eventRow('sync', '2027-01-04T09:00')],
+    notes: [noteRow('minutes')],
+    noteEventLinks: [linkRow('minutes', 'sync')],
+  });
+  await edit('sync', '2027-01-04', 'all', { recurrence: 'weekly' });
+  expect([await ownNotes('2027-01-04'), await ownNotes('2027-01-11')]).toEqual([['minutes'], []]);
+});
+
+test.each(['1961-01-14', '1960-03-02', '1975-01-13'])(
+  "a birth date corrected to %s starts the series, and this year's note stays in its year",
+  async (startDay) => {
+    await storeRows({
+      events: [eventRow('sync', '1961-01-13', { recurrence: 'yearly' })],
+      notes: [noteRow('gift')],
+      noteEventLinks: [linkRow('gift', 'sync', '2027-01-13')],
+    });
+    const { day } = await edit('sync', '2027-01-13', 'all', { startDay });
+    expect((await storedRows()).events).toMatchObject([{ start: startDay }]);
+    expect([day, await ownNotes(day)]).toEqual([`2027${startDay.slice(4)}`, ['gift']]);
+  },
+);
+
+test('a series is never left with no date', async () => {
+  await storeSeries({ recurrenceUntil: '2027-01-11' });
+  await deleteEvent({ eventId: 'sync', day: '2027-01-04', scope: 'one' });
+  const shortened = await editOf('sync', '2027-01-11', 'all', { recurrenceUntil: '2027-01-05' });
+  await expect(previewEdit(shortened)).rejects.toThrow('No date would be left');
+  await deleteEvent({ eventId: 'sync', day: '2027-01-11', scope: 'one' });
+  expect(await storedRows()).toMatchObject({ events: [], notes: [{ id: 'minutes' }] });
+});
+
+test('a link to a date that the series lacks goes to the series', async () => {
+  await storeSeries();
+  await linkNote('minutes', { eventId: 'sync', day: '2027-01-12' });
+  expect((await storedRows()).noteEventLinks).toMatchObject([{ occurrenceStart: null }]);
+});
+
+test("another date's note is dated in the device's zone", async () => {
+  await storeSeries({ timeZone: 'America/New_York' }, '2027-01-04T20:00');
+  await linkNote('minutes', { eventId: 'sync', day: '2027-01-11' });
+  const { others } = await loadEventNotes({ eventId: 'sync', day: '2027-01-18' });
+  expect(others).toMatchObject([{ day: '2027-01-12' }]);
+});

@@ -102,3 +102,16 @@ test("iOS explains each permission in the app's own words, and has no push entit
     'aps-environment',
   );
 });
+
+test.each([
+  [
+    '@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m',
+    'calendarUnit | NSCalendarUnitTimeZone',
+  ],
+  [
+    'expo-speech-recognition/ios/ExpoSpeechRecognitionModule.swift',
+    'wanted?.supportsOnDeviceRecognition',
+  ],
+])('the installed %s has its patch', (file, change) => {
+  expect(readOutput(`node_modules/${file}`)).toContain(change);
+});

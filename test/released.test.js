@@ -1,9 +1,9 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import JSZip from 'jszip';
-import { inspectBackup, restoreBackup } from '../src/services/backup';
 import { shown } from './edit';
 import { databasePath } from './fakes/sqlite';
+import { restore } from './pickBackup';
 import { storedPhotos, storedRows } from './store';
 
 // The fixtures are frozen: every later version must open them whole.
@@ -25,9 +25,9 @@ test('a schema-1 database opens whole', async () => {
   await expectReleasedData();
 });
 
-test('a schema-1 backup restores whole', async () => {
-  const file = { size: backup.length, read: async () => new Uint8Array(backup) };
-  await restoreBackup(await inspectBackup(file, () => {}), () => {});
+// The second is the first, zipped again by `zip -r -fz`.
+test.each(['schema-1.zip', 'schema-1-zip64.zip'])('%s restores whole', async (name) => {
+  await restore(readFileSync(fixture(name)));
   await expectReleasedData();
   expect(storedPhotos()).toEqual({
     'board.jpg': (await entry('photos/board.jpg')).toString('hex'),

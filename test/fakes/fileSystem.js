@@ -102,9 +102,11 @@ class FileSystemFile extends Entry {
   open() {
     const { path } = this;
     if (!this.exists) throw new Error(`${path} does not exist`);
-    let offset = 0;
     return {
-      readBytes: (length) => new Uint8Array(disk.get(path).subarray(offset, (offset += length))),
+      offset: 0,
+      readBytes(length) {
+        return new Uint8Array(disk.get(path).subarray(this.offset, (this.offset += length)));
+      },
       writeBytes: (bytes) => store(path, Buffer.concat([disk.get(path), bytes])),
       close() {},
     };

@@ -1,13 +1,14 @@
 import JSZip from 'jszip';
 import crc32 from 'jszip/lib/crc32';
+import { joinZips, splitZip } from './zipParts';
 
 // jszip tells sizes and checksums only through `_data`, so package.json pins its version.
 // An empty file has no such record.
 const sizeOf = (entry) => (entry._data.uncompressedSize ?? 0) >>> 0;
 
 /**
- * Feeds an entry's bytes to `onChunk(bytes, offset)`. Its own `checkCRC32` would unpack the whole
- * archive at once, with no progress and no regard for the sizes that it declares.
+ * Feeds an entry's bytes to `onChunk(bytes, offset)`. Its own `checkCRC32` would unpack an entry
+ * with no regard for the size that it declares.
  */
 const streamEntry = (entry, onChunk) =>
   new Promise((resolve, reject) => {
@@ -28,61 +29,47 @@ const streamEntry = (entry, onChunk) =>
       .resume();
   });
 
-function describeEntry(entry) {
-  const size = sizeOf(entry);
-  return {
-    size,
-    async verify() {
-      let sum = 0;
-      await streamEntry(entry, (chunk) => {
-        sum = crc32(chunk, sum);
-      });
-      if (sum !== (entry._data.crc32 ?? 0)) throw new Error(`${entry.name} is damaged`);
-    },
-    /** A `buffer` that is used again keeps memory flat over many photos. */
-    async read(buffer = new Uint8Array(size)) {
-      await streamEntry(entry, (chunk, offset) => buffer.set(chunk, offset));
-      return buffer.subarray(0, size);
-    },
-  };
+/** Unpacks an entry, and throws unless its checksum holds. */
+async function readEntry(entry) {
+  const bytes = new Uint8Array(sizeOf(entry));
+  await streamEntry(entry, (chunk, offset) => bytes.set(chunk, offset));
+  if (crc32(bytes) !== entry._data.crc32) throw new Error(`${entry.name} is damaged`);
+  return bytes;
 }
 
-/** A map from each file's name to its `{ size, verify(), read() }`. Nothing is unpacked yet. */
-export async function openArchive(bytes) {
-  const { files } = await JSZip.loadAsync(bytes);
-  return new Map(
-    Object.values(files)
-      .filter((entry) => !entry.dir)
-      // Windows tools write backslashes, and macOS decomposes accents.
-      .map((entry) => [entry.name.replaceAll('\\', '/').normalize('NFC'), describeEntry(entry)]),
-  );
-}
-
-/** Writes `{ name, bytes, compress }` entries as a zip, piece by piece, through `write(bytes)`. */
-export function writeArchive(entries, write, onProgress) {
-  const zip = new JSZip();
-  for (const { name, bytes, compress } of entries) {
-    zip.file(name, bytes, { compression: compress ? 'DEFLATE' : 'STORE', createFolders: false });
+/** A map from the name of each file in a zip to its `{ size, read() }`. Nothing is unpacked yet. */
+export async function openArchive(file, onProgress) {
+  let latest = null;
+  async function filesOf(part) {
+    if (latest?.part !== part) latest = { part, zip: await JSZip.loadAsync(await part()) };
+    return latest.zip.files;
   }
-  return new Promise((resolve, reject) => {
-    let currentName;
-    const stream = zip.generateInternalStream({ type: 'uint8array' });
-    stream
-      .on('data', (chunk, { currentFile, percent }) => {
-        try {
-          write(chunk);
-        } catch (error) {
-          stream.pause();
-          reject(error);
-          return;
-        }
-        if (currentFile === currentName) return;
-        currentName = currentFile;
-        stream.pause();
-        Promise.resolve(onProgress(percent / 100)).then(() => stream.resume());
-      })
-      .on('error', reject)
-      .on('end', resolve)
-      .resume();
+  const describe = (part, key, size) => ({
+    size,
+    read: async () => readEntry((await filesOf(part))[key]),
   });
+
+  const archive = new Map();
+  const parts = await splitZip(file);
+  for (const [index, part] of parts.entries()) {
+    await onProgress(index / parts.length);
+    for (const [key, entry] of Object.entries(await filesOf(part))) {
+      // Windows tools write backslashes, and macOS decomposes accents.
+      const name = key.replaceAll('\\', '/').normalize('NFC');
+      if (!entry.dir) archive.set(name, describe(part, key, sizeOf(entry)));
+    }
+  }
+  return archive;
+}
+
+/** Writes `{ name, read(), compress }` entries as a zip, one at a time, through `write(bytes)`. */
+export async function writeArchive(entries, write, onProgress) {
+  const archive = joinZips(write);
+  for (const [index, { name, read, compress }] of entries.entries()) {
+    await onProgress(index / entries.length);
+    const options = { compression: compress ? 'DEFLATE' : 'STORE', createFolders: false };
+    const zip = new JSZip().file(name, await read(), options);
+    archive.add(await zip.generateAsync({ type: 'uint8array' }));
+  }
+  archive.finish();
 }

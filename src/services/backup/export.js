@@ -10,8 +10,6 @@ import { writeArchive } from './archive';
 import { BACKUP_VERSION, assertWithinLimits, countsOf } from './format';
 import { validateData } from './validate';
 
-const READING_SHARE = 0.3;
-
 function backupName() {
   const { now, today, zone } = readClock();
   const time = formatMinute(minuteAt(now, zone)).replace(':', '');
@@ -20,11 +18,10 @@ function backupName() {
   return `calendar-notes-${today}-${time}${seconds}.zip`;
 }
 
-const jsonEntry = (name, value) => ({
-  name,
-  bytes: new TextEncoder().encode(JSON.stringify(value)),
-  compress: true,
-});
+function jsonEntry(name, value) {
+  const bytes = new TextEncoder().encode(JSON.stringify(value));
+  return { name, size: bytes.length, read: () => bytes, compress: true };
+}
 
 async function readRows(set) {
   const data = await read(readSnapshot);
@@ -48,8 +45,8 @@ async function readRows(set) {
     counts,
   };
   const entries = [jsonEntry('manifest.json', manifest), jsonEntry('data.json', data)];
-  const dataBytes = entries[1].bytes.length;
-  assertWithinLimits({ dataBytes, totalBytes: entries[0].bytes.length + dataBytes + photoBytes });
+  const dataBytes = entries[1].size;
+  assertWithinLimits({ dataBytes, totalBytes: entries[0].size + dataBytes + photoBytes });
   return { entries, fileNames: present.map((photo) => photo.fileName), missingPhotos };
 }
 
@@ -58,15 +55,12 @@ export const buildBackup = (onProgress) =>
   withPhotoSet(async (set) => {
     await onProgress(0);
     const { entries, fileNames, missingPhotos } = await readRows(set);
-    for (const [index, fileName] of fileNames.entries()) {
-      entries.push({ name: `photos/${fileName}`, bytes: await readFile(photoPath(set, fileName)) });
-      await onProgress((READING_SHARE * index) / fileNames.length);
+    for (const fileName of fileNames) {
+      entries.push({ name: `photos/${fileName}`, read: () => readFile(photoPath(set, fileName)) });
     }
     const output = startOutgoingFile(backupName());
     try {
-      await writeArchive(entries, output.write, (done) =>
-        onProgress(READING_SHARE + (1 - READING_SHARE) * done),
-      );
+      await writeArchive(entries, output.write, onProgress);
     } catch (error) {
       output.abandon();
       throw error;

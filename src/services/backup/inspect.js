@@ -5,6 +5,7 @@ import { MAX_FILE_BYTES, assertWithinLimits, invalidBackup } from './format';
 import { validateData, validateManifest } from './validate';
 
 const MAX_MANIFEST_BYTES = 1 << 20;
+const LISTING_SHARE = 0.2;
 
 // A backup that was unzipped and zipped again lies in one top folder, beside the system's litter.
 function findRoot(archive) {
@@ -17,12 +18,11 @@ function findRoot(archive) {
 }
 
 async function readJson(entry) {
-  await entry.verify();
   return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await entry.read()));
 }
 
-async function inspectArchive(bytes, onProgress) {
-  const archive = await openArchive(bytes);
+async function inspectArchive(file, onProgress) {
+  const archive = await openArchive(file, (done) => onProgress(LISTING_SHARE * done));
   const root = findRoot(archive);
   function entryAt(name) {
     const entry = archive.get((root + name).normalize('NFC'));
@@ -46,19 +46,25 @@ async function inspectArchive(bytes, onProgress) {
     entry: entryAt(`photos/${fileName}`),
   }));
   for (const [index, { entry }] of photos.entries()) {
-    await onProgress(index / photos.length);
-    await entry.verify();
+    await onProgress(LISTING_SHARE + ((1 - LISTING_SHARE) * index) / photos.length);
+    await entry.read();
   }
   return { manifest, data, photos };
 }
 
-/** Checks all of a picked file and touches no data. Resolves to what `restoreBackup` takes. */
+/**
+ * Checks all of a picked file and touches no data. Resolves to what `restoreBackup` takes,
+ * which reads the file again.
+ */
 export async function inspectBackup(file, onProgress) {
   if (file.size > MAX_FILE_BYTES) throw new UserError(t('backup.tooLarge'));
   await onProgress(0);
-  const bytes = await file.read();
+  const read = (start, length) =>
+    file.read(start, length).catch((cause) => {
+      throw new UserError(t('backup.readFailed'), { cause });
+    });
   try {
-    return await inspectArchive(bytes, onProgress);
+    return await inspectArchive({ size: file.size, read }, onProgress);
   } catch (error) {
     throw error instanceof UserError ? error : invalidBackup(error.message);
   }

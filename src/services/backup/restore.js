@@ -21,12 +21,9 @@ export async function restoreBackup({ data, photos }, onProgress) {
   try {
     await withPhotoSet(async () => {
       const set = newId();
-      const buffer = new Uint8Array(
-        photos.reduce((most, { entry }) => Math.max(most, entry.size), 0),
-      );
       for (const [index, { fileName, entry }] of photos.entries()) {
         await onProgress((photoShare * index) / photos.length);
-        await writeFile(photoPath(set, fileName), await entry.read(buffer));
+        await writeFile(photoPath(set, fileName), await entry.read());
       }
       await write(async (db) => {
         await replaceSnapshot(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));

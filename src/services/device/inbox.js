@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { discardTemporary } from './files';
 
 const CHUNK_BYTES = 4 << 20;
 
-/** Resolves to `{ size, read(), discard() }`, or to null if the user cancelled. */
+/** Resolves to `{ size, read(start, length), discard() }`, or to null if the user cancelled. */
 export async function pickIncomingFile() {
   // Providers label zips in many ways, so any file may be picked and its content decides.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
@@ -11,11 +12,12 @@ export async function pickIncomingFile() {
   const file = new File(assets[0].uri);
   return {
     size: file.size,
-    // In pieces: `bytes()` would hold a second copy in Android's much smaller Java heap.
-    async read() {
-      const bytes = new Uint8Array(file.size);
+    // In pieces: one long read would hold a second copy in Android's much smaller Java heap.
+    async read(start, length) {
+      const bytes = new Uint8Array(length);
       const handle = file.open('r');
       try {
+        handle.offset = start;
         for (let done = 0; done < bytes.length; done += CHUNK_BYTES) {
           bytes.set(handle.readBytes(Math.min(CHUNK_BYTES, bytes.length - done)), done);
         }
@@ -24,6 +26,7 @@ export async function pickIncomingFile() {
       }
       return bytes;
     },
-    discard: () => file.delete(),
+    // If this fails, the next launch sweeps the copy.
+    discard: () => discardTemporary(file.uri).catch(console.error),
   };
 }

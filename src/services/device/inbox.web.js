@@ -6,7 +6,8 @@ export async function pickIncomingFile() {
   const [{ file, uri }] = assets;
   return {
     size: file.size,
-    read: async () => new Uint8Array(await file.arrayBuffer()),
+    read: async (start, length) =>
+      new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
     discard: () => URL.revokeObjectURL(uri),
   };
 }

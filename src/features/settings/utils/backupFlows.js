@@ -52,12 +52,10 @@ function confirmRestore({ exportedAt, counts }) {
   });
 }
 
-export async function importBackup() {
-  const file = await pickIncomingFile();
-  if (!file) return;
+async function restoreFrom(file) {
   const { inspectBackup, restoreBackup } = await loadBackupService();
   const backup = await withProgress(t('backup.checking'), (onProgress) =>
-    inspectBackup(file, onProgress).finally(file.discard),
+    inspectBackup(file, onProgress),
   );
   if (!(await confirmRestore(backup.manifest))) return;
   await withProgress(t('backup.restoring'), async (onProgress) => {
@@ -68,4 +66,9 @@ export async function importBackup() {
   showToast('success', t('backup.restored'));
   if (backup.data.reminders.length > 0) startReminding();
   else refreshReminders();
+}
+
+export async function importBackup() {
+  const file = await pickIncomingFile();
+  if (file) await restoreFrom(file).finally(file.discard);
 }

@@ -9,6 +9,9 @@ import { formatDay, toMonthNumber } from '../../../utils/days';
 import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
 import ScheduleList from './ScheduleList';
 
+// Every swipe of the month draws these again.
+const MAX_ROWS = 10;
+
 /** The selected day under the month, from the data that the grid has loaded anyway. */
 export default function DayAgenda({ day }) {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ export default function DayAgenda({ day }) {
           <ScheduleList
             occurrences={occurrences}
             day={day}
+            limit={MAX_ROWS}
             onPress={(each) => open.event(targetOf(each))}
           />
         )}

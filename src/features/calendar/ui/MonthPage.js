@@ -5,8 +5,9 @@ import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
 import MonthGrid from './MonthGrid';
 
 function MonthPage(props) {
-  const occurrences = useMonthOccurrences(props.month);
+  // Colours are asked for first, so that the dots are drawn once.
   const colorOf = useEventColors();
+  const occurrences = useMonthOccurrences(props.month);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return <MonthGrid occurrences={occurrences.data} colorOf={colorOf} {...props} />;
 }

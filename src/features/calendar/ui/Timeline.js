@@ -1,19 +1,19 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Sheet from '../../../components/ui/Sheet';
 import { useScheme } from '../../../hooks/useColors';
-import { useAppWidth, useTabBarClearance } from '../../../hooks/useLayout';
+import { useTabBarClearance } from '../../../hooks/useLayout';
 import { shortDate } from '../../../services/events/describe';
 import { lastTick } from '../../../store/clockStore';
 import { DAY_MINUTES, listDays } from '../../../utils/days';
 import { minuteAt } from '../../../utils/zones';
 import { useTimelineDrag } from '../hooks/useTimelineDrag';
+import { useTimelineGeometry } from '../hooks/useTimelineGeometry';
 import { layoutBars, layoutBlocks } from '../utils/layoutBlocks';
-import { measureTimeline, openingMinute } from '../utils/timelineGeometry';
+import { openingMinute } from '../utils/timelineGeometry';
 import AllDayStrip from './AllDayStrip';
 import DayColumn from './DayColumn';
-import DayHeadings from './DayHeadings';
 import DragGhost from './DragGhost';
 import HourRows from './HourRows';
 import ScheduleList from './ScheduleList';
@@ -25,19 +25,11 @@ function nowMinuteOn(days) {
   return days.includes(today) ? minuteAt(now, zone) : null;
 }
 
-/** One page of the week or day view. Until `occurrences` arrive, the hours show without. */
-export default function Timeline({
-  firstDay,
-  dayCount,
-  occurrences,
-  colorOf,
-  today,
-  selectedDay,
-  actions,
-}) {
+/** The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without. */
+function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) {
   const scheme = useScheme();
   const clearance = useTabBarClearance();
-  const geometry = measureTimeline(useAppWidth(), dayCount, useWindowDimensions().fontScale);
+  const geometry = useTimelineGeometry(dayCount);
   const days = listDays(firstDay, dayCount);
   const blocksByDay = days.map((day) => layoutBlocks(occurrences ?? NOTHING, day, geometry));
   const bars = layoutBars(occurrences ?? NOTHING, days);
@@ -64,15 +56,6 @@ export default function Timeline({
 
   return (
     <View className="flex-1">
-      {dayCount > 1 && (
-        <DayHeadings
-          days={days}
-          today={today}
-          selectedDay={selectedDay}
-          indent={geometry.gutter}
-          onPress={actions.openDay}
-        />
-      )}
       {bars.length > 0 && (
         <AllDayStrip
           bars={bars}
@@ -133,3 +116,5 @@ export default function Timeline({
     </View>
   );
 }
+
+export default memo(Timeline);

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { refresh } from '../../../hooks/queries/client';
-import { NOTE_TOPICS } from '../../../hooks/queries/notes';
 import { destinationsOf } from '../../../hooks/useOpen';
 import { guardUnload } from '../../../services/device/unload';
 import { openNoteSession } from '../utils/noteSession';
@@ -17,7 +15,7 @@ export function useNoteSession(id, text, seed) {
     const appState = AppState.addEventListener('change', (state) => {
       if (state !== 'active') flush();
     });
-    const stopBlur = navigation.addListener('blur', () => flush().then(() => refresh(NOTE_TOPICS)));
+    const stopBlur = navigation.addListener('blur', () => flush().then(session.refreshLists));
     const stopGuard = guardUnload(() => {
       flush();
       return status.getState().isDirty;

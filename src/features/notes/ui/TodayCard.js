@@ -75,7 +75,9 @@ export default function TodayCard() {
         <Button
           look="plain"
           aria-expanded={isOpen}
-          label={isOpen ? t('notes.showFewer') : t('notes.showAll', { count: occurrences.length })}
+          label={
+            isOpen ? t('common.showFewer') : t('common.showAll', { count: occurrences.length })
+          }
           className="-mb-2"
           onPress={() => setIsOpen(!isOpen)}
         />

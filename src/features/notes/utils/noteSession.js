@@ -1,5 +1,5 @@
 import { ask } from '../../../components/ui/dialog';
-import { attempt, refresh } from '../../../hooks/queries/client';
+import { TOPICS, attempt, refresh } from '../../../hooks/queries/client';
 import { NOTE_TOPICS, removeNote } from '../../../hooks/queries/notes';
 import { t } from '../../../locales';
 import { dropNoteIfEmpty, saveNoteText } from '../../../services/notes';
@@ -30,9 +30,13 @@ function createSession(id, text, seed) {
     return isSaved;
   }
 
+  // A new note may have given its event the first mark, or taken it away.
+  const refreshLists = () => refresh(seed?.eventId ? NOTE_TOPICS : [TOPICS.notes]);
+
   const session = {
     id,
     autosave,
+    refreshLists,
     /** Runs an action that needs the stored note, such as a link, a photo or a share. */
     withStored: async (action, fallback) => (await store()) && attempt(action(), fallback),
     async remove() {
@@ -52,7 +56,7 @@ function createSession(id, text, seed) {
       }
       unsaved.delete(id);
       if (seed) await dropNoteIfEmpty(id).catch(console.error);
-      await refresh(NOTE_TOPICS);
+      await refreshLists();
     },
   };
   return session;

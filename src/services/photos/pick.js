@@ -1,3 +1,5 @@
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
 import { read, write } from '../db/connection';
 import { readDeviceState, writeDeviceState } from '../db/deviceState';
 import { readNoteMeta } from '../db/notes';
@@ -9,7 +11,9 @@ const PICKING_FOR = 'pickingPhotosFor';
 
 /** Temporary addresses of the photos taken or chosen for a note. */
 export async function pickPhotos(noteId, source, limit) {
-  await write((db) => writeDeviceState(db, PICKING_FOR, noteId));
+  await write((db) => writeDeviceState(db, PICKING_FOR, noteId)).catch((cause) => {
+    throw new UserError(t('notes.photos.notStored'), { cause });
+  });
   return pickImages(source, limit);
 }
 

@@ -2,8 +2,9 @@
 export async function exportPdf(page, app, path) {
   await app.press('More actions');
   await app.pickFromMenu('Export PDF');
+  const html = await page.locator('iframe').getAttribute('srcdoc', { timeout: 120_000 });
   const printer = await page.context().newPage();
-  await printer.setContent(await page.locator('iframe').getAttribute('srcdoc'));
+  await printer.setContent(html);
   const bytes = await printer.pdf({ preferCSSPageSize: true, path });
 
   const { getDocument, OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');

@@ -19,7 +19,7 @@ export default function TextField({
   return (
     <View>
       {keepsLabel && (
-        <Txt aria-hidden className="px-1 pb-1 text-sm font-bold text-muted">
+        <Txt aria-hidden className="pb-1.5 text-sm font-bold text-muted">
           {label}
         </Txt>
       )}

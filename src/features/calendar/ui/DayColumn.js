@@ -20,6 +20,7 @@ const labelTops = ({ top, bottom }) =>
 
 export default function DayColumn({
   day,
+  left,
   isToday,
   blocks,
   geometry,
@@ -42,7 +43,7 @@ export default function DayColumn({
   }
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { left, width: geometry.dayWidth }]}>
       <GridButton
         aria-label={t('calendar.addOn', { date: fullDate(day) })}
         style={styles.slots}
@@ -87,8 +88,16 @@ export default function DayColumn({
 }
 
 const SHEETS = themedSheets((colors) => ({
-  column: { flex: 1 },
-  slots: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  column: { position: 'absolute', top: 0, bottom: 0 },
+  slots: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   more: {
     position: 'absolute',
     alignItems: 'center',

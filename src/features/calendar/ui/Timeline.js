@@ -1,8 +1,9 @@
+/** @jsxImportSource react */
 import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Sheet from '../../../components/ui/Sheet';
-import { useScheme } from '../../../hooks/useColors';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useTabBarClearance } from '../../../hooks/useLayout';
 import { shortDate } from '../../../services/events/describe';
 import { lastTick } from '../../../store/clockStore';
@@ -28,6 +29,7 @@ function nowMinuteOn(days) {
 /** The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without. */
 function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) {
   const scheme = useScheme();
+  const styles = SHEETS[scheme];
   const clearance = useTabBarClearance();
   const geometry = useTimelineGeometry(dayCount);
   const days = listDays(firstDay, dayCount);
@@ -37,9 +39,10 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
 
   // The opening position is fixed by the first data, so that a later edit never moves the page.
   const scroller = useRef(null);
-  const [opening, setOpening] = useState(null);
-  if (opening === null && occurrences) setOpening(openingMinute(blocksByDay, nowMinuteOn(days)));
-  const openingY = (opening ?? openingMinute(NOTHING, nowMinuteOn(days))) * geometry.minuteHeight;
+  const wanted = openingMinute(blocksByDay, nowMinuteOn(days));
+  const [opening, setOpening] = useState(occurrences && wanted);
+  if (opening === undefined && occurrences) setOpening(wanted);
+  const openingY = (opening ?? wanted) * geometry.minuteHeight;
   useLayoutEffect(() => {
     scroller.current.scrollTo({ y: openingY, animated: false });
   }, [openingY]);
@@ -55,7 +58,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
       dragStore.getState().held || action(...args);
 
   return (
-    <View className="flex-1">
+    <View style={styles.page}>
       {bars.length > 0 && (
         <AllDayStrip
           bars={bars}
@@ -67,7 +70,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
       )}
       <ScrollView
         ref={scroller}
-        className="border-t border-border"
+        style={styles.hours}
         contentContainerStyle={{ paddingBottom: clearance }}
         contentOffset={{ x: 0, y: openingY }}
         showsVerticalScrollIndicator={false}
@@ -77,8 +80,6 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
             collapsable={false}
             style={{
               height: DAY_MINUTES * geometry.minuteHeight,
-              flexDirection: 'row',
-              paddingLeft: geometry.gutter,
             }}
           >
             <HourRows geometry={geometry} />
@@ -86,6 +87,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
               <DayColumn
                 key={day}
                 day={day}
+                left={geometry.gutter + index * geometry.dayWidth}
                 isToday={day === today}
                 blocks={blocksByDay[index]}
                 geometry={geometry}
@@ -102,7 +104,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
       </ScrollView>
       {more && (
         <Sheet title={shortDate(more.day)} onClose={() => setMore(null)}>
-          <ScrollView contentContainerClassName="px-4 py-2">
+          <ScrollView contentContainerStyle={styles.list}>
             <ScheduleList
               {...more}
               onPress={(occurrence) => {
@@ -118,3 +120,9 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
 }
 
 export default memo(Timeline);
+
+const SHEETS = themedSheets((colors) => ({
+  page: { flex: 1 },
+  hours: { borderTopWidth: 1, borderColor: colors.border },
+  list: { paddingHorizontal: 16, paddingVertical: 8 },
+}));

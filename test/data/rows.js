@@ -3,7 +3,7 @@ import { instantToIso, isoToWall, wallToIso } from '../../src/utils/zones';
 
 // Builders for rows in the backup format, shared by the tests, the screenshots and the benchmarks.
 
-export const STAMP = '2026-01-01T00:00:00.000Z';
+const STAMP = '2026-01-01T00:00:00.000Z';
 
 export const emptyData = () => ({
   events: [],

@@ -4,7 +4,7 @@ import { faults } from './faults';
 
 /** Path to bytes, or to null for a folder. */
 export const disk = new Map();
-export const folderPicker = { answer: null };
+const folderPicker = { answer: null };
 
 export function eraseDisk() {
   disk.clear();

@@ -2,9 +2,9 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 
 export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_BYTES = 2 ** 30;
+const MAX_BACKUP_BYTES = 2 ** 30;
 /** A JavaScript string cannot be much longer than this. */
-export const MAX_DATA_BYTES = 2 ** 28;
+const MAX_DATA_BYTES = 2 ** 28;
 /** Room for the zip's own headers around a full backup. */
 export const MAX_FILE_BYTES = MAX_BACKUP_BYTES + 2 ** 25;
 

@@ -25,7 +25,7 @@ export const firstDayOf = (event) => event.start.slice(0, 10);
  * The day numbers from `low` to `high` that a rule through the day `anchor` falls on, before the
  * anchor too. It jumps straight to `low`, so the cost never depends on the age of a series.
  */
-export function ruleDays(recurrence, anchor, low, high) {
+function ruleDays(recurrence, anchor, low, high) {
   const days = [];
   const anchorNumber = toDayNumber(anchor);
   const dayStep = DAY_STEPS[recurrence];

@@ -13,7 +13,7 @@ export const photoPath = (set, fileName) => ['photos', set, fileName];
 export const thumbnailPath = (set, fileName) => ['thumbnails', set, fileName];
 
 export const switchPhotoSet = (db, set) => writeDeviceState(db, CURRENT_SET, set);
-export const readPhotoSet = async (db) => (await readDeviceState(db, CURRENT_SET)) ?? 'first';
+const readPhotoSet = async (db) => (await readDeviceState(db, CURRENT_SET)) ?? 'first';
 
 const enqueue = createQueue();
 

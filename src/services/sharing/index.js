@@ -33,7 +33,7 @@ async function loadWholeNote(id) {
   return note;
 }
 
-export const noteAsText = ({ title, link, body }) =>
+const noteAsText = ({ title, link, body }) =>
   [[title.trim(), link && `${link.title}, ${link.when}`].filter(Boolean).join('\n'), body]
     .filter(Boolean)
     .join('\n\n');

@@ -2,7 +2,7 @@ import { compareOccurrences } from '../../../services/occurrences/find';
 import { DAY_MINUTES, DAY_MS } from '../../../utils/days';
 
 /** All-day events, and those of a day or more, are bars in the strip and not blocks. */
-export const isBar = ({ allDay, start, end }) => allDay || end - start >= DAY_MS;
+const isBar = ({ allDay, start, end }) => allDay || end - start >= DAY_MS;
 
 // Positions are minutes on the clock, so a day with a clock change stays true to its hour labels.
 function extentOn(day, occurrence, minMinutes) {

@@ -103,3 +103,12 @@ test('a new rule that drops dates and their notes asks first', async () => {
   expect(await answer('Cancel')).toMatch(/start on Mon 18 Jan 2027.*1 note will lose its date/);
   expect(await storedRows()).toEqual(before);
 });
+
+test('a later birth date asks before it drops the years before it', async () => {
+  await storeSeries({ recurrence: 'yearly' }, '1990-01-11T09:00');
+  launch('/event-editor?id=sync&day=2027-01-11');
+  await pick('Start date', '2020-01-11T12:00');
+  await press('Save');
+  await answer('All events');
+  expect(await answer('Cancel')).toContain('start on Sat 11 Jan 2020');
+});

@@ -89,6 +89,17 @@ test('a double tap on "Take notes" opens one note, and an empty one is dropped',
   expect(await bodies()).toEqual([]);
 });
 
+test('an empty note that was linked takes its mark with it', async () => {
+  await storeRows({ events: [eventRow('Sync', '2027-01-06T14:00')] });
+  launch('/notes');
+  await press('New note');
+  await press(/^Linked event/);
+  await press(/^Sync, /);
+  await find(/^Linked event, Sync/);
+  await press('Back');
+  expect(await find('Sync, 14:00 to 15:00')).toBeTruthy();
+});
+
 test('a tapped reminder closes the open picker, and the typed words are kept', async () => {
   system.permission = 'granted';
   const events = [eventRow('Call', '2027-01-06T12:05')];

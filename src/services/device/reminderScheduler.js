@@ -124,28 +124,38 @@ async function readSettings() {
   };
 }
 
+async function prepareToArm() {
+  await register();
+  const { status, isExact } = await readSettings();
+  // Where exact alarms are not allowed, an exact trigger resolves and arms nothing.
+  const type = isExact
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  return { status, type };
+}
+
 /** ReminderScheduler on Notifee. docs/reminders.md describes the interface. */
 export const reminderScheduler = {
   async scheduleAll(notices) {
-    await register();
-    const { status, isExact } = await readSettings();
-    // Where exact alarms are not allowed, an exact trigger resolves and arms nothing.
-    const type = isExact
-      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+    const { status, type } = await prepareToArm();
     return { status, failedIds: await tryEach(notices, (notice) => arm(notice, type)) };
   },
 
   cancelAll: async () => cancel(await notifee.getTriggerNotificationIds()),
 
-  // Android may end a background run at any step, so there the old list goes last. iOS has no
-  // room for two lists.
+  // Android may end a background run at any step, so there each alarm goes only once its successor
+  // is armed. iOS has no room for both.
   async replaceAll(notices) {
+    if (Platform.OS === 'ios') return this.cancelAll().then(() => this.scheduleAll(notices));
     const oldIds = await notifee.getTriggerNotificationIds();
-    if (Platform.OS === 'ios') await cancel(oldIds);
-    const outcome = await this.scheduleAll(notices);
-    if (Platform.OS === 'android') await cancel(oldIds);
-    return outcome;
+    const { status, type } = await prepareToArm();
+    const failedIds = [];
+    for (const notice of notices) {
+      failedIds.push(...(await tryEach([notice], (each) => arm(each, type))));
+      if (notice.previousId) await cancel([notice.previousId]);
+    }
+    await cancel(oldIds);
+    return { status, failedIds };
   },
 
   getPermissionStatus: async () => (await readSettings()).status,

@@ -1,5 +1,5 @@
 import { t } from '../../locales';
-import { addDays, daysBetween, isDay } from '../../utils/days';
+import { addDays, daysBetween, isDay, toMonthNumber } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
 import { exceptionOn, hasOccurrences, linkStartOf } from '../occurrences/find';
 import {
@@ -32,6 +32,12 @@ function trimOverrides(event, day, { title, start, end }) {
     : { ...overrides, start, end, ...(allDay !== event.allDay && { allDay }) };
 }
 
+// Nobody moves every birthday back by years: such a date is meant as the first one.
+const setsBirthDate = (before, after) =>
+  before.recurrence === 'yearly' &&
+  after.recurrence === 'yearly' &&
+  toMonthNumber(before.startDay) - toMonthNumber(after.startDay) > 12;
+
 function assertStorable(event) {
   const days = [firstDayOf(event), event.end.slice(0, 10), event.recurrenceUntil];
   if (days.some((day) => day && !isDay(day))) throw new UserError(t('events.errors.range'));
@@ -59,12 +65,13 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
   let slot = slotOf(event, day);
   const isMoved = Boolean(own?.overrides?.start);
   const takesForm = isForAll && isNewRule && isMoved;
-  if (takesForm) slot = { ...after, duration };
+  const isBirthDate = isForAll && setsBirthDate(before, after);
+  if (takesForm || isBirthDate) slot = { ...after, duration };
   else if (isForAll && isRetimed) slot = shiftSlot(slot, { before, after, isMoved });
 
   // The other dates move by this edit alone, not by an earlier move of this one.
   const to = takesForm ? addDays(day, daysBetween(before.startDay, after.startDay)) : slot.startDay;
-  const { shifted, follow } = shiftSeries(event, { from: day, to }, slot, after);
+  const { shifted, follow } = shiftSeries(event, { from: day, to, isBirthDate }, slot, after);
   const ownDay = takesForm ? slot.startDay : follow(day);
   const keepsTimes = !isNewRule && !(isForAll && isRetimed);
   const next = {
@@ -81,6 +88,7 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
     ...own?.overrides,
     ...(isRetitled && { title }),
     ...(isRetimed && (isMoved || !isForAll) && storedTimes(after, duration)),
+    ...(isBirthDate && { start: null }),
   };
   const edits = [
     ...exceptions.filter((exception) => exception !== own),

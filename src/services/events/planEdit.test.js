@@ -81,6 +81,15 @@ test.each(['1961-01-14', '1960-03-02', '1975-01-13'])(
   },
 );
 
+test("a birth date set from a moved date keeps this year's birthday", async () => {
+  await storeRows({ events: [eventRow('sync', '2026-03-15', { recurrence: 'yearly' })] });
+  await edit('sync', '2027-03-15', 'one', { startDay: '2027-03-16' });
+  await edit('sync', '2027-03-15', 'all', { startDay: '1990-03-15' });
+  for (const year of [1990, 2027]) {
+    expect(await shown(`${year}-01-01`, `${year}-12-31`)).toEqual([`${year}-03-15 All day sync`]);
+  }
+});
+
 test('a series is never left with no date', async () => {
   await storeSeries({ recurrenceUntil: '2027-01-11' });
   await deleteEvent({ eventId: 'sync', day: '2027-01-04', scope: 'one' });

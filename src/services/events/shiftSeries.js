@@ -72,15 +72,15 @@ function carryUntil(event, shifted, nearest) {
 
 /**
  * Rebuilds the series under the new rule, through `slot`, with its day `from` moved to `to`.
+ * With `isBirthDate` the series starts on `to`, and each occurrence stays in its year.
  * `follow(day)` gives where each old series day went, or null if it has no match.
  */
-export function shiftSeries(event, { from, to }, slot, { recurrence, recurrenceUntil }) {
-  // A date set years back in a yearly series is a birth date: the series starts then, and each
-  // occurrence stays in its year.
-  const isBirthDate =
-    recurrence === 'yearly' &&
-    event.recurrence === 'yearly' &&
-    toMonthNumber(from) - toMonthNumber(to) > 12;
+export function shiftSeries(
+  event,
+  { from, to, isBirthDate },
+  slot,
+  { recurrence, recurrenceUntil },
+) {
   const { follow, nearest } = createDayMap(
     event.recurrence,
     isBirthDate ? to.slice(0, 4) + from.slice(4) : from,

@@ -7,7 +7,7 @@ import { draftDuration } from '../../../services/events/draft';
 import { seriesWideChanges } from '../../../services/events/planEdit';
 import { slotOf } from '../../../services/events/shiftSeries';
 import { firstDayOf } from '../../../services/occurrences/series';
-import { MINUTE_MS } from '../../../utils/days';
+import { MINUTE_MS, daysBetween } from '../../../utils/days';
 import { askScope } from './askScope';
 
 const joinSentences = (sentences) => sentences.filter(Boolean).join(' ') || undefined;
@@ -42,13 +42,13 @@ async function chooseScope(before, edit) {
 /** Resolves to whether the user accepts what a series would lose. */
 async function confirmLosses({ previous, event, dropped, undated }) {
   const endsSeries = event.recurrence === 'none';
-  const startsLater =
-    !endsSeries &&
-    event.recurrence !== previous.recurrence &&
-    firstDayOf(event) > firstDayOf(previous);
+  const [oldFirst, newFirst] = [previous, event].map(firstDayOf);
+  const isNewRule = event.recurrence !== previous.recurrence;
+  const losesYears = event.recurrence === 'yearly' && daysBetween(oldFirst, newFirst) >= 365;
+  const startsLater = !endsSeries && ((isNewRule && newFirst > oldFirst) || losesYears);
   const message = joinSentences([
     endsSeries && t('events.drop.endMessage'),
-    startsLater && t('events.drop.startsLater', { date: shortDate(firstDayOf(event)) }),
+    startsLater && t('events.drop.startsLater', { date: shortDate(newFirst) }),
     dropped > 0 && t('events.drop.message', { count: dropped }),
     undated > 0 && t('events.drop.undated', { count: undated }),
   ]);

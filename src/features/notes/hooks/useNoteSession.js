@@ -23,8 +23,7 @@ export function useNoteSession(id, text, seed) {
     return () => {
       appState.remove();
       stopBlur();
-      stopGuard();
-      session.close(destinationsOf(navigation).note);
+      session.close(destinationsOf(navigation).note).finally(stopGuard);
     };
   }, [session, navigation]);
 

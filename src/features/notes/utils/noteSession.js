@@ -31,7 +31,7 @@ function createSession(id, text, seed) {
   }
 
   // A new note may have given its event the first mark, or taken it away.
-  const refreshLists = () => refresh(seed?.eventId ? NOTE_TOPICS : [TOPICS.notes]);
+  const refreshLists = () => refresh(seed ? NOTE_TOPICS : [TOPICS.notes]);
 
   const session = {
     id,

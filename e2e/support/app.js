@@ -85,10 +85,14 @@ export function driveApp(page) {
 
     /** Turns to the next page with a drag across the screen at the height `y`. */
     async swipe(y) {
-      await page.mouse.move(340, y);
-      await page.mouse.down();
-      await page.mouse.move(60, y, { steps: 4 });
-      await page.mouse.up();
+      const devtools = await page.context().newCDPSession(page);
+      const send = (type, x) =>
+        devtools.send('Input.dispatchMouseEvent', { type, x, y, button: 'left', clickCount: 1 });
+      // Sent together: on a busy page, a wait after the press would make it a long one.
+      await Promise.all([send('mousePressed', 340), send('mouseMoved', 300)]);
+      for (const x of [220, 140, 60]) await send('mouseMoved', x);
+      await send('mouseReleased', 60);
+      await devtools.detach();
     },
 
     async hold(target) {

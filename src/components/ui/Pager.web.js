@@ -28,7 +28,8 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
 
   function handleRelease({ translationX, velocityX }) {
     swallowClick();
-    const thrown = translationX + velocityX * 0.15;
+    // On a busy page the velocity is erratic, even in sign, so it decides only short swipes.
+    const thrown = translationX + (Math.abs(translationX) > width / 2 ? 0 : velocityX * 0.15);
     const step = Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown);
     const next = clamp(index + step, min, max);
     const toValue = (index - next) * width;

@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
+import { useSettledPage } from '../../hooks/useSettledPage';
 
 // pager-view flickers when pages are added or re-centred. So it gets a fixed run of mostly empty
 // pages, and starts afresh around any page that lies outside the run or at its edge.
@@ -18,8 +19,7 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
   const last = Math.min(max, centre + REACH);
   const pager = useRef(null);
   const shown = useRef(centre);
-  // The neighbours are drawn after the page that the user is waiting for.
-  const settled = useDeferredValue(index, null);
+  const settled = useSettledPage(index);
 
   useEffect(() => {
     if (shown.current === index) return;

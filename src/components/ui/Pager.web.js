@@ -1,8 +1,9 @@
-import { useDeferredValue, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppWidth } from '../../hooks/useLayout';
+import { useSettledPage } from '../../hooks/useSettledPage';
 import { clamp } from '../../utils/clamp';
 
 const SWIPE_START = 16;
@@ -21,8 +22,7 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
   const slideMs = useReducedMotion() ? 0 : SLIDE_MS;
   const [shift] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
-  // The neighbours are drawn after the page that the user is waiting for.
-  const settled = useDeferredValue(index, null);
+  const settled = useSettledPage(index);
 
   useLayoutEffect(() => shift.setValue(0), [index, shift]);
 

@@ -75,6 +75,25 @@ test("a photo's GPS tag is gone from what is stored", async ({ page, app }) => {
   expect([marks(await readFile(PORTRAIT)), marks(stored)]).toEqual([['Exif', 'WGS-84'], []]);
 });
 
+test('a black drawing on a clear ground is stored on white', async ({ page, app }) => {
+  const png = await page.evaluate(() => {
+    const canvas = document.createElement('canvas');
+    canvas.getContext('2d').fillRect(0, 0, canvas.width / 2, canvas.height);
+    return canvas.toDataURL().split(',')[1];
+  });
+  await app.addPhotos([
+    { name: 'sketch.png', mimeType: 'image/png', buffer: Buffer.from(png, 'base64') },
+  ]);
+  const thumbnail = app.button('Photo 1 of 1').locator('img');
+  const greys = await thumbnail.evaluate(async (image) => {
+    await image.decode();
+    const context = new OffscreenCanvas(100, 1).getContext('2d');
+    context.drawImage(image, 0, 0, 100, 1);
+    return [10, 90].map((x) => context.getImageData(x, 0, 1, 1).data[0]);
+  });
+  expect(greys).toEqual([0, 255]);
+});
+
 test('a file that is no image gets a message, and adds nothing', async ({ app }) => {
   await app.press('Add photo');
   const file = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Dear diary') };

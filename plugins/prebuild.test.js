@@ -112,6 +112,16 @@ test.each([
     'expo-speech-recognition/ios/ExpoSpeechRecognitionModule.swift',
     'wanted?.supportsOnDeviceRecognition',
   ],
+  [
+    'expo-image-manipulator/android/src/main/java/expo/modules/imagemanipulator/ImageManipulatorModule.kt',
+    'drawColor(Color.WHITE, PorterDuff.Mode.DST_OVER)',
+  ],
 ])('the installed %s has its patch', (file, change) => {
   expect(readOutput(`node_modules/${file}`)).toContain(change);
+});
+
+test('Android compiles the patched image library, in place of its ready-made copy', () => {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
+  const { configuration } = JSON.parse(execFileSync('npx', args, { cwd: project }));
+  expect(configuration.buildFromSource).toEqual(['expo-image-manipulator']);
 });

@@ -38,13 +38,13 @@ export async function renderJpeg(uri, maxEdge) {
   try {
     held.push(await context.renderAsync());
     const { width, height } = held.at(-1);
-    if (Math.max(width, height) > maxEdge) {
-      const scale = maxEdge / Math.max(width, height);
-      const scaled = (edge) => Math.max(1, Math.round(edge * scale));
-      held.push(
-        await context.resize({ width: scaled(width), height: scaled(height) }).renderAsync(),
-      );
-    }
+    const scale = Math.min(1, maxEdge / Math.max(width, height));
+    const scaled = (edge) => Math.max(1, Math.round(edge * scale));
+    const size = { width: scaled(width), height: scaled(height) };
+    if (scale < 1) context.resize(size);
+    // A browser would make the clear parts black. Phones have no `extent`, and fill them on saving.
+    context.extent?.({ ...size, backgroundColor: 'white' });
+    held.push(await context.renderAsync());
     return await held.at(-1).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
     // A decoded photo takes tens of megabytes that the garbage collector cannot see.

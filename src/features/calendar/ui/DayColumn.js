@@ -74,6 +74,7 @@ export default function DayColumn({
           <EventBlock
             key={occurrenceKey(occurrence)}
             occurrence={occurrence}
+            isContinued={block.isContinued}
             frame={blockFrame(block, geometry)}
             color={colorOf(occurrence.event.categoryId)}
             scale={geometry.scale}

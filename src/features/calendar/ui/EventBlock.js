@@ -12,7 +12,15 @@ const ROOMY_WIDTH = 90;
 const WRAPPING_WIDTH = 34;
 
 /** A block in the timeline or a bar in the strip: a tint of its colour with a solid left edge. */
-export default function EventBlock({ occurrence, frame, color, scale, scheme, onPress }) {
+export default function EventBlock({
+  occurrence,
+  isContinued,
+  frame,
+  color,
+  scale,
+  scheme,
+  onPress,
+}) {
   const styles = SHEETS[scheme];
   const { title, allDay, hasNotes, event } = occurrence;
   const isRoomy = frame.width >= ROOMY_WIDTH * scale;
@@ -27,6 +35,7 @@ export default function EventBlock({ occurrence, frame, color, scale, scheme, on
       style={[
         isRoomy ? styles.roomyBlock : styles.block,
         hasNotes && !markLines && styles.beforeMark,
+        isContinued && (markLines ? styles.continuedOverMark : styles.continued),
         colorStyles(color)[scheme],
         frame,
       ]}
@@ -48,7 +57,7 @@ export default function EventBlock({ occurrence, frame, color, scale, scheme, on
         </Text>
       )}
       {hasNotes && (
-        <Text style={isRoomy ? styles.roomyMark : styles.mark}>
+        <Text style={isRoomy && !isContinued ? styles.roomyMark : styles.mark}>
           <Icon name="document-text" size={isRoomy ? 13 : 10} color="mutedStrong" />
         </Text>
       )}
@@ -63,6 +72,9 @@ const SHEETS = themedSheets((colors) => {
     block: { ...block, borderLeftWidth: 2, paddingLeft: 2, paddingTop: 1 },
     roomyBlock: { ...block, borderLeftWidth: 3, paddingLeft: 6, paddingRight: 4, paddingTop: 3 },
     beforeMark: { paddingRight: 16 },
+    // The page opens in the daytime, where only the end of last night's event is in view.
+    continued: { justifyContent: 'flex-end', paddingBottom: 3 },
+    continuedOverMark: { justifyContent: 'flex-end', paddingBottom: 13 },
     title,
     // Wider than its block, so that no ellipsis takes the room of the few letters that fit.
     clippedTitle: { ...title, minWidth: 120 },

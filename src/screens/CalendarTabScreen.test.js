@@ -9,6 +9,7 @@ import { answer, eventually, find, launch, press } from '../../test/launch';
 import { storeRows } from '../../test/store';
 import { measureTimeline } from '../features/calendar/utils/timelineGeometry';
 import { MAX_APP_WIDTH } from '../constants/layout';
+import { read } from '../services/db/connection';
 
 const walk = eventRow('Walk', '2020-01-01T09:00', { recurrence: 'daily' });
 
@@ -43,6 +44,24 @@ test.each([
   }
   const last = { month: /March 2032/, week: /February 2027/, day: /January 2027/ }[view];
   expect(await find(new RegExp(`${last.source}.*choose month`))).toBeTruthy();
+});
+
+test('the neighbours wait for the first page to be read, unless a swipe starts', async () => {
+  await storeRows({ events: [walk] });
+  launch('/calendar/month/2027-01-06');
+  await find('Wednesday 6 January 2027, 1 event');
+  let endStall;
+  read(() => new Promise((resolve) => (endStall = resolve)));
+  await press('Week', 'tab');
+  const drawnCount = () => pages().filter(({ children }) => children.length > 0).length;
+
+  const beforeSwipe = drawnCount();
+  await act(async () =>
+    pager().props.onPageScrollStateChanged({ nativeEvent: { pageScrollState: 'dragging' } }),
+  );
+  const duringSwipe = drawnCount();
+  await act(async () => endStall());
+  expect([beforeSwipe, duringSwipe]).toEqual([1, 5]);
 });
 
 test('a held event moves across days in 15-minute steps, and its reminder follows', async () => {

@@ -19,7 +19,8 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
   const last = Math.min(max, centre + REACH);
   const pager = useRef(null);
   const shown = useRef(centre);
-  const settled = useSettledPage(index);
+  const [wasSwiped, setWasSwiped] = useState(false);
+  const settled = useSettledPage(index) ?? (wasSwiped ? index : null);
 
   useEffect(() => {
     if (shown.current === index) return;
@@ -45,6 +46,7 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
       style={{ flex: 1 }}
       initialPage={centre - first}
       offscreenPageLimit={1}
+      onPageScrollStateChanged={() => setWasSwiped(true)}
       onPageSelected={handlePageSelected}
     >
       {Array.from({ length: last - first + 1 }, (_, offset) => first + offset).map((page) => (

@@ -91,11 +91,7 @@ export default function DayColumn({
 const SHEETS = themedSheets((colors) => ({
   column: { position: 'absolute', top: 0, bottom: 0 },
   slots: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    right: 0,
+    ...StyleSheet.absoluteFill,
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },

@@ -76,12 +76,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) 
         showsVerticalScrollIndicator={false}
       >
         <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View
-            collapsable={false}
-            style={{
-              height: DAY_MINUTES * geometry.minuteHeight,
-            }}
-          >
+          <View collapsable={false} style={{ height: DAY_MINUTES * geometry.minuteHeight }}>
             <HourRows geometry={geometry} />
             {days.map((day, index) => (
               <DayColumn

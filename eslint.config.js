@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
@@ -14,6 +15,14 @@ const NO_PLATFORM = {
   importNames: ['Platform'],
   message: 'Only services/device and platform twins ask which platform this is.',
 };
+
+const NO_DATABASE = { regex: '/services/db(/|$)', message: 'Only services open transactions.' };
+const FEATURES = readdirSync(`${__dirname}/src/features`);
+const THROUGH_INDEX = {
+  regex: `${importsOf(FEATURES)}.`,
+  message: 'Features meet through their index.js.',
+};
+const EXTRA_PATTERNS = { services: [NO_REACT], features: [NO_DATABASE, THROUGH_INDEX] };
 
 function layerRule(folder, above, { patterns = [], paths = [NO_PLATFORM] } = {}) {
   const upward = { regex: importsOf(above), message: 'Imports go one way: see the architecture.' };
@@ -47,6 +56,17 @@ const NO_SQL = {
   message: 'Only services/db holds SQL.',
 };
 
+// Under this pragma NativeWind never sees an element, so its classes would silently do nothing.
+const noIdleClasses = {
+  create: (context) =>
+    context.sourceCode.text.startsWith('/** @jsxImportSource react */')
+      ? {
+          'JSXAttribute[name.name=/[cC]lassName$/]': (node) =>
+            context.report({ node, message: "This file's pragma turns className off." }),
+        }
+      : {},
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', '**/node_modules'] },
   expo,
@@ -54,7 +74,9 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: TESTS,
+    plugins: { local: { rules: { 'no-idle-classes': noIdleClasses } } },
     rules: {
+      'local/no-idle-classes': 'error',
       'no-console': ['error', { allow: ['error'] }],
       'no-restricted-syntax': ['error', ...TRAPS, NO_SQL],
     },
@@ -62,7 +84,7 @@ module.exports = defineConfig([
   { files: ['src/services/db/**'], rules: { 'no-restricted-syntax': ['error', ...TRAPS] } },
   ...LAYERS.map((layer, index) =>
     layerRule(layer, ['App', ...LAYERS.slice(0, index)], {
-      patterns: layer === 'services' ? [NO_REACT] : [],
+      patterns: EXTRA_PATTERNS[layer] ?? [NO_DATABASE],
     }),
   ),
   layerRule('services/device', LAYERS.slice(0, -1), { patterns: [NO_REACT], paths: [] }),

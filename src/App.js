@@ -14,6 +14,7 @@ import Page from './components/ui/Page';
 import ProgressHost from './components/ui/ProgressHost';
 import ReadError from './components/ui/ReadError';
 import ToastHost from './components/ui/ToastHost';
+import UndoHost from './components/ui/UndoHost';
 import { MAX_APP_WIDTH } from './constants/layout';
 import { queryClient } from './hooks/queries/client';
 import { usePreferencesQuery } from './hooks/queries/settings';
@@ -51,6 +52,7 @@ export default function App() {
                   <ActionSheetProvider>
                     <ErrorBoundary>
                       <WhenDatabaseIsOpen />
+                      <UndoHost />
                     </ErrorBoundary>
                   </ActionSheetProvider>
                   <ProgressHost />

@@ -1,6 +1,6 @@
 import { readClock } from '../src/services/clock';
 import { loadEventDetail, updateEvent } from '../src/services/events';
-import { shownTimes } from '../src/services/events/describe';
+import { shownTimes } from '../src/services/wording';
 import { draftOf, moveStart, newDraft } from '../src/services/events/draft';
 import { compareOccurrences } from '../src/services/occurrences/find';
 import { loadOccurrences } from '../src/services/occurrences/load';

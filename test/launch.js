@@ -6,6 +6,7 @@ import { queryClient } from '../src/hooks/queries/client';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
 import { tickClock } from '../src/store/clockStore';
+import { withdrawUndo } from '../src/store/undoStore';
 import { media } from './fakes/media';
 import { settle } from './store';
 
@@ -22,6 +23,7 @@ afterEach(quit);
 export async function quit() {
   await settle();
   cleanup();
+  withdrawUndo();
   await settle();
   queryClient.clear();
   alert.mockClear();

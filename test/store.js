@@ -1,14 +1,14 @@
 import { disconnect, read, write } from '../src/services/db/connection';
-import { readSnapshot, replaceSnapshot } from '../src/services/db/snapshot';
+import { readAllRows, replaceAllRows } from '../src/services/db/allRows';
 import { emptyData } from './data/rows';
 import { faults } from './fakes/faults';
 import { disk, eraseDisk, filesUnder } from './fakes/fileSystem';
 import { dropConnection, eraseDatabase } from './fakes/sqlite';
 
 export const storeRows = (tables) =>
-  write((db) => replaceSnapshot(db, { ...emptyData(), ...tables }));
+  write((db) => replaceAllRows(db, { ...emptyData(), ...tables }));
 
-export const storedRows = () => read(readSnapshot);
+export const storedRows = () => read(readAllRows);
 
 /** Every photo file by its name, as hex. */
 export const storedPhotos = () =>

@@ -1,5 +1,7 @@
 export const TAB_BAR = { height: 62, padding: 4, inset: 25, gap: 16, slideMs: 240 };
 
+export const UNDO_BAR_HEIGHT = 46;
+
 /** On a wide window the app sits in a centred column. */
 export const MAX_APP_WIDTH = 520;
 

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { newNoteParams, noteParamsFor } from '../services/notes/links';
+import { newId } from '../services/device/ids';
+import { findLatestNoteId } from '../services/notes/links';
 import { showError } from '../store/toast';
+
+// Such a note is not stored until it has content.
+const newNoteParams = (seed) => ({ id: newId(), fresh: '1', ...seed });
 
 /** The app's destinations. A target is `{ eventId, day }`. */
 export function destinationsOf(navigation) {
@@ -11,9 +15,14 @@ export function destinationsOf(navigation) {
   return {
     note,
     newNote: (seed) => noteOnce(newNoteParams(seed)),
-    noteFor: (target) => noteParamsFor(target).then(noteOnce, showError),
+    noteFor: (target) =>
+      findLatestNoteId(target).then(
+        (id) => noteOnce(id ? { id } : newNoteParams(target)),
+        showError,
+      ),
     event: ({ eventId, day }) => navigation.navigate('Event', { id: eventId, day }, { pop: true }),
     eventEditor: (params) => navigation.navigate('EventEditor', params),
+    eventSearch: (query) => navigation.navigate('EventSearch', { query }),
     calendar: (params) =>
       navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true }),
   };

@@ -1,10 +1,14 @@
 import { createInstance } from 'i18next';
 import backup from './en/backup.json';
 import calendar from './en/calendar.json';
+import calendarFiles from './en/calendarFiles.json';
+import changes from './en/changes.json';
 import common from './en/common.json';
+import eventSearch from './en/eventSearch.json';
 import events from './en/events.json';
 import notes from './en/notes.json';
 import reminders from './en/reminders.json';
+import repeat from './en/repeat.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
 
@@ -17,7 +21,22 @@ i18n.init({
   // Strings go to React and to notifications, not into HTML.
   interpolation: { escapeValue: false },
   resources: {
-    en: { translation: { backup, calendar, common, events, notes, reminders, settings, sharing } },
+    en: {
+      translation: {
+        backup,
+        calendar,
+        calendarFiles,
+        changes,
+        common,
+        eventSearch,
+        events,
+        notes,
+        reminders,
+        repeat,
+        settings,
+        sharing,
+      },
+    },
   },
 });
 

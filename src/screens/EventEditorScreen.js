@@ -17,7 +17,7 @@ function NewEvent({ params }) {
 
 function StoredEvent({ params }) {
   const { t } = useTranslation();
-  const detail = useEventDetail(params, TOPICS.snapshot);
+  const detail = useEventDetail(params, TOPICS.readOnce);
   if (!detail.data)
     return <Unavailable title={t('events.edit')} query={detail} goneMessage={t('events.gone')} />;
   return <EventForm initial={draftOf(detail.data)} occurrence={detail.data.occurrence} />;

@@ -5,7 +5,7 @@ import Page from '../components/ui/Page';
 import ScrollBody from '../components/ui/ScrollBody';
 import Unavailable from '../components/ui/Unavailable';
 import EventFacts from '../features/events/ui/EventFacts';
-import { confirmDelete } from '../features/events/utils/confirmDelete';
+import { confirmDelete } from '../features/events/flows/confirmDelete';
 import EventNotes from '../features/notes/ui/EventNotes';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { useEventDetail } from '../hooks/queries/events';

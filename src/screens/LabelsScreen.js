@@ -7,7 +7,7 @@ import IconButton from '../components/ui/IconButton';
 import ReadError from '../components/ui/ReadError';
 import Row from '../components/ui/Row';
 import SettingsPage from '../features/settings/ui/SettingsPage';
-import { confirmLabelDelete } from '../features/settings/utils/confirmLabelDelete';
+import { confirmLabelDelete } from '../features/settings/flows/confirmLabelDelete';
 import { attempt } from '../hooks/queries/client';
 import { useLabels } from '../hooks/queries/labels';
 

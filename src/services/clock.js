@@ -1,10 +1,10 @@
 import { dayAt } from '../utils/zones';
-import { currentZone } from './device/region';
+import { readClockSettings } from './device/region';
 
 export function readClock() {
   const now = Date.now();
-  const zone = currentZone();
-  return { now, zone, today: dayAt(now, zone) };
+  const { zone, is24Hour } = readClockSettings();
+  return { now, zone, is24Hour, today: dayAt(now, zone) };
 }
 
 export const timestampNow = () => new Date(Date.now()).toISOString();

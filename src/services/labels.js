@@ -2,10 +2,21 @@ import { MAX_NAME_LENGTH } from '../constants/limits';
 import { t } from '../locales';
 import { isLongerThan, nameKey } from '../utils/text';
 import { UserError } from '../utils/UserError';
-import { categoryTable, listCategories } from './db/categories';
-import { write } from './db/connection';
-import { listTags, tagTable } from './db/tags';
+import { categoryTable, countCategoryUses, listCategories } from './db/categories';
+import { read, write } from './db/connection';
+import { countTagUses, listTags, tagTable } from './db/tags';
 import { newId } from './device/ids';
+
+// A label's `kind` is 'tag', or the scope of a category: 'event' or 'note'.
+
+export const loadLabels = (kind) =>
+  read((db) => (kind === 'tag' ? listTags(db) : listCategories(db, kind)));
+
+export const countLabelUses = (kind, id) =>
+  read((db) => (kind === 'tag' ? countTagUses : countCategoryUses)(db, id));
+
+export const deleteLabel = (kind, id) =>
+  write((db) => (kind === 'tag' ? tagTable : categoryTable).remove(db, id));
 
 // Categories and tags share their naming rules.
 async function saveLabel(db, table, siblings, { id = newId(), name: typed, ...rest }) {

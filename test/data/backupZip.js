@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { emptyData } from './rows';
 
 /**
- * A schema-1 backup, written from the format's description and not by the app's exporter.
+ * A backup, written from the format's description and not by the app's exporter.
  * `photos` maps file names to bytes.
  */
 export function backupZip(
@@ -19,7 +19,7 @@ export function backupZip(
   const exportedAt = '2027-01-05T18:30:00.000Z';
   zip.file(
     `${folder}manifest.json`,
-    JSON.stringify({ format: 'backup', schemaVersion: 1, exportedAt, counts, ...manifest }),
+    JSON.stringify({ format: 'backup', schemaVersion: 2, exportedAt, counts, ...manifest }),
   );
   zip.file(`${folder}data.json`, JSON.stringify(data));
   for (const [name, bytes] of Object.entries(photos)) zip.file(`${folder}photos/${name}`, bytes);

@@ -16,7 +16,7 @@ export const emptyData = () => ({
   notes: [],
   noteEventLinks: [],
   attachments: [],
-  settings: [{ weekStart: 1, defaultReminder: 15, schemaVersion: 1 }],
+  settings: [{ weekStart: 1, defaultReminder: 15, schemaVersion: 2 }],
 });
 
 /** `at` is `2027-01-06T14:00` on the event's own clock, or a day for an all-day event. */
@@ -34,6 +34,9 @@ export function eventRow(id, at, { minutes = 60, timeZone = 'Europe/Berlin', ...
     timeZone,
     recurrence: 'none',
     recurrenceUntil: null,
+    recurrenceRule: null,
+    meetingId: null,
+    uid: null,
     categoryId: null,
     createdAt: STAMP,
     updatedAt: STAMP,

@@ -5,10 +5,13 @@ export const device = {
   reset() {
     this.now = Date.parse('2027-01-06T12:00:00+01:00');
     this.zone = 'Europe/Berlin';
+    this.is24Hour = true;
   },
 };
 
 export const localization = {
-  getCalendars: () => [{ timeZone: device.zone, firstWeekday: 2 }],
+  getCalendars: () => [
+    { timeZone: device.zone, firstWeekday: 2, uses24hourClock: device.is24Hour },
+  ],
   getLocales: () => [{ languageCode: 'en', languageRegionCode: 'GB', regionCode: 'GB' }],
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { spokenOccurrence } from '../../services/events/describe';
+import { spokenOccurrence } from '../../services/wording';
 import { formatMinute } from '../../utils/days';
 import Badge from '../ui/Badge';
 import Tap from '../ui/Tap';

@@ -1,5 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { showError } from '../../store/toast';
+import { reviewUndo, takeUndo } from '../../store/undoStore';
 import { UserError } from '../../utils/UserError';
 
 export const queryClient = new QueryClient({
@@ -20,7 +21,7 @@ export const TOPICS = {
   labels: 'labels',
   settings: 'settings',
   // Read once as a screen opens, and never again behind the user's back.
-  snapshot: 'snapshot',
+  readOnce: 'readOnce',
 };
 
 export async function refresh(topics) {
@@ -49,9 +50,11 @@ export const mutation =
     try {
       return await action(...args);
     } finally {
-      refresh(topics);
+      refresh(topics).then(reviewUndo);
     }
   };
 
 /** Resolves to the result, or to undefined after telling the user why not. */
 export const attempt = (promise, fallback) => promise.catch((error) => showError(error, fallback));
+
+export const undoLastChange = mutation(takeUndo, [TOPICS.events, TOPICS.notes, TOPICS.labels]);

@@ -8,9 +8,10 @@ import { useClock } from '../useClock';
 import { TOPICS, mutation } from './client';
 
 export function useOccurrences(from, to, { withNotes = false } = {}) {
-  const { zone } = useClock();
+  const { zone, is24Hour } = useClock();
   return useQuery({
-    queryKey: [TOPICS.events, 'range', from, to, zone, withNotes],
+    // A new clock format brings new objects, so whatever words their times is drawn again.
+    queryKey: [TOPICS.events, 'range', from, to, zone, is24Hour, withNotes],
     queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
     structuralSharing: false,
   });
@@ -31,7 +32,7 @@ export function useEventDetail({ id, day }, topic = TOPICS.events) {
   const clock = useClock();
   const target = { eventId: id, day: isDay(day) ? day : undefined };
   return useQuery({
-    // A snapshot keeps its key at midnight, so an open form stays as it is.
+    // What is read once keeps its key at midnight, so an open form stays as it is.
     queryKey: [topic, 'detail', target, topic === TOPICS.events && clock],
     queryFn: () => events.loadEventDetail(target, clock),
     placeholderData: keepPreviousData,

@@ -18,7 +18,7 @@ export const useNotePages = ({ query, categoryId = null }) =>
 const joinPages = ({ pages }) => pages.flatMap((page) => page.rows);
 
 export const useNoteText = (id) =>
-  useQuery({ queryKey: [TOPICS.snapshot, 'note', id], queryFn: () => notes.loadNoteText(id) });
+  useQuery({ queryKey: [TOPICS.readOnce, 'note', id], queryFn: () => notes.loadNoteText(id) });
 
 export function useNoteContext(id, seed) {
   const clock = useClock();

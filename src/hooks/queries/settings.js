@@ -1,15 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { read, write } from '../../services/db/connection';
-import { changeSettings, readSettings } from '../../services/db/settings';
+import { loadSettings, saveSettings } from '../../services/settings';
 import { TOPICS, mutation } from './client';
 
 export const usePreferencesQuery = () =>
-  useQuery({ queryKey: [TOPICS.settings], queryFn: () => read(readSettings), gcTime: Infinity });
+  useQuery({ queryKey: [TOPICS.settings], queryFn: loadSettings, gcTime: Infinity });
 
 /** The app shows no screen until these are loaded. */
 export const usePreferences = () => usePreferencesQuery().data;
 
-export const savePreferences = mutation(
-  (changes) => write((db) => changeSettings(db, changes)),
-  [TOPICS.settings],
-);
+export const savePreferences = mutation(saveSettings, [TOPICS.settings]);

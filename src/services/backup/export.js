@@ -2,12 +2,13 @@ import { formatMinute } from '../../utils/days';
 import { minuteAt } from '../../utils/zones';
 import { readClock, timestampNow } from '../clock';
 import { read } from '../db/connection';
-import { readSnapshot } from '../db/snapshot';
+import { SCHEMA_VERSION } from '../db/migrations';
+import { readAllRows } from '../db/allRows';
 import { fileSize, readFile } from '../device/files';
 import { startOutgoingFile } from '../device/outbox';
 import { photoPath, withPhotoSet } from '../photos/store';
 import { writeArchive } from './archive';
-import { BACKUP_VERSION, assertWithinLimits, countsOf } from './format';
+import { assertWithinLimits, countsOf } from './format';
 import { validateData } from './validate';
 
 function backupName() {
@@ -24,7 +25,7 @@ function jsonEntry(name, value) {
 }
 
 async function readRows(set) {
-  const data = await read(readSnapshot);
+  const data = await read(readAllRows);
   // A photo whose file is lost must not keep everything else from being backed up.
   const present = [];
   let photoBytes = 0;
@@ -40,7 +41,7 @@ async function readRows(set) {
   validateData(data, counts);
   const manifest = {
     format: 'backup',
-    schemaVersion: BACKUP_VERSION,
+    schemaVersion: SCHEMA_VERSION,
     exportedAt: timestampNow(),
     counts,
   };

@@ -1,7 +1,6 @@
 import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 
-export const BACKUP_VERSION = 1;
 const MAX_BACKUP_BYTES = 2 ** 30;
 /** A JavaScript string cannot be much longer than this. */
 const MAX_DATA_BYTES = 2 ** 28;

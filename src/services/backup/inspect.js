@@ -2,6 +2,7 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { openArchive } from './archive';
 import { MAX_FILE_BYTES, assertWithinLimits, invalidBackup } from './format';
+import { upgradeData } from './upgrade';
 import { validateData, validateManifest } from './validate';
 
 const MAX_MANIFEST_BYTES = 1 << 20;
@@ -38,7 +39,7 @@ async function inspectArchive(file, onProgress) {
     totalBytes: [...archive.values()].reduce((total, entry) => total + entry.size, 0),
     dataBytes: entryAt('data.json').size,
   });
-  const data = await readJson(entryAt('data.json'));
+  const data = upgradeData(await readJson(entryAt('data.json')), manifest.schemaVersion);
   validateData(data, manifest.counts);
 
   const photos = data.attachments.map(({ fileName }) => ({

@@ -70,7 +70,7 @@ test.each([
 });
 
 test('a newer schema is named as such, whatever its data looks like', async () => {
-  const bytes = await good({ events: [{ shape: 'new' }] }, { manifest: { schemaVersion: 2 } });
+  const bytes = await good({ events: [{ shape: 'new' }] }, { manifest: { schemaVersion: 3 } });
   await expect(restore(bytes)).rejects.toThrow('Backup is from a newer version');
 });
 

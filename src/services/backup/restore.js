@@ -2,7 +2,7 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { write } from '../db/connection';
 import { SCHEMA_VERSION } from '../db/migrations';
-import { replaceSnapshot } from '../db/snapshot';
+import { replaceAllRows } from '../db/allRows';
 import { writeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { photoPath, sweepPhotos, switchPhotoSet, withPhotoSet } from '../photos/store';
@@ -26,7 +26,7 @@ export async function restoreBackup({ data, photos }, onProgress) {
         await writeFile(photoPath(set, fileName), await entry.read());
       }
       await write(async (db) => {
-        await replaceSnapshot(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));
+        await replaceAllRows(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));
         await switchPhotoSet(db, set);
       });
     });

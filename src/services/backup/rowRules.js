@@ -9,6 +9,7 @@ import {
 import { isDay } from '../../utils/days';
 import { isLongerThan } from '../../utils/text';
 import { isZone } from '../../utils/zones';
+import { findBadPart } from '../occurrences/rule';
 
 const CLOCK = 'T([01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(\\.\\d+)?';
 const ZONED_TIME = new RegExp(`^.{10}${CLOCK}[+-](0\\d|1[0-5]):[0-5]\\d$`);
@@ -21,6 +22,7 @@ const isBoolean = (value) => typeof value === 'boolean';
 const matching = (pattern) => (value) => isText(value) && pattern.test(value);
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (rule) => (value) => value === null || rule(value);
+const listOf = (rule) => (value) => Array.isArray(value) && value.every(rule);
 const upTo = (limit) => (value) => isText(value) && !isLongerThan(value, limit);
 const filledUpTo = (limit) => (value) => upTo(limit)(value) && /[^\s\0]/.test(value);
 const whole = (low, high) => (value) => Number.isInteger(value) && value >= low && value <= high;
@@ -43,6 +45,12 @@ const OVERRIDE_RULES = new Map([
   ['start', isText],
   ['end', isText],
   ['allDay', isBoolean],
+  ['timeZone', isZone],
+  ['location', upTo(MAX_LOCATION_LENGTH)],
+  ['description', upTo(MAX_TEXT_LENGTH)],
+  ['categoryId', orNull(isId)],
+  ['tagIds', listOf(isId)],
+  ['reminderOffsets', listOf(isOffset)],
 ]);
 const isOverrides = (value) =>
   typeof value === 'object' &&
@@ -69,6 +77,9 @@ export const ROW_RULES = {
     timeZone: isZone,
     recurrence: oneOf(RECURRENCES),
     recurrenceUntil: orNull(isDay),
+    recurrenceRule: orNull((parts) => typeof parts === 'object' && !findBadPart(parts)),
+    meetingId: orNull(isId),
+    uid: orNull(isId),
     categoryId: orNull(isId),
     createdAt: isTimestamp,
     updatedAt: isTimestamp,

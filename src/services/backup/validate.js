@@ -3,8 +3,10 @@ import { t } from '../../locales';
 import { groupBy } from '../../utils/groupBy';
 import { nameKey } from '../../utils/text';
 import { UserError } from '../../utils/UserError';
+import { SCHEMA_VERSION } from '../db/migrations';
+import { endsBeforeStart } from '../occurrences/rule';
 import { firstDayOf, originalDayOf } from '../occurrences/series';
-import { BACKUP_VERSION, countsOf, invalidBackup } from './format';
+import { countsOf, invalidBackup } from './format';
 import { ROW_RULES, hasValidTimes, isTimestamp } from './rowRules';
 
 function check(isTrue, reason) {
@@ -13,7 +15,7 @@ function check(isTrue, reason) {
 
 export function validateManifest(manifest) {
   check(manifest?.format === 'backup' && Number.isInteger(manifest.schemaVersion), 'manifest');
-  if (manifest.schemaVersion > BACKUP_VERSION) throw new UserError(t('backup.newer'));
+  if (manifest.schemaVersion > SCHEMA_VERSION) throw new UserError(t('backup.newer'));
   check(manifest.schemaVersion >= 1 && isTimestamp(manifest.exportedAt), 'manifest');
 }
 
@@ -78,7 +80,7 @@ export function validateData(data, counts) {
   checkReferences(data);
   for (const event of data.events) {
     check(hasValidTimes(event), 'event times');
-    check(!event.recurrenceUntil || event.recurrenceUntil >= firstDayOf(event), 'repeat end');
+    check(!endsBeforeStart(event.recurrenceUntil, firstDayOf(event)), 'repeat end');
   }
   const eventsById = new Map(data.events.map((event) => [event.id, event]));
   for (const { eventId, overrides } of data.eventExceptions) {

@@ -3,7 +3,7 @@ import { t } from '../../locales';
 import { createQueue } from '../../utils/createQueue';
 import { UserError } from '../../utils/UserError';
 import { claimDatabase } from '../device/databaseLock';
-import { MIGRATIONS, SCHEMA_VERSION } from './migrations';
+import { SCHEMA_VERSION, migrateFrom } from './migrations';
 
 const DATABASE_NAME = 'calendar-notes.db';
 
@@ -23,11 +23,11 @@ const wrap = (connection) => ({
   close: () => connection.closeAsync(),
 });
 
-async function transact(db, task) {
+async function transact(db, task, ending = 'COMMIT') {
   await db.exec('BEGIN IMMEDIATE');
   try {
     const result = await task(db);
-    await db.exec('COMMIT');
+    await db.exec(ending);
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and the first error is the one that matters.
@@ -39,13 +39,13 @@ async function transact(db, task) {
 async function migrate(db) {
   const { user_version: version } = await db.first('PRAGMA user_version');
   if (version > SCHEMA_VERSION) throw new UserError(t('common.storage.newer'));
-  await db.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536');
-  for (let next = version + 1; next <= SCHEMA_VERSION; next += 1) {
-    await transact(db, async () => {
-      await MIGRATIONS[next - 1](db);
-      await db.exec(`UPDATE settings SET schema_version = ${next}; PRAGMA user_version = ${next}`);
-    });
+  await db.exec('PRAGMA journal_mode = WAL; PRAGMA cache_size = -65536');
+  if (version < SCHEMA_VERSION) {
+    // With the keys on, rebuilding a table would empty its children. No transaction can switch them.
+    await db.exec('PRAGMA foreign_keys = OFF');
+    await transact(db, () => migrateFrom(db, version));
   }
+  await db.exec('PRAGMA foreign_keys = ON');
 }
 
 async function connect() {
@@ -67,6 +67,9 @@ export const read = (task) => enqueue(async () => task(await connect()));
 
 /** As `read`, inside one transaction. */
 export const write = (task) => read((db) => transact(db, task));
+
+/** As `write`, but keeps nothing: it tells whether the write would succeed. */
+export const rehearse = (task) => read((db) => transact(db, task, 'ROLLBACK'));
 
 /** The next `read` or `write` opens the database again. */
 export const disconnect = () =>

@@ -14,12 +14,15 @@ export const EVENT_SUMMARY_FIELDS = [
   'timeZone',
   'recurrence',
   'recurrenceUntil',
+  'recurrenceRule',
+  'meetingId',
   'categoryId',
 ];
 
 export const eventTable = defineTable('events', {
-  fields: [...EVENT_SUMMARY_FIELDS, 'description', 'createdAt', 'updatedAt'],
+  fields: [...EVENT_SUMMARY_FIELDS, 'uid', 'description', 'createdAt', 'updatedAt'],
   booleans: ['allDay'],
+  json: ['recurrenceRule'],
   derived: ['firstDay', 'lastDay', 'spanDays', 'foldedTitle'],
   derive({ title, start, end, recurrence, recurrenceUntil }) {
     const firstDay = start.slice(0, 10);
@@ -29,6 +32,15 @@ export const eventTable = defineTable('events', {
     return { firstDay, lastDay, spanDays, foldedTitle: foldText(title) };
   },
 });
+
+/** The ids of the event ?1 and of the other parts of its meeting. */
+export const PART_IDS = `
+  SELECT id FROM events WHERE id = ?1
+  UNION SELECT id FROM events WHERE meeting_id = (SELECT meeting_id FROM events WHERE id = ?1)`;
+
+/** An event and the other parts of its meeting, the earliest first. */
+export const listParts = (db, eventId) =>
+  eventTable.list(db, `WHERE id IN (${PART_IDS}) ORDER BY first_day, id`, [eventId]);
 
 /** Events whose title holds every folded word, those nearest to `today` first. */
 export const searchEvents = (db, words, today, limit) =>

@@ -1,6 +1,8 @@
 // Well under SQLite's limit of 32,766, and large enough that a restore takes few round trips.
 const PARAMS_PER_STATEMENT = 4000;
 
+const ROWS_PER_READ = 500;
+
 const toColumn = (field) => `"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
 
 /**
@@ -40,11 +42,31 @@ export function defineTable(name, options) {
 
   return {
     fields,
+    key,
     select,
     parse,
     list,
     get: async (db, id) => (await list(db, 'WHERE id = ?', [id]))[0] ?? null,
     remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, [id]),
+    /** The rows whose `field` holds one of `values`. */
+    listIn: (db, field, values) =>
+      list(db, `WHERE ${toColumn(field)} IN (SELECT value FROM json_each(?))`, [
+        JSON.stringify(values),
+      ]),
+    removeRows: (db, rows) =>
+      db.run(
+        `DELETE FROM ${name} WHERE (${key.map(toColumn)}) IN
+           (SELECT ${key.map((_, index) => `value ->> ${index}`)} FROM json_each(?))`,
+        [JSON.stringify(rows.map((row) => key.map((field) => row[field])))],
+      ),
+    /** Hands over every row, a few at a time, so that no second copy of a whole table is held. */
+    async inBatches(db, onRows) {
+      for (let offset = 0; ; offset += ROWS_PER_READ) {
+        const rows = await list(db, `ORDER BY rowid LIMIT ${ROWS_PER_READ} OFFSET ${offset}`);
+        await onRows(rows);
+        if (rows.length < ROWS_PER_READ) return;
+      }
+    },
     clear: (db) => db.run(`DELETE FROM ${name}`),
     async put(db, rows) {
       for (let start = 0; start < rows.length; start += rowsPerStatement) {

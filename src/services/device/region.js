@@ -6,10 +6,11 @@ import { isZone } from '../../utils/zones';
 dayjs.extend(timezone);
 
 /** Asked of the system each time, since Hermes can keep the old zone after travel. */
-export function currentZone() {
-  const { timeZone } = getCalendars()[0];
+export function readClockSettings() {
+  const { timeZone, uses24hourClock } = getCalendars()[0];
   // Android can name a zone that Intl does not know, such as "GMT+05:00".
-  return isZone(timeZone) ? timeZone : dayjs.tz.guess();
+  const zone = isZone(timeZone) ? timeZone : dayjs.tz.guess();
+  return { zone, is24Hour: uses24hourClock !== false };
 }
 
 /** 0 where weeks start on Sunday, otherwise 1. expo-localization counts Sunday as 1. */

@@ -8,7 +8,7 @@ import { linkTable, listEventLinks } from '../db/links';
 import { listReminderOffsets, setReminderOffsets } from '../db/reminders';
 import { listEventTagIds, setEventTagIds } from '../db/tags';
 import { newId } from '../device/ids';
-import { exceptionOn, hasOccurrences } from '../occurrences/find';
+import { exceptionOn, findFirstOccurrence } from '../occurrences/find';
 import { readOccurrence } from '../occurrences/load';
 import { isSeries, originalDayOf, originalStartOf } from '../occurrences/series';
 import { changedFields, draftDuration, draftOf, storedTimes, validateDraft } from './draft';
@@ -112,7 +112,12 @@ export const deleteEvent = ({ eventId, day, scope }) =>
       },
     ]);
     // A series with no date left could never be seen or deleted again.
-    if (!hasOccurrences(event, await listExceptions(db, eventId)))
+    if (
+      !findFirstOccurrence(
+        { events: [event], exceptions: await listExceptions(db, eventId) },
+        'UTC',
+      )
+    )
       await eventTable.remove(db, eventId);
     for (const { id, occurrenceStart } of await listEventLinks(db, eventId)) {
       if (occurrenceStart && originalDayOf(event, occurrenceStart) === day) {

@@ -1,7 +1,7 @@
 import { t } from '../../locales';
 import { addDays, daysBetween, isDay, toMonthNumber } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
-import { exceptionOn, hasOccurrences, linkStartOf } from '../occurrences/find';
+import { exceptionOn, findFirstOccurrence, linkStartOf } from '../occurrences/find';
 import {
   firstDayOf,
   isSeries,
@@ -134,7 +134,8 @@ export function planEdit({ event, exceptions, links }, { day, before, after, sco
     (link, index) => isSeries(next) && link.occurrenceStart && !nextLinks[index].occurrenceStart,
   ).length;
 
-  if (!hasOccurrences(next, nextExceptions)) throw new UserError(t('events.errors.noDates'));
+  if (!findFirstOccurrence({ events: [next], exceptions: nextExceptions }, 'UTC'))
+    throw new UserError(t('events.errors.noDates'));
   return {
     previous: event,
     event: next,

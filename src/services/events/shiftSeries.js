@@ -9,7 +9,8 @@ import {
   toMonthNumber,
 } from '../../utils/days';
 import { isoToWall, minuteOfWall } from '../../utils/zones';
-import { firstDayOf, nextRuleDay, previousSeriesDay, repeatsByMonth } from '../occurrences/series';
+import { makeRule, nextPatternDays } from '../occurrences/rule';
+import { firstDayOf, previousSeriesDay } from '../occurrences/series';
 import { draftDuration, storedTimes } from './draft';
 
 /** How the series starts on `day` by its own rule, whatever exception that day has. */
@@ -50,7 +51,7 @@ export function shiftSlot(slot, { before, after, isMoved }) {
 
 // Monthly and yearly occurrences match by month, the others by their distance in days.
 function createDayMap(recurrence, from, to) {
-  if (!repeatsByMonth(recurrence)) {
+  if (!['monthly', 'yearly'].includes(recurrence)) {
     const follow = (day) => addDays(day, daysBetween(from, to));
     return { follow, nearest: follow };
   }
@@ -91,7 +92,7 @@ export function shiftSeries(
   const startDay =
     isOnce || isBirthDate || slot.startDay < first
       ? slot.startDay
-      : nextRuleDay(recurrence, slot.startDay, first);
+      : nextPatternDays(makeRule({ kind: recurrence }, slot.startDay), slot.startDay, first, 1)[0];
   const shifted = {
     ...event,
     ...storedTimes({ ...slot, startDay, timeZone: event.timeZone }, slot.duration),

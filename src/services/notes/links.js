@@ -10,7 +10,8 @@ import { listExceptions } from '../db/exceptions';
 import { deleteNoteLink, linkTable, readNoteLink } from '../db/links';
 import { listLinkedNotes } from '../db/notes';
 import { newId } from '../device/ids';
-import { describeRepeat, describeWhen } from '../events/describe';
+import { describeRepeat } from '../occurrences/rule';
+import { describeWhen } from '../wording';
 import { linkStartOf } from '../occurrences/find';
 import { readOccurrence } from '../occurrences/load';
 import { isSeries, originalDayOf } from '../occurrences/series';
@@ -86,11 +87,5 @@ export const loadEventNotes = ({ eventId, day }) =>
     return groups;
   });
 
-/** The route params of a note that is not stored until it has content. */
-export const newNoteParams = (extras = {}) => ({ id: newId(), fresh: '1', ...extras });
-
-/** The route params of the occurrence's latest note, or of a new one linked to it. */
-export async function noteParamsFor(target) {
-  const [latest] = (await loadEventNotes(target)).own;
-  return latest ? { id: latest.id } : newNoteParams(target);
-}
+/** The id of the occurrence's latest note, or undefined. */
+export const findLatestNoteId = async (target) => (await loadEventNotes(target)).own[0]?.id;

@@ -4,7 +4,7 @@ import { storeRows, storedRows } from '../../../test/store';
 import { readClock } from '../clock';
 import { searchOccurrences } from '../occurrences/search';
 import { dropNoteIfEmpty, loadNotePage, pinNote, saveNoteText } from '.';
-import { linkNote, loadEventNotes, loadNoteLink, noteParamsFor } from './links';
+import { findLatestNoteId, linkNote, loadEventNotes, loadNoteLink } from './links';
 
 const ids = (notes) => notes.map(({ id }) => id);
 const listed = async (filter = {}) => ids((await loadNotePage(filter)).rows);
@@ -113,11 +113,8 @@ describe('links', () => {
   });
 
   test("taking notes opens the occurrence's note, or starts one", async () => {
-    expect(await noteParamsFor({ eventId: 'sync', day: '2027-01-11' })).toEqual({ id: 'second' });
-    expect(await noteParamsFor({ eventId: 'sync', day: '2027-01-25' })).toMatchObject({
-      fresh: '1',
-      day: '2027-01-25',
-    });
+    expect(await findLatestNoteId({ eventId: 'sync', day: '2027-01-11' })).toBe('second');
+    expect(await findLatestNoteId({ eventId: 'sync', day: '2027-01-25' })).toBeUndefined();
   });
 
   test('the picker finds an event from any year', async () => {

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, fromDayNumber, toDayNumber } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { instantToWall, isoToInstant, isoToWall, offsetAt, wallToInstant } from '../../utils/zones';
+import { withOverrides } from './overrides';
 import { firstDayOf, isSeries, isSeriesDay, originalDayOf, seriesDays } from './series';
 
 // Two zones can be 26 hours apart, so a series is expanded a little beyond the range.
@@ -73,11 +74,11 @@ function createCollector(from, to, deviceZone) {
   }
 
   /** An event that does not repeat, or an occurrence with times of its own. */
-  function addFixed(event, dayNumber, { title, allDay, start, end }) {
+  function addFixed(event, dayNumber, { title, allDay, start, end, timeZone }) {
     if (allDay) {
       add(event, dayNumber, title, null, null, toDayNumber(start), toDayNumber(end), 0, 1440);
     } else {
-      const instant = isoToInstant(start, event.timeZone);
+      const instant = isoToInstant(start, timeZone);
       addTimed(event, dayNumber, title, instant, instant + Date.parse(end) - Date.parse(start));
     }
   }
@@ -96,13 +97,14 @@ function createCollector(from, to, deviceZone) {
       const edit = edits?.get(number);
       if (edit && (edit.kind === 'cancelled' || edit.overrides.start)) continue;
       const title = edit?.overrides.title ?? event.title;
+      const shown = edit ? withOverrides(event, edit.overrides) : event;
       if (allDay) {
-        add(event, number, title, null, null, number, number + spanDays, 0, 1440);
+        add(shown, number, title, null, null, number, number + spanDays, 0, 1440);
       } else {
         const wall = number * DAY_MS + clock;
         const offset = offsets.get(number) ?? findSteadyOffset(timeZone, number);
         const start = offset === CHANGING ? wallToInstant(wall, timeZone) : wall - offset;
-        addTimed(event, number, title, start, start + duration);
+        addTimed(shown, number, title, start, start + duration);
       }
     }
   }
@@ -126,7 +128,10 @@ export function expandEvents({ events, exceptions }, from, to, deviceZone) {
       const day = originalDayOf(event, originalStart);
       edits.set(toDayNumber(day), { kind, overrides: overrides ?? {} });
       if (kind === 'modified' && overrides?.start && isSeriesDay(event, day)) {
-        collector.addFixed(event, toDayNumber(day), { ...event, ...overrides });
+        collector.addFixed(withOverrides(event, overrides), toDayNumber(day), {
+          ...event,
+          ...overrides,
+        });
       }
     }
     collector.addSeries(event, edits);

@@ -216,5 +216,11 @@ test.each([
   ],
   ['the first of a distant series', { recurrence: 'daily' }, '2090-01-01', '2090-01-01'],
 ])('the nearest occurrence is %s', (_, rule, first, day) => {
-  expect(findNearestOccurrence(eventRow('e', first, rule), [], '2027-01-06', 'UTC').day).toBe(day);
+  expect(
+    findNearestOccurrence(
+      { events: [eventRow('e', first, rule)], exceptions: [] },
+      '2027-01-06',
+      'UTC',
+    ).day,
+  ).toBe(day);
 });

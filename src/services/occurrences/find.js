@@ -1,7 +1,15 @@
-import { addDays, daysBetween } from '../../utils/days';
+import { FIRST_DAY, LAST_DAY } from '../../constants/limits';
+import { addDays } from '../../utils/days';
 import { compareText } from '../../utils/text';
 import { expandEvents } from './expand';
-import { firstDayOf, isSeries, originalDayOf, originalStartOf } from './series';
+import {
+  firstDayOf,
+  isSeries,
+  nextSeriesDay,
+  originalDayOf,
+  originalStartOf,
+  previousSeriesDay,
+} from './series';
 
 export const exceptionOn = (event, exceptions, day) =>
   exceptions.find((exception) => originalDayOf(event, exception.originalStart) === day);
@@ -9,6 +17,7 @@ export const exceptionOn = (event, exceptions, day) =>
 /** The event's occurrence of one original day, wherever it was moved to, or null. */
 export function findOccurrence(event, exceptions, day, deviceZone) {
   const originalDay = isSeries(event) ? day : firstDayOf(event);
+  if (!originalDay) return null;
   const exception = exceptionOn(event, exceptions, originalDay);
   const startDay = exception?.overrides?.start?.slice(0, 10) ?? originalDay;
   const nearby = expandEvents(
@@ -20,24 +29,66 @@ export function findOccurrence(event, exceptions, day, deviceZone) {
   return nearby.find((occurrence) => occurrence.day === originalDay) ?? null;
 }
 
-const LOOK_AHEAD_DAYS = [7, 370, 8 * 366];
+// A meeting is `{ events, exceptions }`: an event, or the parts of a series that was split.
 
-/** The occurrence that best stands for a series on `today`: the next, or else the latest. */
-export function findNearestOccurrence(event, exceptions, today, deviceZone) {
-  if (!isSeries(event)) return findOccurrence(event, exceptions, today, deviceZone);
-  const between = (from, to) =>
-    expandEvents({ events: [event], exceptions }, from, to, deviceZone).sort(compareOccurrences);
-  const from = daysBetween(today, firstDayOf(event)) > 2 ? addDays(firstDayOf(event), -2) : today;
-  const to = event.recurrenceUntil < today ? addDays(event.recurrenceUntil, 2) : today;
-  for (const days of LOOK_AHEAD_DAYS) {
-    const [next] = between(from, addDays(from, days));
-    if (next) return next;
-  }
-  return between(addDays(to, -LOOK_AHEAD_DAYS.at(-1)), to).at(-1) ?? null;
+// The day of a part's first date from `day` on, in a `direction` of 1 or -1, that has the series' times.
+function closestPlainDay(event, exceptions, day, direction) {
+  const closest = direction > 0 ? nextSeriesDay : previousSeriesDay;
+  const taken = new Set(
+    exceptions
+      .filter(({ kind, overrides }) => kind === 'cancelled' || overrides?.start)
+      .map(({ originalStart }) => originalDayOf(event, originalStart)),
+  );
+  let found = closest(event, day);
+  while (taken.has(found)) found = closest(event, addDays(found, direction));
+  return found;
 }
 
-export const hasOccurrences = (event, exceptions) =>
-  findNearestOccurrence(event, exceptions, firstDayOf(event), event.timeZone) !== null;
+// An occurrence shows within this many days of its original one, unless it was moved.
+const NEARBY_DAYS = 4;
+
+// In order: those that were moved, those around `day`, and each part's closest on either side.
+function occurrencesAround({ events, exceptions }, day, deviceZone) {
+  const [from, to] = [addDays(day, -NEARBY_DAYS), addDays(day, NEARBY_DAYS)];
+  const further = events.flatMap((event) => {
+    const own = exceptions.filter(({ eventId }) => eventId === event.id);
+    return [
+      findOccurrence(event, own, closestPlainDay(event, own, from, -1), deviceZone),
+      findOccurrence(event, own, closestPlainDay(event, own, to, 1), deviceZone),
+      ...own
+        .filter(({ overrides }) => overrides?.start)
+        .map((edit) =>
+          findOccurrence(event, [edit], originalDayOf(event, edit.originalStart), deviceZone),
+        ),
+    ];
+  });
+  return [...expandEvents({ events, exceptions }, from, to, deviceZone), ...further]
+    .filter(Boolean)
+    .sort(compareOccurrences);
+}
+
+/** The occurrence that best stands for a meeting on `today`: the next, or else the latest. */
+export function findNearestOccurrence(meeting, today, deviceZone) {
+  const found = occurrencesAround(meeting, today, deviceZone);
+  return found.find(({ lastDay }) => lastDay >= today) ?? found.at(-1) ?? null;
+}
+
+/** The meeting's occurrences just before and after one of them, each or null. */
+export function findNeighbours(meeting, occurrence, deviceZone) {
+  const others = occurrencesAround(meeting, occurrence.firstDay, deviceZone).filter(
+    (each) => occurrenceKey(each) !== occurrenceKey(occurrence),
+  );
+  return {
+    previous: others.findLast((each) => compareOccurrences(each, occurrence) < 0) ?? null,
+    next: others.find((each) => compareOccurrences(each, occurrence) > 0) ?? null,
+  };
+}
+
+/** A meeting's first and last occurrence, or undefined if it has none. */
+export const findFirstOccurrence = (meeting, zone) =>
+  occurrencesAround(meeting, FIRST_DAY, zone)[0];
+export const findLastOccurrence = (meeting, zone) =>
+  occurrencesAround(meeting, LAST_DAY, zone).at(-1);
 
 /** By day, all-day first, then by start, with the longer one first. */
 export const compareOccurrences = (a, b) =>

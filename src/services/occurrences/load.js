@@ -1,12 +1,12 @@
 import { groupBy } from '../../utils/groupBy';
 import { readCandidates } from '../db/candidates';
 import { read } from '../db/connection';
-import { eventTable } from '../db/events';
-import { listExceptions } from '../db/exceptions';
+import { listParts } from '../db/events';
+import { exceptionTable } from '../db/exceptions';
 import { listLinksInRange } from '../db/links';
 import { expandEvents } from './expand';
 import { findNearestOccurrence, findOccurrence } from './find';
-import { originalDayOf } from './series';
+import { firstDayOf, isSeries, originalDayOf } from './series';
 
 /** The occurrences that touch the days `from` to `to`, in no set order. */
 export async function loadOccurrences(from, to, zone) {
@@ -29,15 +29,33 @@ export async function loadOccurrencesWithNotes(from, to, zone) {
   return occurrences;
 }
 
-/**
- * One occurrence with its whole event, or null if either is gone. With no `day`, it is the
- * occurrence nearest to `today`.
- */
-export async function readOccurrence(db, { eventId, day }, { today, zone }) {
-  const event = await eventTable.get(db, eventId);
-  if (!event) return null;
-  const exceptions = await listExceptions(db, eventId);
-  return day
-    ? findOccurrence(event, exceptions, day, zone)
-    : findNearestOccurrence(event, exceptions, today, zone);
+/** The `{ events, exceptions }` of an event and of the other parts of its series. */
+export async function readMeeting(db, eventId) {
+  const events = await listParts(db, eventId);
+  const ids = events.filter(isSeries).map(({ id }) => id);
+  return {
+    events,
+    exceptions: ids.length > 0 ? await exceptionTable.listIn(db, 'eventId', ids) : [],
+  };
 }
+
+/**
+ * The occurrence of a meeting that `{ eventId, day }` names, or null. With no `day`, it is the one
+ * nearest to `today`.
+ */
+export function findInMeeting(meeting, { eventId, day }, { today, zone }) {
+  const named = meeting.events.find(({ id }) => id === eventId);
+  if (!named) return null;
+  if (!day && isSeries(named)) return findNearestOccurrence(meeting, today, zone);
+  function findIn(event) {
+    const exceptions = meeting.exceptions.filter((exception) => exception.eventId === event.id);
+    return findOccurrence(event, exceptions, day, zone);
+  }
+  // A notification or an address from before a split names a date that another part now holds.
+  const others = meeting.events.filter((event) => isSeries(event) || firstDayOf(event) === day);
+  return findIn(named) ?? others.map(findIn).find(Boolean) ?? null;
+}
+
+/** As `findInMeeting`, from the database. */
+export const readOccurrence = async (db, occurrenceId, clock) =>
+  findInMeeting(await readMeeting(db, occurrenceId.eventId), occurrenceId, clock);

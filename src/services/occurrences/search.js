@@ -25,7 +25,7 @@ export async function searchOccurrences({ query, from, to }, { today, zone }) {
     for (const event of await searchEvents(db, words, today, MAX_EVENTS)) {
       if (shownIds.has(event.id)) continue;
       const exceptions = isSeries(event) ? await listExceptions(db, event.id) : [];
-      found.push(findNearestOccurrence(event, exceptions, today, zone));
+      found.push(findNearestOccurrence({ events: [event], exceptions }, today, zone));
     }
     return found.filter(Boolean);
   });

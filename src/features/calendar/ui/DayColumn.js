@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { themedSheets } from '../../../hooks/useColors';
 import { t } from '../../../locales';
-import { fullDate } from '../../../services/events/describe';
+import { fullDate } from '../../../services/wording';
 import { occurrenceKey } from '../../../services/occurrences/find';
 import { blockFrame, slotAt } from '../utils/timelineGeometry';
 import EventBlock from './EventBlock';

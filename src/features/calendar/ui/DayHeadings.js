@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { weekdayTone } from '../../../components/domain/WeekdayLabels';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets, useColors, useScheme } from '../../../hooks/useColors';
-import { fullDate } from '../../../services/events/describe';
+import { fullDate } from '../../../services/wording';
 import { dayOfMonth, weekdayOf } from '../../../utils/days';
 import { SHORT_WEEKDAYS } from '../../../utils/monthWeeks';
 import { dayNumberStyles } from '../utils/dayNumberStyles';

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
-import { shownTimes, spokenOccurrence } from '../../../services/events/describe';
+import { shownTimes, spokenOccurrence } from '../../../services/wording';
 import { colorStyles } from '../utils/colorStyles';
 import GridButton from './GridButton';
 

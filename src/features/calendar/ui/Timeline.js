@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Sheet from '../../../components/ui/Sheet';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useTabBarClearance } from '../../../hooks/useLayout';
-import { shortDate } from '../../../services/events/describe';
+import { shortDate } from '../../../services/wording';
 import { lastTick } from '../../../store/clockStore';
 import { DAY_MINUTES, listDays } from '../../../utils/days';
 import { minuteAt } from '../../../utils/zones';

@@ -2,7 +2,7 @@ import Pager from '../../../components/ui/Pager';
 import { useOpen } from '../../../hooks/useOpen';
 import { targetOf } from '../../../services/occurrences/find';
 import { fromDayNumber, listDays, startOfWeek } from '../../../utils/days';
-import { moveOccurrence } from '../../events/utils/moveOccurrence';
+import { moveOccurrence } from '../../events';
 import { firstDayOfWeekPage } from '../utils/pages';
 import DayHeadings from './DayHeadings';
 import TimelinePage from './TimelinePage';

@@ -9,8 +9,8 @@ import { guardUnload } from '../../../services/device/unload';
 import { changedFields, validateDraft } from '../../../services/events/draft';
 import { targetOf } from '../../../services/occurrences/find';
 import { firstDayOf } from '../../../services/occurrences/series';
-import { commitEdit } from '../utils/commitEdit';
-import { confirmDelete } from '../utils/confirmDelete';
+import { commitEdit } from '../flows/commitEdit';
+import { confirmDelete } from '../flows/confirmDelete';
 
 /** Owns the draft, its validation, and every way out of the editor. `occurrence` is the one edited. */
 export function useEventForm({ initial, occurrence, navigation, onInvalid }) {

@@ -5,12 +5,9 @@ import Txt from '../../../components/ui/Txt';
 import { NO_CATEGORY_COLOR } from '../../../constants/colors';
 import { useLabels } from '../../../hooks/queries/labels';
 import { useClock } from '../../../hooks/useClock';
-import {
-  describeInOtherZone,
-  describeReminder,
-  describeRepeat,
-  describeWhen,
-} from '../../../services/events/describe';
+import { describeReminder } from '../../../services/events/describe';
+import { describeRepeat } from '../../../services/occurrences/rule';
+import { describeInOtherZone, describeWhen } from '../../../services/wording';
 import { isSeries } from '../../../services/occurrences/series';
 
 // Past this, a heading at full size would push the time off a small screen.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import Txt from '../../../components/ui/Txt';
 import { useClock } from '../../../hooks/useClock';
-import { describeInOtherZone, zoneCity } from '../../../services/events/describe';
+import { describeInOtherZone, zoneCity } from '../../../services/wording';
 import { draftInstants, moveStart, setAllDay } from '../../../services/events/draft';
 import WhenRow from './WhenRow';
 

@@ -2,7 +2,7 @@ import { Keyboard, View } from 'react-native';
 import FieldError from '../../../components/ui/FieldError';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
-import { shortDate } from '../../../services/events/describe';
+import { shortDate } from '../../../services/wording';
 import { cn } from '../../../utils/cn';
 import { formatMinute } from '../../../utils/days';
 import WallPicker from './WallPicker';

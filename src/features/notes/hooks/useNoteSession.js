@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { destinationsOf } from '../../../hooks/useOpen';
 import { guardUnload } from '../../../services/device/unload';
-import { openNoteSession } from '../utils/noteSession';
+import { openNoteSession } from '../flows/noteSession';
 
 /** Saves the note on every way out of its screen. Nothing here redraws as the user types. */
 export function useNoteSession(id, text, seed) {

@@ -9,7 +9,7 @@ import { useEventNotes } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
 import { targetOf } from '../../../services/occurrences/find';
 import { isSeries } from '../../../services/occurrences/series';
-import { linkExistingNote } from '../utils/linkExistingNote';
+import { linkExistingNote } from '../flows/linkExistingNote';
 import LinkedNoteGroup from './LinkedNoteGroup';
 import NotePickerSheet from './NotePickerSheet';
 

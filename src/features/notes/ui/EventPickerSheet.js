@@ -12,7 +12,7 @@ import Txt from '../../../components/ui/Txt';
 import { useOccurrenceSearch } from '../../../hooks/queries/events';
 import { useEventColors } from '../../../hooks/queries/labels';
 import { useClock } from '../../../hooks/useClock';
-import { shortDate } from '../../../services/events/describe';
+import { shortDate } from '../../../services/wording';
 import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { addDays } from '../../../utils/days';
 

@@ -8,7 +8,7 @@ import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
 import { setLink } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
-import { shortDate } from '../../../services/events/describe';
+import { shortDate } from '../../../services/wording';
 
 // A daily meeting gathers hundreds of notes.
 const PAGE_SIZE = 10;

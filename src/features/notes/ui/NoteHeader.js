@@ -6,8 +6,8 @@ import IconButton from '../../../components/ui/IconButton';
 import { useMenu } from '../../../components/ui/useMenu';
 import { setPinned } from '../../../hooks/queries/notes';
 import { showError } from '../../../store/toast';
-import { exportNotePdf, shareNote } from '../../sharing/utils/shareNote';
-import { confirmNoteDelete } from '../utils/confirmNoteDelete';
+import { exportNotePdf, shareNote } from '../../sharing';
+import { confirmNoteDelete } from '../flows/confirmNoteDelete';
 
 export default function NoteHeader({ session: { id, withStored, remove }, pinned }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useLabels } from '../../../hooks/queries/labels';
 import { setCategory } from '../../../hooks/queries/notes';
 import { showToast } from '../../../store/toast';
 import { useDictation } from '../hooks/useDictation';
-import { addPhotosFrom } from '../utils/addPhotosFrom';
+import { addPhotosFrom } from '../flows/addPhotosFrom';
 
 export default function NoteToolbar({ session: { id, withStored }, categoryId, photoCount, body }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
 import { useClock } from '../../../hooks/useClock';
 import { useReminderState } from '../../../hooks/useReminderState';
-import { shortDate } from '../../../services/events/describe';
+import { shortDate } from '../../../services/wording';
 import { enableReminders, refreshReminders } from '../../../services/reminders';
 import { dayAt } from '../../../utils/zones';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Row from '../../../components/ui/Row';
 import { useMenu } from '../../../components/ui/useMenu';
 import { attempt } from '../../../hooks/queries/client';
-import { importBackup, saveBackupToFolder, shareBackup } from '../utils/backupFlows';
+import { importBackup, saveBackupToFolder, shareBackup } from '../flows/backupFlows';
 
 export default function BackupRows() {
   const { t } = useTranslation();

@@ -1,8 +1,12 @@
 import { regionalWeekStart } from '../../device/region';
+import { eventTable } from '../events';
+import { noteTable } from '../notes';
 import { CALENDAR_TABLES } from './001/calendar';
 import { NOTE_TABLES } from './001/notes';
 import { REMINDER_TABLES } from './001/reminders';
 import { SETTINGS_TABLES } from './001/settings';
+import { CALENDAR_CHANGES } from './002/calendar';
+import { NOTE_CHANGES } from './002/notes';
 
 async function createTables(db) {
   await db.exec(SETTINGS_TABLES + CALENDAR_TABLES + REMINDER_TABLES + NOTE_TABLES);
@@ -10,6 +14,19 @@ async function createTables(db) {
 }
 
 /** Migration N takes a database from version N - 1 to N. A released one never changes. */
-export const MIGRATIONS = [createTables];
+const MIGRATIONS = [createTables, (db) => db.exec(CALENDAR_CHANGES + NOTE_CHANGES)];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** Call it inside one transaction, with foreign keys off. */
+export async function migrateFrom(db, version) {
+  for (const migration of MIGRATIONS.slice(version)) await migration(db);
+  // Derived columns come from today's code, so no migration has to know how to fill them.
+  for (const table of [eventTable, noteTable]) {
+    await table.inBatches(db, (rows) => table.put(db, rows));
+  }
+  if (await db.first('PRAGMA foreign_key_check')) throw new Error('A reference leads nowhere');
+  await db.exec(
+    `UPDATE settings SET schema_version = ${SCHEMA_VERSION}; PRAGMA user_version = ${SCHEMA_VERSION}`,
+  );
+}

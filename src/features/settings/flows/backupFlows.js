@@ -4,13 +4,11 @@ import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
 import { pickIncomingFile } from '../../../services/device/inbox';
 import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
-import { shortDate } from '../../../services/events/describe';
+import { describeInstant } from '../../../services/wording';
 import { refreshReminders, startReminding } from '../../../services/reminders';
 import { filterNotesBy } from '../../../store/noteFilterStore';
 import { withProgress } from '../../../store/progressStore';
 import { showToast } from '../../../store/toast';
-import { formatMinute } from '../../../utils/days';
-import { dayAt, minuteAt } from '../../../utils/zones';
 
 const ZIP = 'application/zip';
 const loadBackupService = () => import('../../../services/backup');
@@ -38,12 +36,10 @@ export async function shareBackup() {
 }
 
 function confirmRestore({ exportedAt, counts }) {
-  const { zone } = readClock();
-  const instant = Date.parse(exportedAt);
   return ask({
     title: t('backup.confirm.title'),
     message: t('backup.confirm.message', {
-      when: `${shortDate(dayAt(instant, zone))}, ${formatMinute(minuteAt(instant, zone))}`,
+      when: describeInstant(Date.parse(exportedAt), readClock().zone),
       events: t('calendar.eventCount', { count: counts.events }),
       notes: t('backup.noteCount', { count: counts.notes }),
       photos: t('backup.photoCount', { count: counts.attachments }),

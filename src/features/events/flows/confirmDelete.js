@@ -8,7 +8,7 @@ import { askScope } from './askScope';
 
 /** Resolves to whether the user confirmed and the event is gone. */
 export async function confirmDelete(occurrence) {
-  const question = { title: t('events.delete.title'), message: t('events.delete.message') };
+  const question = { title: t('changes.delete.title'), message: t('changes.delete.message') };
   const scope = await (isSeries(occurrence.event)
     ? askScope({ ...question, isDestructive: true })
     : ask({

@@ -7,7 +7,7 @@ export const askScope = ({ title, message, isDestructive }) =>
     title,
     message,
     choices: [
-      { label: t('events.scope.one'), value: 'one', isDestructive },
-      { label: t('events.scope.all'), value: 'all', isDestructive },
+      { label: t('changes.scope.one'), value: 'one', isDestructive },
+      { label: t('changes.scope.all'), value: 'all', isDestructive },
     ],
   });

@@ -1,6 +1,7 @@
 import { ask } from '../../../components/ui/dialog';
-import { countLabelUses, removeLabel } from '../../../hooks/queries/labels';
+import { removeLabel } from '../../../hooks/queries/labels';
 import { t } from '../../../locales';
+import { countLabelUses } from '../../../services/labels';
 
 export async function confirmLabelDelete(kind, { id, name }) {
   const count = await countLabelUses(kind, id);

@@ -2,7 +2,7 @@ import { ask } from '../../../components/ui/dialog';
 import { saveEvent } from '../../../hooks/queries/events';
 import { t } from '../../../locales';
 import { previewEdit } from '../../../services/events';
-import { shortDate, shownTimes } from '../../../services/events/describe';
+import { shortDate, shownTimes } from '../../../services/wording';
 import { draftDuration } from '../../../services/events/draft';
 import { seriesWideChanges } from '../../../services/events/planEdit';
 import { slotOf } from '../../../services/events/shiftSeries';
@@ -23,7 +23,7 @@ async function describeOtherDates(edit) {
   const timesOfSeries = (event) => timesOf(slotOf(event), slotOf(event).duration);
   const times = timesOfSeries(plan.event);
   const isKnown = [timesOfSeries(plan.previous), timesOf(edit.draft, draftDuration(edit.draft))];
-  return !isKnown.includes(times) && t('events.scope.otherDates', { times });
+  return !isKnown.includes(times) && t('changes.scope.otherDates', { times });
 }
 
 async function chooseScope(before, edit) {
@@ -31,9 +31,9 @@ async function chooseScope(before, edit) {
   if (before.recurrence === 'none' || edit.draft.recurrence === 'none') return 'all';
   const shared = seriesWideChanges(before, edit.draft).map((field) => t(`events.fields.${field}`));
   return askScope({
-    title: t('events.scope.editTitle'),
+    title: t('changes.scope.editTitle'),
     message: joinSentences([
-      shared.length > 0 && t('events.scope.shared', { fields: shared.join(', ') }),
+      shared.length > 0 && t('changes.scope.shared', { fields: shared.join(', ') }),
       await describeOtherDates(edit),
     ]),
   });
@@ -47,16 +47,16 @@ async function confirmLosses({ previous, event, dropped, undated }) {
   const losesYears = event.recurrence === 'yearly' && daysBetween(oldFirst, newFirst) >= 365;
   const startsLater = !endsSeries && ((isNewRule && newFirst > oldFirst) || losesYears);
   const message = joinSentences([
-    endsSeries && t('events.drop.endMessage'),
-    startsLater && t('events.drop.startsLater', { date: shortDate(newFirst) }),
-    dropped > 0 && t('events.drop.message', { count: dropped }),
-    undated > 0 && t('events.drop.undated', { count: undated }),
+    endsSeries && t('changes.drop.endMessage'),
+    startsLater && t('changes.drop.startsLater', { date: shortDate(newFirst) }),
+    dropped > 0 && t('changes.drop.message', { count: dropped }),
+    undated > 0 && t('changes.drop.undated', { count: undated }),
   ]);
   if (!message) return true;
   return ask({
-    title: t(endsSeries ? 'events.drop.endTitle' : 'events.drop.title'),
+    title: t(endsSeries ? 'changes.drop.endTitle' : 'changes.drop.title'),
     message,
-    choices: [{ label: t('events.drop.confirm'), isDestructive: true }],
+    choices: [{ label: t('changes.drop.confirm'), isDestructive: true }],
   });
 }
 

@@ -1,0 +1,1 @@
+export { moveOccurrence } from './flows/moveOccurrence';

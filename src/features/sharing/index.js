@@ -1,0 +1,1 @@
+export { exportNotePdf, shareNote } from './flows/shareNote';

@@ -1,0 +1,18 @@
+/** Besides its times, an exception's `overrides` can hold these. */
+export const DETAIL_FIELDS = [
+  'title',
+  'location',
+  'description',
+  'categoryId',
+  'tagIds',
+  'reminderOffsets',
+];
+
+/**
+ * The event as one edited date has it. Its times, rule and `title` stay the series'. It has
+ * `tagIds`, `reminderOffsets` and `ownZone` only where that date has its own.
+ */
+export function withOverrides(event, { title, start, end, allDay, timeZone, ...details }) {
+  if (timeZone) details.ownZone = timeZone;
+  return Object.keys(details).length > 0 ? { ...event, ...details } : event;
+}

@@ -1,0 +1,12 @@
+// The one owner of the repeat rule. `normalForm.js` says what a rule is.
+export {
+  WEEKDAY_CODES,
+  completePattern,
+  everyNthDay,
+  nthIn,
+  patternDays,
+  weekdayCodeOf,
+} from './days';
+export * from './normalForm';
+export * from './shift';
+export * from './words';

@@ -103,3 +103,11 @@ export async function followLaunchPress() {
   const press = await reminderScheduler.getLaunchPress();
   if (press) await handlePress(press.notice, press.action);
 }
+
+/** After a restore, whose old alarms are all wrong. It never rejects. */
+export async function restartReminders({ hasReminders }) {
+  await enqueue(() => reminderScheduler.cancelAll()).catch((error) =>
+    console.error('The old reminders could not be cancelled', error),
+  );
+  await (hasReminders ? startReminding() : refreshReminders());
+}

@@ -1,0 +1,33 @@
+import { Linking, Text } from 'react-native';
+import { t } from '../../locales';
+import { showToast } from '../../store/toast';
+import { cn } from '../../utils/cn';
+import { splitAtLinks } from '../../utils/splitAtLinks';
+import Txt from '../ui/Txt';
+
+// Rejects where no app takes the link, such as a phone number on a tablet.
+const openLink = (href) =>
+  Linking.openURL(href).catch(() => showToast('error', t('notes.cannotOpenLink')));
+
+/** A `Txt` of one string, whose web links, mail addresses and phone numbers open on a tap. */
+export default function LinkedText({ className, children, ...props }) {
+  return (
+    // Phones break a word that is longer than its line. A browser has to be told.
+    <Txt className={cn('shrink web:[overflow-wrap:anywhere]', className)} {...props}>
+      {splitAtLinks(children).map(({ text, href }, place) =>
+        href ? (
+          <Text
+            key={place}
+            role="link"
+            className="text-link underline"
+            onPress={() => openLink(href)}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Txt>
+  );
+}

@@ -13,6 +13,7 @@ import ErrorBoundary from './components/ui/ErrorBoundary';
 import Page from './components/ui/Page';
 import ProgressHost from './components/ui/ProgressHost';
 import ReadError from './components/ui/ReadError';
+import TapShield from './components/ui/TapShield';
 import ToastHost from './components/ui/ToastHost';
 import UndoHost from './components/ui/UndoHost';
 import { MAX_APP_WIDTH } from './constants/layout';
@@ -55,6 +56,7 @@ export default function App() {
                       <UndoHost />
                     </ErrorBoundary>
                   </ActionSheetProvider>
+                  <TapShield />
                   <ProgressHost />
                   <ToastHost />
                   <DialogHost />

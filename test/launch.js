@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { ActionSheetIOS, Alert, Linking, Platform } from 'react-native';
+import { cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { ActionSheetIOS, Linking, Platform } from 'react-native';
 import App from '../src/App';
+import { cancelQuestion } from '../src/components/ui/dialog';
+import QuestionCard from '../src/components/ui/QuestionCard';
 import { queryClient } from '../src/hooks/queries/client';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
@@ -11,7 +13,6 @@ import { media } from './fakes/media';
 import { settle } from './store';
 
 const PATIENCE = { timeout: 10_000 };
-const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
 const iosMenu = jest
   .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
   .mockImplementation(() => {});
@@ -23,10 +24,10 @@ afterEach(quit);
 export async function quit() {
   await settle();
   cleanup();
+  cancelQuestion();
   withdrawUndo();
   await settle();
   queryClient.clear();
-  alert.mockClear();
   reminderState.setState(reminderState.getInitialState());
 }
 
@@ -48,14 +49,15 @@ export async function press(name, role) {
   fireEvent.press(await find(name, role));
 }
 
-export const isAsking = () => alert.mock.calls.length > 0;
+export const isAsking = () => screen.UNSAFE_queryByType(QuestionCard) !== null;
 
-/** Presses a button of the system's alert, and gives back what the alert said. */
+/** Presses a button of the open question, and gives back its title, message and details. */
 export async function answer(label) {
   await eventually(() => expect(isAsking()).toBe(true));
-  const [title, message, buttons] = alert.mock.calls.pop();
-  buttons.find(({ text }) => text === label).onPress();
-  return [title, message].filter(Boolean).join(' ');
+  const card = screen.UNSAFE_getByType(QuestionCard);
+  const { title, message, choices } = card.props.question;
+  fireEvent.press(within(card).getByRole('button', { name: label }));
+  return [title, message, ...choices.map(({ detail }) => detail)].filter(Boolean).join(' ');
 }
 
 /** iOS draws the menu itself. On Android it is a sheet that ignores presses as it slides in. */

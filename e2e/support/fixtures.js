@@ -24,13 +24,26 @@ function recordNotifications(answer) {
   };
 }
 
+// A test clicks faster than a person, and the app would take two clicks at one spot for a double tap.
+function spaceOutClicks() {
+  let pause = 0;
+  addEventListener('pointerdown', () => (pause += 1000), true);
+  const delay = (event) =>
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + pause });
+  for (const type of ['mousedown', 'mouseup', 'touchstart', 'touchend', 'click']) {
+    addEventListener(type, delay, true);
+  }
+}
+
 export const test = base.extend({
   now: ['2027-01-06T12:00:00+01:00', { option: true }],
   notificationAnswer: ['granted', { option: true }],
+  // True for a test of double taps, whose clicks keep their real times.
+  isHurried: [false, { option: true }],
 
   /** Every test fails on a page error, a logged error, or a request that leaves loopback. */
   app: [
-    async ({ page, context, now, notificationAnswer }, use) => {
+    async ({ page, context, now, notificationAnswer, isHurried }, use) => {
       const faults = [];
       context.on('weberror', (failure) => faults.push(failure.error().stack));
       context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
@@ -43,6 +56,7 @@ export const test = base.extend({
       );
       await context.clock.install({ time: new Date(now) });
       if (notificationAnswer) await context.addInitScript(recordNotifications, notificationAnswer);
+      if (!isHurried) await context.addInitScript(spaceOutClicks);
       await use(driveApp(page));
       expect(faults).toEqual([]);
     },

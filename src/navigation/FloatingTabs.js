@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Icon from '../components/ui/Icon';
+import { guardPress } from '../components/ui/pressGuard';
 import { TAB_BAR } from '../constants/layout';
 import { themedSheets, useScheme } from '../hooks/useColors';
 import { useAppWidth, useTabBarBottom } from '../hooks/useLayout';
@@ -56,7 +57,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
               aria-label={t(`common.tabs.${name}`)}
               aria-selected={place === index}
               style={styles.tab}
-              onPress={() => navigation.navigate(name, undefined, { merge: true })}
+              onPress={guardPress(() => navigation.navigate(name, undefined, { merge: true }))}
             >
               <TabGlyph name={name} isActive={place === index} />
               <Text
@@ -73,7 +74,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
         role="button"
         aria-label={t(isOnNotes ? 'notes.new' : 'events.new')}
         className="active:opacity-70"
-        onPress={handleAdd}
+        onPress={guardPress(handleAdd)}
       >
         <View style={styles.add}>
           <Frosted styles={styles} scheme={scheme} />

@@ -1,2 +1,7 @@
-/** An error whose message is written for the user, and is shown as it is. */
-export class UserError extends Error {}
+/** An error whose message is written for the user, and is shown as it is, over any `detail`. */
+export class UserError extends Error {
+  constructor(message, { detail, ...options } = {}) {
+    super(message, options);
+    this.detail = detail;
+  }
+}

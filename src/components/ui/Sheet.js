@@ -5,6 +5,7 @@ import { MAX_APP_WIDTH } from '../../constants/layout';
 import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { cn } from '../../utils/cn';
 import Header from './Header';
+import { guardPress } from './pressGuard';
 
 /** Open for as long as it is mounted. A sheet with a list in it needs `isTall`. */
 export default function Sheet({ title, action, isTall = false, onClose, children }) {
@@ -20,7 +21,12 @@ export default function Sheet({ title, action, isTall = false, onClose, children
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 items-center justify-end bg-scrim" style={{ paddingTop: top + 24 }}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute inset-0"
+            onPress={guardPress(onClose)}
+          />
           <View
             className={cn(
               'w-full shrink overflow-hidden rounded-t-2xl bg-card',

@@ -40,7 +40,7 @@ export default function ToastHost() {
   // It takes no touches, so the controls under it stay in reach.
   return (
     <View pointerEvents="none" className="absolute inset-x-0 top-0">
-      <Toast config={RENDERERS} topOffset={top + 60} visibilityTime={3000} swipeable={false} />
+      <Toast config={RENDERERS} topOffset={top + 60} swipeable={false} />
     </View>
   );
 }

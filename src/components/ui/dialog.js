@@ -1,22 +1,24 @@
-import { Alert } from 'react-native';
-import { t } from '../../locales';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
 
-/** Resolves to the `value` of the chosen `{ label, value, isDestructive }`, or to null. */
-export const ask = ({ title, message, choices, cancelLabel = t('common.cancel') }) =>
+export const useDialogStore = create(() => ({ question: null }));
+
+let questionCount = 0;
+
+export const cancelQuestion = () => useDialogStore.getState().question?.answer(null);
+
+/**
+ * Asks `{ title, message, choices, cancelLabel }` in place of any open question. Resolves to the
+ * `value` of the chosen `{ label, detail, value, isDestructive }`, or to null.
+ */
+export const ask = (question) =>
   new Promise((resolve) => {
-    const buttons = choices.map(({ label, value = true, isDestructive }) => ({
-      text: label,
-      style: isDestructive ? 'destructive' : 'default',
-      onPress: () => resolve(value),
-    }));
-    const cancel = () => resolve(null);
-    Alert.alert(
-      title,
-      message,
-      [{ text: cancelLabel, style: 'cancel', onPress: cancel }, ...buttons],
-      {
-        cancelable: true,
-        onDismiss: cancel,
-      },
-    );
+    cancelQuestion();
+    Keyboard.dismiss();
+    function answer(value) {
+      useDialogStore.setState({ question: null });
+      resolve(value);
+    }
+    questionCount += 1;
+    useDialogStore.setState({ question: { ...question, id: questionCount, answer } });
   });

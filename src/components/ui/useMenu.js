@@ -1,7 +1,9 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors, useScheme } from '../../hooks/useColors';
+import { raiseTapShield } from './TapShield';
 
 /** Returns `showMenu(title, items)`, where an item is `{ label, onPress, isDestructive }`. */
 export function useMenu() {
@@ -10,7 +12,10 @@ export function useMenu() {
   const { bottom } = useSafeAreaInsets();
   const colors = useColors();
   const scheme = useScheme();
-  return (title, items) =>
+  return (title, items) => {
+    // Android would open the menu behind the keyboard.
+    Keyboard.dismiss();
+    raiseTapShield();
     showActionSheetWithOptions(
       {
         title,
@@ -28,6 +33,10 @@ export function useMenu() {
           paddingBottom: bottom + 8,
         },
       },
-      (index) => items[index]?.onPress(),
+      (index) => {
+        raiseTapShield();
+        items[index]?.onPress();
+      },
     );
+  };
 }

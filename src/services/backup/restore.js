@@ -6,6 +6,7 @@ import { replaceAllRows } from '../db/allRows';
 import { writeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { photoPath, sweepPhotos, switchPhotoSet, withPhotoSet } from '../photos/store';
+import { countRestore } from '../restoreCount';
 
 /**
  * Replaces all data. The new photos are staged in a set of their own and one transaction switches
@@ -29,6 +30,7 @@ export async function restoreBackup({ data, photos }, onProgress) {
         await replaceAllRows(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));
         await switchPhotoSet(db, set);
       });
+      countRestore();
     });
   } catch (error) {
     throw new UserError(t('backup.restoreFailed'), { cause: error });

@@ -65,6 +65,20 @@ export function isZone(zone) {
   }
 }
 
+// One zone for each offset that is not whole hours. Those with summer time come last.
+const ODD_ZONES = `Asia/Kolkata Asia/Kathmandu Asia/Kabul Asia/Tehran Asia/Yangon Australia/Eucla
+  Australia/Darwin Pacific/Marquesas Australia/Adelaide Australia/Lord_Howe America/St_Johns
+  Pacific/Chatham`.split(/\s+/);
+
+/** A zone that is as far from UTC at `now` as a name such as "GMT+05:00" says, or undefined. */
+export function zoneForOffsetName(name, now) {
+  const [, sign, hours, minutes] = /([+-])(\d\d):(\d\d)$/.exec(name) ?? [];
+  const offset = (sign === '-' ? -1 : 1) * (hours * 60 + Number(minutes)) * MINUTE_MS;
+  // The Etc zones have their signs reversed.
+  const wholeHours = `Etc/GMT${sign === '-' ? '+' : '-'}${Number(hours)}`;
+  return [wholeHours, ...ODD_ZONES].find((zone) => isZone(zone) && offsetAt(now, zone) === offset);
+}
+
 export const instantToWall = (instant, zone) => instant + offsetAt(instant, zone);
 
 /** A skipped time moves forward by the gap. A repeated time is its first pass. */

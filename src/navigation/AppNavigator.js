@@ -17,6 +17,7 @@ import CalendarTabScreen from '../screens/CalendarTabScreen';
 import DefaultReminderScreen from '../screens/DefaultReminderScreen';
 import EventEditorScreen from '../screens/EventEditorScreen';
 import EventScreen from '../screens/EventScreen';
+import EventSearchScreen from '../screens/EventSearchScreen';
 import LabelsScreen from '../screens/LabelsScreen';
 import NoteScreen from '../screens/NoteScreen';
 import NotesTabScreen from '../screens/NotesTabScreen';
@@ -72,6 +73,7 @@ export default function AppNavigator() {
         <Stack.Screen name="Tabs" component={TabScreens} />
         <Stack.Screen name="Event" component={EventScreen} getId={idOf} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} options={SLIDE_UP} />
+        <Stack.Screen name="EventSearch" component={EventSearchScreen} />
         <Stack.Screen name="Note" component={NoteScreen} getId={idOf} />
         <Stack.Screen name="Labels" component={LabelsScreen} />
         <Stack.Screen name="DefaultReminder" component={DefaultReminderScreen} />

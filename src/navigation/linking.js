@@ -8,6 +8,7 @@ export const LINKING = {
       },
       Event: 'events/:id',
       EventEditor: 'event-editor',
+      EventSearch: 'event-search',
       Note: 'notes/:id',
       Labels: 'settings/labels/:kind',
       DefaultReminder: 'settings/default-reminder',

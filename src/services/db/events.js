@@ -42,13 +42,5 @@ export const PART_IDS = `
 export const listParts = (db, eventId) =>
   eventTable.list(db, `WHERE id IN (${PART_IDS}) ORDER BY first_day, id`, [eventId]);
 
-/** Events whose title holds every folded word, those nearest to `today` first. */
-export const searchEvents = (db, words, today, limit) =>
-  eventTable.list(
-    db,
-    `WHERE ${words.map((_, index) => `instr(folded_title, ?${index + 3}) > 0`).join(' AND ')}
-     ORDER BY max(0, julianday(first_day) - julianday(?1), julianday(?1) - julianday(last_day))
-     LIMIT ?2`,
-    [today, limit, ...words],
-    EVENT_SUMMARY_FIELDS,
-  );
+/** What the parts of a split series have in common, and any other event has alone. */
+export const meetingIdOf = (event) => event.meetingId ?? event.id;

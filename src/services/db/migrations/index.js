@@ -7,6 +7,7 @@ import { REMINDER_TABLES } from './001/reminders';
 import { SETTINGS_TABLES } from './001/settings';
 import { CALENDAR_CHANGES } from './002/calendar';
 import { NOTE_CHANGES } from './002/notes';
+import { SEARCH_TABLES } from './002/search';
 
 async function createTables(db) {
   await db.exec(SETTINGS_TABLES + CALENDAR_TABLES + REMINDER_TABLES + NOTE_TABLES);
@@ -14,7 +15,7 @@ async function createTables(db) {
 }
 
 /** Migration N takes a database from version N - 1 to N. A released one never changes. */
-const MIGRATIONS = [createTables, (db) => db.exec(CALENDAR_CHANGES + NOTE_CHANGES)];
+const MIGRATIONS = [createTables, (db) => db.exec(CALENDAR_CHANGES + NOTE_CHANGES + SEARCH_TABLES)];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

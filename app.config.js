@@ -11,7 +11,12 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.calendarnotes', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.calendarnotes',
+    config: { usesNonExemptEncryption: false },
+    // Lets a reminder through Focus and Scheduled Summary.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'app.calendarnotes',
     allowBackup: false,
@@ -43,8 +48,12 @@ module.exports = {
     './plugins/withCameraStorage',
     [
       'expo-build-properties',
-      // Notifee has no config plugin, and ships its core as a local Maven repository.
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // Notifee has no config plugin, and ships its core as a local Maven repository.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // An app built with Xcode 27 crashes at launch without scenes.
+        ios: { enableSceneSupport: true },
+      },
     ],
     [
       'expo-image-picker',

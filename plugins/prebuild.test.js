@@ -103,6 +103,18 @@ test("iOS explains each permission in the app's own words, and has no push entit
   );
 });
 
+test('iOS starts from a scene, and may send time-sensitive notifications', () => {
+  expect(readOutput('ios/CalendarNotes/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]+UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  const delegate = readOutput('ios/CalendarNotes/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+  expect(readOutput('ios/CalendarNotes/CalendarNotes.entitlements')).toMatch(
+    /com\.apple\.developer\.usernotifications\.time-sensitive<\/key>\s*<true\/>/,
+  );
+});
+
 test.each([
   [
     '@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m',

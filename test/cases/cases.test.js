@@ -55,9 +55,9 @@ const CHECKS = {
     const { pending } = reminderScheduler;
     const alarms = pending
       .filter(({ id }) => records.has(id))
-      .map(({ id, fireAt, targets, title, body }) => ({
+      .map(({ id, fireAt, covers, title, body }) => ({
         fireAt: toSeconds(fireAt),
-        eventId: targets[0].eventId,
+        eventId: covers[0].eventId,
         occurrenceStart: records.get(id).occurrenceStart,
         title,
         body,

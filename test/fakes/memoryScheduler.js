@@ -15,23 +15,23 @@ export const reminderScheduler = {
       const notice = this.pending.shift();
       device.now = notice.fireAt;
       await this.showAll([notice]);
-      await this.listeners?.onDelivered(notice.id);
+      await this.listeners?.onDelivered(notice);
     }
     device.now = until;
   },
 
+  capacity: 64,
   async scheduleAll(notices) {
-    const isExact = this.status !== 'exact-alarms-off';
-    this.pending = [...this.pending, ...notices.map((notice) => ({ ...notice, isExact }))];
+    await this.cancel(notices.map(({ id }) => id));
+    this.pending = [...this.pending, ...notices];
     this.pending.sort((a, b) => a.fireAt - b.fireAt);
     return { status: this.status, failedIds: [] };
   },
   async cancelAll() {
     this.pending = [];
   },
-  async replaceAll(notices) {
-    await this.cancelAll();
-    return this.scheduleAll(notices);
+  async cancel(ids) {
+    this.pending = this.pending.filter(({ id }) => !ids.includes(id));
   },
   async getPermissionStatus() {
     return this.status;
@@ -41,6 +41,9 @@ export const reminderScheduler = {
   },
   async listPending() {
     return this.pending;
+  },
+  async listShown() {
+    return this.shown;
   },
   async showAll(notices) {
     if (this.status !== 'denied') this.shown.push(...notices);

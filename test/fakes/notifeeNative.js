@@ -21,6 +21,8 @@ export const system = {
       allowsExact: true,
       isChannelBlocked: false,
       isForeground: true,
+      // Android may refuse to start a closed app for a delivery.
+      runsInBackground: true,
       isPoweredOn: true,
       channels: new Map(),
       categories: [],
@@ -31,6 +33,10 @@ export const system = {
       initial: null,
       openedPages: [],
       rejects: () => false,
+      // Runs in place of each native call, as `intercept(name, run)`.
+      intercept: null,
+      // Android writes its rows after it has answered, and a full disk loses them unannounced.
+      losesRows: false,
     });
   },
 
@@ -47,15 +53,23 @@ export const system = {
     device.now = instant;
   },
 
-  /** Android forgets its alarms, and Notifee's boot receiver arms the stored ones with no JavaScript. */
+  /** Android forgets its alarms and its tray. iOS keeps both. */
   powerOff() {
     Object.assign(this, { isPoweredOn: false, isForeground: false });
-    if (isAndroid()) this.tray.clear();
+    if (isAndroid()) this.forceStop();
   },
 
+  /** Notifee's boot receiver arms the stored triggers, past ones too, and runs no JavaScript. */
   powerOn() {
     this.isPoweredOn = true;
-    this.triggers.forEach(arm);
+    // A trigger made without `alarmManager` is passed over.
+    if (isAndroid()) this.triggers.forEach((row) => row.trigger.alarmManager && arm(row));
+  },
+
+  /** Android cancels the alarms, and Notifee still lists their rows. */
+  forceStop() {
+    this.tray.clear();
+    this.triggers.forEach((row) => (row.isArmed = false));
   },
 
   /** Taking the permission away cancels exact alarms. Giving it back arms the stored ones again. */
@@ -67,7 +81,10 @@ export const system = {
   /** A press that starts the app is reported as an event, and again as the initial notification. */
   press(notification, id = 'default') {
     const detail = { notification, pressAction: { id } };
-    if (id === 'default') this.tray.delete(notification.id);
+    this.tray.delete(notification.id);
+    // With scenes, iOS starts no JavaScript for an action that does not open the app.
+    const action = this.categories.flatMap(({ actions }) => actions).find((each) => each.id === id);
+    if (!isAndroid() && !this.isForeground && action && !action.foreground) return undefined;
     this.initial = detail;
     return emit(id === 'default' ? TYPES.press : TYPES.actionPress, detail);
   },
@@ -83,6 +100,7 @@ const dueAt = (row) =>
   row.trigger.timestamp + (isAndroid() && !isExact(row) ? INEXACT_DELAY_MS : 0);
 
 async function emit(type, detail) {
+  if (!system.isForeground && !system.runsInBackground) return;
   if (system.isForeground) DeviceEventEmitter.emit(EVENT, { type, detail });
   else if (isAndroid()) await headlessTasks.get(EVENT)()({ type, detail });
   else if (type !== TYPES.delivered)
@@ -117,10 +135,7 @@ function settings() {
 const forget = (map) => async (ids) => [ids].flat().forEach((id) => system[map].delete(id));
 const openPage = (page) => async () => system.openedPages.push(page);
 
-export const nativeNotifee = {
-  ANDROID_API_LEVEL: 35,
-  addListener() {},
-  removeListeners() {},
+const CALLS = {
   getNotificationSettings: async () => settings(),
   async requestPermission() {
     system.timesAsked += 1;
@@ -136,6 +151,7 @@ export const nativeNotifee = {
   },
   async createTriggerNotification(notification, trigger) {
     if (system.rejects(notification)) throw new Error('The trigger was refused');
+    if (system.losesRows) return;
     const row = { notification, trigger };
     arm(row);
     system.triggers.set(notification.id, row);
@@ -146,6 +162,8 @@ export const nativeNotifee = {
     emit(TYPES.triggerCreated, { notification });
   },
   async displayNotification(notification) {
+    // On iOS it is a request like any other, and replaces the pending one of its id.
+    if (!isAndroid()) system.triggers.delete(notification.id);
     display(notification);
     if (isAndroid()) emit(TYPES.delivered, { notification });
   },
@@ -162,3 +180,9 @@ export const nativeNotifee = {
   openNotificationSettings: openPage('notifications'),
   openAlarmPermissionSettings: openPage('alarms'),
 };
+
+export const nativeNotifee = { ANDROID_API_LEVEL: 35, addListener() {}, removeListeners() {} };
+for (const [name, run] of Object.entries(CALLS)) {
+  nativeNotifee[name] = (...args) =>
+    system.intercept ? system.intercept(name, () => run(...args)) : run(...args);
+}

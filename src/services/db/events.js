@@ -44,3 +44,12 @@ export const listParts = (db, eventId) =>
 
 /** What the parts of a split series have in common, and any other event has alone. */
 export const meetingIdOf = (event) => event.meetingId ?? event.id;
+
+/** `eventId` if that event exists, and otherwise another part of its meeting, or null. */
+export const findPartId = async (db, eventId, meetingId) =>
+  (
+    await db.first(
+      'SELECT id FROM events WHERE id IN (?1, ?2) OR meeting_id = ?2 ORDER BY id = ?1 DESC LIMIT 1',
+      [eventId, meetingId],
+    )
+  )?.id ?? null;

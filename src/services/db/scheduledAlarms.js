@@ -4,16 +4,18 @@ export const scheduledAlarmTable = defineTable('scheduled_alarms', {
   fields: ['id', 'reminderId', 'occurrenceStart', 'fireAt', 'osNotificationId'],
 });
 
-/** A reminder may have been deleted since the list was planned. Its alarms are left out. */
+/**
+ * Each alarm names its reminder by `eventId` and `offset`. One with no such row is left out: it is
+ * a date's own reminder, or was deleted since the list was planned.
+ */
 export async function replaceScheduledAlarms(db, alarms) {
-  const live = await db.all(
-    'SELECT id FROM reminders WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(alarms.map((alarm) => alarm.reminderId))],
-  );
-  const liveIds = new Set(live.map((row) => row.id));
   await scheduledAlarmTable.clear(db);
-  await scheduledAlarmTable.put(
-    db,
-    alarms.filter((alarm) => liveIds.has(alarm.reminderId)),
+  await db.run(
+    `INSERT INTO scheduled_alarms (id, reminder_id, occurrence_start, fire_at, os_notification_id)
+     SELECT value ->> 'id', reminders.id, value ->> 'occurrenceStart', value ->> 'fireAt',
+       value ->> 'osNotificationId'
+     FROM json_each(?) CROSS JOIN reminders
+       ON event_id = value ->> 'eventId' AND offset_minutes = value ->> 'offset'`,
+    [JSON.stringify(alarms)],
   );
 }

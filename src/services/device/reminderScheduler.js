@@ -12,10 +12,16 @@ import { Platform } from 'react-native';
 import { PALETTES } from '../../constants/colors';
 import { t } from '../../locales';
 import { escapeHtml } from '../../utils/text';
+import { TimeLimitError, withTimeLimit } from '../../utils/timeLimit';
 
 const CHANNEL_ID = 'reminders';
 const CATEGORY_ID = 'reminder';
 const ACTIONS = { default: 'open', snooze: 'snooze', notes: 'notes' };
+
+const TIME_LIMIT_MS = 10_000;
+
+// A call that never answers would hold up every later rebuild. Those that wait for the user go direct.
+const call = async (name, ...args) => withTimeLimit(notifee[name](...args), TIME_LIMIT_MS);
 
 // Android parses a notification's text as HTML. iOS does not.
 const asText = Platform.OS === 'android' ? escapeHtml : (text) => text;
@@ -23,29 +29,30 @@ const asText = Platform.OS === 'android' ? escapeHtml : (text) => text;
 // Without `sound` the channel is silent for good: Android lets no app change it later.
 const register = () =>
   Promise.all([
-    notifee.createChannel({
+    call('createChannel', {
       id: CHANNEL_ID,
       name: t('reminders.channel'),
       importance: AndroidImportance.HIGH,
       sound: 'default',
     }),
-    notifee.setNotificationCategories([
+    call('setNotificationCategories', [
       {
         id: CATEGORY_ID,
         actions: [
-          { id: 'snooze', title: t('reminders.snooze') },
+          // With scenes, a closed app runs no JavaScript for an action that does not open it.
+          { id: 'snooze', title: t('reminders.snooze'), foreground: true },
           { id: 'notes', title: t('reminders.takeNotes'), foreground: true },
         ],
       },
     ]),
   ]);
 
-const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, targets }) => ({
+const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers }) => ({
   id,
   title: asText(title),
   body: asText(body),
   ...(subtitle && { subtitle }),
-  data: { notice: JSON.stringify({ fireAt, targets }) },
+  data: { notice: JSON.stringify({ fireAt, covers }) },
   android: {
     channelId: CHANNEL_ID,
     category: AndroidCategory.REMINDER,
@@ -66,44 +73,64 @@ const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, targets
       ],
     }),
   },
-  ios: { sound: 'default', ...(hasActions && { categoryId: CATEGORY_ID }) },
+  ios: {
+    sound: 'default',
+    // Focus and Scheduled Summary hold any lower level back.
+    interruptionLevel: 'timeSensitive',
+    ...(hasActions && { categoryId: CATEGORY_ID }),
+  },
 });
 
-const fromNotification = ({ id, data }) => ({ id, ...JSON.parse(data.notice) });
+function fromNotification({ id, data }) {
+  // Version 1.0 wrote `targets`, and its notifications outlive an update.
+  const { fireAt, targets, covers = targets } = JSON.parse(data.notice);
+  return { id, fireAt, covers };
+}
 
-const listTrayIds = async () => (await notifee.getDisplayedNotifications()).map(({ id }) => id);
+// The tray can also hold what the system has added, such as a group's heading.
+const toNotices = (rows) =>
+  rows.flatMap(({ notification }) =>
+    notification?.data?.notice ? fromNotification(notification) : [],
+  );
+
+const listShown = async () => toNotices(await call('getDisplayedNotifications'));
 
 async function show(notice) {
-  if (!(await listTrayIds()).includes(notice.id)) {
-    await notifee.displayNotification(toNotification(notice));
+  if (!(await listShown()).some(({ id }) => id === notice.id)) {
+    await call('displayNotification', toNotification(notice));
   }
 }
 
 async function arm(notice, type) {
   try {
-    await notifee.createTriggerNotification(toNotification(notice), {
+    await call('createTriggerNotification', toNotification(notice), {
       type: TriggerType.TIMESTAMP,
       timestamp: notice.fireAt,
       alarmManager: { type },
     });
   } catch (error) {
-    if (notice.fireAt > Date.now()) throw error;
+    if (notice.fireAt > Date.now() || error instanceof TimeLimitError) throw error;
     // Its time came during the rebuild. The trigger that it replaces may have fired just before.
-    await show({ ...notice, id: notice.previousId ?? notice.id });
+    await show(notice);
   }
 }
 
+// Android deletes a cancelled trigger's row late, and would take a new trigger of that id with it.
+let leavingIds = new Set();
+
 // By id: with no ids, Android resolves early and then deletes the next list's rows as well.
 async function cancel(ids) {
-  if (ids.length > 0) await notifee.cancelTriggerNotifications(ids);
+  ids.forEach((id) => leavingIds.add(id));
+  if (ids.length > 0) await call('cancelTriggerNotifications', ids);
 }
 
-/** One failure leaves the other notices alone. */
+/** One refusal leaves the other notices alone. */
 async function tryEach(notices, task) {
   const failedIds = [];
   await Promise.all(
     notices.map((notice) =>
       task(notice).catch((error) => {
+        if (error instanceof TimeLimitError) throw error;
         console.error('A reminder could not be set', error);
         failedIds.push(notice.id);
       }),
@@ -113,10 +140,10 @@ async function tryEach(notices, task) {
 }
 
 async function readSettings() {
-  const { authorizationStatus, android } = await notifee.getNotificationSettings();
+  const { authorizationStatus, android } = await call('getNotificationSettings');
   const isAllowed = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   const isExact = android.alarm !== AndroidNotificationSetting.DISABLED;
-  const isOn = isAllowed && !(await notifee.isChannelBlocked(CHANNEL_ID));
+  const isOn = isAllowed && !(await call('isChannelBlocked', CHANNEL_ID));
   return {
     isAllowed,
     isExact,
@@ -136,27 +163,16 @@ async function prepareToArm() {
 
 /** ReminderScheduler on Notifee. docs/reminders.md describes the interface. */
 export const reminderScheduler = {
+  capacity: Platform.OS === 'ios' ? 64 : Infinity,
+
   async scheduleAll(notices) {
     const { status, type } = await prepareToArm();
     return { status, failedIds: await tryEach(notices, (notice) => arm(notice, type)) };
   },
 
-  cancelAll: async () => cancel(await notifee.getTriggerNotificationIds()),
+  cancel,
 
-  // Android may end a background run at any step, so there each alarm goes only once its successor
-  // is armed. iOS has no room for both.
-  async replaceAll(notices) {
-    if (Platform.OS === 'ios') return this.cancelAll().then(() => this.scheduleAll(notices));
-    const oldIds = await notifee.getTriggerNotificationIds();
-    const { status, type } = await prepareToArm();
-    const failedIds = [];
-    for (const notice of notices) {
-      failedIds.push(...(await tryEach([notice], (each) => arm(each, type))));
-      if (notice.previousId) await cancel([notice.previousId]);
-    }
-    await cancel(oldIds);
-    return { status, failedIds };
-  },
+  cancelAll: async () => cancel(await call('getTriggerNotificationIds')),
 
   getPermissionStatus: async () => (await readSettings()).status,
 
@@ -166,25 +182,24 @@ export const reminderScheduler = {
     return (await readSettings()).status;
   },
 
-  // Android lists a trigger for a moment after it has reached the tray.
   async listPending() {
-    const triggers = await notifee.getTriggerNotifications();
-    const trayIds = await listTrayIds();
-    return triggers
-      .map(({ notification }) => fromNotification(notification))
-      .filter(({ id }) => !trayIds.includes(id));
+    const notices = toNotices(await call('getTriggerNotifications'));
+    leavingIds = new Set(notices.map(({ id }) => id).filter((id) => leavingIds.has(id)));
+    return notices.map((notice) => ({ ...notice, isLeaving: leavingIds.has(notice.id) }));
   },
+
+  listShown,
 
   async showAll(notices) {
     if (notices.length > 0) await register();
     return { failedIds: await tryEach(notices, show) };
   },
 
-  dismiss: (id) => notifee.cancelDisplayedNotification(id),
+  dismiss: (id) => call('cancelDisplayedNotification', id),
 
   listen({ onDelivered, onPress }) {
     async function handleEvent({ type, detail: { notification, pressAction } }) {
-      if (type === EventType.DELIVERED) await onDelivered(notification.id);
+      if (type === EventType.DELIVERED) await onDelivered(fromNotification(notification));
       if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
         await onPress(fromNotification(notification), ACTIONS[pressAction?.id ?? 'default']);
       }
@@ -194,7 +209,7 @@ export const reminderScheduler = {
   },
 
   async getLaunchPress() {
-    const initial = await notifee.getInitialNotification();
+    const initial = await call('getInitialNotification');
     if (!initial?.notification.data?.notice) return null;
     const action = ACTIONS[initial.pressAction?.id];
     return { notice: fromNotification(initial.notification), action };

@@ -10,6 +10,8 @@ let listeners;
 
 const readStatus = () => (globalThis.Notification?.permission === 'granted' ? 'granted' : 'denied');
 
+const without = (ids) => pending.filter(({ id }) => !ids.includes(id));
+
 function show(notice) {
   if (readStatus() === 'denied') return;
   // A browser notification has no subtitle, so the date takes a second line.
@@ -36,28 +38,28 @@ function deliverDue() {
   waitForNext();
   for (const notice of due) {
     show(notice);
-    listeners.onDelivered(notice.id);
+    listeners.onDelivered(notice);
   }
 }
 
 /** ReminderScheduler on the browser's notifications. It works while the tab is open. */
 export const reminderScheduler = {
+  capacity: Infinity,
+
   async scheduleAll(notices) {
-    // One that fell due during the rebuild keeps its old tag, which replaces instead of doubling.
-    pending = notices.map((notice) =>
-      notice.fireAt > Date.now() ? notice : { ...notice, id: notice.previousId ?? notice.id },
-    );
+    // One that was delivered during the rebuild keeps its tag, which replaces instead of doubling.
+    pending = [...without(notices.map(({ id }) => id)), ...notices];
     waitForNext();
     return { status: readStatus(), failedIds: [] };
   },
 
-  async cancelAll() {
-    pending = [];
+  async cancel(ids) {
+    pending = without(ids);
     waitForNext();
   },
 
-  replaceAll(notices) {
-    return this.scheduleAll(notices);
+  cancelAll() {
+    return this.cancel(pending.map(({ id }) => id));
   },
 
   getPermissionStatus: async () => readStatus(),
@@ -68,6 +70,9 @@ export const reminderScheduler = {
   },
 
   listPending: async () => pending,
+
+  // A page cannot ask what is on show. Each delivery is reported instead.
+  listShown: async () => [],
 
   async showAll(notices) {
     notices.forEach(show);

@@ -1,25 +1,35 @@
 import { t } from '../../locales';
 import { formatDay, formatMinute } from '../../utils/days';
 import { dayAt } from '../../utils/zones';
+import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 
 // A notice is what ReminderScheduler takes: `{ id, title, subtitle, body, fireAt, hasActions,
-// targets }`. Each target is the `{ key, eventId, day, allDay, offset }` of an alarm behind it.
+// covers }`. It covers one alarm or several, each as `{ key, eventId, meetingId, day, allDay,
+// offset }`. A snooze has no offset.
 
 const MAX_NAMED_EVENTS = 5;
 
-const noticeTarget = ({ key, occurrence, reminder }) => ({
+const toCovered = ({ key, occurrence, offset = null }) => ({
   key,
   eventId: occurrence.event.id,
+  meetingId: meetingIdOf(occurrence.event),
   day: occurrence.day,
   allDay: occurrence.allDay,
-  offset: reminder?.offsetMinutes ?? null,
+  offset,
 });
+
+export const keysOf = (notice) => notice.covers.map(({ key }) => key);
+
+function listTitles(titles) {
+  const unnamed = titles.length - MAX_NAMED_EVENTS;
+  const rest = unnamed > 0 ? [t('reminders.more', { count: unnamed })] : [];
+  return [...titles.slice(0, MAX_NAMED_EVENTS), ...rest].join(', ');
+}
 
 export function noticeFor(alarm, zone) {
   const { title, allDay, firstDay, startMinute } = alarm.occurrence;
   return {
-    // Android deletes a cancelled trigger's row late, and would take a reused id with it.
     id: newId(),
     title,
     subtitle: firstDay === dayAt(alarm.fireAt, zone) ? null : formatDay(firstDay, 'ddd D MMM'),
@@ -28,7 +38,7 @@ export function noticeFor(alarm, zone) {
       : t('reminders.startsAt', { time: formatMinute(startMinute) }),
     fireAt: alarm.fireAt,
     hasActions: true,
-    targets: [noticeTarget(alarm)],
+    covers: [toCovered(alarm)],
   };
 }
 
@@ -36,15 +46,35 @@ export function noticeFor(alarm, zone) {
 export function handOverNotice(alarms, zone) {
   const notices = alarms.map((alarm) => noticeFor(alarm, zone));
   const [first] = notices;
-  const titles = notices.slice(0, MAX_NAMED_EVENTS).map((notice) => notice.title);
-  const unnamed = notices.length - titles.length;
   const isShared = (field) => notices.every((notice) => notice[field] === first[field]);
   return {
     ...first,
-    title: [...titles, ...(unnamed ? [t('reminders.more', { count: unnamed })] : [])].join(', '),
+    title: listTitles(notices.map((notice) => notice.title)),
     subtitle: isShared('subtitle') ? first.subtitle : null,
     body: [...(isShared('body') ? [first.body] : []), t('reminders.handOver')].join('. '),
     hasActions: notices.length === 1,
-    targets: alarms.map(noticeTarget),
+    covers: alarms.map(toCovered),
   };
 }
+
+/** Counts the alarms that never came, and whose events are over. A tap opens the latest. */
+export function missedNotice(alarms, now) {
+  const latestFirst = [...alarms].sort((a, b) => b.fireAt - a.fireAt);
+  return {
+    id: newId(),
+    title: t('reminders.missed', { count: alarms.length }),
+    body: listTitles([...new Set(latestFirst.map(({ occurrence }) => occurrence.title))]),
+    fireAt: now,
+    covers: latestFirst.map(toCovered),
+  };
+}
+
+/** Android takes a pressed notification away, so this one offers its actions again. */
+export const snoozeFailedNotice = (covered, now) => ({
+  id: newId(),
+  title: t('reminders.snoozeFailed'),
+  body: t('reminders.snoozeFailedHint'),
+  fireAt: now,
+  hasActions: true,
+  covers: [covered],
+});

@@ -3,14 +3,17 @@ import { DAY_MS, MINUTE_MS, addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { compareText } from '../../utils/text';
 import { dayAt, toWall, wallToInstant } from '../../utils/zones';
+import { meetingIdOf } from '../db/events';
 import { expandEvents } from '../occurrences/expand';
+import { isSeries } from '../occurrences/series';
 
 export const MAX_ALARMS = 60;
 const WINDOW_MS = 30 * DAY_MS;
 const ALL_DAY_MINUTE = 9 * 60;
 const FIRST_STEP_MS = 4 * DAY_MS;
 const LONGEST_STEP_MS = 366 * DAY_MS;
-const END_OF_TIME = Date.parse(LAST_DAY) + 2 * DAY_MS;
+// In any zone, an occurrence starts within this much of its stored day's midnight in UTC.
+const MARGIN_MS = 2 * DAY_MS;
 
 export const fireTimeOf = ({ allDay, start, firstDay }, offset, zone) =>
   allDay
@@ -18,18 +21,52 @@ export const fireTimeOf = ({ allDay, start, firstDay }, offset, zone) =>
     : start - offset * MINUTE_MS;
 
 /**
- * One reminder of one occurrence. Its `key` survives rebuilds and travel, and changes when the
- * occurrence moves, so it tells whether this very alert was given already.
+ * One reminder of one occurrence. Its `key` survives rebuilds, travel and a split of the series,
+ * and changes when the occurrence moves, so it tells whether this very alert was given already.
  */
-export function alarmFor(occurrence, reminder, zone) {
+export function alarmFor(occurrence, offset, zone) {
   const { event, day, start, firstDay } = occurrence;
-  const offset = reminder.offsetMinutes;
   return {
-    key: `${offset}/${day}/${start ?? firstDay}/${event.id}`,
+    key: `${offset}/${day}/${start ?? firstDay}/${meetingIdOf(event)}`,
     fireAt: fireTimeOf(occurrence, offset, zone),
     occurrence,
-    reminder,
+    offset,
   };
+}
+
+const midnightOf = (start) => Date.parse(start.slice(0, 10));
+
+/**
+ * A *run* is the alarms that one offset gives one event, all between `earliest` and `latest`.
+ * A date with reminders of its own adds a short run for each.
+ */
+export function listRuns({ events, exceptions, reminders }) {
+  const [exceptionsOf, remindersOf] = [exceptions, reminders].map((rows) =>
+    groupBy(rows, ({ eventId }) => eventId),
+  );
+  return events.flatMap((event) => {
+    const edits = exceptionsOf.get(event.id) ?? [];
+    const offsets = (remindersOf.get(event.id) ?? []).map((row) => row.offsetMinutes);
+    function runsOver(starts, runOffsets = []) {
+      const midnights = starts.map(midnightOf).sort((a, b) => a - b);
+      return runOffsets.map((offset) => ({
+        event,
+        edits,
+        offsets,
+        offset,
+        earliest: midnights[0] - offset * MINUTE_MS - MARGIN_MS,
+        latest: midnights.at(-1) - offset * MINUTE_MS + MARGIN_MS,
+      }));
+    }
+    const last = isSeries(event) ? (event.recurrenceUntil ?? LAST_DAY) : event.start;
+    const moved = edits.flatMap(({ overrides }) => overrides?.start ?? []);
+    return [
+      ...runsOver([event.start, last, ...moved], offsets),
+      ...edits.flatMap(({ originalStart, overrides }) =>
+        runsOver([overrides?.start ?? originalStart], overrides?.reminderOffsets),
+      ),
+    ];
+  });
 }
 
 const compareAlarms = (a, b) =>
@@ -38,20 +75,26 @@ const compareAlarms = (a, b) =>
   compareText(a.occurrence.day, b.occurrence.day);
 
 /** The alarms with `after < fireAt <= until`, nearest first. */
-export function alarmsBetween({ events, exceptions, reminders }, after, until, zone) {
-  const eventsById = new Map(events.map((event) => [event.id, event]));
+export function alarmsBetween(runs, after, until, zone) {
+  const current = runs.filter(({ earliest, latest }) => earliest <= until && latest > after);
   const alarms = [];
   // Each offset looks at its own stretch of days, so a year's notice costs no more than a minute's.
-  for (const [offset, group] of groupBy(reminders, (reminder) => reminder.offsetMinutes)) {
-    const remindersByEvent = new Map(group.map((reminder) => [reminder.eventId, reminder]));
+  for (const [offset, group] of groupBy(current, (run) => run.offset)) {
+    const runsByEvent = new Map(group.map((run) => [run.event.id, run]));
+    const distinct = [...runsByEvent.values()];
     const occurrences = expandEvents(
-      { events: group.map((reminder) => eventsById.get(reminder.eventId)), exceptions },
+      {
+        events: distinct.map((run) => run.event),
+        exceptions: distinct.flatMap((run) => run.edits),
+      },
       addDays(dayAt(after + offset * MINUTE_MS, zone), -1),
       addDays(dayAt(until + offset * MINUTE_MS, zone), 1),
       zone,
     );
     for (const occurrence of occurrences) {
-      const alarm = alarmFor(occurrence, remindersByEvent.get(occurrence.event.id), zone);
+      const { id, reminderOffsets = runsByEvent.get(id).offsets } = occurrence.event;
+      if (!reminderOffsets.includes(offset)) continue;
+      const alarm = alarmFor(occurrence, offset, zone);
       if (alarm.fireAt > after && alarm.fireAt <= until) alarms.push(alarm);
     }
   }
@@ -60,20 +103,17 @@ export function alarmsBetween({ events, exceptions, reminders }, after, until, z
 
 /**
  * `alarms` is the nearest `limit` within 30 days. `handOver` holds the alarms due at the first
- * time that did not fit, however far off. Alarms whose key is in `alerted` are left out.
+ * time that did not fit, however far off. Alarms whose key is in `given` are left out.
  */
-export function planAlarms(
-  source,
-  { now, zone },
-  { limit = MAX_ALARMS, alerted = new Set() } = {},
-) {
+export function planAlarms(runs, { now, zone }, { limit, given }) {
   const fits = (alarm, index) => index < limit && alarm.fireAt <= now + WINDOW_MS;
+  const end = runs.reduce((furthest, { latest }) => Math.max(furthest, latest), now);
   let found = [];
   // Growing steps stop as soon as one alarm is left over, so a busy calendar looks only days ahead.
   let step = FIRST_STEP_MS;
-  for (let after = now; after < END_OF_TIME && found.every(fits);) {
-    const stretch = alarmsBetween(source, after, after + step, zone);
-    found = found.concat(stretch.filter((alarm) => !alerted.has(alarm.key)));
+  for (let after = now; after < end && found.every(fits);) {
+    const stretch = alarmsBetween(runs, after, after + step, zone);
+    found = found.concat(stretch.filter((alarm) => !given.has(alarm.key)));
     after += step;
     step = Math.min(step * 2, LONGEST_STEP_MS);
   }

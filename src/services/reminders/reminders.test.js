@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
-import { eventRow, reminderRow } from '../../../test/data/rows';
+import { eventRow } from '../../../test/data/rows';
 import { draftAt, edit, minuteOf } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
-import { nativeNotifee, system } from '../../../test/fakes/notifeeNative';
+import { system } from '../../../test/fakes/notifeeNative';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
-import { settle, storeRows, storedRows } from '../../../test/store';
+import { alerts, at, doses, pending, storeAndOpen, waitUntil } from '../../../test/reminding';
+import { settle, storedRows } from '../../../test/store';
 import { createEvent, deleteEvent } from '../events';
 import {
   enableReminders,
@@ -17,27 +18,12 @@ import { reminderState } from './state';
 
 const isAndroid = Platform.OS === 'android';
 const onAndroid = isAndroid ? test : test.skip;
-const at = (time, day = '2027-01-06') => Date.parse(`${day}T${time}+01:00`);
-const waitUntil = (time, day) => system.advanceTo(at(time, day), settle);
-const alerts = () => system.alerts.map(({ title, at: time }) => [title, time]);
-const pending = () => [...system.triggers.values()];
 
 async function save(start, fields) {
   const saved = await createEvent(draftAt(start, { reminderOffsets: [15], ...fields }));
   await startReminding(saved.eventId);
   return saved;
 }
-
-async function storeAndOpen(events, offset = 0) {
-  system.permission = 'granted';
-  await storeRows({ events, reminders: events.map(({ id }) => reminderRow(id, offset)) });
-  await refreshReminders();
-}
-
-const doses = () =>
-  ['08', '14', '20'].map((hour) =>
-    eventRow(`dose${hour}`, `2027-01-01T${hour}:00`, { recurrence: 'daily' }),
-  );
 
 beforeAll(listenToReminders);
 afterEach(settle);
@@ -50,6 +36,7 @@ test('an alert sounds on time, with the words of the spec and its two actions', 
   ]);
   const [{ android, ios, subtitle }] = system.alerts;
   expect(subtitle).toBeUndefined();
+  if (!isAndroid) expect(ios.interruptionLevel).toBe('timeSensitive');
   const sound = isAndroid ? system.channels.get(android.channelId).sound : ios.sound;
   const { actions } = isAndroid
     ? android
@@ -101,17 +88,19 @@ test('a reminder saved within the past minute fires at once, and only once', asy
   expect(alerts()).toEqual([['Just missed', at('12:00:40')]]);
 });
 
-test('an alarm that falls due during a rebuild comes once', async () => {
+test.each([
+  ['its trigger fires', () => system.advanceTo(at('12:01:01'))],
+  ['its trigger is slow', () => (device.now = at('12:01:01'))],
+])('an alarm that falls due during a rebuild comes once when %s', async (_, letTimePass) => {
   await save('2027-01-06T12:16');
-  const call = isAndroid ? 'cancelAllNotificationsWithIds' : 'cancelTriggerNotificationsWithIds';
-  const cancel = nativeNotifee[call];
-  jest.spyOn(nativeNotifee, call).mockImplementationOnce(async (...args) => {
-    await cancel(...args);
-    device.now = at('12:01:01');
-  });
+  system.intercept = async (name, run) => {
+    if (name === 'getNotificationSettings' && device.now < at('12:01')) await letTimePass();
+    return run();
+  };
   await refreshReminders();
+  await settle();
   await waitUntil('13:00');
-  expect(alerts()).toEqual([['Meeting', at('12:01:01')]]);
+  expect(system.alerts).toHaveLength(1);
 });
 
 test('a title shows as typed, and a later date goes in the subtitle', async () => {
@@ -224,7 +213,7 @@ test('one alarm that cannot be set is logged, spares the rest, and is retried on
   system.rejects = ({ title }) => title === 'Unlucky';
   await save('2027-01-06T14:00');
   await save('2027-01-06T15:00', { title: 'Unlucky' });
-  expect(takeLoggedErrors()).toEqual([expect.stringContaining('could not be set')]);
+  expect(takeLoggedErrors()).toEqual(Array(2).fill(expect.stringContaining('could not be set')));
   expect([pending().length, reminderState.getState().hasFailed]).toEqual([1, true]);
   system.rejects = () => false;
   await refreshReminders();

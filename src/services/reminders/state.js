@@ -9,4 +9,6 @@ export const reminderState = createStore(() => ({
   hasFailed: false,
   // A pressed notification that navigation has yet to follow: `{ action, eventId, day }`.
   pressed: null,
+  // When the snooze that was just set will come, until the screen has said so.
+  snoozedUntil: null,
 }));

@@ -191,7 +191,7 @@ test('over a year, every due reminder comes exactly once and no other does', asy
   await open();
 
   const delivered = system.alerts.flatMap(({ data }) =>
-    JSON.parse(data.notice).targets.map(({ key }) => key),
+    JSON.parse(data.notice).covers.map(({ key }) => key),
   );
   const heardOnce = new Set(delivered);
   expect(delivered).toHaveLength(heardOnce.size);

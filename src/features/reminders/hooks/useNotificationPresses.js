@@ -5,7 +5,9 @@ import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
 import { loadEventDetail } from '../../../services/events';
 import { reminderState } from '../../../services/reminders/state';
+import { formatTime } from '../../../services/wording';
 import { showError, showToast } from '../../../store/toast';
+import { minuteAt } from '../../../utils/zones';
 
 async function followPress(open, { action, ...target }) {
   const { eventId, day } = target;
@@ -30,4 +32,14 @@ export function useNotificationPresses(navigation) {
       showError(error, t('common.readFailed')),
     );
   }, [navigation, pressed]);
+
+  // On iOS, Snooze opens the app, which should then say why.
+  const snoozedUntil = useReminderState((state) => state.snoozedUntil);
+  useEffect(() => {
+    if (!navigation || !snoozedUntil) return;
+    reminderState.setState({ snoozedUntil: null });
+    const { now, zone } = readClock();
+    const time = formatTime(minuteAt(snoozedUntil, zone));
+    if (snoozedUntil > now) showToast('success', t('reminders.snoozed', { time }));
+  }, [navigation, snoozedUntil]);
 }

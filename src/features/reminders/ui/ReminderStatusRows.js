@@ -33,8 +33,8 @@ export default function ReminderStatusRows() {
     <>
       <Row
         label={t('reminders.notifications')}
-        detail={isOn ? reach : t('reminders.allowHint')}
-        value={t(isOn ? 'reminders.allowed' : 'reminders.notAllowed')}
+        detail={hasFailed ? t('reminders.notAllSet') : isOn ? reach : t('reminders.allowHint')}
+        value={permission && t(isOn ? 'reminders.allowed' : 'reminders.notAllowed')}
         onPress={handleOpen}
       />
       {permission === 'exact-alarms-off' && (

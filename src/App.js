@@ -10,30 +10,17 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import DialogHost from './components/ui/DialogHost';
 import ErrorBoundary from './components/ui/ErrorBoundary';
-import Page from './components/ui/Page';
 import ProgressHost from './components/ui/ProgressHost';
-import ReadError from './components/ui/ReadError';
 import TapShield from './components/ui/TapShield';
 import ToastHost from './components/ui/ToastHost';
 import UndoHost from './components/ui/UndoHost';
 import { MAX_APP_WIDTH } from './constants/layout';
+import WhenDatabaseIsOpen from './features/settings/ui/WhenDatabaseIsOpen';
 import { queryClient } from './hooks/queries/client';
-import { usePreferencesQuery } from './hooks/queries/settings';
 import { useScheme } from './hooks/useColors';
 import { i18n } from './locales';
 import AppNavigator from './navigation/AppNavigator';
 import { applyColorScheme } from './services/device/colorScheme';
-
-// Reading the settings is what opens the database, so a refusal shows here.
-function WhenDatabaseIsOpen() {
-  const preferences = usePreferencesQuery();
-  if (preferences.data) return <AppNavigator />;
-  return (
-    <Page className="justify-center">
-      {preferences.isError && <ReadError query={preferences} />}
-    </Page>
-  );
-}
 
 export default function App() {
   const scheme = useScheme();
@@ -52,7 +39,9 @@ export default function App() {
                 >
                   <ActionSheetProvider>
                     <ErrorBoundary>
-                      <WhenDatabaseIsOpen />
+                      <WhenDatabaseIsOpen>
+                        <AppNavigator />
+                      </WhenDatabaseIsOpen>
                       <UndoHost />
                     </ErrorBoundary>
                   </ActionSheetProvider>

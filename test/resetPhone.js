@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { disconnect } from '../src/services/db/connection';
+import { storageState } from '../src/services/storageState';
 import { device } from './fakes/device';
 import { faults } from './fakes/faults';
 import { eraseDisk } from './fakes/fileSystem';
@@ -19,6 +20,7 @@ console.error = (...parts) => {
 // Every test starts with a fresh install.
 beforeEach(() => {
   eraseDisk();
+  storageState.setState(storageState.getInitialState());
   for (const fake of [device, faults, media, speech, system]) fake.reset();
 });
 

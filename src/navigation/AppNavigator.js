@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useRecoveredPhotos } from '../features/notes/hooks/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -23,6 +24,7 @@ import NoteScreen from '../screens/NoteScreen';
 import NotesTabScreen from '../screens/NotesTabScreen';
 import SettingsTabScreen from '../screens/SettingsTabScreen';
 import WeekStartScreen from '../screens/WeekStartScreen';
+import { restores } from '../services/restoreCount';
 import { detachHiddenScreens } from './detachHiddenScreens';
 import FloatingTabs from './FloatingTabs';
 import { LINKING } from './linking';
@@ -35,6 +37,8 @@ const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 // Not a native modal, which would cover the toasts on iOS.
 const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
+
+const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] };
 
 const renderTabBar = (props) => <FloatingTabs {...props} />;
 const idOf = ({ params }) => params?.id;
@@ -53,6 +57,8 @@ export default function AppNavigator() {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const { count } = useStore(restores);
+  const [countAtLaunch] = useState(count);
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page, card, ink, border, accent } = useColors();
   const colors = { ...base.colors, background: page, card, text: ink, border, primary: accent };
@@ -63,6 +69,9 @@ export default function AppNavigator() {
 
   return (
     <NavigationContainer
+      // A restore ends every screen of the old data, with whatever it held.
+      key={count}
+      initialState={count === countAtLaunch ? undefined : ON_SETTINGS}
       ref={navigation}
       linking={LINKING}
       theme={{ ...base, colors }}

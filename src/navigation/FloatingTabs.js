@@ -1,7 +1,6 @@
-import { BlurView } from 'expo-blur';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Icon from '../components/ui/Icon';
 import { guardPress } from '../components/ui/pressGuard';
@@ -10,23 +9,14 @@ import { themedSheets, useScheme } from '../hooks/useColors';
 import { useAppWidth, useTabBarBottom } from '../hooks/useLayout';
 import { destinationsOf } from '../hooks/useOpen';
 import { useNoteFilterStore } from '../store/noteFilterStore';
+import TabBackdrop from './TabBackdrop';
 import TabGlyph from './TabGlyph';
 
 const { height, padding, inset, gap, slideMs } = TAB_BAR;
 
-function Frosted({ styles, scheme }) {
-  return (
-    <View style={styles.frosted}>
-      <BlurView intensity={40} tint={scheme} style={StyleSheet.absoluteFill} />
-      <View style={styles.veil} />
-    </View>
-  );
-}
-
 export default function FloatingTabs({ state: { routes, index }, navigation }) {
   const { t } = useTranslation();
-  const scheme = useScheme();
-  const styles = SHEETS[scheme];
+  const styles = SHEETS[useScheme()];
   const bottom = useTabBarBottom();
   const tabWidth = (useAppWidth() - 2 * inset - gap - height - 2 * padding) / routes.length;
   const isOnNotes = routes[index].name === 'Notes';
@@ -47,7 +37,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
   return (
     <View role="navigation" style={[styles.bar, { bottom }]}>
       <View style={styles.capsule}>
-        <Frosted styles={styles} scheme={scheme} />
+        <TabBackdrop style={styles.backdrop} />
         <Animated.View style={[styles.pill, { width: tabWidth }, slide]} />
         <View role="tablist" style={styles.tabs}>
           {routes.map(({ key, name }, place) => (
@@ -77,7 +67,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
         onPress={guardPress(handleAdd)}
       >
         <View style={styles.add}>
-          <Frosted styles={styles} scheme={scheme} />
+          <TabBackdrop style={styles.backdrop} />
           <Icon name="add" size={30} color="ink" />
         </View>
       </Pressable>
@@ -90,13 +80,12 @@ const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 const SHEETS = themedSheets((colors) => ({
   bar: { position: 'absolute', left: inset, right: inset, height, flexDirection: 'row', gap },
   capsule: { flex: 1 },
-  frosted: { ...FILL, borderRadius: height / 2, overflow: 'hidden' },
-  veil: {
+  backdrop: {
     ...FILL,
     borderRadius: height / 2,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: `${colors.card}B8`,
+    overflow: 'hidden',
   },
   pill: {
     position: 'absolute',

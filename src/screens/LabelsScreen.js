@@ -20,8 +20,7 @@ export default function LabelsScreen({ route: { params } }) {
   const [editing, setEditing] = useState(null);
 
   function handleDelete() {
-    setEditing(null);
-    attempt(confirmLabelDelete(kind, editing.label));
+    attempt(confirmLabelDelete(kind, editing.label, () => setEditing(null)));
   }
 
   return (

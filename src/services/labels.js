@@ -1,10 +1,10 @@
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { t } from '../locales';
-import { isLongerThan, nameKey } from '../utils/text';
+import { isBlank, isLongerThan, nameKey } from '../utils/text';
 import { UserError } from '../utils/UserError';
-import { categoryTable, countCategoryUses, listCategories } from './db/categories';
+import { categoryTable, countCategoryUses, listCategories, removeCategory } from './db/categories';
 import { read, write } from './db/connection';
-import { countTagUses, listTags, tagTable } from './db/tags';
+import { countTagUses, listTags, removeTag, tagTable } from './db/tags';
 import { newId } from './device/ids';
 
 // A label's `kind` is 'tag', or the scope of a category: 'event' or 'note'.
@@ -16,12 +16,12 @@ export const countLabelUses = (kind, id) =>
   read((db) => (kind === 'tag' ? countTagUses : countCategoryUses)(db, id));
 
 export const deleteLabel = (kind, id) =>
-  write((db) => (kind === 'tag' ? tagTable : categoryTable).remove(db, id));
+  write((db) => (kind === 'tag' ? removeTag : removeCategory)(db, id));
 
 // Categories and tags share their naming rules.
 async function saveLabel(db, table, siblings, { id = newId(), name: typed, ...rest }) {
   const name = typed.trim();
-  if (!name) throw new UserError(t('common.name.empty'));
+  if (isBlank(name)) throw new UserError(t('common.name.empty'));
   if (isLongerThan(name, MAX_NAME_LENGTH)) {
     throw new UserError(t('common.tooLong', { limit: MAX_NAME_LENGTH }));
   }

@@ -1,8 +1,8 @@
-let count = 0;
+import { createStore } from 'zustand/vanilla';
+
+export const restores = createStore(() => ({ count: 0 }));
 
 /** Work that began under another count belongs to data that a restore has since replaced. */
-export const restoreCount = () => count;
+export const restoreCount = () => restores.getState().count;
 
-export function countRestore() {
-  count += 1;
-}
+export const countRestore = () => restores.setState({ count: restoreCount() + 1 });

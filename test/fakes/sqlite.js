@@ -8,6 +8,17 @@ import { faults } from './faults';
 
 let folder = null;
 let connection = null;
+let hold = null;
+
+/** Statements that match wait, as slow ones would, until the returned function is called. */
+export function holdStatements(pattern) {
+  let release;
+  hold = { pattern, released: new Promise((resolve) => (release = resolve)) };
+  return () => {
+    hold = null;
+    release();
+  };
+}
 
 export function keepDatabaseIn(chosen) {
   folder = chosen;
@@ -35,9 +46,14 @@ export async function openDatabaseAsync(name) {
   connection = db;
   // This build has no shared memory, so WAL needs the exclusive lock. As on phones, foreign keys
   // start off.
-  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF; PRAGMA foreign_keys = OFF');
+  db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF');
+  let isRead = false;
   const call = (method) => async (sql, params) => {
+    if (hold?.pattern.test(sql)) await hold.released;
     faults.step(`sql ${sql.trim().slice(0, 40)}`);
+    // This reads the file, which opening does not.
+    if (!isRead) db.exec('PRAGMA synchronous = OFF');
+    isRead = true;
     return db[method](
       sql,
       params?.map((value) => value ?? null),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CATEGORY_SWATCHES } from '../../constants/colors';
-import { storeLabel } from '../../hooks/queries/labels';
+import { storeLabel, useLabels } from '../../hooks/queries/labels';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { messageOf } from '../../store/toast';
 import { cn } from '../../utils/cn';
@@ -12,11 +12,19 @@ import Sheet from '../ui/Sheet';
 import Tap from '../ui/Tap';
 import TextField from '../ui/TextField';
 
+function leastUsedColor(categories) {
+  const usesOf = (hex) => categories.filter(({ color }) => color === hex).length;
+  return Object.values(CATEGORY_SWATCHES).reduce((best, hex) =>
+    usesOf(hex) < usesOf(best) ? hex : best,
+  );
+}
+
 /** Makes or edits a category or a tag, over whatever form is open. */
 export default function LabelSheet({ kind, label, onSaved, onDelete, onClose }) {
   const { t } = useTranslation();
   const [name, setName] = useState(label?.name ?? '');
-  const [color, setColor] = useState(label?.color ?? CATEGORY_SWATCHES.peacock);
+  const { data: siblings = [] } = useLabels(kind);
+  const [color, setColor] = useState(() => label?.color ?? leastUsedColor(siblings));
   const [error, setError] = useState(null);
   const noun = kind === 'tag' ? 'tag' : 'category';
 

@@ -2,3 +2,4 @@
 export { buildBackup } from './export';
 export { inspectBackup } from './inspect';
 export { restoreBackup } from './restore';
+export { replaceWithEmpty } from './recovery';

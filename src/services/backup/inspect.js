@@ -14,41 +14,54 @@ function findRoot(archive) {
   const manifests = [...archive.keys()].filter(
     (name) => name.endsWith('/manifest.json') && !name.startsWith('__MACOSX/'),
   );
-  if (manifests.length !== 1) throw invalidBackup('no single manifest');
-  return manifests[0].slice(0, -'manifest.json'.length);
+  if (manifests.length === 1) return manifests[0].slice(0, -'manifest.json'.length);
+  const holdsCalendars = [...archive.keys()].some((name) => /\.ics$/i.test(name));
+  throw invalidBackup(holdsCalendars ? 'calendarFile' : 'foreign');
 }
 
-async function readJson(entry) {
-  return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await entry.read()));
+const parseJson = (bytes) => JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+
+/** For `catch`: gives a failure that has no message for the user yet this cause. */
+const refuseAs = (cause, name) => (error) => {
+  throw error instanceof UserError ? error : invalidBackup(cause, name);
+};
+
+async function isCalendarFile({ size, read }) {
+  const start = String.fromCharCode(...(await read(0, Math.min(size, 64))));
+  return /BEGIN:VCALENDAR/i.test(start);
 }
 
 async function inspectArchive(file, onProgress) {
-  const archive = await openArchive(file, (done) => onProgress(LISTING_SHARE * done));
+  if (await isCalendarFile(file)) throw invalidBackup('calendarFile');
+  const archive = await openArchive(file, (done) => onProgress(LISTING_SHARE * done)).catch(
+    refuseAs('notZip'),
+  );
   const root = findRoot(archive);
   function entryAt(name) {
     const entry = archive.get((root + name).normalize('NFC'));
-    if (!entry?.size) throw invalidBackup(`${name} is missing`);
+    if (!entry?.size) throw invalidBackup('missing', name);
     return entry;
   }
+  const unpack = (name, parse) => entryAt(name).read().then(parse).catch(refuseAs('damaged', name));
 
-  if (entryAt('manifest.json').size > MAX_MANIFEST_BYTES) throw invalidBackup('manifest');
-  const manifest = await readJson(entryAt('manifest.json'));
+  if (entryAt('manifest.json').size > MAX_MANIFEST_BYTES) throw invalidBackup('foreign');
+  const manifest = await unpack('manifest.json', parseJson);
   validateManifest(manifest);
 
   assertWithinLimits({
     totalBytes: [...archive.values()].reduce((total, entry) => total + entry.size, 0),
     dataBytes: entryAt('data.json').size,
   });
-  const data = upgradeData(await readJson(entryAt('data.json')), manifest.schemaVersion);
+  const data = upgradeData(await unpack('data.json', parseJson), manifest.schemaVersion);
   validateData(data, manifest.counts);
 
   const photos = data.attachments.map(({ fileName }) => ({
     fileName,
     entry: entryAt(`photos/${fileName}`),
   }));
-  for (const [index, { entry }] of photos.entries()) {
+  for (const [index, { fileName }] of photos.entries()) {
     await onProgress(LISTING_SHARE + ((1 - LISTING_SHARE) * index) / photos.length);
-    await entry.read();
+    await unpack(`photos/${fileName}`);
   }
   return { manifest, data, photos };
 }
@@ -64,9 +77,7 @@ export async function inspectBackup(file, onProgress) {
     file.read(start, length).catch((cause) => {
       throw new UserError(t('backup.readFailed'), { cause });
     });
-  try {
-    return await inspectArchive({ size: file.size, read }, onProgress);
-  } catch (error) {
-    throw error instanceof UserError ? error : invalidBackup(error.message);
-  }
+  return inspectArchive({ size: file.size, read }, onProgress).catch(
+    refuseAs('damaged', 'data.json'),
+  );
 }

@@ -18,6 +18,8 @@ const flipByteOf = (bytes, content) => {
   bytes[bytes.indexOf(content) + 3] ^= 1;
   return bytes;
 };
+const CALENDAR = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nEND:VCALENDAR\r\n';
+const zipOf = (name, text) => new JSZip().file(name, text).generateAsync({ type: 'nodebuffer' });
 const withEvent = (fields) =>
   good({
     events: [
@@ -38,7 +40,7 @@ const withPhotoNamed = (name) =>
 test.each([
   ['a text file', async () => Buffer.from('Dear diary')],
   ['an empty file', async () => Buffer.alloc(0)],
-  ['some other zip', () => new JSZip().file('a.txt', 'a').generateAsync({ type: 'nodebuffer' })],
+  ['some other zip', () => zipOf('a.txt', 'a')],
   ['a truncated zip', async () => (await good()).subarray(0, -30)],
   ['a flipped byte in a photo', async () => flipByteOf(await good(), PHOTO)],
   ['a flipped byte in a title', async () => flipByteOf(await good(), 'Sprint planning')],
@@ -59,7 +61,7 @@ test.each([
   ['an end before its start', () => withEvent({ end: '2027-01-06T09:00:00+01:00' })],
   ['a number for a boolean', () => withEvent({ allDay: 0 })],
   ['an override with no end', () => withOverrides({ start: '2027-01-02' })],
-  ['an override of another field', () => withOverrides({ timeZone: 'UTC' })],
+  ['an override of another field', () => withOverrides({ recurrence: 'daily' })],
   ['a path in a file name', () => withPhotoNamed('sub/a.jpg')],
   ['a parent folder in a file name', () => withPhotoNamed('../a.jpg')],
   ['a Windows path in a file name', () => withPhotoNamed('..\\a.jpg')],
@@ -67,6 +69,35 @@ test.each([
   const old = await storeOldData();
   await expect(restore(await make())).rejects.toThrow('File is not a valid backup');
   expect(await everything()).toEqual(old);
+});
+
+test.each([
+  [/not a zip file/, async () => Buffer.from('Dear diary')],
+  [/not one that Calendar Notes made/, () => zipOf('a.txt', 'a')],
+  [/Use “Import calendar”/, async () => Buffer.from(`\ufeff${CALENDAR}`)],
+  [/Use “Import calendar”/, () => zipOf('Takeout/Work.ICS', CALENDAR)],
+  [/“photos.a.jpg” is missing/, () => good({}, { photos: {} })],
+  [/“photos.a.jpg” in it is damaged/, async () => flipByteOf(await good(), PHOTO)],
+  [/“data.json” in it is damaged/, async () => flipByteOf(await good(), 'Sprint planning')],
+  [/not allowed in “events.timeZone”/, () => withEvent({ timeZone: 'Mars/Olympus' })],
+  [/times of “y”/, () => withEvent({ end: '2027-01-06T09:00:00+01:00' })],
+  [/“reminders.eventId” names/, () => good({ reminders: [reminderRow('nowhere', 5)] })],
+  [/twice in “events”/, () => withEvent({ id: 'x' })],
+])('a refusal names its cause: %s', async (cause, make) => {
+  await expect(inspect(await make())).rejects.toMatchObject({
+    message: 'File is not a valid backup',
+    detail: expect.stringMatching(cause),
+  });
+});
+
+test('a schema-1 backup is upgraded before it is checked', async () => {
+  const { recurrenceRule, meetingId, uid, ...event } = eventRow('Sync', '2027-01-06T10:00');
+  const asSchema = (schemaVersion) =>
+    backupZip({ events: [event] }, { manifest: { schemaVersion } });
+  expect((await inspect(await asSchema(1))).data.events).toEqual([
+    { ...event, recurrenceRule: null, meetingId: null, uid: null },
+  ]);
+  await expect(inspect(await asSchema(2))).rejects.toThrow('File is not a valid backup');
 });
 
 test('a newer schema is named as such, whatever its data looks like', async () => {

@@ -5,8 +5,8 @@ import { SCHEMA_VERSION } from '../db/migrations';
 import { replaceAllRows } from '../db/allRows';
 import { writeFile } from '../device/files';
 import { newId } from '../device/ids';
-import { photoPath, sweepPhotos, switchPhotoSet, withPhotoSet } from '../photos/store';
-import { countRestore } from '../restoreCount';
+import { photoPath, sweepPhotos, switchPhotoSet } from '../photos/store';
+import { replaceThrough } from './recovery';
 
 /**
  * Replaces all data. The new photos are staged in a set of their own and one transaction switches
@@ -20,7 +20,7 @@ export async function restoreBackup({ data, photos }, onProgress) {
     settings: [{ ...data.settings[0], schemaVersion: SCHEMA_VERSION }],
   };
   try {
-    await withPhotoSet(async () => {
+    await replaceThrough(async () => {
       const set = newId();
       for (const [index, { fileName, entry }] of photos.entries()) {
         await onProgress((photoShare * index) / photos.length);
@@ -30,7 +30,6 @@ export async function restoreBackup({ data, photos }, onProgress) {
         await replaceAllRows(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));
         await switchPhotoSet(db, set);
       });
-      countRestore();
     });
   } catch (error) {
     throw new UserError(t('backup.restoreFailed'), { cause: error });

@@ -9,27 +9,32 @@ import { firstDayOf, originalDayOf } from '../occurrences/series';
 import { countsOf, invalidBackup } from './format';
 import { ROW_RULES, hasValidTimes, isTimestamp } from './rowRules';
 
-function check(isTrue, reason) {
-  if (!isTrue) throw invalidBackup(reason);
+function check(isTrue, cause, name) {
+  if (!isTrue) throw invalidBackup(cause, name);
 }
 
 export function validateManifest(manifest) {
-  check(manifest?.format === 'backup' && Number.isInteger(manifest.schemaVersion), 'manifest');
+  check(manifest?.format === 'backup' && Number.isInteger(manifest.schemaVersion), 'foreign');
   if (manifest.schemaVersion > SCHEMA_VERSION) throw new UserError(t('backup.newer'));
-  check(manifest.schemaVersion >= 1 && isTimestamp(manifest.exportedAt), 'manifest');
+  check(
+    manifest.schemaVersion >= 1 && isTimestamp(manifest.exportedAt),
+    'damaged',
+    'manifest.json',
+  );
 }
 
 function checkFields(data) {
   for (const [table, rules] of Object.entries(ROW_RULES)) {
-    check(Array.isArray(data?.[table]), table);
+    check(Array.isArray(data?.[table]), 'missing', table);
     for (const [field, isValid] of Object.entries(rules)) {
       check(
         data[table].every((row) => isValid(row?.[field])),
+        'badValue',
         `${table}.${field}`,
       );
     }
   }
-  check(data.settings.length === 1, 'settings');
+  check(data.settings.length === 1, 'badValue', 'settings');
 }
 
 function checkReferences(data) {
@@ -50,7 +55,8 @@ function checkReferences(data) {
   ]) {
     check(
       data[table].every((row) => row[field] === null || ids.has(row[field])),
-      `${table}.${field} refers to nothing`,
+      'looseEnd',
+      `${table}.${field}`,
     );
   }
 }
@@ -70,7 +76,7 @@ function checkUniqueness(data, eventsById) {
       (row) => originalDayOf(eventsById.get(row.eventId), row.originalStart) + row.eventId,
     ],
   ]) {
-    check(new Set(data[table].map(keyOf)).size === data[table].length, `${table} repeats a row`);
+    check(new Set(data[table].map(keyOf)).size === data[table].length, 'repeated', table);
   }
 }
 
@@ -79,21 +85,21 @@ export function validateData(data, counts) {
   checkFields(data);
   checkReferences(data);
   for (const event of data.events) {
-    check(hasValidTimes(event), 'event times');
-    check(!endsBeforeStart(event.recurrenceUntil, firstDayOf(event)), 'repeat end');
+    check(hasValidTimes(event), 'badTimes', event.title);
+    check(!endsBeforeStart(event.recurrenceUntil, firstDayOf(event)), 'badTimes', event.title);
   }
   const eventsById = new Map(data.events.map((event) => [event.id, event]));
   for (const { eventId, overrides } of data.eventExceptions) {
     const event = eventsById.get(eventId);
     const { allDay = event.allDay, start, end } = overrides ?? {};
     const hasOwnTimes = start !== undefined || end !== undefined || allDay !== event.allDay;
-    check(!hasOwnTimes || hasValidTimes({ allDay, start, end }), 'exception times');
+    check(!hasOwnTimes || hasValidTimes({ allDay, start, end }), 'badTimes', event.title);
   }
   checkUniqueness(data, eventsById);
   for (const photos of groupBy(data.attachments, (row) => row.noteId).values()) {
-    check(photos.length <= MAX_PHOTOS_PER_NOTE, 'too many photos');
+    check(photos.length <= MAX_PHOTOS_PER_NOTE, 'tooManyPhotos');
   }
   for (const [table, count] of Object.entries(countsOf(data))) {
-    check(counts?.[table] === count, `count of ${table}`);
+    check(counts?.[table] === count, 'wrongCount', table);
   }
 }

@@ -1,4 +1,4 @@
-import { nameKey } from '../../utils/text';
+import { nameKey, sortByName } from '../../utils/text';
 import { defineTable } from './table';
 
 export const categoryTable = defineTable('categories', {
@@ -7,14 +7,28 @@ export const categoryTable = defineTable('categories', {
   derive: ({ name }) => ({ nameKey: nameKey(name) }),
 });
 
-export const listCategories = (db, scope) =>
-  categoryTable.list(db, 'WHERE scope = ? ORDER BY name_key', [scope]);
+export const listCategories = async (db, scope) =>
+  sortByName(await categoryTable.list(db, 'WHERE scope = ?', [scope]));
+
+// A single date of a series can have a category of its own, which no foreign key covers.
+const DATE_HAS_CATEGORY = "overrides ->> 'categoryId' = ?1";
 
 export async function countCategoryUses(db, id) {
   const { uses } = await db.first(
-    `SELECT (SELECT count(*) FROM events WHERE category_id = ?1)
-          + (SELECT count(*) FROM notes WHERE category_id = ?1) AS uses`,
+    `SELECT count(DISTINCT coalesce(meeting_id, id))
+          + (SELECT count(*) FROM notes WHERE category_id = ?1) AS uses
+     FROM events
+     WHERE category_id = ?1 OR id IN (SELECT event_id FROM event_exceptions WHERE ${DATE_HAS_CATEGORY})`,
     [id],
   );
   return uses;
+}
+
+export async function removeCategory(db, id) {
+  await db.run(
+    `UPDATE event_exceptions SET overrides = json_set(overrides, '$.categoryId', NULL)
+     WHERE ${DATE_HAS_CATEGORY}`,
+    [id],
+  );
+  await categoryTable.remove(db, id);
 }

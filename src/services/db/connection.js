@@ -3,13 +3,19 @@ import { t } from '../../locales';
 import { createQueue } from '../../utils/createQueue';
 import { UserError } from '../../utils/UserError';
 import { claimDatabase } from '../device/databaseLock';
+import { deleteFolder } from '../device/files';
+import { storageState } from '../storageState';
+import { findGeneration, generation, markAsUsed } from './generation';
 import { SCHEMA_VERSION, migrateFrom } from './migrations';
-
-const DATABASE_NAME = 'calendar-notes.db';
+import { isSound } from './soundness';
 
 // Overlapping transactions on one connection corrupt each other, so all access takes turns.
 const enqueue = createQueue();
 let opened = null;
+let current = generation(0);
+
+/** The names of the open database's file and photo folders. */
+export const currentGeneration = () => current;
 
 // SQLite's bindings cut text at NUL, which would lose every word after it.
 const withoutNul = (params) =>
@@ -36,34 +42,76 @@ async function transact(db, task, ending = 'COMMIT') {
   }
 }
 
-async function migrate(db) {
+class DamageError extends UserError {}
+
+function reportDamage(cause) {
+  storageState.setState({ isDamaged: true });
+  const detail = t('common.storage.damagedDetail');
+  return new DamageError(t('common.storage.damaged'), { detail, cause });
+}
+
+// In a browser a failed statement does not say why, so the file itself is asked.
+async function explain(db, error) {
+  if (error instanceof UserError) return error;
+  return (await isSound(db).catch(() => true)) ? error : reportDamage(error);
+}
+
+async function migrate(db, wasUsed) {
   const { user_version: version } = await db.first('PRAGMA user_version');
   if (version > SCHEMA_VERSION) throw new UserError(t('common.storage.newer'));
-  await db.exec('PRAGMA journal_mode = WAL; PRAGMA cache_size = -65536');
-  if (version < SCHEMA_VERSION) {
+  // SQLite takes an emptied or missing file for a new database.
+  if (version === 0 && wasUsed) throw reportDamage();
+  await db.exec('PRAGMA journal_mode = WAL; PRAGMA cache_size = -65536; PRAGMA foreign_keys = ON');
+  if (version === SCHEMA_VERSION) return;
+  storageState.setState({ isUpgrading: version > 0 });
+  try {
     // With the keys on, rebuilding a table would empty its children. No transaction can switch them.
     await db.exec('PRAGMA foreign_keys = OFF');
     await transact(db, () => migrateFrom(db, version));
+    await db.exec('PRAGMA foreign_keys = ON');
+  } finally {
+    storageState.setState({ isUpgrading: false });
   }
-  await db.exec('PRAGMA foreign_keys = ON');
 }
 
-async function connect() {
-  if (opened) return opened;
-  if (!(await claimDatabase())) throw new UserError(t('common.storage.otherTab'));
-  const db = wrap(await openDatabaseAsync(DATABASE_NAME));
+async function open(wasUsed) {
+  const db = wrap(await openDatabaseAsync(current.database));
   try {
-    await migrate(db);
+    await migrate(db, wasUsed);
+    if (!wasUsed) await markAsUsed(current);
   } catch (error) {
+    const explained = await explain(db, error);
     await db.close();
-    throw error;
+    throw explained;
   }
   opened = db;
   return db;
 }
 
+async function connect() {
+  if (opened) return opened;
+  const [isOurs, used] = await Promise.all([claimDatabase(), findGeneration()]);
+  if (!isOurs) throw new UserError(t('common.storage.otherTab'));
+  current = used ?? generation(0);
+  return open(used !== null);
+}
+
+async function close() {
+  const db = opened;
+  opened = null;
+  await db?.close();
+}
+
 /** Runs `task(db)` in its turn. A task must not call `read` or `write`: it would wait for itself. */
-export const read = (task) => enqueue(async () => task(await connect()));
+export const read = (task) =>
+  enqueue(async () => {
+    const db = await connect();
+    try {
+      return await task(db);
+    } catch (error) {
+      throw await explain(db, error);
+    }
+  });
 
 /** As `read`, inside one transaction. */
 export const write = (task) => read((db) => transact(db, task));
@@ -72,9 +120,20 @@ export const write = (task) => read((db) => transact(db, task));
 export const rehearse = (task) => read((db) => transact(db, task, 'ROLLBACK'));
 
 /** The next `read` or `write` opens the database again. */
-export const disconnect = () =>
+export const disconnect = () => enqueue(close);
+
+export const isDatabaseSound = () =>
+  read(isSound).catch((error) => {
+    if (error instanceof DamageError) return false;
+    throw error;
+  });
+
+/** Leaves the database and its photos as they are, and opens a new one. Resolves to the way back. */
+export const setDatabaseAside = () =>
   enqueue(async () => {
-    const db = opened;
-    opened = null;
-    await db?.close();
+    await close();
+    const next = generation(current.number + 1);
+    current = next;
+    await open(false);
+    return () => enqueue(() => close().then(() => deleteFolder([next.photos])));
   });

@@ -1,4 +1,4 @@
-import { nameKey } from '../../utils/text';
+import { nameKey, sortByName } from '../../utils/text';
 import { defineTable } from './table';
 
 export const tagTable = defineTable('tags', {
@@ -12,7 +12,7 @@ export const eventTagTable = defineTable('event_tags', {
   key: ['eventId', 'tagId'],
 });
 
-export const listTags = (db) => tagTable.list(db, 'ORDER BY name_key');
+export const listTags = async (db) => sortByName(await tagTable.list(db));
 
 export async function listEventTagIds(db, eventId) {
   const rows = await eventTagTable.list(db, 'WHERE event_id = ?', [eventId]);
@@ -27,5 +27,26 @@ export async function setEventTagIds(db, eventId, tagIds) {
   );
 }
 
-export const countTagUses = async (db, id) =>
-  (await db.first('SELECT count(*) AS uses FROM event_tags WHERE tag_id = ?', [id])).uses;
+// A single date of a series can have tags of its own, which no foreign key covers.
+const DATE_TAGS = "json_each(overrides, '$.tagIds')";
+const DATE_HAS_TAG = `?1 IN (SELECT value FROM ${DATE_TAGS})`;
+
+export async function countTagUses(db, id) {
+  const { uses } = await db.first(
+    `SELECT count(DISTINCT coalesce(meeting_id, id)) AS uses FROM events WHERE id IN (
+       SELECT event_id FROM event_tags WHERE tag_id = ?1
+       UNION SELECT event_id FROM event_exceptions WHERE ${DATE_HAS_TAG})`,
+    [id],
+  );
+  return uses;
+}
+
+export async function removeTag(db, id) {
+  await db.run(
+    `UPDATE event_exceptions SET overrides = json_set(overrides, '$.tagIds',
+       json((SELECT json_group_array(value) FROM ${DATE_TAGS} WHERE value <> ?1)))
+     WHERE ${DATE_HAS_TAG}`,
+    [id],
+  );
+  await tagTable.remove(db, id);
+}

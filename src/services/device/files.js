@@ -5,11 +5,12 @@ import { uriIn } from './uriIn';
 const fileAt = (path) => new File(uriIn(Paths.document, path));
 const folderAt = (path) => new Directory(uriIn(Paths.document, path));
 
+const createFolder = (path) => folderAt(path).create({ intermediates: true, idempotent: true });
+
+export const makeFolder = async (path) => createFolder(path);
+
 function placeFile(path) {
-  folderAt(path.slice(0, -1)).create({
-    intermediates: true,
-    idempotent: true,
-  });
+  createFolder(path.slice(0, -1));
   return fileAt(path);
 }
 

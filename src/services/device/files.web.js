@@ -6,6 +6,8 @@ async function openFolder(path, create = false) {
   return folder;
 }
 
+export const makeFolder = (path) => openFolder(path, true);
+
 const openFile = async (path, create = false) =>
   (await openFolder(path.slice(0, -1), create)).getFileHandle(path.at(-1), { create });
 

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { discardTemporary } from './files';
 import { uriIn } from './uriIn';
 
 // Android crashes on an intent of about half a million characters, so long text goes as a file.
@@ -29,6 +30,10 @@ export async function sweepOutbox() {
 /** `finish()` gives the file for `shareFile` or `saveFileToFolder`. */
 export function startOutgoingFile(name) {
   const file = outboxFile(name);
+  // A shared export has to outlast its share sheet, but not the next export of its kind.
+  for (const earlier of file.parentDirectory.list()) {
+    if (earlier.extension === file.extension) earlier.delete();
+  }
   file.create();
   const handle = file.open();
   return {
@@ -79,6 +84,9 @@ export async function saveFileToFolder(file, folder) {
       .find(({ name }) => name.endsWith(file.name))
       ?.delete();
     throw error;
+  } finally {
+    // If this fails, the next launch sweeps the copy.
+    await discardTemporary(file.uri).catch(console.error);
   }
   return 'saved';
 }

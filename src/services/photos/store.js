@@ -1,29 +1,29 @@
 import { createQueue } from '../../utils/createQueue';
 import { listPhotoNames } from '../db/attachments';
-import { read } from '../db/connection';
+import { currentGeneration, isDatabaseSound, read } from '../db/connection';
 import { readDeviceState, writeDeviceState } from '../db/deviceState';
 import { deleteFile, deleteFolder, listFolder } from '../device/files';
 
 // Photos lie in `photos/<set>/` and thumbnails in `thumbnails/<set>/`. The database names the
 // current set, so the transaction that restores a backup switches the photos with it.
 const CURRENT_SET = 'photoSet';
-const KINDS = ['photos', 'thumbnails'];
+const folders = () => [currentGeneration().photos, currentGeneration().thumbnails];
 
-export const photoPath = (set, fileName) => ['photos', set, fileName];
-export const thumbnailPath = (set, fileName) => ['thumbnails', set, fileName];
+export const photoPath = (set, fileName) => [currentGeneration().photos, set, fileName];
+export const thumbnailPath = (set, fileName) => [currentGeneration().thumbnails, set, fileName];
 
 export const switchPhotoSet = (db, set) => writeDeviceState(db, CURRENT_SET, set);
 const readPhotoSet = async (db) => (await readDeviceState(db, CURRENT_SET)) ?? 'first';
 
-const enqueue = createQueue();
-
 /** Work on photo files takes turns, so that a sweep never meets a file that awaits its row. */
-export const withPhotoSet = (task) => enqueue(async () => task(await read(readPhotoSet)));
+export const inPhotoTurn = createQueue();
+
+export const withPhotoSet = (task) => inPhotoTurn(async () => task(await read(readPhotoSet)));
 
 export async function deleteFromSet(set, fileName) {
-  for (const kind of KINDS) {
+  for (const folder of folders()) {
     // The row is gone, so the user's change is done. The next launch sweeps what is left.
-    await deleteFile([kind, set, fileName]).catch((error) =>
+    await deleteFile([folder, set, fileName]).catch((error) =>
       console.error('A photo file could not be deleted', error),
     );
   }
@@ -38,12 +38,17 @@ export const deletePhotoFiles = (fileNames) =>
 export const sweepPhotos = () =>
   withPhotoSet(async (set) => {
     const known = new Set(await read(listPhotoNames));
-    for (const kind of KINDS) {
-      for (const other of await listFolder([kind])) {
-        if (other !== set) await deleteFolder([kind, other]);
+    const [sets, files] = [[], []];
+    for (const folder of folders()) {
+      for (const other of await listFolder([folder])) {
+        if (other !== set) sets.push([folder, other]);
       }
-      for (const fileName of await listFolder([kind, set])) {
-        if (!known.has(fileName)) await deleteFile([kind, set, fileName]);
+      for (const fileName of await listFolder([folder, set])) {
+        if (!known.has(fileName)) files.push([folder, set, fileName]);
       }
     }
+    // A damaged database may have lost the rows of photos that the user still wants.
+    if (sets.length + files.length === 0 || !(await isDatabaseSound())) return;
+    for (const path of sets) await deleteFolder(path);
+    for (const path of files) await deleteFile(path);
   }).catch((error) => console.error('Leftover photos could not be swept', error));

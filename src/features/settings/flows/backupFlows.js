@@ -1,14 +1,15 @@
 import { ask } from '../../../components/ui/dialog';
-import { TOPICS, refresh } from '../../../hooks/queries/client';
+import { TOPICS, attempt, refresh } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
 import { pickIncomingFile } from '../../../services/device/inbox';
 import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
 import { describeInstant } from '../../../services/wording';
-import { refreshReminders, startReminding } from '../../../services/reminders';
+import { restartReminders } from '../../../services/reminders';
 import { filterNotesBy } from '../../../store/noteFilterStore';
 import { withProgress } from '../../../store/progressStore';
 import { showToast } from '../../../store/toast';
+import { withdrawUndo } from '../../../store/undoStore';
 
 const ZIP = 'application/zip';
 const loadBackupService = () => import('../../../services/backup');
@@ -48,23 +49,38 @@ function confirmRestore({ exportedAt, counts }) {
   });
 }
 
+/** Runs `replace`, and ends what the old data left behind. The navigator starts afresh by itself. */
+async function replaceData(replace, { hasReminders }) {
+  // First, since an offer that ends deletes photo files by name, and the new data may use those names.
+  withdrawUndo();
+  await replace();
+  filterNotesBy(null);
+  restartReminders({ hasReminders });
+  await refresh(Object.values(TOPICS));
+}
+
+export async function startEmpty() {
+  const { replaceWithEmpty } = await loadBackupService();
+  await replaceData(replaceWithEmpty, { hasReminders: false });
+}
+
 async function restoreFrom(file) {
   const { inspectBackup, restoreBackup } = await loadBackupService();
   const backup = await withProgress(t('backup.checking'), (onProgress) =>
     inspectBackup(file, onProgress),
   );
   if (!(await confirmRestore(backup.manifest))) return;
-  await withProgress(t('backup.restoring'), async (onProgress) => {
-    await restoreBackup(backup, onProgress);
-    filterNotesBy(null);
-    await refresh(Object.values(TOPICS));
-  });
+  const { reminders, eventExceptions } = backup.data;
+  const hasReminders =
+    reminders.length > 0 || eventExceptions.some((row) => row.overrides?.reminderOffsets?.length);
+  await withProgress(t('backup.restoring'), (onProgress) =>
+    replaceData(() => restoreBackup(backup, onProgress), { hasReminders }),
+  );
   showToast('success', t('backup.restored'));
-  if (backup.data.reminders.length > 0) startReminding();
-  else refreshReminders();
 }
 
-export async function importBackup() {
-  const file = await pickIncomingFile();
-  if (file) await restoreFrom(file).finally(file.discard);
-}
+export const importBackup = () =>
+  attempt(
+    pickIncomingFile().then((file) => file && restoreFrom(file).finally(file.discard)),
+    t('backup.readFailed'),
+  );

@@ -3,12 +3,15 @@ import { removeLabel } from '../../../hooks/queries/labels';
 import { t } from '../../../locales';
 import { countLabelUses } from '../../../services/labels';
 
-export async function confirmLabelDelete(kind, { id, name }) {
+/** `onConfirmed` runs before the write, so that no sheet hides the toast of a failure. */
+export async function confirmLabelDelete(kind, { id, name }, onConfirmed) {
   const count = await countLabelUses(kind, id);
   const isConfirmed = await ask({
     title: t('settings.deleteLabel', { name }),
     message: t(kind === 'note' ? 'settings.notesKept' : 'settings.eventsKept', { count }),
     choices: [{ label: t('common.delete'), isDestructive: true }],
   });
-  if (isConfirmed) await removeLabel(kind, id);
+  if (!isConfirmed) return;
+  onConfirmed();
+  await removeLabel(kind, id);
 }

@@ -21,10 +21,7 @@ export default function BackupRows() {
   return (
     <>
       <Row label={t('backup.export')} onPress={handleExport} />
-      <Row
-        label={t('backup.import')}
-        onPress={() => attempt(importBackup(), t('backup.readFailed'))}
-      />
+      <Row label={t('backup.import')} onPress={importBackup} />
     </>
   );
 }

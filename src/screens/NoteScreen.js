@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '../components/ui/Page';
 import Unavailable from '../components/ui/Unavailable';
@@ -6,34 +5,38 @@ import NoteEditor from '../features/notes/ui/NoteEditor';
 import { useNoteContext, useNoteText } from '../hooks/queries/notes';
 import { isDay } from '../utils/days';
 
-const BLANK = { title: '', body: '' };
-
-export default function NoteScreen({ route: { params } }) {
+function Missing({ query }) {
   const { t } = useTranslation();
-  const { id, fresh, eventId, day, categoryId } = params;
-  // Kept from the first visit: coming back to this screen replaces its params.
-  const [seed] = useState(
-    fresh ? { eventId, day: isDay(day) ? day : undefined, categoryId } : null,
-  );
-  const stored = useNoteText(id);
-  const context = useNoteContext(id, seed);
-  const text = stored.data ?? (stored.isSuccess && seed ? BLANK : null);
+  return <Unavailable title={t('notes.note')} query={query} goneMessage={t('notes.gone')} />;
+}
 
+const isMissing = ({ data, isPending }) => !data && !isPending;
+
+// Apart, so that the text is read afresh when Undo brings a deleted note back.
+function NoteWithText({ id, seed, screenKey, context }) {
+  const text = useNoteText(id, seed, screenKey);
+  if (isMissing(text)) return <Missing query={text} />;
+  if (!text.data || !context) return null;
+  return (
+    <NoteEditor
+      id={id}
+      storedText={text.data}
+      seed={text.data.isStored ? null : seed}
+      context={context}
+    />
+  );
+}
+
+export default function NoteScreen({ route: { key, params } }) {
+  const { id, fresh, eventId, day, categoryId } = params;
+  const seed = fresh ? { eventId, day: isDay(day) ? day : undefined, categoryId } : null;
+  const context = useNoteContext(id, seed);
   return (
     <Page className="bg-card">
-      {text && context.data ? (
-        <NoteEditor
-          id={id}
-          storedText={text}
-          seed={stored.data ? null : seed}
-          context={context.data}
-        />
+      {isMissing(context) ? (
+        <Missing query={context} />
       ) : (
-        <Unavailable
-          title={t('notes.note')}
-          query={text ? context : stored}
-          goneMessage={t('notes.gone')}
-        />
+        <NoteWithText id={id} seed={seed} screenKey={key} context={context.data} />
       )}
     </Page>
   );

@@ -1,13 +1,15 @@
-import { takeStart } from './text';
+import { lineAt, withDrawnBoxes } from './noteLines';
+import { foldText, takeStart } from './text';
 
 const PREVIEW_LENGTH = 120;
 
+// In characters: what a row shows on a small phone, and of that what leads up to a match.
+const SHOWN_LENGTH = 36;
+const LEAD_LENGTH = 12;
+
 const oneLine = (text) =>
   takeStart(
-    text
-      .trimStart()
-      .slice(0, PREVIEW_LENGTH * 8)
-      .replace(/\s+/g, ' '),
+    withDrawnBoxes(text.trimStart().slice(0, PREVIEW_LENGTH * 8)).replace(/\s+/g, ' '),
     PREVIEW_LENGTH,
   ).trim();
 
@@ -15,6 +17,43 @@ const oneLine = (text) =>
 export function notePreview({ title, body }) {
   if (title.trim()) return { heading: title.trim(), excerpt: oneLine(body) };
   const text = body.trimStart();
-  const [firstLine] = text.split('\n', 1);
-  return { heading: oneLine(firstLine), excerpt: oneLine(text.slice(firstLine.length)) };
+  const firstLine = lineAt(text, 0);
+  return { heading: oneLine(firstLine.text), excerpt: oneLine(text.slice(firstLine.next)) };
 }
+
+/** `passage` from just before the folded `word` on, or null if the word is not in it. */
+function leadUpTo(word, passage) {
+  const words = withDrawnBoxes(passage).trim().split(/\s+/);
+  // Folding changes lengths, but keeps the words in their places.
+  const folded = foldText(words.join(' ')).split(' ');
+  const place = folded.findIndex((each) => each.includes(word));
+  if (place < 0 || place >= words.length) return null;
+  // Some scripts write no spaces, and then a whole sentence is one word.
+  const skipped = Math.max(0, folded[place].indexOf(word) - LEAD_LENGTH);
+  if (skipped > 0)
+    return `…${[
+      ...words
+        .slice(place)
+        .join(' ')
+        .slice(skipped - 1),
+    ]
+      .slice(1)
+      .join('')}`;
+  let first = place;
+  while (first > 0 && words.slice(first - 1, place).join(' ').length <= LEAD_LENGTH) first -= 1;
+  return `${first > 0 ? '…' : ''}${words.slice(first).join(' ')}`;
+}
+
+/** An excerpt with the matches in view, from `{ word, passage }` pairs. Empty if none is found. */
+export function excerptOfMatches(matches) {
+  const pieces = [];
+  for (const { word, passage } of matches) {
+    if (!pieces.some((piece) => isInView(word, piece))) pieces.push(leadUpTo(word, passage) ?? '');
+  }
+  const found = pieces.filter(Boolean);
+  const cut = (piece) => takeStart(piece, SHOWN_LENGTH).replace(/ \S*$/, '');
+  return oneLine([...found.slice(0, -1).map(cut), ...found.slice(-1)].join(' '));
+}
+
+/** Whether the folded `word` is in the part of `text` that a row has room for. */
+export const isInView = (word, text) => foldText(text.slice(0, SHOWN_LENGTH)).includes(word);

@@ -5,7 +5,7 @@ const SEARCHED_LENGTH = 20_000;
 
 const OPENABLE = /^(https?|mailto):/i;
 // The finder takes a while to start, and most texts hold nothing for it.
-const MAY_HOLD_ADDRESS = /\S\.\S|:\/\//;
+const MAY_HOLD_ADDRESS = /\.[^\s\d.]{2}|:\/\//;
 
 // A number starts with a country code or a trunk zero, or has the North American shape. Dates,
 // amounts and meeting codes do not.

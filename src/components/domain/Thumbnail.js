@@ -8,7 +8,7 @@ export default function Thumbnail({ fileName, size }) {
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-lg bg-input"
+      className="items-center justify-center overflow-hidden rounded-lg border border-border bg-input"
       style={box}
     >
       {uri && <Image source={{ uri }} style={box} />}

@@ -1,43 +1,90 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { t } from '../../locales';
+import { readClock } from '../../services/clock';
 import * as notes from '../../services/notes';
-import { linkNote, loadEventNotes } from '../../services/notes/links';
+import { linkNote, loadEventNotes, loadMeetingDates } from '../../services/notes/links';
+import { loadOpenActionCounts, loadOpenActions } from '../../services/notes/openActions';
+import { loadVersion, loadVersionRows } from '../../services/notes/versions';
+import { occurrenceKey } from '../../services/occurrences/find';
 import * as photos from '../../services/photos';
+import { offerUndo } from '../../store/undoStore';
 import { useClock } from '../useClock';
 import { TOPICS, mutation } from './client';
 
-export const useNotePages = ({ query, categoryId = null }) =>
-  useInfiniteQuery({
-    queryKey: [TOPICS.notes, 'list', query.trim(), categoryId],
+export function useNotePages({ query, categoryId = null }) {
+  const { zone } = useClock();
+  return useInfiniteQuery({
+    queryKey: [TOPICS.notes, 'list', query.trim(), categoryId, zone],
     queryFn: ({ pageParam }) => notes.loadNotePage({ query, categoryId, before: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: joinPages,
     placeholderData: keepPreviousData,
   });
+}
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.rows);
 
-export const useNoteText = (id) =>
-  useQuery({ queryKey: [TOPICS.readOnce, 'note', id], queryFn: () => notes.loadNoteText(id) });
+/** Read once for each screen that shows the note, which `screenKey` names. */
+export const useNoteText = (id, seed, screenKey) =>
+  useQuery({
+    queryKey: [TOPICS.readOnce, 'note', id, screenKey],
+    queryFn: () => notes.loadNoteText(id, seed, readClock()),
+  });
 
-export function useNoteContext(id, seed) {
+/** A read that is repeated when notes change, and shows its last result meanwhile. */
+function useNoteQuery(key, load) {
   const clock = useClock();
   return useQuery({
-    queryKey: [TOPICS.notes, 'context', id, clock],
-    queryFn: () => notes.loadNoteContext(id, seed, clock),
+    queryKey: [TOPICS.notes, ...key, clock],
+    queryFn: () => load(clock),
     placeholderData: keepPreviousData,
   });
 }
 
-export const useEventNotes = (target) =>
-  useQuery({ queryKey: [TOPICS.notes, 'ofEvent', target], queryFn: () => loadEventNotes(target) });
+export const useNoteContext = (id, seed) =>
+  useNoteQuery(['context', id], (clock) => notes.loadNoteContext(id, seed, clock));
+
+export const useEventNotes = (occurrenceId, otherCount) =>
+  useNoteQuery(['ofEvent', occurrenceId, otherCount], () =>
+    loadEventNotes(occurrenceId, otherCount),
+  );
+
+export const useOpenActions = (occurrenceId, limit) =>
+  useNoteQuery(['openActions', occurrenceId, limit], (clock) =>
+    loadOpenActions(occurrenceId, limit, clock),
+  );
+
+/** The counts by `occurrenceKey`. */
+export const useOpenActionCounts = (occurrences) =>
+  useNoteQuery(['openCounts', occurrences.map(occurrenceKey)], async () => {
+    const counts = occurrences.length > 0 ? await loadOpenActionCounts(occurrences) : [];
+    return Object.fromEntries(occurrences.map((each, at) => [occurrenceKey(each), counts[at]]));
+  });
+
+export const useMeetingDates = (range) =>
+  useNoteQuery(['meetingDates', range], (clock) => loadMeetingDates(range, clock));
+
+export const useVersionRows = (noteId) =>
+  useNoteQuery(['versions', noteId], () => loadVersionRows(noteId));
+
+export const useVersion = (id) => useNoteQuery(['version', id], () => loadVersion(id));
 
 /** Event blocks show whether they have notes. */
 export const NOTE_TOPICS = [TOPICS.notes, TOPICS.events];
 
 export const setPinned = mutation(notes.pinNote, [TOPICS.notes]);
 export const setCategory = mutation(notes.setNoteCategory, [TOPICS.notes]);
-export const setLink = mutation(linkNote, NOTE_TOPICS);
-export const removeNote = mutation(notes.deleteNote, NOTE_TOPICS);
 export const attachPhotos = mutation(photos.addPhotos, [TOPICS.notes]);
 export const detachPhoto = mutation(photos.removePhoto, [TOPICS.notes]);
+
+export const setLink = mutation(async (noteId, target) => {
+  const change = await linkNote(noteId, target);
+  if (change.losesLink) offerUndo(t(target ? 'notes.link.changed' : 'notes.link.removed'), change);
+}, NOTE_TOPICS);
+
+export const removeNote = mutation(async (id) => {
+  const change = await notes.deleteNote(id);
+  const deleteFiles = () => photos.deleteUnusedPhotoFiles(change.fileNames).catch(console.error);
+  if (change.wasStored) offerUndo(t('notes.delete.done'), change, deleteFiles);
+}, NOTE_TOPICS);

@@ -1,5 +1,7 @@
+import { countActions } from '../../utils/noteLines';
 import { notePreview } from '../../utils/notePreview';
 import { foldText } from '../../utils/text';
+import { LINKED_EXCEPTION, LINKED_START } from './meetingNotes';
 import { defineTable } from './table';
 
 const META_FIELDS = ['id', 'categoryId', 'pinned', 'pinnedAt', 'createdAt', 'updatedAt'];
@@ -7,13 +9,17 @@ const META_FIELDS = ['id', 'categoryId', 'pinned', 'pinnedAt', 'createdAt', 'upd
 export const noteTable = defineTable('notes', {
   fields: [...META_FIELDS, 'title', 'body'],
   booleans: ['pinned'],
-  derived: ['heading', 'excerpt', 'foldedText'],
-  derive: (note) => ({ ...notePreview(note), foldedText: foldText(`${note.title}\n${note.body}`) }),
+  derived: ['heading', 'excerpt', 'actionCount', 'openCount', 'foldedText'],
+  derive: (note) => ({
+    ...notePreview(note),
+    ...countActions(note.body),
+    foldedText: foldText(`${note.title}\n${note.body}`),
+  }),
 });
 
 /** A note without its text. */
 export const readNoteMeta = async (db, id) =>
-  (await noteTable.list(db, 'WHERE id = ?', [id], [...META_FIELDS, 'heading']))[0] ?? null;
+  (await noteTable.list(db, 'WHERE id = ?', [id], META_FIELDS))[0] ?? null;
 
 export const setNotePinnedAt = (db, id, pinnedAt) =>
   db.run('UPDATE notes SET pinned = ?, pinned_at = ? WHERE id = ?', [
@@ -28,32 +34,63 @@ export const setNoteCategoryId = (db, id, categoryId) =>
 export const touchNote = (db, id, updatedAt) =>
   db.run('UPDATE notes SET updated_at = ? WHERE id = ?', [updatedAt, id]);
 
-const ROW_COLUMNS = `${noteTable.select(['id', 'heading', 'excerpt', 'categoryId', 'pinned', 'updatedAt', 'sortKey'])},
-  (SELECT event_id FROM note_event_links WHERE note_id = notes.id) AS linkedEventId,
+const ROW_FIELDS = ['id', 'heading', 'excerpt', 'actionCount', 'openCount', 'categoryId', 'pinned'];
+const ROW_COLUMNS = `${noteTable.select([...ROW_FIELDS, 'sortKey'])},
+  coalesce(x.overrides ->> 'title', e.title) AS linkedTitle, ${LINKED_START} AS linkedStart,
   (SELECT file_name FROM attachments WHERE note_id = notes.id
    ORDER BY created_at, id LIMIT 1) AS firstPhoto`;
+
+const HOLDS_WORD = `(instr(folded_text, ?) > 0 OR instr(e.folded_title, ?) > 0
+  OR notes.id IN (SELECT value FROM json_each(?)))`;
+
+/** The notes that are linked to a date with a title of its own, and that title. */
+const listOwnTitles = (db) =>
+  db.all(
+    `SELECT l.note_id AS id, x.overrides ->> 'title' AS title
+     FROM event_exceptions x CROSS JOIN note_event_links l
+       ON l.event_id = x.event_id AND l.occurrence_start = x.original_start
+     WHERE title IS NOT NULL`,
+  );
+
+async function wordFilters(db, words) {
+  const ownTitles = words.length > 0 ? await listOwnTitles(db) : [];
+  const folded = ownTitles.map(({ id, title }) => ({ id, title: foldText(title) }));
+  const idsWith = (word) => folded.filter(({ title }) => title.includes(word)).map(({ id }) => id);
+  return words.map((word) => [HOLDS_WORD, word, word, JSON.stringify(idsWith(word))]);
+}
 
 /** One page of the list, after the row whose `sortKey` is `before`. `words` are already folded. */
 export async function listNoteRows(db, { words, categoryId, before, limit }) {
   const filters = [
-    ...(categoryId ? [['category_id = ?', categoryId]] : []),
+    ...(categoryId ? [['notes.category_id = ?', categoryId]] : []),
     ...(before ? [['sort_key < ?', before]] : []),
-    ...words.map((word) => ['instr(folded_text, ?) > 0', word]),
+    ...(await wordFilters(db, words)),
   ];
   const rows = await db.all(
     `SELECT ${ROW_COLUMNS} FROM notes
+     LEFT JOIN note_event_links l ON l.note_id = notes.id
+     LEFT JOIN events e ON e.id = l.event_id ${LINKED_EXCEPTION}
      WHERE ${['1', ...filters.map(([condition]) => condition)].join(' AND ')}
      ORDER BY sort_key DESC LIMIT ?`,
-    [...filters.map(([, value]) => value), limit],
+    [...filters.flatMap(([, ...values]) => values), limit],
   );
   return rows.map(noteTable.parse);
 }
 
-/** The notes linked to an event, each with its link's `occurrenceStart`, latest edit first. */
-export const listLinkedNotes = (db, eventId) =>
+/**
+ * For each `{ id, word }` whose note holds the word, the `passage` of its body around it. Folding
+ * changes a text's length, so the place is an estimate, and the margin grows with that change.
+ */
+export const listPassages = (db, wanted) =>
   db.all(
-    `SELECT ${noteTable.select(['id', 'heading', 'excerpt'])}, occurrence_start AS occurrenceStart
-     FROM note_event_links JOIN notes ON notes.id = note_id
-     WHERE event_id = ? ORDER BY updated_at DESC`,
-    [eventId],
+    `WITH found AS MATERIALIZED (
+       SELECT notes.rowid AS note_row, value ->> 'word' AS word,
+         instr(folded_text, value ->> 'word') - length(title) AS place,
+         200 + min(4000, abs(length(title) + length(body) - length(folded_text))) AS margin,
+         1.0 * (length(title) + 1 + length(body)) / length(folded_text) AS scale
+       FROM json_each(?) CROSS JOIN notes ON notes.id = value ->> 'id'
+       WHERE instr(folded_text, value ->> 'word') > 0)
+     SELECT id, word, substr(body, max(1, place * scale - margin), 2 * margin) AS passage
+     FROM found CROSS JOIN notes ON notes.rowid = note_row`,
+    [JSON.stringify(wanted)],
   );

@@ -45,7 +45,6 @@ export function createAutosave(initial, save) {
   return {
     status,
     flush,
-    currentText: () => text,
     change(fields) {
       text = { ...text, ...fields };
       if (!status.getState().isDirty) status.setState({ isDirty: true });

@@ -1,91 +1,143 @@
 import { t } from '../../locales';
 import { isDay } from '../../utils/days';
-import { compareText } from '../../utils/text';
 import { UserError } from '../../utils/UserError';
 import { dayAt } from '../../utils/zones';
 import { readClock } from '../clock';
-import { read, write } from '../db/connection';
-import { eventTable } from '../db/events';
-import { listExceptions } from '../db/exceptions';
-import { deleteNoteLink, linkTable, readNoteLink } from '../db/links';
-import { listLinkedNotes } from '../db/notes';
+import { read } from '../db/connection';
+import { linkTable, readNoteLink } from '../db/links';
+import { listMeetingNotes } from '../db/meetingNotes';
 import { newId } from '../device/ids';
+import { findNearestOccurrence, findNeighbours, linkStartOf } from '../occurrences/find';
+import { findInMeeting, readMeeting, readOccurrence } from '../occurrences/load';
 import { describeRepeat } from '../occurrences/rule';
-import { describeWhen } from '../wording';
-import { linkStartOf } from '../occurrences/find';
-import { readOccurrence } from '../occurrences/load';
 import { isSeries, originalDayOf } from '../occurrences/series';
+import { changeRows } from '../undoable';
+import { describeWhen } from '../wording';
 
-// A target is `{ eventId, day }`. With no day it means the whole series.
+// A target is `{ eventId, day }`. With no day it means the whole meeting, in all its parts.
 
-/** Gives back false if the event is gone. */
-export async function storeLink(db, noteId, { eventId, day }) {
-  const event = await eventTable.get(db, eventId);
-  if (!event) return false;
-  const exists = day && (await readOccurrence(db, { eventId, day }, readClock()));
-  const occurrenceStart = exists ? linkStartOf(event, day) : null;
-  await deleteNoteLink(db, noteId);
-  await linkTable.put(db, [{ id: newId(), noteId, eventId, occurrenceStart }]);
-  return true;
+const partOf = (meeting, eventId) => meeting.events.find(({ id }) => id === eventId);
+
+/** The `{ eventId, occurrenceStart }` of a link to `target`, or null if its event is gone. */
+export async function readLinkFields(db, target) {
+  const meeting = await readMeeting(db, target.eventId);
+  const named = partOf(meeting, target.eventId);
+  if (!named) return null;
+  const date = target.day && findInMeeting(meeting, target, readClock());
+  if (date) return { eventId: date.event.id, occurrenceStart: linkStartOf(date.event, date.day) };
+  // A link to a part that does not repeat would mean its one date.
+  const part = isSeries(named) ? named : (meeting.events.findLast(isSeries) ?? named);
+  return { eventId: part.id, occurrenceStart: null };
 }
 
-/** A note links to at most one event. A null target unlinks it. */
+/**
+ * A change that can be undone. A note links to at most one event, and a null target unlinks it.
+ * `losesLink` says whether the note had another link before.
+ */
 export const linkNote = (noteId, target) =>
-  write(async (db) => {
-    if (!target) await deleteNoteLink(db, noteId);
-    else if (!(await storeLink(db, noteId, target))) throw new UserError(t('events.gone'));
+  changeRows({
+    readRows: async (db) => ({ noteEventLinks: await linkTable.listIn(db, 'noteId', [noteId]) }),
+    async plan({ noteEventLinks: [old] }, db) {
+      if (!target) return { rows: {}, losesLink: Boolean(old) };
+      const fields = await readLinkFields(db, target);
+      if (!fields) throw new UserError(t('events.gone'));
+      return {
+        rows: { noteEventLinks: [{ id: old?.id ?? newId(), noteId, ...fields }] },
+        losesLink: Boolean(old) && Object.keys(fields).some((key) => old[key] !== fields[key]),
+      };
+    },
   });
 
-/** What a note shows of its target. `day` is the occurrence that the link opens. */
-export async function describeTarget(db, target, clock) {
-  const exact = target.day && (await readOccurrence(db, target, clock));
-  const occurrence = exact || (await readOccurrence(db, { eventId: target.eventId }, clock));
+/** How the queries of a meeting's notes name one of its occurrences. */
+export const dateOf = ({ event, day, allDay, firstDay, start }) => ({
+  eventId: event.id,
+  meetingId: event.meetingId,
+  linkDay: linkStartOf(event, day)?.slice(0, 10),
+  start: allDay ? firstDay : new Date(start).toISOString(),
+});
+
+function describeIn(meeting, target, clock) {
+  const named = partOf(meeting, target.eventId);
+  if (!named) return null;
+  const exact = (target.day || !isSeries(named)) && findInMeeting(meeting, target, clock);
+  const occurrence = exact || findNearestOccurrence(meeting, clock.today, clock.zone);
   if (!occurrence) return null;
-  const { event } = occurrence;
-  const isWholeSeries = isSeries(event) && !exact;
+  // The part that is held now says best what the whole meeting is.
+  const current = partOf(meeting, occurrence.event.id);
+  const series = isSeries(current) ? current : named;
   return {
-    eventId: event.id,
+    eventId: occurrence.event.id,
     day: occurrence.day,
-    isSeries: isSeries(event),
-    isWholeSeries,
-    title: isWholeSeries ? event.title : occurrence.title,
-    when: isWholeSeries ? describeRepeat(event) : describeWhen(occurrence),
+    isSeries: meeting.events.some(isSeries),
+    isWholeSeries: !exact,
+    title: exact ? occurrence.title : series.title,
+    when: exact ? describeWhen(occurrence) : describeRepeat(series),
   };
 }
+
+/** What a note shows of its target. `eventId` and `day` name the occurrence that the link opens. */
+export const describeTarget = async (db, target, clock) =>
+  describeIn(await readMeeting(db, target.eventId), target, clock);
 
 export async function describeNoteLink(db, noteId, clock) {
   const link = await readNoteLink(db, noteId);
   if (!link) return null;
   const { eventId, occurrenceStart } = link;
-  const day = occurrenceStart && originalDayOf(await eventTable.get(db, eventId), occurrenceStart);
-  return describeTarget(db, { eventId, day }, clock);
+  const meeting = await readMeeting(db, eventId);
+  const day = occurrenceStart && originalDayOf(partOf(meeting, eventId), occurrenceStart);
+  return describeIn(meeting, { eventId, day }, clock);
 }
 
 export const loadNoteLink = (noteId, clock) => read((db) => describeNoteLink(db, noteId, clock));
 
-/** An event's notes as seen from one occurrence: its own, the series', and other dates'. */
-export const loadEventNotes = ({ eventId, day }) =>
+/** Turns a row's `linkedStart` into the `day` on which the user sees that date. */
+export const withLinkedDay = ({ linkedStart, ...row }, zone) => ({
+  ...row,
+  day: !linkedStart || isDay(linkedStart) ? linkedStart : dayAt(Date.parse(linkedStart), zone),
+});
+
+/**
+ * A meeting's notes as seen from one occurrence: its `own`, the `series`', and the latest
+ * `otherCount` of `others`.
+ */
+export const loadEventNotes = (occurrenceId, otherCount = 10) =>
   read(async (db) => {
+    const clock = readClock();
     const groups = { own: [], series: [], others: [] };
-    const event = await eventTable.get(db, eventId);
-    if (!event) return groups;
-    const exceptions = await listExceptions(db, eventId);
-    const movedTo = new Map(exceptions.map((edit) => [edit.originalStart, edit.overrides?.start]));
-    const { zone } = readClock();
-    const shownDay = (start) => (isDay(start) ? start : dayAt(Date.parse(start), zone));
-    for (const { occurrenceStart, ...note } of await listLinkedNotes(db, eventId)) {
-      const noteDay = occurrenceStart && originalDayOf(event, occurrenceStart);
-      if (!isSeries(event) || noteDay === day) groups.own.push(note);
-      else if (!noteDay) groups.series.push(note);
-      else
-        groups.others.push({
-          ...note,
-          day: shownDay(movedTo.get(occurrenceStart) ?? occurrenceStart),
-        });
-    }
-    groups.others.sort((a, b) => compareText(b.day, a.day));
+    const occurrence = await readOccurrence(db, occurrenceId, clock);
+    const rows = occurrence ? await listMeetingNotes(db, dateOf(occurrence), otherCount) : [];
+    for (const { kind, ...row } of rows) groups[kind].push(withLinkedDay(row, clock.zone));
     return groups;
   });
 
-/** The id of the occurrence's latest note, or undefined. */
-export const findLatestNoteId = async (target) => (await loadEventNotes(target)).own[0]?.id;
+/** The id of the occurrence's latest note, or with `orSeries` of the series', or undefined. */
+export async function findLatestNoteId(occurrenceId, { orSeries = false } = {}) {
+  const { own, series } = await loadEventNotes(occurrenceId, 0);
+  return (own[0] ?? (orSeries ? series[0] : undefined))?.id;
+}
+
+/** A meeting's occurrence nearest to the instant `near`, or today, with up to `earlier` and `later` more. */
+export const loadMeetingDates = ({ eventId, near, earlier, later }, { today, zone }) =>
+  read(async (db) => {
+    const meeting = await readMeeting(db, eventId);
+    const nearest = findNearestOccurrence(
+      meeting,
+      near ? dayAt(Date.parse(near), zone) : today,
+      zone,
+    );
+    function walk(direction, count) {
+      const found = [];
+      while (nearest && found.length <= count) {
+        const step = findNeighbours(meeting, found.at(-1) ?? nearest, zone)[direction];
+        if (!step) break;
+        found.push(step);
+      }
+      return { dates: found.slice(0, count), hasMore: found.length > count };
+    }
+    const [before, after] = [walk('previous', earlier), walk('next', later)];
+    return {
+      dates: nearest ? [...before.dates.reverse(), nearest, ...after.dates] : [],
+      hasEarlier: before.hasMore,
+      hasLater: after.hasMore,
+    };
+  });

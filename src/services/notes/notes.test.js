@@ -3,9 +3,11 @@ import { device } from '../../../test/fakes/device';
 import { storeRows, storedRows } from '../../../test/store';
 import { readClock } from '../clock';
 import { searchOccurrences } from '../occurrences/search';
-import { dropNoteIfEmpty, loadNotePage, pinNote, saveNoteText } from '.';
+import { loadNotePage, pinNote } from '.';
 import { findLatestNoteId, linkNote, loadEventNotes, loadNoteLink } from './links';
+import { beginVisit } from './visit';
 
+const saveNoteText = (id, text) => beginVisit(id).save(text);
 const ids = (notes) => notes.map(({ id }) => id);
 const listed = async (filter = {}) => ids((await loadNotePage(filter)).rows);
 const editedOn = (date) => ({ updatedAt: `2026-12-${date}T00:00:00.000Z` });
@@ -66,10 +68,11 @@ test('a title that is too long is refused, and the body is saved all the same', 
 });
 
 test('a new note keeps its words even if its event and category are gone', async () => {
-  await saveNoteText('n', { title: '', body: 'words' }, { eventId: 'gone', categoryId: 'gone' });
-  await saveNoteText('blank', { title: ' ', body: '\n' }, {});
-  await dropNoteIfEmpty('n');
-  await dropNoteIfEmpty('blank');
+  const kept = beginVisit('n', { eventId: 'gone', categoryId: 'gone' });
+  const blank = beginVisit('blank', {});
+  await kept.save({ title: '', body: 'words' });
+  await blank.save({ title: ' ', body: '\n' });
+  await Promise.all([kept.end(), blank.end()]);
   expect((await storedRows()).notes).toMatchObject([{ body: 'words', categoryId: null }]);
 });
 

@@ -4,7 +4,7 @@ import { UserError } from '../../utils/UserError';
 import { timestampNow } from '../clock';
 import { attachmentTable, listNotePhotos } from '../db/attachments';
 import { read, write } from '../db/connection';
-import { touchNote } from '../db/notes';
+import { readNoteMeta, touchNote } from '../db/notes';
 import {
   adoptFile,
   deleteFile,
@@ -30,6 +30,7 @@ const storePhoto = (noteId, { uri, width, height }) =>
     try {
       await adoptFile(uri, photoPath(set, fileName));
       await write(async (db) => {
+        if (!(await readNoteMeta(db, noteId))) throw new UserError(t('notes.gone'));
         // Photos are ordered by this time, so no two of a note may share it.
         const last = (await listNotePhotos(db, noteId)).at(-1);
         const time = Math.max(Date.now(), last ? Date.parse(last.createdAt) + 1 : 0);
@@ -40,6 +41,7 @@ const storePhoto = (noteId, { uri, width, height }) =>
     } catch (error) {
       await deleteFromSet(set, fileName);
       await discardTemporary(uri).catch(logFailure);
+      if (error instanceof UserError) throw error;
       throw new UserError(t('notes.photos.notStored'), { cause: error });
     }
   });
@@ -72,6 +74,15 @@ export async function removePhoto({ id, noteId, fileName }) {
   });
   await deletePhotoFiles([fileName]);
 }
+
+/** Deletes the files of a deleted note's photos, unless a restore has brought their names back. */
+export const deleteUnusedPhotoFiles = (fileNames) =>
+  withPhotoSet(async (set) => {
+    const inUse = await read((db) => attachmentTable.listIn(db, 'fileName', fileNames));
+    for (const fileName of fileNames) {
+      if (!inUse.some((photo) => photo.fileName === fileName)) await deleteFromSet(set, fileName);
+    }
+  });
 
 export const loadPhotoUri = (fileName) => withPhotoSet((set) => fileUri(photoPath(set, fileName)));
 

@@ -2,10 +2,10 @@ import { noteRow } from '../../../test/data/rows';
 import { faults } from '../../../test/fakes/faults';
 import { disk, filesUnder, pathOf, putFile } from '../../../test/fakes/fileSystem';
 import { media } from '../../../test/fakes/media';
-import { storeRows, storedRows } from '../../../test/store';
+import { restartProcess, storeRows, storedRows } from '../../../test/store';
 import { pickImages } from '../device/images';
 import { deleteNote } from '../notes';
-import { addPhotos, loadPhotoUri, loadThumbnailUri } from '.';
+import { addPhotos, deleteUnusedPhotoFiles, loadPhotoUri, loadThumbnailUri } from '.';
 import { sweepPhotos } from './store';
 
 const image = (width, height) => ({ width, height, gps: '52.5,13.4' });
@@ -62,8 +62,33 @@ test('deleting a note removes its files, thumbnails too', async () => {
   await add([image(10, 10)]);
   await loadThumbnailUri((await storedRows()).attachments[0].fileName);
   expect(filesUnder('/documents')).toHaveLength(2);
-  await deleteNote('n');
+  await deleteUnusedPhotoFiles((await deleteNote('n')).fileNames);
   expect(filesUnder('/documents')).toEqual([]);
+});
+
+test("a deleted note's files outlast this launch's sweep, and go with the next", async () => {
+  await add([image(10, 10)]);
+  await deleteNote('n');
+  await sweepPhotos();
+  expect(filesUnder('/documents')).toHaveLength(1);
+  await restartProcess();
+  await sweepPhotos();
+  expect(filesUnder('/documents')).toEqual([]);
+});
+
+test('the end of an Undo offer leaves a file whose name a restore has brought back', async () => {
+  await add([image(10, 10)]);
+  const rows = await storedRows();
+  const { fileNames } = await deleteNote('n');
+  await storeRows(rows);
+  await deleteUnusedPhotoFiles(fileNames);
+  expect(filesUnder('/documents')).toHaveLength(1);
+});
+
+test('a photo for a note that is gone says that, not that the disk is full', async () => {
+  await deleteNote('n');
+  await expect(add([image(10, 10)])).rejects.toThrow('This note no longer exists');
+  expect(filesUnder('')).toEqual([]);
 });
 
 test('the sweep takes only files with no row', async () => {

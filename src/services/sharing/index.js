@@ -1,4 +1,5 @@
 import { t } from '../../locales';
+import { withDrawnBoxes } from '../../utils/noteLines';
 import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { listNotePhotos } from '../db/attachments';
@@ -34,24 +35,31 @@ async function loadWholeNote(id) {
 }
 
 const noteAsText = ({ title, link, body }) =>
-  [[title.trim(), link && `${link.title}, ${link.when}`].filter(Boolean).join('\n'), body]
+  [
+    [title.trim(), link && `${link.title}, ${link.when}`].filter(Boolean).join('\n'),
+    withDrawnBoxes(body),
+  ]
     .filter(Boolean)
     .join('\n\n');
 
 async function buildPdf(note, onProgress) {
-  const photos = [];
+  const loaded = [];
   const maxEdge = Math.floor(SHARED_EDGE / Math.sqrt(note.photos.length));
   for (const photo of note.photos) {
     // The last share of the bar is the printing itself.
-    await onProgress(photos.length / (note.photos.length + 1));
-    photos.push(await loadPhotoAsBase64(photo, maxEdge));
+    await onProgress(loaded.length / (note.photos.length + 1));
+    loaded.push(await loadPhotoAsBase64(photo, maxEdge).catch(() => null));
   }
-  await onProgress(photos.length / (photos.length + 1));
+  await onProgress(loaded.length / (loaded.length + 1));
+  const photos = loaded.filter(Boolean);
+  const missingCount = loaded.length - photos.length;
   const { preparePdf } = await import('../device/print');
-  return preparePdf(noteHtml(note, photos), fileNameFor(note.title, 'pdf'));
+  const html = noteHtml(note, photos, missingCount);
+  return { openSheet: await preparePdf(html, fileNameFor(note.title, 'pdf')), missingCount };
 }
 
-// Both resolve to a function that opens the share sheet, so that progress can close before it.
+// Both resolve to `openSheet`, a function, so that progress can close before the share sheet opens,
+// and to the `missingCount` of photos that had to be left out.
 
 export const prepareNotePdf = async (id, onProgress) =>
   buildPdf(await loadWholeNote(id), onProgress);
@@ -59,5 +67,6 @@ export const prepareNotePdf = async (id, onProgress) =>
 export async function prepareNoteShare(id, onProgress) {
   const note = await loadWholeNote(id);
   if (note.photos.length > 0) return buildPdf(note, onProgress);
-  return () => shareText(noteAsText(note), fileNameFor(note.title, 'txt'));
+  const openSheet = () => shareText(noteAsText(note), fileNameFor(note.title, 'txt'));
+  return { openSheet, missingCount: 0 };
 }

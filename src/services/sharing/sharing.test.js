@@ -1,13 +1,15 @@
 import { Share } from 'react-native';
 import { eventRow, linkRow, noteRow } from '../../../test/data/rows';
+import { device } from '../../../test/fakes/device';
 import { filesUnder } from '../../../test/fakes/fileSystem';
 import { media } from '../../../test/fakes/media';
 import { storeRows } from '../../../test/store';
+import { tickClock } from '../../store/clockStore';
 import { sweepOutbox } from '../device/outbox';
 import { prepareNotePdf, prepareNoteShare } from '.';
 import { fileNameFor } from './fileName';
 
-const run = async (prepare) => (await prepare('n', () => {}))();
+const run = async (prepare) => (await prepare('n', () => {})).openSheet();
 
 test.each([
   ['', 'Note.pdf'],
@@ -45,4 +47,31 @@ test('text too long for the share sheet goes whole, as a file that the next laun
   expect(media.shared[0].bytes.toString()).toBe(body);
   await sweepOutbox();
   expect(filesUnder('/cache')).toEqual([]);
+});
+
+test("shared text and the PDF draw the boxes, and follow the phone's 12-hour clock", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  device.is24Hour = false;
+  tickClock();
+  await storeRows({
+    events: [eventRow('Sync', '2027-03-15T13:00')],
+    notes: [noteRow('n', { body: '- [ ] Call <Bob>\n  * [X] Pay\na [x] b' })],
+    noteEventLinks: [linkRow('n', 'Sync')],
+  });
+  await run(prepareNoteShare);
+  expect(share).toHaveBeenLastCalledWith({
+    message: 'n\nSync, Mon 15 Mar 2027, 1:00 PM – 2:00 PM\n\n☐ Call <Bob>\n  ☑ Pay\na [x] b',
+  });
+  await run(prepareNotePdf);
+  expect(media.printed[0].html.replace(/<[^>]+>/g, '')).toContain(
+    '1:00 PM – 2:00 PM\n☐Call &#60;Bob&#62;  ☑Paya [x] b',
+  );
+});
+
+test("an untitled note's PDF is headed by its first line, once", async () => {
+  await storeRows({ notes: [noteRow('n', { title: '', body: '\nRoof plan\nTiles first' })] });
+  await run(prepareNotePdf);
+  const page = media.printed[0].html.split('<body>')[1];
+  expect(page.replace(/<[^>]+>/g, '')).toBe('Roof plan\nTiles first');
+  expect(page).toContain('>Roof plan</h1>');
 });

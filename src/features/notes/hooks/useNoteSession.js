@@ -12,6 +12,7 @@ export function useNoteSession(id, text, seed) {
 
   useEffect(() => {
     const { flush, status } = session.autosave;
+    session.enter();
     const appState = AppState.addEventListener('change', (state) => {
       if (state !== 'active') flush();
     });
@@ -23,7 +24,7 @@ export function useNoteSession(id, text, seed) {
     return () => {
       appState.remove();
       stopBlur();
-      session.close(destinationsOf(navigation).note).finally(stopGuard);
+      session.leave(destinationsOf(navigation).note).finally(stopGuard);
     };
   }, [session, navigation]);
 

@@ -7,18 +7,25 @@ import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
 import { useEventNotes } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
-import { targetOf } from '../../../services/occurrences/find';
+import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { isSeries } from '../../../services/occurrences/series';
 import { linkExistingNote } from '../flows/linkExistingNote';
 import LinkedNoteGroup from './LinkedNoteGroup';
 import NotePickerSheet from './NotePickerSheet';
+import OpenActions from './OpenActions';
 
-export default function EventNotes({ occurrence }) {
+// A daily meeting gathers hundreds of notes.
+const FIRST_COUNT = 5;
+const MORE_COUNT = 30;
+
+function DateNotes({ occurrence }) {
   const { t } = useTranslation();
   const open = useOpen();
   const target = targetOf(occurrence);
-  const notes = useEventNotes(target);
-  const repeats = isSeries(occurrence.event);
+  const [otherCount, setOtherCount] = useState(FIRST_COUNT);
+  // One more than is shown tells whether there are more.
+  const notes = useEventNotes(target, otherCount + 1);
+  const repeats = isSeries(occurrence.event) || occurrence.event.meetingId !== null;
   const [isPicking, setIsPicking] = useState(false);
 
   const handlePick = (noteId, isWholeSeries) =>
@@ -41,6 +48,7 @@ export default function EventNotes({ occurrence }) {
           onPress={() => setIsPicking(true)}
         />
       </View>
+      {repeats && <OpenActions {...target} firstCount={FIRST_COUNT} className="mt-4" />}
       {notes.isError && <ReadError query={notes} />}
       {notes.data && (
         <>
@@ -49,7 +57,18 @@ export default function EventNotes({ occurrence }) {
             notes={notes.data.own}
           />
           <LinkedNoteGroup label={t('notes.groups.series')} notes={notes.data.series} />
-          <LinkedNoteGroup label={t('notes.groups.others')} notes={notes.data.others} />
+          <LinkedNoteGroup
+            label={t('notes.groups.others')}
+            notes={notes.data.others.slice(0, otherCount)}
+            showsDates
+          />
+          {notes.data.others.length > otherCount && (
+            <Button
+              look="plain"
+              label={t('notes.groups.more')}
+              onPress={() => setOtherCount(otherCount + MORE_COUNT)}
+            />
+          )}
           {Object.values(notes.data).every((group) => group.length === 0) && (
             <Txt className="px-4 py-6 text-center text-sm text-muted">{t('notes.groups.none')}</Txt>
           )}
@@ -64,4 +83,9 @@ export default function EventNotes({ occurrence }) {
       )}
     </>
   );
+}
+
+/** Each date starts afresh, so none shows the notes of the one before while it loads. */
+export default function EventNotes({ occurrence }) {
+  return <DateNotes key={occurrenceKey(occurrence)} occurrence={occurrence} />;
 }

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../../components/ui/Button';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
@@ -9,22 +7,22 @@ import { attempt } from '../../../hooks/queries/client';
 import { setLink } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
 import { shortDate } from '../../../services/wording';
+import { describeProgress } from '../utils/describeRow';
 
-// A daily meeting gathers hundreds of notes.
-const PAGE_SIZE = 10;
-
-export default function LinkedNoteGroup({ label, notes }) {
+export default function LinkedNoteGroup({ label, notes, showsDates }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   if (notes.length === 0) return null;
 
   return (
     <View role="group" aria-label={label}>
       <SectionLabel className="pt-4">{label}</SectionLabel>
-      {notes.slice(0, shownCount).map(({ id, heading, excerpt, day }) => {
+      {notes.map((note) => {
+        const { id, heading, excerpt, day } = note;
         const title = heading || t('notes.untitled');
-        const detail = [day && shortDate(day), excerpt].filter(Boolean).join(' · ');
+        const detail = [showsDates && shortDate(day), describeProgress(note), excerpt]
+          .filter(Boolean)
+          .join(' · ');
         return (
           <View
             key={id}
@@ -45,18 +43,11 @@ export default function LinkedNoteGroup({ label, notes }) {
               className="self-stretch px-4"
               onPress={() => attempt(setLink(id, null))}
             >
-              <Txt className="text-[13px] font-semibold text-link">{t('notes.link.unlink')}</Txt>
+              <Txt className="text-xs text-muted">{t('notes.link.unlink')}</Txt>
             </Tap>
           </View>
         );
       })}
-      {notes.length > shownCount && (
-        <Button
-          look="plain"
-          label={t('notes.link.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE * 3)}
-        />
-      )}
     </View>
   );
 }

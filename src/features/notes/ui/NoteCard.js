@@ -7,14 +7,18 @@ import Dot from '../../../components/ui/Dot';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
+import { describeLink, describeProgress } from '../utils/describeRow';
 
 function NoteCard({ note, color, onPress, onMenu }) {
   const { t } = useTranslation();
-  const { excerpt, pinned, linkedEventId, firstPhoto } = note;
+  const { excerpt, pinned, firstPhoto } = note;
+  const link = describeLink(note);
+  const progress = describeProgress(note);
   const heading = note.heading || t('notes.untitled');
   const marks = [
     pinned && t('notes.pinned'),
-    linkedEventId && t('notes.linked'),
+    link && `${t('notes.linked')}, ${link}`,
+    progress,
     firstPhoto && t('notes.hasPhotos'),
   ];
   return (
@@ -31,12 +35,22 @@ function NoteCard({ note, color, onPress, onMenu }) {
             {heading}
           </Txt>
           {pinned && <Badge label={t('notes.pinned')} />}
-          {linkedEventId && <Icon name="link" size={16} />}
         </View>
         {excerpt !== '' && (
           <Txt numberOfLines={1} className="text-[13px] text-muted">
             {excerpt}
           </Txt>
+        )}
+        {(link || progress) && (
+          <View className="flex-row items-center gap-1 pt-0.5">
+            {link && <Icon name="link" size={14} />}
+            {link && (
+              <Txt numberOfLines={1} className="shrink pr-2 text-xs text-muted">
+                {link}
+              </Txt>
+            )}
+            {progress && <Txt className="shrink-0 text-xs font-semibold text-link">{progress}</Txt>}
+          </View>
         )}
       </View>
       {firstPhoto && <Thumbnail fileName={firstPhoto} size={44} />}

@@ -1,37 +1,30 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setLink } from '../../../hooks/queries/notes';
-import { useColors } from '../../../hooks/useColors';
 import { useOpen } from '../../../hooks/useOpen';
 import { useNoteSession } from '../hooks/useNoteSession';
+import { useTyping } from '../hooks/useTyping';
 import LinkedEventRow from './LinkedEventRow';
-import NoteBodyInput from './NoteBodyInput';
+import NoteBody from './NoteBody';
 import NoteHeader from './NoteHeader';
+import NoteTitleInput from './NoteTitleInput';
 import NoteToolbar from './NoteToolbar';
+import OpenActions from './OpenActions';
 import PhotoStrip from './PhotoStrip';
 import SaveFailedBanner from './SaveFailedBanner';
-import WholeSeriesSwitch from './WholeSeriesSwitch';
+
+const FEW_ACTIONS = 3;
 
 /** `storedText` is read once. `context` is what lies around it: pin, category, link and photos. */
-export default function NoteEditor({
-  id,
-  storedText,
-  seed,
-  context: { pinned, categoryId, link, photos },
-}) {
-  const { t } = useTranslation();
-  const { muted } = useColors();
+export default function NoteEditor({ id, storedText, seed, context }) {
+  const { pinned, categoryId, createdAt, link, photos } = context;
   const { bottom } = useSafeAreaInsets();
   const session = useNoteSession(id, storedText, seed);
-  const [text] = useState(session.autosave.currentText);
+  const typing = useTyping(seed ? 'body' : null);
   const open = useOpen();
   const body = useRef(null);
-  const handleLink = (target) => session.withStored(() => setLink(id, target));
-  // Stored first, so that the link follows if the event is moved from there.
-  const handleOpenEvent = () => session.withStored(async () => open.event(link));
 
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
@@ -41,35 +34,51 @@ export default function NoteEditor({
       keyboardVerticalOffset={-bottom}
       style={{ flex: 1 }}
     >
-      <View className="flex-1" style={{ paddingBottom: bottom }}>
-        <NoteHeader session={session} pinned={pinned} />
+      <View className="flex-1" style={{ marginBottom: bottom }} onLayout={typing.onLayout}>
+        <NoteHeader session={session} pinned={pinned} typing={typing} />
         <SaveFailedBanner autosave={session.autosave} />
-        <TextInput
-          aria-label={t('notes.title')}
-          placeholder={t('notes.title')}
-          placeholderTextColor={muted}
-          className="min-h-14 px-4 text-[20px] font-bold text-ink web:outline-none"
-          defaultValue={text.title}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onChangeText={(title) => session.autosave.change({ title })}
-          onSubmitEditing={() => body.current.focus()}
-        />
-        <LinkedEventRow link={link} onOpen={handleOpenEvent} onChange={handleLink} />
-        {link?.isSeries && (
-          <WholeSeriesSwitch key={link.eventId} link={link} onChange={handleLink} />
-        )}
-        <NoteBodyInput
+        <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, maxHeight: '48%' }}>
+          {typing.showsTitle && (
+            <NoteTitleInput
+              draft={session.draft}
+              isOneLine={typing.field === 'body' && !typing.showsAll}
+              onFocus={() => typing.start('title')}
+              onBlur={() => typing.stop('title')}
+              onSubmit={() => body.current.typeAt()}
+            />
+          )}
+          {typing.showsLink && (
+            <LinkedEventRow
+              link={link}
+              writtenAt={createdAt}
+              // Stored first, so that the link follows if the event is moved from there.
+              onOpen={() => session.withStored(async () => open.event(link))}
+              onChange={(target) => session.withStored(() => setLink(id, target))}
+            />
+          )}
+          {typing.showsAll && link?.isSeries && !link.isWholeSeries && (
+            <OpenActions
+              key={`${link.eventId} ${link.day}`}
+              eventId={link.eventId}
+              day={link.day}
+              firstCount={FEW_ACTIONS}
+              className="mt-2"
+            />
+          )}
+        </ScrollView>
+        <NoteBody
           ref={body}
-          initialText={text.body}
-          autoFocus={Boolean(seed)}
-          onChange={(next) => session.autosave.change({ body: next })}
+          draft={session.draft}
+          isTyping={typing.field === 'body'}
+          onStart={() => typing.start('body')}
+          onStop={() => typing.stop('body')}
         />
-        <PhotoStrip photos={photos} />
+        {typing.showsAll && photos.length > 0 && <PhotoStrip photos={photos} />}
         <NoteToolbar
           session={session}
           categoryId={categoryId}
           photoCount={photos.length}
+          isTyping={typing.field !== null}
           body={body}
         />
       </View>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { View } from 'react-native';
+import Button from '../../../components/ui/Button';
 import Header from '../../../components/ui/Header';
 import IconButton from '../../../components/ui/IconButton';
 import { useMenu } from '../../../components/ui/useMenu';
@@ -8,32 +10,67 @@ import { setPinned } from '../../../hooks/queries/notes';
 import { showError } from '../../../store/toast';
 import { exportNotePdf, shareNote } from '../../sharing';
 import { confirmNoteDelete } from '../flows/confirmNoteDelete';
+import { keepFocus } from '../utils/keepFocus';
+import VersionsSheet from './VersionsSheet';
 
-export default function NoteHeader({ session: { id, withStored, remove }, pinned }) {
+export default function NoteHeader({ session, pinned, typing }) {
+  const { id, withStored, remove } = session;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showMenu = useMenu();
+  const [showsVersions, setShowsVersions] = useState(false);
 
   async function handleDelete() {
     if (await confirmNoteDelete()) remove().then(() => navigation.goBack(), showError);
   }
 
+  function handleShare() {
+    typing.finish();
+    withStored(() => shareNote(id));
+  }
+
+  async function handleVersions() {
+    // The text from before this visit becomes a version only with the first save.
+    await session.autosave.flush();
+    setShowsVersions(true);
+  }
+
   function handleMenu() {
-    Keyboard.dismiss();
+    typing.finish();
     showMenu(undefined, [
       {
         label: t(pinned ? 'notes.unpin' : 'notes.pin'),
         onPress: () => withStored(() => setPinned(id, !pinned)),
       },
       { label: t('sharing.exportPdf'), onPress: () => withStored(() => exportNotePdf(id)) },
-      { label: t('sharing.share'), onPress: () => withStored(() => shareNote(id)) },
+      { label: t('sharing.share'), onPress: handleShare },
+      { label: t('notes.versions.title'), onPress: handleVersions },
       { label: t('common.delete'), onPress: handleDelete, isDestructive: true },
     ]);
   }
 
   return (
-    <Header title={t(pinned ? 'notes.pinnedNote' : 'notes.note')} onBack={navigation.goBack}>
-      <IconButton icon="ellipsis-horizontal" label={t('notes.menu')} onPress={handleMenu} />
-    </Header>
+    <>
+      <View onMouseDown={keepFocus}>
+        <Header title={t(pinned ? 'notes.pinnedNote' : 'notes.note')} onBack={navigation.goBack}>
+          {typing.field && (
+            <Button
+              look="plain"
+              label={t('notes.doneTyping')}
+              className="px-1.5"
+              onPress={typing.finish}
+            />
+          )}
+          <IconButton
+            icon="share-outline"
+            size={22}
+            label={t('notes.share')}
+            onPress={handleShare}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('notes.menu')} onPress={handleMenu} />
+        </Header>
+      </View>
+      {showsVersions && <VersionsSheet session={session} onClose={() => setShowsVersions(false)} />}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/ui/EmptyState';
 import ReadError from '../../../components/ui/ReadError';
@@ -10,6 +11,17 @@ const NO_NOTES = [];
 // A pinned or edited note moves to the top, and must not arrive above the visible rows.
 const FROM_THE_TOP = { disabled: true };
 const keyOf = (note) => note.id;
+
+/**
+ * FlashList sizes new rows by a running average of their type. Rows of a hidden screen measure 0,
+ * and rounding then takes that average below 0, at which an empty list never draws a row again.
+ * So each refill is a new type, with a new average.
+ */
+function useFreshRowType(isEmpty) {
+  const [fill, setFill] = useState({ isEmpty, number: 0 });
+  if (fill.isEmpty !== isEmpty) setFill({ isEmpty, number: fill.number + 1 });
+  return fill.number;
+}
 
 /** The paged, searchable list, for the Notes tab and for the picker. */
 export default function NoteList({
@@ -24,6 +36,8 @@ export default function NoteList({
   const { t } = useTranslation();
   const notes = useNotePages({ query, categoryId });
   const categories = useLabels('note').data;
+  const rows = notes.isError ? NO_NOTES : (notes.data ?? NO_NOTES);
+  const rowType = useFreshRowType(rows.length === 0);
 
   function renderEmpty() {
     if (notes.isError) return <ReadError query={notes} />;
@@ -42,7 +56,8 @@ export default function NoteList({
 
   return (
     <FlashList
-      data={notes.isError ? NO_NOTES : (notes.data ?? NO_NOTES)}
+      data={rows}
+      getItemType={() => rowType}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
         <NoteCard

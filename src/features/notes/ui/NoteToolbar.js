@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import LabelChips from '../../../components/domain/LabelChips';
 import Chip from '../../../components/ui/Chip';
 import IconButton from '../../../components/ui/IconButton';
@@ -12,8 +12,11 @@ import { setCategory } from '../../../hooks/queries/notes';
 import { showToast } from '../../../store/toast';
 import { useDictation } from '../hooks/useDictation';
 import { addPhotosFrom } from '../flows/addPhotosFrom';
+import { keepFocus } from '../utils/keepFocus';
+import HistoryButtons from './HistoryButtons';
 
-export default function NoteToolbar({ session: { id, withStored }, categoryId, photoCount, body }) {
+export default function NoteToolbar({ session, categoryId, photoCount, isTyping, body }) {
+  const { id, draft, withStored } = session;
   const { t } = useTranslation();
   const showMenu = useMenu();
   const dictation = useDictation(body);
@@ -23,7 +26,6 @@ export default function NoteToolbar({ session: { id, withStored }, categoryId, p
   function handleAddPhoto() {
     const room = MAX_PHOTOS_PER_NOTE - photoCount;
     if (room <= 0) return showToast('info', t('notes.photos.full', { limit: MAX_PHOTOS_PER_NOTE }));
-    Keyboard.dismiss();
     // The note is stored first, since Android may end the app while the camera is open.
     const from = (source) => ({
       label: t(`notes.photos.${source}`),
@@ -48,22 +50,34 @@ export default function NoteToolbar({ session: { id, withStored }, categoryId, p
           <LabelChips kind="note" chosenIds={[categoryId]} onToggle={handleToggleCategory} />
         </ScrollView>
       )}
-      <View className="flex-row items-center gap-1 py-1 pl-4 pr-2">
+      <View className="flex-row items-center pl-4 pr-1" onMouseDown={keepFocus}>
         <View className="flex-1 flex-row">
-          <Chip
-            aria-label={category ? `${t('notes.category')}, ${category.name}` : undefined}
-            aria-expanded={isChoosing}
-            icon={category ? undefined : 'folder-outline'}
-            color={category?.color}
-            label={category?.name ?? t('notes.category')}
-            onPress={() => setIsChoosing(!isChoosing)}
-          />
+          {dictation.isListening ? (
+            <Txt aria-live="polite" className="text-[13px] font-semibold text-error">
+              {t('notes.voice.listening')}
+            </Txt>
+          ) : (
+            <Chip
+              aria-label={category ? `${t('notes.category')}, ${category.name}` : undefined}
+              aria-expanded={isChoosing}
+              icon={category ? undefined : 'folder-outline'}
+              color={category?.color}
+              label={category?.name ?? t('notes.category')}
+              onPress={() => setIsChoosing(!isChoosing)}
+            />
+          )}
         </View>
-        {dictation.isListening && (
-          <Txt aria-live="polite" className="text-[13px] font-semibold text-error">
-            {t('notes.voice.listening')}
-          </Txt>
-        )}
+        <HistoryButtons
+          draft={draft}
+          isTyping={isTyping}
+          onBodyChange={(offset) => body.current.moveTo(offset)}
+        />
+        <IconButton
+          icon="checkbox-outline"
+          color="link"
+          label={t('notes.actions.toggle')}
+          onPress={() => body.current.toggleAction()}
+        />
         <IconButton
           icon={dictation.isListening ? 'stop-circle' : 'mic-outline'}
           color={dictation.isListening ? 'error' : 'link'}

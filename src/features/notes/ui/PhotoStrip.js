@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import Thumbnail from '../../../components/domain/Thumbnail';
 import { ask } from '../../../components/ui/dialog';
 import Tap from '../../../components/ui/Tap';
@@ -11,7 +11,11 @@ import PhotoViewer from './PhotoViewer';
 export default function PhotoStrip({ photos }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(null);
-  if (photos.length === 0) return null;
+
+  function handleOpen(place) {
+    Keyboard.dismiss();
+    setIndex(place);
+  }
 
   async function handleRemove() {
     const isConfirmed = await ask({
@@ -28,13 +32,14 @@ export default function PhotoStrip({ photos }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
         contentContainerClassName="gap-2 px-4 py-2"
       >
         {photos.map(({ id, fileName }, place) => (
           <Tap
             key={id}
             aria-label={t('notes.photos.named', { number: place + 1, count: photos.length })}
-            onPress={() => setIndex(place)}
+            onPress={() => handleOpen(place)}
           >
             <Thumbnail fileName={fileName} size={68} />
           </Tap>

@@ -1,10 +1,13 @@
+import { Suspense, lazy } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../components/ui/IconButton';
 import Txt from '../../../components/ui/Txt';
 import { useCloseOnBlur } from '../../../hooks/useCloseOnBlur';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
+
+const ZoomablePhoto = lazy(() => import('./ZoomablePhoto'));
 
 export default function PhotoViewer({ photos, index, onShow, onRemove, onClose }) {
   const { t } = useTranslation();
@@ -29,13 +32,9 @@ export default function PhotoViewer({ photos, index, onShow, onRemove, onClose }
         </View>
         <View className="flex-1 justify-center">
           {uri && (
-            <Image
-              accessible
-              aria-label={name}
-              source={{ uri }}
-              resizeMode="contain"
-              style={{ flex: 1 }}
-            />
+            <Suspense>
+              <ZoomablePhoto key={uri} uri={uri} name={name} photo={photos[index]} />
+            </Suspense>
           )}
           {hasFailed && (
             <Txt className="text-center text-on-accent">{t('notes.photos.missing')}</Txt>

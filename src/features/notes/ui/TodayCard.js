@@ -1,29 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import OccurrenceRow from '../../../components/domain/OccurrenceRow';
 import Button from '../../../components/ui/Button';
-import IconButton from '../../../components/ui/IconButton';
+import Icon from '../../../components/ui/Icon';
 import ReadError from '../../../components/ui/ReadError';
+import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { useOccurrences } from '../../../hooks/queries/events';
 import { useEventColors } from '../../../hooks/queries/labels';
+import { useOpenActionCounts } from '../../../hooks/queries/notes';
 import { useClock, useNow } from '../../../hooks/useClock';
 import { useOpen } from '../../../hooks/useOpen';
-import { compareOnDay, occurrenceKey, targetOf } from '../../../services/occurrences/find';
+import { compareOnDay, occurrenceKey } from '../../../services/occurrences/find';
 import { formatDay } from '../../../utils/days';
-
-// A longer list would push every note off the screen.
-const MAX_UNFOLDED = 8;
-const FOLDED_ROWS = 6;
-
-/** What is all-day, on now or next. Finished events stay only to fill the rows. */
-function foldSchedule(occurrences, now) {
-  const isOver = ({ allDay, end }) => !allDay && end <= now;
-  const ahead = occurrences.filter((each) => !isOver(each));
-  const kept = [...ahead, ...occurrences.filter(isOver).reverse()].slice(0, FOLDED_ROWS);
-  return occurrences.filter((each) => kept.includes(each));
-}
+import { foldSchedule } from '../utils/foldSchedule';
+import TodayRow from './TodayRow';
 
 export default function TodayCard() {
   const { t } = useTranslation();
@@ -32,10 +23,28 @@ export default function TodayCard() {
   const now = useNow();
   const colorOf = useEventColors();
   const schedule = useOccurrences(today, today, { withNotes: true });
-  const occurrences = schedule.data && [...schedule.data].sort(compareOnDay);
-  const [isOpen, setIsOpen] = useState(false);
-  const canFold = occurrences?.length > MAX_UNFOLDED;
-  const shown = canFold && !isOpen ? foldSchedule(occurrences, now) : occurrences;
+  const occurrences = [...(schedule.data ?? [])].sort(compareOnDay);
+  const openCounts = useOpenActionCounts(occurrences).data;
+  const { finished, shown, later } = foldSchedule(occurrences, now);
+  const [showsFinished, setShowsFinished] = useState(false);
+  const [showsLater, setShowsLater] = useState(false);
+
+  const renderRow = (occurrence) => (
+    <TodayRow
+      key={occurrenceKey(occurrence)}
+      occurrence={occurrence}
+      day={today}
+      color={colorOf(occurrence.event.categoryId)}
+      isNow={!occurrence.allDay && occurrence.start <= now && now < occurrence.end}
+      openCount={openCounts?.[occurrenceKey(occurrence)] ?? 0}
+      open={open}
+    />
+  );
+
+  function handleShowAll() {
+    setShowsFinished(!showsLater);
+    setShowsLater(!showsLater);
+  }
 
   return (
     <View
@@ -50,36 +59,33 @@ export default function TodayCard() {
         <Txt className="shrink text-[13px] text-muted">{formatDay(today, 'dddd D MMMM')}</Txt>
       </View>
       {schedule.isError && <ReadError query={schedule} />}
-      {occurrences?.length === 0 && (
+      {schedule.data?.length === 0 && (
         <Txt className="text-sm text-muted">{t('notes.nothingToday')}</Txt>
       )}
-      {shown?.map((occurrence) => (
-        <OccurrenceRow
-          key={occurrenceKey(occurrence)}
-          occurrence={occurrence}
-          day={today}
-          color={colorOf(occurrence.event.categoryId)}
-          isNow={!occurrence.allDay && occurrence.start <= now && now < occurrence.end}
-          onPress={() => open.event(targetOf(occurrence))}
+      {finished.length > 0 && (
+        <Tap
+          aria-expanded={showsFinished}
+          className="flex-row items-center justify-between pr-3"
+          onPress={() => setShowsFinished(!showsFinished)}
         >
-          <IconButton
-            icon={occurrence.hasNotes ? 'document-text' : 'create-outline'}
-            size={20}
-            color="link"
-            label={t('notes.takeFor', { title: occurrence.title })}
-            onPress={() => open.noteFor(targetOf(occurrence))}
-          />
-        </OccurrenceRow>
-      ))}
-      {canFold && (
+          <Txt className="text-sm text-muted">
+            {t('notes.finished', { count: finished.length })}
+          </Txt>
+          <Icon name={showsFinished ? 'chevron-up' : 'chevron-down'} size={18} />
+        </Tap>
+      )}
+      {showsFinished && finished.map(renderRow)}
+      {shown.map(renderRow)}
+      {showsLater && later.map(renderRow)}
+      {later.length > 0 && (
         <Button
           look="plain"
-          aria-expanded={isOpen}
+          aria-expanded={showsLater}
           label={
-            isOpen ? t('common.showFewer') : t('common.showAll', { count: occurrences.length })
+            showsLater ? t('common.showFewer') : t('common.showAll', { count: occurrences.length })
           }
           className="-mb-2"
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={handleShowAll}
         />
       )}
     </View>

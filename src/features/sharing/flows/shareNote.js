@@ -5,7 +5,10 @@ import { withProgress } from '../../../store/progressStore';
 import { showToast } from '../../../store/toast';
 
 async function deliver(label, prepare, id) {
-  const openSheet = await withProgress(label, (onProgress) => prepare(id, onProgress));
+  const { openSheet, missingCount } = await withProgress(label, (onProgress) =>
+    prepare(id, onProgress),
+  );
+  if (missingCount > 0) showToast('info', t('sharing.missing', { count: missingCount }));
   if ((await openSheet()) === 'copied')
     showToast('success', t('sharing.copied'), t('sharing.copiedHint'));
 }

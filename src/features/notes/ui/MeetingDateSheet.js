@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Button from '../../../components/ui/Button';
+import ReadError from '../../../components/ui/ReadError';
+import Row from '../../../components/ui/Row';
+import Sheet from '../../../components/ui/Sheet';
+import { useMeetingDates } from '../../../hooks/queries/notes';
+import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
+import { describeWhen } from '../../../services/wording';
+
+const FIRST_COUNTS = { earlier: 3, later: 3 };
+const MORE_COUNT = 10;
+
+/** The dates of one meeting, starting with those around the instant `near`. */
+export default function MeetingDateSheet({ eventId, near, onPick, onClose }) {
+  const { t } = useTranslation();
+  const [counts, setCounts] = useState(FIRST_COUNTS);
+  const found = useMeetingDates({ eventId, near, ...counts });
+  const widen = (side) => setCounts({ ...counts, [side]: counts[side] + MORE_COUNT });
+
+  function handlePick(occurrence) {
+    onClose();
+    onPick(targetOf(occurrence));
+  }
+
+  return (
+    <Sheet title={t('notes.link.pickDate')} onClose={onClose}>
+      <ScrollView>
+        {found.isError && <ReadError query={found} />}
+        {found.data?.hasEarlier && (
+          <Button
+            look="plain"
+            label={t('notes.link.earlierDates')}
+            onPress={() => widen('earlier')}
+          />
+        )}
+        {found.data?.dates.map((occurrence) => (
+          <Row
+            key={occurrenceKey(occurrence)}
+            label={describeWhen(occurrence)}
+            onPress={() => handlePick(occurrence)}
+          />
+        ))}
+        {found.data?.hasLater && (
+          <Button look="plain" label={t('notes.link.laterDates')} onPress={() => widen('later')} />
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}

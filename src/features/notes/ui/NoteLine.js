@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import LinkedText from '../../../components/domain/LinkedText';
+import { cn } from '../../../utils/cn';
+import ActionBox from './ActionBox';
+
+const INDENT_WIDTH = 6;
+const MAX_INDENT = 12;
+
+/** One line from `lineAt`. With no `onTick` and `onPress` it can only be read. */
+export default function NoteLine({ line, onTick, onPress }) {
+  const { text, box } = line;
+  const words = (
+    <LinkedText
+      // Text that can be pressed would otherwise be announced as a link.
+      accessibilityRole="text"
+      suppressHighlighting
+      selectable={!onPress}
+      className={cn(
+        'leading-[24px]',
+        box && 'flex-1 py-2.5',
+        box?.isDone && 'text-muted line-through',
+      )}
+      onPress={onPress && (() => onPress(line))}
+    >
+      {text || ' '}
+    </LinkedText>
+  );
+  if (!box) return words;
+  const indent = Math.min(box.indent.replaceAll('\t', '    ').length, MAX_INDENT) * INDENT_WIDTH;
+  return (
+    <View className="-ml-3 flex-row items-start" style={{ paddingLeft: indent }}>
+      <ActionBox text={text} isDone={box.isDone} onPress={onTick && (() => onTick(line))} />
+      {words}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import OccurrenceRow from '../../../components/domain/OccurrenceRow';
+import IconButton from '../../../components/ui/IconButton';
+import Txt from '../../../components/ui/Txt';
+import { targetOf } from '../../../services/occurrences/find';
+
+export default function TodayRow({ occurrence, openCount, open, ...props }) {
+  const { t } = useTranslation();
+  const target = targetOf(occurrence);
+  return (
+    <OccurrenceRow
+      occurrence={occurrence}
+      suffix={openCount > 0 && t('notes.actions.count', { count: openCount })}
+      onPress={() => open.event(target)}
+      {...props}
+    >
+      {openCount > 0 && (
+        <Txt
+          aria-hidden
+          className="ml-1.5 overflow-hidden rounded-full bg-warning-tint px-2 py-0.5 text-[11px] font-bold text-warning"
+        >
+          {t('notes.actions.short', { count: openCount })}
+        </Txt>
+      )}
+      <IconButton
+        icon={occurrence.hasNotes ? 'document-text' : 'create-outline'}
+        size={20}
+        color="link"
+        label={t('notes.takeFor', { title: occurrence.title })}
+        // The icon is filled for the series' notes too.
+        onPress={() => open.noteFor(target, { orSeries: true })}
+      />
+    </OccurrenceRow>
+  );
+}

@@ -1,0 +1,67 @@
+// The notes of a meeting, in all the parts of its series, as seen from one of its dates.
+// A `date` is `{ eventId, meetingId, linkDay, start }`: `linkDay` is how the `occurrenceStart` of a
+// link to it begins, and `start` is when it is held.
+
+/** Joins a link `l` to the exception `x` of its date, if there is one. */
+export const LINKED_EXCEPTION = `
+  LEFT JOIN event_exceptions x ON x.event_id = l.event_id AND x.original_start = l.occurrence_start`;
+
+/** When the date that `l` links to in the event `e` is held, or null for a whole series. */
+export const LINKED_START = `
+  iif(e.recurrence = 'none', e.start, coalesce(x.overrides ->> 'start', l.occurrence_start))`;
+
+const DATES = `
+  dates AS MATERIALIZED (
+    SELECT key AS place, value ->> 'eventId' AS event_id, value ->> 'meetingId' AS meeting_id,
+      value ->> 'linkDay' AS link_day, julianday(value ->> 'start') AS start
+    FROM json_each(?1))`;
+
+// CROSS JOIN fixes the order, so that the cost follows the meeting and not all notes.
+const NOTES_OF_DATES = `
+  dates d CROSS JOIN events e ON e.id = d.event_id OR e.meeting_id = d.meeting_id
+  CROSS JOIN note_event_links l ON l.event_id = e.id
+  CROSS JOIN notes n ON n.id = l.note_id ${LINKED_EXCEPTION}`;
+
+const IS_SERIES = `(e.recurrence <> 'none' AND l.occurrence_start IS NULL)`;
+const IS_OWN = `(e.id = d.event_id AND
+  (e.recurrence = 'none' OR substr(l.occurrence_start, 1, 10) IS d.link_day))`;
+const HAS_EARLIER_OPEN_ACTIONS = `
+  n.open_count > 0 AND NOT ${IS_OWN} AND julianday(${LINKED_START}) < d.start`;
+const LATEST_DATE_FIRST = `julianday(${LINKED_START}) DESC, n.updated_at DESC, n.id`;
+
+const ROW = `n.id, n.heading, n.excerpt, n.action_count AS actionCount, n.open_count AS openCount,
+  ${LINKED_START} AS linkedStart`;
+
+/** The date's own notes and the series', with their `kind`, then `otherCount` of other dates. */
+export const listMeetingNotes = (db, date, otherCount) =>
+  db.all(
+    `WITH ${DATES}
+     SELECT * FROM (
+       SELECT ${ROW}, iif(${IS_SERIES}, 'series', 'own') AS kind FROM ${NOTES_OF_DATES}
+       WHERE ${IS_SERIES} OR ${IS_OWN} ORDER BY n.updated_at DESC)
+     UNION ALL
+     SELECT * FROM (
+       SELECT ${ROW}, 'others' FROM ${NOTES_OF_DATES}
+       WHERE NOT (${IS_SERIES} OR ${IS_OWN}) ORDER BY ${LATEST_DATE_FIRST} LIMIT ?2)`,
+    [JSON.stringify([date]), otherCount],
+  );
+
+/** The number of open actions at each of `dates`, in their order. */
+export async function countOpenActions(db, dates) {
+  const rows = await db.all(
+    `WITH ${DATES} SELECT d.place, sum(n.open_count) AS count FROM ${NOTES_OF_DATES}
+     WHERE ${HAS_EARLIER_OPEN_ACTIONS} GROUP BY d.place`,
+    [JSON.stringify(dates)],
+  );
+  return dates.map((_, place) => rows.find((row) => row.place === place)?.count ?? 0);
+}
+
+/** The latest notes of earlier dates that still have open actions, with their bodies. */
+export const listNotesWithOpenActions = (db, date, limit) =>
+  db.all(
+    `WITH ${DATES}, latest AS MATERIALIZED (
+       SELECT n.id, ${LINKED_START} AS linkedStart FROM ${NOTES_OF_DATES}
+       WHERE ${HAS_EARLIER_OPEN_ACTIONS} ORDER BY julianday(linkedStart) DESC, n.id LIMIT ?2)
+     SELECT latest.*, body FROM latest CROSS JOIN notes USING (id)`,
+    [JSON.stringify([date]), limit],
+  );

@@ -5,7 +5,8 @@ import { settle, storeRows } from './store';
 
 /** An instant on the clock in Berlin, in winter. */
 export const at = (time, day = '2027-01-06') => Date.parse(`${day}T${time}+01:00`);
-export const waitUntil = (time, day) => system.advanceTo(at(time, day), settle);
+export const waitUntil = (time, day) =>
+  settle().then(() => system.advanceTo(at(time, day), settle));
 
 /** The title and time of everything that has sounded. */
 export const alerts = () => system.alerts.map(({ title, at: time }) => [title, time]);

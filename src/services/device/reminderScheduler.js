@@ -52,7 +52,7 @@ const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers 
   title: asText(title),
   body: asText(body),
   ...(subtitle && { subtitle }),
-  data: { notice: JSON.stringify({ fireAt, covers }) },
+  data: { notice: JSON.stringify({ title, subtitle, body, fireAt, covers }) },
   android: {
     channelId: CHANNEL_ID,
     category: AndroidCategory.REMINDER,
@@ -83,8 +83,8 @@ const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers 
 
 function fromNotification({ id, data }) {
   // Version 1.0 wrote `targets`, and its notifications outlive an update.
-  const { fireAt, targets, covers = targets } = JSON.parse(data.notice);
-  return { id, fireAt, covers };
+  const { targets, covers = targets, ...rest } = JSON.parse(data.notice);
+  return { ...rest, id, covers };
 }
 
 // The tray can also hold what the system has added, such as a group's heading.

@@ -48,6 +48,15 @@ onAndroid('after a force stop, opening the app arms every alarm again', async ()
   expect(alerts()).toEqual([['dose14', at('14:00')]]);
 });
 
+onAndroid('if the boot receiver armed one alarm only, each delivery arms the next', async () => {
+  await storeAndOpen(doses());
+  system.powerOff();
+  system.isPoweredOn = true;
+  pending().find(({ trigger }) => trigger.timestamp === at('14:00')).isArmed = true;
+  await waitUntil('12:00', '2027-01-08');
+  expect(system.alerts).toHaveLength(6);
+});
+
 describe('a clock that is changed', () => {
   test.each([
     ['open', true, false],

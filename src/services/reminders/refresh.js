@@ -23,7 +23,7 @@ async function tryRebuild(request) {
  */
 export function refreshReminders({ save, delivered, snooze } = {}) {
   if (!waiting) {
-    const request = { saves: [], reported: [], snoozed: [] };
+    const request = { saves: [], reported: [], snoozed: [], isAfterDelivery: true };
     request.done = enqueue(async () => {
       waiting = null;
       await tryRebuild(request);
@@ -34,6 +34,7 @@ export function refreshReminders({ save, delivered, snooze } = {}) {
   }
   if (save) waiting.saves.push(save);
   if (delivered) waiting.reported.push(delivered);
+  else waiting.isAfterDelivery = false;
   if (snooze) waiting.snoozed.push(snooze);
   return waiting.done;
 }

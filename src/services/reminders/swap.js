@@ -17,6 +17,15 @@ export function inheritIds(notices, pending) {
   });
 }
 
+const contentOf = ({ id, title, subtitle, body, fireAt, covers }) =>
+  JSON.stringify([id, title, subtitle, body, fireAt, covers]);
+
+/** The ids of the notices that the system holds just as they are. */
+export function findUnchangedIds(notices, pending) {
+  const held = new Set(pending.map(contentOf));
+  return new Set(notices.filter((notice) => held.has(contentOf(notice))).map(({ id }) => id));
+}
+
 /**
  * Changes what the system holds, without ever passing its capacity. `unwanted` is what may go to
  * make room, in that order. `onCancelled` is told of each cancel.
@@ -34,7 +43,6 @@ export function startSwap(pending, unwanted, onCancelled) {
     onCancelled(leaving);
   }
 
-  /** Resolves to the notices that were set. */
   async function set(notices) {
     for (const left = [...notices]; left.length > 0;) {
       const hasRoom = isHeld(left[0]) || heldIds.size < reminderScheduler.capacity;
@@ -45,8 +53,7 @@ export function startSwap(pending, unwanted, onCancelled) {
       const result = await reminderScheduler.scheduleAll(batch);
       for (const { id } of batch) (result.failedIds.includes(id) ? failedIds : heldIds).add(id);
     }
-    return notices.filter(({ id }) => !failedIds.has(id));
   }
 
-  return { isHeld, set, cancel, failedIds };
+  return { set, cancel, isHeld, isSet: ({ id }) => heldIds.has(id) && !failedIds.has(id) };
 }

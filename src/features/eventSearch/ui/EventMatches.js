@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,10 @@ export default function EventMatches({ query, onPick }) {
   const { bottom } = useSafeAreaInsets();
   const search = useEventSearch(query);
   const { upcoming = [], past = [] } = search.data ?? {};
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   if (query.trim() === '') return <EmptyState icon="search" message={t('eventSearch.hint')} />;
   if (search.isError) return <ReadError query={search} />;
@@ -23,6 +28,7 @@ export default function EventMatches({ query, onPick }) {
   }
   return (
     <DatedEventList
+      ref={list}
       sections={[
         { title: t('eventSearch.upcoming'), occurrences: upcoming },
         { title: t('eventSearch.past'), occurrences: past },

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { eventRow } from '../../test/data/rows';
+import { device } from '../../test/fakes/device';
+import { faults } from '../../test/fakes/faults';
+import { find, findText, launch, press, type } from '../../test/launch';
+import { takeLoggedErrors } from '../../test/loggedErrors';
+import { storeRows } from '../../test/store';
+
+beforeEach(() =>
+  storeRows({
+    tags: [{ id: 'tag', name: 'Health' }],
+    eventTags: [{ eventId: 'Physio', tagId: 'tag' }],
+    events: [
+      eventRow('Physio', '2026-11-02T14:00', { recurrence: 'weekly' }),
+      eventRow('Dentist', '2026-03-01T09:00', { description: 'Second filling' }),
+    ],
+  }),
+);
+
+test("a search starts from its address, follows the typing, and opens a row's date", async () => {
+  device.is24Hour = false;
+  launch('/event-search?query=Health');
+  await find(/^Physio, 2:00\sPM to 3:00\sPM.*Mon 11 Jan 2027/);
+  await type('Search events', 'FILL');
+  await find('Past', 'heading');
+  expect(screen.queryByText('Physio')).toBeNull();
+  await press(/^Dentist, /);
+  await findText('Second filling');
+});
+
+test('a search that fails says so, and can be tried again', async () => {
+  faults.failWhen((name) => name.includes('search_backlog'));
+  launch('/event-search?query=physio');
+  await findText('Try again');
+  expect(takeLoggedErrors()).toEqual([expect.stringContaining('Injected failure')]);
+  faults.reset();
+  await press('Try again');
+  await find(/^Physio, /);
+});

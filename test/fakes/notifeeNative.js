@@ -62,7 +62,7 @@ export const system = {
   /** Notifee's boot receiver arms the stored triggers, past ones too, and runs no JavaScript. */
   powerOn() {
     this.isPoweredOn = true;
-    // A trigger made without `alarmManager` is passed over.
+    // It passes over a trigger made without `alarmManager`, whose WorkManager job is not on time.
     if (isAndroid()) this.triggers.forEach((row) => row.trigger.alarmManager && arm(row));
   },
 

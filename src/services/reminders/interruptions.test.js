@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { eventRow, reminderRow } from '../../../test/data/rows';
 import { device } from '../../../test/fakes/device';
 import { faults } from '../../../test/fakes/faults';
@@ -38,13 +39,13 @@ async function openOnTheNextDay() {
 
 // Each prepares a rebuild. `held` was set before it, and `added` is what it should add.
 const SITUATIONS = {
-  'an opening after three alerts, with a new snooze': {
+  'an opening after three alerts, with a new snooze and a late one': {
     async prepare() {
       await openOnTheNextDay();
-      await write((db) => snoozeTable.put(db, [snoozeRow(10)]));
+      await write((db) => snoozeTable.put(db, [0, 10].map(snoozeRow)));
     },
     held: DOSES,
-    added: [snoozeAlert(10)],
+    added: [0, 10].map(snoozeAlert),
   },
   'a save that pushes a quarter of a full list out': {
     async prepare() {
@@ -89,6 +90,12 @@ async function rebuildWith(fault, chosenCall) {
   return calls > chosenCall;
 }
 
+async function startAfresh() {
+  await write((db) => db.run('DELETE FROM device_state'));
+  [device, system].forEach((fake) => fake.reset());
+  Object.assign(system, { isForeground: false, runsInBackground: false });
+}
+
 const inOrder = (list) => [...list].sort((a, b) => a[1] - b[1]);
 
 describe.each(Object.entries(SITUATIONS))('%s', (_, { prepare, held, added }) => {
@@ -97,10 +104,7 @@ describe.each(Object.entries(SITUATIONS))('%s', (_, { prepare, held, added }) =>
     async (name) => {
       let call = 0;
       for (; ; call += 1) {
-        await write((db) => db.run('DELETE FROM device_state'));
-        [device, system].forEach((fake) => fake.reset());
-        system.isForeground = false;
-        system.runsInBackground = false;
+        await startAfresh();
         await prepare();
         system.alerts = [];
         if (!(await rebuildWith(FAULTS[name], call))) break;
@@ -120,6 +124,35 @@ describe.each(Object.entries(SITUATIONS))('%s', (_, { prepare, held, added }) =>
     },
   );
 });
+
+test.each([
+  [0, 0],
+  [3, Platform.OS === 'ios' ? 1 : 0],
+])(
+  'with %i snoozes, a stop while a series moves leaves at most %i dates unreminded',
+  async (snoozes, allowed) => {
+    const datesHeld = () =>
+      pending().flatMap(({ notification }) =>
+        JSON.parse(notification.data.notice).covers.map(({ eventId, day }) => `${eventId} ${day}`),
+      );
+    let mostLost = 0;
+    for (let call = 0, hasStopped = true; hasStopped; call += 3) {
+      await startAfresh();
+      await storeAndOpen(doses(), 0);
+      await write((db) => snoozeTable.put(db, [1, 2, 3].slice(0, snoozes).map(snoozeRow)));
+      await refreshReminders();
+      const before = datesHeld();
+      await write((db) =>
+        eventTable.put(db, [eventRow('dose20', '2027-01-01T21:00', { recurrence: 'daily' })]),
+      );
+      hasStopped = await rebuildWith(FAULTS.stops, call);
+      takeLoggedErrors();
+      const after = datesHeld();
+      mostLost = Math.max(mostLost, before.filter((date) => !after.includes(date)).length);
+    }
+    expect(mostLost).toBeLessThanOrEqual(allowed);
+  },
+);
 
 test('while every call hangs, Settings is told, and a later rebuild still runs', async () => {
   await storeAndOpen(doses());
@@ -149,7 +182,7 @@ test('a cancel that lands late does not take the alarm that an undo has set agai
 
 test('a new snooze is set before any alarm of the list', async () => {
   system.runsInBackground = false;
-  await SITUATIONS['an opening after three alerts, with a new snooze'].prepare();
+  await SITUATIONS['an opening after three alerts, with a new snooze and a late one'].prepare();
   const order = [];
   system.rejects = ({ data }) => !order.push(data.notice.includes('snooze/'));
   await refreshReminders();

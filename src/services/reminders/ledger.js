@@ -24,7 +24,8 @@ export async function readLedger(db, { pending, delivered }, now) {
   const history = (await readDeviceState(db, HISTORY)) ?? { given: {}, withdrawn: [] };
   const heldKeys = new Set(pending.flatMap(keysOf));
   const deliveredKeys = new Set(delivered.flatMap(keysOf));
-  const hasClockGoneBack = now < history.writtenAt;
+  // A system that holds nothing may just have forgotten its list, as a browser does on a reload.
+  const hasClockGoneBack = now < history.writtenAt && pending.length > 0;
   const gone = lastSet.filter(
     ([key, at]) => !heldKeys.has(key) && (at <= now || hasClockGoneBack || deliveredKeys.has(key)),
   );

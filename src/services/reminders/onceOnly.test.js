@@ -89,6 +89,15 @@ describe('a clock that is changed', () => {
     expect(alerts().filter(([, time]) => time >= at('14:00'))).toHaveLength(2);
   });
 
+  test('back while the system has forgotten its list loses no alarm', async () => {
+    await storeAndOpen([eventRow('Call', '2027-01-06T14:00')]);
+    system.triggers.clear();
+    device.now -= 1000;
+    await open();
+    await waitUntil('15:00');
+    expect(alerts()).toEqual([['Call', at('14:00')]]);
+  });
+
   test('ten days ahead by mistake and corrected silences none of those days', async () => {
     await storeAndOpen(doses());
     device.now += 10 * DAY_MS;

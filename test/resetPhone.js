@@ -27,6 +27,8 @@ beforeEach(() => {
 afterEach(async () => {
   faults.reset();
   await disconnect();
+  // Together, or work that outlives the test would find photos with no database.
   eraseDatabase();
+  eraseDisk();
   expect(takeLoggedErrors()).toEqual([]);
 });

@@ -2,8 +2,9 @@ import { eventRow } from '../test/data/rows';
 import { expect, test } from './support/fixtures';
 
 const WALK = eventRow('Walk', '2020-01-01T09:00', { recurrence: 'daily' });
+const SYNC = eventRow('Sync', '2027-01-12T09:00');
 
-/** One finger, as real touch input, so that the browser's own scrolling competes for it. */
+/** One finger, or two for a pinch, as real touch input, so that the browser's own scrolling competes for it. */
 async function useFinger(page) {
   const devtools = await page.context().newCDPSession(page);
   const send = (type, touchPoints) =>
@@ -14,6 +15,13 @@ async function useFinger(page) {
     async moveBy(x, y) {
       for (let step = 0; step < 8; step += 1) {
         await send('touchMove', [(at = { x: at.x + x / 8, y: at.y + y / 8 })]);
+      }
+    },
+    async spread(x, y, from, to) {
+      const pair = (gap) => [-1, 1].map((side, id) => ({ id, x, y: y + (side * gap) / 2 }));
+      await send('touchStart', pair(from));
+      for (let step = 1; step <= 12; step += 1) {
+        await send('touchMove', pair(from + ((to - from) * step) / 12));
       }
     },
     up: () => send('touchEnd', []),
@@ -30,7 +38,7 @@ test.describe('with a finger', () => {
   ]) {
     test(`halfway through a ${view} swipe, the coming page is filled`, async ({ page, app }) => {
       await app.seed({ events: [WALK] }, `/calendar/${view}/2027-01-12`);
-      const coming = page.locator(`[inert] [aria-label*="${content}"]`);
+      const coming = page.locator(`[aria-hidden=true] [aria-label*="${content}"]`);
       await coming.first().waitFor({ state: 'attached' });
       const finger = await useFinger(page);
       await finger.down(340, 300);
@@ -45,7 +53,7 @@ test.describe('with a finger', () => {
   }
 
   test('a held event follows the finger, and a quick stroke scrolls', async ({ page, app }) => {
-    await app.seed({ events: [eventRow('Sync', '2027-01-12T09:00')] }, '/calendar/week/2027-01-12');
+    await app.seed({ events: [SYNC] }, '/calendar/week/2027-01-12');
     const finger = await useFinger(page);
     const { x, y } = await app.button(/^Sync, /).boundingBox();
     await finger.down(x + 20, y + 30);
@@ -61,6 +69,62 @@ test.describe('with a finger', () => {
     await finger.up();
     await expect.poll(top).toBeGreaterThan(y + 150);
     await expect(moved).toHaveCount(1);
+  });
+
+  test('a pinch makes the hours taller, and they stay so', async ({ page, app }) => {
+    await app.seed({ events: [SYNC] }, '/calendar/day/2027-01-12');
+    const height = async () => (await app.button(/^Sync, /).boundingBox()).height;
+    expect(await height()).toBe(59);
+    const finger = await useFinger(page);
+    await finger.spread(200, 400, 80, 240);
+    await finger.up();
+    await expect.poll(height).toBeGreaterThan(90);
+    await app.tab('Week');
+    await app.tab('Notes');
+    await app.text('No notes yet').waitFor();
+    await page.goto('/calendar/week/2027-01-12');
+    await expect.poll(height).toBeGreaterThan(90);
+  });
+
+  test('a held block is resized by its handle', async ({ page, app }) => {
+    await app.seed({ events: [SYNC] }, '/calendar/day/2027-01-12');
+    const finger = await useFinger(page);
+    const { x, y, width, height } = await app.button(/^Sync, /).boundingBox();
+    await finger.down(x + 20, y + 20);
+    await app.text('Tue 12 Jan, 09:00 – 10:00').waitFor();
+    await finger.up();
+    await page.getByTestId('resize-handle').waitFor();
+    await finger.down(x + width / 2, y + height);
+    await finger.moveBy(0, 48);
+    await finger.up();
+    await expect(app.button('Sync, 09:00 to 10:45')).toBeVisible();
+    await app.press('Undo');
+    await expect(app.button('Sync, 09:00 to 10:00')).toBeVisible();
+  });
+
+  test('a drag to the bottom edge scrolls to the end of the day', async ({ page, app }) => {
+    await app.seed({ events: [SYNC] }, '/calendar/week/2027-01-12');
+    const finger = await useFinger(page);
+    const { x, y } = await app.button(/^Sync, /).boundingBox();
+    await finger.down(x + 20, y + 10);
+    await app.text('Tue 12 Jan, 09:00 – 10:00').waitFor();
+    await finger.moveBy(0, 750 - y);
+    await app.text('Tue 12 Jan, 23:45 – 00:45').waitFor();
+    await finger.up();
+    await expect(app.button(/^Sync, 23:45 to 00:45/).first()).toBeInViewport();
+  });
+
+  test('an all-day bar is dragged to another day', async ({ page, app }) => {
+    await app.seed({ events: [eventRow('Fair', '2027-01-12')] }, '/calendar/week/2027-01-12');
+    const finger = await useFinger(page);
+    const bar = app.button('Fair, all day');
+    const { x, y } = await bar.boundingBox();
+    await finger.down(x + 20, y + 10);
+    await app.text('Tue 12 Jan').waitFor();
+    await finger.moveBy(100, 0);
+    await finger.up();
+    await expect.poll(async () => (await bar.boundingBox())?.x).toBeGreaterThan(x + 99);
+    await expect(page).toHaveURL('/calendar/week/2027-01-12');
   });
 });
 

@@ -12,9 +12,13 @@ function scaleText(fontScale) {
     return fontScale;
   }
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll('[dir=auto]:not([data-scaled])')) {
+    const texts = [
+      ...document.querySelectorAll(':is([dir=auto], [dir=auto] span):not([data-scaled])'),
+    ];
+    // Inner texts first, or what they inherit would be scaled twice.
+    for (const element of texts.reverse()) {
       element.dataset.scaled = true;
-      const scale = Math.min(fontScale, limitOf(element));
+      const scale = Math.min(fontScale, limitOf(element.closest('[dir=auto]')));
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

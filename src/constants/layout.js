@@ -7,3 +7,6 @@ export const MAX_APP_WIDTH = 520;
 
 /** Text in fixed grids grows with the system setting only as far as its cell allows. */
 export const DENSE_FONT_SCALE = 1.3;
+
+/** The height of an hour in the week and day views, and how far a pinch can take it. */
+export const HOUR_HEIGHT = { usual: 60, min: 40, max: 160 };

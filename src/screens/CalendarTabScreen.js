@@ -1,59 +1,45 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import IconButton from '../components/ui/IconButton';
 import Page from '../components/ui/Page';
+import { useCalendarPlace } from '../features/calendar/hooks/useCalendarPlace';
+import CalendarBody from '../features/calendar/ui/CalendarBody';
 import CalendarToolbar from '../features/calendar/ui/CalendarToolbar';
-import MonthView from '../features/calendar/ui/MonthView';
-import TimelineView from '../features/calendar/ui/TimelineView';
 import ViewSwitcher from '../features/calendar/ui/ViewSwitcher';
-import { VIEWS, dayOnPage, pageLimits, pageOf } from '../features/calendar/utils/pages';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { usePreferences } from '../hooks/queries/settings';
-import { useClock } from '../hooks/useClock';
+import { useOpen } from '../hooks/useOpen';
 import { captureBackButton } from '../services/device/backButton';
-import { clamp } from '../utils/clamp';
-import { clampDay, isDay } from '../utils/days';
 
-// The view and the selected day live in the address. With no day there, it is today.
-export default function CalendarTabScreen({ navigation, route: { params } }) {
-  const { today } = useClock();
+export default function CalendarTabScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const open = useOpen();
   const { weekStart } = usePreferences();
-  const view = VIEWS.includes(params?.view) ? params.view : 'month';
-  const day = isDay(params?.day) ? params.day : today;
-  const index = pageOf(view, day, weekStart);
+  const [place, go] = useCalendarPlace(navigation, route.params, weekStart);
+  const { view, day } = place;
 
   const goesBackToMonth = useIsFocused() && view !== 'month';
   useEffect(() => {
     if (!goesBackToMonth) return undefined;
-    return captureBackButton(() => navigation.setParams({ view: 'month' }));
-  }, [goesBackToMonth, navigation]);
-
-  const turnTo = (kind, page) =>
-    navigation.setParams({ view, day: dayOnPage(kind, page, { day, today, weekStart }) });
-  const { min, max } = pageLimits(view, weekStart);
-  const handlePressDay = (pressed) => navigation.setParams({ view: 'day', day: clampDay(pressed) });
-  const Body = view === 'month' ? MonthView : TimelineView;
+    return captureBackButton(() => go.toView('month'));
+  }, [goesBackToMonth, go]);
 
   return (
     <Page className="bg-card">
       <RemindersOffBanner />
-      <CalendarToolbar
-        view={view}
-        day={day}
-        weekStart={weekStart}
-        onStep={(step) => turnTo(view, clamp(index + step, min, max))}
-        onToday={() => navigation.setParams({ view, day: today })}
-        onJump={(month) => turnTo('month', month)}
-      />
-      <ViewSwitcher view={view} onChange={(next) => navigation.setParams({ view: next, day })} />
-      <Body
-        key={`${view}/${weekStart}`}
-        view={view}
-        paging={{ index, min, max, onIndexChange: (page) => turnTo(view, page) }}
-        day={day}
-        today={today}
-        weekStart={weekStart}
-        onPressDay={handlePressDay}
-      />
+      <CalendarToolbar view={view} day={day} weekStart={weekStart} go={go} />
+      <View className="flex-row gap-1 pl-4 pr-1">
+        <ViewSwitcher view={view} onChange={go.toView} />
+        <IconButton
+          icon="search"
+          size={20}
+          label={t('calendar.search')}
+          onPress={() => open.eventSearch()}
+        />
+      </View>
+      <CalendarBody place={place} weekStart={weekStart} go={go} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from '../locales';
-import { formatDay, formatMinute } from '../utils/days';
+import { daysBetween, formatDay, formatMinute } from '../utils/days';
 import { dayAt, minuteAt } from '../utils/zones';
 import { readClock } from './clock';
 
@@ -15,12 +15,16 @@ export function formatTime(minute, is24Hour = (usesFullClock ??= readClock().is2
   return `${hour % 12 || 12}${formatMinute(minute).slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
+/** "14:00" or "2 PM". */
+export const formatHour = (hour, is24Hour) => formatTime(hour * 60, is24Hour).replace(':00 ', ' ');
+
 export function followClockFormat({ is24Hour }) {
   usesFullClock = is24Hour;
 }
 
 export const fullDate = (day) => formatDay(day, 'dddd D MMMM YYYY');
 export const shortDate = (day) => formatDay(day, 'ddd D MMM YYYY');
+export const briefDate = (day) => formatDay(day, 'ddd D MMM');
 
 // Looked up once: a week names hundreds of blocks.
 const SPOKEN = t('events.spoken', { returnObjects: true });
@@ -28,21 +32,39 @@ const SPOKEN = t('events.spoken', { returnObjects: true });
 const spokenTimes = ({ allDay, startMinute, endMinute }) =>
   allDay ? SPOKEN.allDay : `${formatTime(startMinute)} ${SPOKEN.to} ${formatTime(endMinute)}`;
 
-/** "Vendor sync, 13:00 to 14:00". */
+const spokenDays = ({ firstDay, lastDay }) =>
+  firstDay === lastDay ? '' : `, ${briefDate(firstDay)} ${SPOKEN.to} ${briefDate(lastDay)}`;
+
+/** "Vendor sync, 13:00 to 14:00", and then its days if it has several. */
 export const spokenOccurrence = (occurrence) =>
-  `${occurrence.title}, ${spokenTimes(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
+  `${occurrence.title}, ${spokenTimes(occurrence)}${spokenDays(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
+
+const timeOrMidnight = (minute) => (minute === 1440 ? t('common.midnight') : formatTime(minute));
 
 export const shownTimes = ({ allDay, startMinute, endMinute }) =>
   allDay ? t('events.allDay') : `${formatTime(startMinute)} – ${formatTime(endMinute)}`;
+
+/** "Tue 22:00 – Wed 06:00", with dates in place of the weekdays when it lasts a week or more. */
+export function timesAcrossDays({ firstDay, lastDay, startMinute, endMinute }) {
+  const pattern = daysBetween(firstDay, lastDay) < 7 ? 'ddd' : 'D MMM';
+  const at = (day, minute) => `${formatDay(day, pattern)} ${timeOrMidnight(minute)}`;
+  return `${at(firstDay, startMinute)} – ${at(lastDay, endMinute)}`;
+}
+
+/** How an occurrence reaches beyond `day`: "Until Thu 7 Jan", or '' if it does not. */
+export function describeReach({ firstDay, lastDay }, day) {
+  if (firstDay === lastDay) return '';
+  const dates = { from: briefDate(firstDay), to: briefDate(lastDay) };
+  if (day > firstDay) return t(day < lastDay ? 'calendar.fromUntil' : 'calendar.since', dates);
+  return t('calendar.until', dates);
+}
 
 /** "Mon 15 Mar 2027, 13:00 – 14:00", with both dates when it runs over several days. */
 export function describeWhen(occurrence) {
   const { allDay, firstDay, lastDay, startMinute, endMinute } = occurrence;
   if (firstDay === lastDay) return `${shortDate(firstDay)}, ${shownTimes(occurrence)}`;
   const at = (day, minute) =>
-    allDay
-      ? shortDate(day)
-      : `${shortDate(day)}, ${minute === 1440 ? t('common.midnight') : formatTime(minute)}`;
+    allDay ? shortDate(day) : `${shortDate(day)}, ${timeOrMidnight(minute)}`;
   return `${at(firstDay, startMinute)} – ${at(lastDay, endMinute)}`;
 }
 

@@ -1,4 +1,4 @@
-import { dayInMonth, formatDay, listDays, monthLength, weekdayOf } from './days';
+import { dayInMonth, formatDay, isDay, listDays, monthLength, weekdayOf } from './days';
 
 const A_SUNDAY = '2023-01-01';
 const weekdayNames = (pattern) => listDays(A_SUNDAY, 7).map((day) => formatDay(day, pattern));
@@ -23,3 +23,9 @@ export function monthWeeks(month, weekStart) {
     }),
   );
 }
+
+/** The seven days from `firstDay` as one such row. Days beyond the app's range are null. */
+export const weekRow = (firstDay) =>
+  listDays(firstDay, 7).map((day) =>
+    isDay(day) ? { day, name: formatDay(day, 'dddd D MMMM YYYY') } : null,
+  );

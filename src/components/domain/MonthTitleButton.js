@@ -15,7 +15,7 @@ export default function MonthTitleButton({ title, textClassName, onPress }) {
       onPress={onPress}
     >
       <Txt
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
         className={cn('shrink font-bold', textClassName)}
       >

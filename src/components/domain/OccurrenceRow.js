@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { spokenOccurrence } from '../../services/wording';
-import { formatMinute } from '../../utils/days';
+/** @jsxImportSource react */
+import { Text, View } from 'react-native';
+import { useClock } from '../../hooks/useClock';
+import { themedSheets, useScheme } from '../../hooks/useColors';
+import { t } from '../../locales';
+import { describeReach, formatTime, spokenOccurrence } from '../../services/wording';
 import Badge from '../ui/Badge';
 import Tap from '../ui/Tap';
-import Txt from '../ui/Txt';
 
 /** One line of a day's schedule. `suffix` ends its spoken name, and `children` is a second control at its end. */
 export default function OccurrenceRow({
@@ -16,35 +17,34 @@ export default function OccurrenceRow({
   onPress,
   children,
 }) {
-  const { t } = useTranslation();
-  const { title, allDay, firstDay, lastDay, startMinute, endMinute, event } = occurrence;
-  const start = day > firstDay ? 0 : startMinute;
-  const end = day < lastDay ? 1440 : endMinute;
-  const fillsDay = allDay || end - start === 1440;
+  const styles = SHEETS[useScheme()];
+  const { is24Hour } = useClock();
+  const { title, allDay, startMinute, endMinute, event } = occurrence;
+  const detail = [describeReach(occurrence, day), event.location].filter(Boolean).join(' · ');
   return (
-    <View className="flex-row items-center">
+    <View style={styles.row}>
       <Tap
         aria-label={[spokenOccurrence(occurrence), isNow && t('events.now'), suffix]
           .filter(Boolean)
           .join(', ')}
-        className="flex-1 flex-row items-center gap-2.5 py-1.5"
+        style={styles.button}
         onPress={onPress}
       >
-        <View className="min-w-[46px]">
-          <Txt className="text-[13px] font-semibold">
-            {fillsDay ? t('events.allDay') : formatMinute(start)}
-          </Txt>
-          {!fillsDay && <Txt className="text-xs text-muted">{formatMinute(end)}</Txt>}
+        <View style={is24Hour ? styles.times : styles.longTimes}>
+          <Text style={styles.start}>
+            {allDay ? t('events.allDay') : formatTime(startMinute, is24Hour)}
+          </Text>
+          {!allDay && <Text style={styles.detail}>{formatTime(endMinute, is24Hour)}</Text>}
         </View>
-        <View className="w-1 self-stretch rounded-full" style={{ backgroundColor: color }} />
-        <View className="flex-1">
-          <Txt numberOfLines={1} className="text-[15px] font-medium">
+        <View style={[styles.edge, { backgroundColor: color }]} />
+        <View style={styles.words}>
+          <Text numberOfLines={1} style={styles.title}>
             {title}
-          </Txt>
-          {event.location !== '' && (
-            <Txt numberOfLines={1} className="text-xs text-muted">
-              {event.location}
-            </Txt>
+          </Text>
+          {detail !== '' && (
+            <Text numberOfLines={1} style={styles.detail}>
+              {detail}
+            </Text>
           )}
         </View>
         {isNow && <Badge label={t('events.now')} />}
@@ -53,3 +53,15 @@ export default function OccurrenceRow({
     </View>
   );
 }
+
+const SHEETS = themedSheets((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
+  times: { minWidth: 46 },
+  longTimes: { minWidth: 62 },
+  start: { fontSize: 13, lineHeight: 18, fontWeight: '600', color: colors.ink },
+  edge: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
+  words: { flex: 1 },
+  title: { fontSize: 15, lineHeight: 20, fontWeight: '500', color: colors.ink },
+  detail: { fontSize: 12, lineHeight: 16, color: colors.muted },
+}));

@@ -1,15 +1,16 @@
+/** @jsxImportSource react */
 import { Text, View } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../constants/layout';
 import { themedSheets, useScheme } from '../../hooks/useColors';
 import { SHORT_WEEKDAYS } from '../../utils/monthWeeks';
 
 /** The token for a weekday's label: Sundays are red and Saturdays blue, in whichever column. */
-export const weekdayTone = (weekday) => ({ 0: 'error', 6: 'link' })[weekday] ?? 'muted';
+const weekdayTone = (weekday) => ({ 0: 'error', 6: 'link' })[weekday] ?? 'muted';
 
-export default function WeekdayLabels({ weekStart }) {
+export default function WeekdayLabels({ weekStart, indent = 0 }) {
   const styles = SHEETS[useScheme()];
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, { paddingLeft: indent }]}>
       {SHORT_WEEKDAYS.map((_, column) => (column + weekStart) % 7).map((weekday) => (
         <Text
           key={weekday}
@@ -24,7 +25,7 @@ export default function WeekdayLabels({ weekStart }) {
 }
 
 const SHEETS = themedSheets((colors) => ({
-  row: { flexDirection: 'row', paddingVertical: 6 },
+  row: { flexDirection: 'row', paddingTop: 6, paddingBottom: 3 },
   label: { flex: 1, textAlign: 'center', fontSize: 11, fontWeight: '700' },
   muted: { color: colors.muted },
   error: { color: colors.error },

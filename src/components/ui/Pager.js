@@ -1,11 +1,12 @@
+/** @jsxImportSource react */
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import { useSettledPage } from '../../hooks/useSettledPage';
+import { useDrawnPages } from '../../hooks/useDrawnPages';
 
 // pager-view flickers when pages are added or re-centred. So it gets a fixed run of mostly empty
 // pages, and starts afresh around any page that lies outside the run or at its edge.
-const REACH = 60;
+const REACH = 20;
 
 /** Swipes through the pages `min` to `max`. `renderPage(index)` draws one. */
 export default function Pager(props) {
@@ -19,8 +20,8 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
   const last = Math.min(max, centre + REACH);
   const pager = useRef(null);
   const shown = useRef(centre);
-  const [wasSwiped, setWasSwiped] = useState(false);
-  const settled = useSettledPage(index) ?? (wasSwiped ? index : null);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const { drawn } = useDrawnPages({ index, min, max }, isSwiping);
 
   useEffect(() => {
     if (shown.current === index) return;
@@ -33,12 +34,13 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
     // Android also reports the first page as it mounts, and every page that code selects.
     if (selected === shown.current) return;
     shown.current = selected;
+    setIsSwiping(false);
     onIndexChange(selected);
   }
 
-  const isFilled = (page) =>
-    page === index ||
-    (settled !== null && Math.abs(page - settled) <= 2 && Math.abs(page - index) <= 2);
+  function handleScrollState({ nativeEvent: { pageScrollState } }) {
+    if (pageScrollState !== 'settling') setIsSwiping(pageScrollState === 'dragging');
+  }
 
   return (
     <PagerView
@@ -46,12 +48,12 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
       style={{ flex: 1 }}
       initialPage={centre - first}
       offscreenPageLimit={1}
-      onPageScrollStateChanged={() => setWasSwiped(true)}
+      onPageScrollStateChanged={handleScrollState}
       onPageSelected={handlePageSelected}
     >
       {Array.from({ length: last - first + 1 }, (_, offset) => first + offset).map((page) => (
         <View key={page} collapsable={false} aria-hidden={page !== index}>
-          {isFilled(page) && renderPage(page)}
+          {drawn.includes(page) && renderPage(page)}
         </View>
       ))}
     </PagerView>

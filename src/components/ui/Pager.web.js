@@ -1,9 +1,10 @@
+/** @jsxImportSource react */
 import { useLayoutEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDrawnPages } from '../../hooks/useDrawnPages';
 import { useAppWidth } from '../../hooks/useLayout';
-import { useSettledPage } from '../../hooks/useSettledPage';
 import { clamp } from '../../utils/clamp';
 
 const SWIPE_START = 16;
@@ -21,10 +22,17 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
   const width = useAppWidth();
   const slideMs = useReducedMotion() ? 0 : SLIDE_MS;
   const [shift] = useState(() => new Animated.Value(0));
-  const [isSwiping, setIsSwiping] = useState(false);
-  const settled = useSettledPage(index);
+  const [coming, setComing] = useState(null);
+  const { drawn, settled } = useDrawnPages({ index, min, max }, coming !== null);
+  // Putting a page away restyles all of it, so the one that was left waits until the turn is over.
+  const isAway = (page) => ![index, coming, settled].includes(page);
 
   useLayoutEffect(() => shift.setValue(0), [index, shift]);
+
+  function handleMove({ translationX }) {
+    setComing(index - Math.sign(translationX));
+    shift.setValue(translationX);
+  }
 
   function handleRelease({ translationX, velocityX }) {
     swallowClick();
@@ -34,37 +42,32 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
     const next = clamp(index + step, min, max);
     const toValue = (index - next) * width;
     Animated.timing(shift, { toValue, duration: slideMs, useNativeDriver: false }).start(() => {
-      setIsSwiping(false);
+      setComing(null);
       if (next !== index) onIndexChange(next);
     });
   }
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
+    .maxPointers(1)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
-    .onStart(() => setIsSwiping(true))
-    .onUpdate(({ translationX }) => shift.setValue(translationX))
+    .onUpdate(handleMove)
     .onEnd(handleRelease);
-
-  const isFilled = (page) =>
-    page >= min &&
-    page <= max &&
-    (page === index || isSwiping || (settled !== null && Math.abs(page - settled) <= 1));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View style={styles.window}>
         <Animated.View style={{ flex: 1, transform: [{ translateX: shift }] }}>
-          {[index - 1, index, index + 1].filter(isFilled).map((page) => (
+          {drawn.map((page) => (
             <View
               key={page}
               aria-hidden={page !== index}
-              inert={page !== index}
+              inert={isAway(page)}
               style={[
                 styles.page,
-                { left: `${(page - index) * 100}%` },
-                page !== index && !isSwiping && styles.waiting,
+                { transform: [{ translateX: (page - index) * width }] },
+                isAway(page) && styles.away,
               ]}
             >
               {renderPage(page)}
@@ -79,5 +82,5 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
   page: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
-  waiting: { visibility: 'hidden' },
+  away: { visibility: 'hidden' },
 });

@@ -1,5 +1,17 @@
+import { useDeferredValue } from 'react';
 import { useOccurrences } from '../../../hooks/queries/events';
-import { dayInMonth } from '../../../utils/days';
+import { addDays, dayInMonth, startOfWeek } from '../../../utils/days';
 
-export const useMonthOccurrences = (month) =>
-  useOccurrences(dayInMonth(month, 1), dayInMonth(month, 31));
+/**
+ * The occurrences of every week that touches a month. All three views draw from this one read, so
+ * most taps need no other. After a change, a page that is out of sight gets them late.
+ */
+export function useMonthOccurrences(month, weekStart, isInSight) {
+  const { data, isError, error, refetch } = useOccurrences(
+    startOfWeek(dayInMonth(month, 1), weekStart),
+    addDays(startOfWeek(dayInMonth(month, 31), weekStart), 6),
+    { withNotes: true },
+  );
+  const lateData = useDeferredValue(data);
+  return { data: isInSight ? data : lateData, isError, error, refetch };
+}

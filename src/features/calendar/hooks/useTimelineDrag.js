@@ -1,48 +1,59 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { createStore } from 'zustand/vanilla';
 import { holdScrollWhile } from '../../../services/device/dragScroll';
 import { tapHaptic } from '../../../services/device/haptics';
-import { dragShift, pickUp } from '../utils/timelineGeometry';
+import { createDrag } from '../utils/drag';
+import { dragShift } from '../utils/dragRules';
+import { yOf } from '../utils/timelineGeometry';
 
 const LONG_PRESS_MS = 350;
 
 /**
- * Long-press and drag over a whole page. `dragStore` holds `{ held, days, minutes }` for the ghost
- * alone to draw, and keeps it there until `onDrop(held, shift)` has settled.
+ * Holding, dragging and resizing on one page. `holdGesture(pickUp)` is for a grid, `handleGesture()`
+ * for the handle of a held block, and `unlessHeld(action)` for the presses that a drag overrules.
  */
-export function useTimelineDrag({ blocksByDay, geometry, onDrop }) {
-  const [dragStore] = useState(() => createStore(() => ({ held: null, days: 0, minutes: 0 })));
+export function useTimelineDrag({ days, blocksByDay, geometry, viewport, actions }) {
+  const [drag] = useState(() => createDrag(viewport));
   const isStill = useReducedMotion();
 
-  useEffect(() => holdScrollWhile(() => dragStore.getState().isFingerDown), [dragStore]);
+  useEffect(() => holdScrollWhile(drag.isFingerDown), [drag]);
+  useEffect(() => drag.liftFinger, [drag]);
+  useEffect(() => drag.putDown(), [drag, blocksByDay]);
 
-  function handleStart(point) {
-    const held = pickUp(point, blocksByDay, geometry);
-    dragStore.setState({ held, days: 0, minutes: 0, isFingerDown: Boolean(held) });
+  function handleDrop({ grip, occurrence, dayIndex, top }, shift) {
+    if (grip === 'slot') return actions.addEvent(days[dayIndex + shift.days], top + shift.minutes);
+    if (grip === 'end') return actions.resizeEvent(occurrence, shift.minutes);
+    return actions.moveEvent(occurrence, shift);
+  }
+
+  function start(held, y) {
+    drag.start(held, y, (each, way) => dragShift(each, way, days, geometry));
     if (held && !isStill) tapHaptic();
   }
 
-  function handleMove(movement) {
-    const { held } = dragStore.getState();
-    if (held) dragStore.setState(dragShift(held, movement, blocksByDay.length, geometry));
+  function startAtHandle() {
+    const { held } = drag.store.getState();
+    if (held) start({ ...held, grip: 'end', isResting: false }, yOf(held.bottom, geometry));
   }
 
-  async function handleEnd(_, isCompleted) {
-    dragStore.setState({ isFingerDown: false });
-    const { held, days, minutes } = dragStore.getState();
-    if (held && isCompleted) await onDrop(held, { days, minutes });
-    // In a browser a click follows the release, and must still find the drag under way.
-    setTimeout(() => dragStore.getState().held === held && dragStore.setState({ held: null }));
-  }
+  const pan = () =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .onUpdate((event) => drag.move(event))
+      .onEnd((_, isCompleted) => drag.end(isCompleted, handleDrop));
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart(handleStart)
-    .onUpdate(handleMove)
-    .onEnd(handleEnd);
-
-  return { gesture, dragStore };
+  return {
+    store: drag.store,
+    holdGesture: (pickUp) =>
+      pan()
+        .activateAfterLongPress(LONG_PRESS_MS)
+        .onStart((point) => start(pickUp(point), point.y)),
+    handleGesture: () => pan().minDistance(1).onStart(startAtHandle),
+    unlessHeld:
+      (action) =>
+      (...args) =>
+        drag.store.getState().held ? drag.putDown() : action(...args),
+  };
 }

@@ -12,16 +12,20 @@ import { toMonthNumber } from '../../../utils/days';
 import { pageTitle } from '../utils/pages';
 
 const NARROW_WIDTH = 375;
+// Only the week over New Year has a longer one.
+const LONG_TITLE = 14;
 
-export default function CalendarToolbar({ view, day, weekStart, onStep, onToday, onJump }) {
+export default function CalendarToolbar({ view, day, weekStart, go }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const [isJumping, setIsJumping] = useState(false);
-  const title = pageTitle(view, day, weekStart, width / fontScale < NARROW_WIDTH);
+  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const title = pageTitle(view, day, weekStart, isNarrow);
+  const longTitleSize = isNarrow ? 'text-[13px] leading-4' : 'text-lg';
 
   function handlePick(month) {
     setIsJumping(false);
-    onJump(month);
+    go.toMonth(month);
   }
 
   return (
@@ -29,11 +33,11 @@ export default function CalendarToolbar({ view, day, weekStart, onStep, onToday,
       <View className="flex-1 flex-row">
         <MonthTitleButton
           title={title}
-          textClassName="text-xl font-extrabold"
+          textClassName={`font-extrabold ${title.length > LONG_TITLE ? longTitleSize : 'text-xl'}`}
           onPress={() => setIsJumping(true)}
         />
       </View>
-      <Tap className="px-1" onPress={onToday}>
+      <Tap className="px-1" onPress={go.toNow}>
         <View className="rounded-full bg-accent-tint px-3 py-1.5">
           <Txt
             maxFontSizeMultiplier={DENSE_FONT_SCALE}
@@ -47,13 +51,13 @@ export default function CalendarToolbar({ view, day, weekStart, onStep, onToday,
         icon="chevron-back"
         size={22}
         label={t(`calendar.previous.${view}`)}
-        onPress={() => onStep(-1)}
+        onPress={() => go.byPages(-1)}
       />
       <IconButton
         icon="chevron-forward"
         size={22}
         label={t(`calendar.next.${view}`)}
-        onPress={() => onStep(1)}
+        onPress={() => go.byPages(1)}
       />
       {isJumping && (
         <Sheet title={t('calendar.jump')} onClose={() => setIsJumping(false)}>

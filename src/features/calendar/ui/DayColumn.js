@@ -1,112 +1,86 @@
 /** @jsxImportSource react */
-import { useRef } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { themedSheets } from '../../../hooks/useColors';
 import { t } from '../../../locales';
-import { fullDate } from '../../../services/wording';
 import { occurrenceKey } from '../../../services/occurrences/find';
-import { blockFrame, slotAt } from '../utils/timelineGeometry';
+import { fullDate } from '../../../services/wording';
+import { DAY_MINUTES, isDay } from '../../../utils/days';
+import { blockFrame, columnLeft, slotAt, yOf } from '../utils/timelineGeometry';
 import EventBlock from './EventBlock';
 import GridButton from './GridButton';
-import NowLine from './NowLine';
+import MoreBlock from './MoreBlock';
 
-// A "+N" block can outrun the screen, so its label repeats.
-const LABEL_MINUTES = 180;
-const labelTops = ({ top, bottom }) =>
-  Array.from(
-    { length: Math.ceil((bottom - top - 20) / LABEL_MINUTES) },
-    (_, index) => index * LABEL_MINUTES + 4,
-  );
+const ADD_ON = t('calendar.addOn');
 
+/** A day's slots, as one button, and the blocks that lie on them, or `only` those in a stretch. */
 export default function DayColumn({
   day,
-  left,
-  isToday,
+  dayIndex,
   blocks,
+  only,
   geometry,
   colorOf,
   scheme,
-  onPressSlot,
-  onPressEvent,
-  onPressMore,
+  presses,
 }) {
-  const styles = SHEETS[scheme];
-  const touchedY = useRef(undefined);
+  const { minuteHeight, dayWidth } = geometry;
 
   // A screen reader or a keyboard presses no place, and gets the editor's usual time.
-  function handlePressSlot() {
-    onPressSlot(
-      day,
-      touchedY.current === undefined ? undefined : slotAt(touchedY.current, geometry),
-    );
-    touchedY.current = undefined;
+  function handlePressSlots(event) {
+    const { locationY, offsetY, detail: clickCount } = event?.nativeEvent ?? {};
+    const y = clickCount ? offsetY : locationY;
+    presses.addEvent(day, y === undefined ? undefined : slotAt(y / minuteHeight));
   }
 
-  return (
-    <View style={[styles.column, { left, width: geometry.dayWidth }]}>
-      <GridButton
-        aria-label={t('calendar.addOn', { date: fullDate(day) })}
-        style={styles.slots}
-        onPressIn={({ nativeEvent }) => {
-          touchedY.current = nativeEvent.locationY ?? nativeEvent.offsetY;
-        }}
-        onPress={handlePressSlot}
+  const renderBlock = (block) =>
+    block.hidden ? (
+      <MoreBlock
+        key={`more/${block.top}`}
+        name={t('calendar.moreEvents', { count: block.hidden.length })}
+        count={block.hidden.length}
+        frame={blockFrame(block, dayIndex, geometry)}
+        scheme={scheme}
+        onPress={() => presses.showMore({ day, occurrences: block.hidden })}
       />
-      {blocks.map(({ occurrence, hidden, ...block }) =>
-        hidden ? (
-          <GridButton
-            key={`more/${block.top}`}
-            aria-label={t('calendar.moreEvents', { count: hidden.length })}
-            style={[styles.more, blockFrame(block, geometry)]}
-            onPress={() => onPressMore({ day, occurrences: hidden })}
-          >
-            {labelTops(block).map((top) => (
-              <Text
-                key={top}
-                allowFontScaling={false}
-                style={[styles.moreText, { top: top * geometry.minuteHeight }]}
-              >
-                +{hidden.length}
-              </Text>
-            ))}
-          </GridButton>
-        ) : (
-          <EventBlock
-            key={occurrenceKey(occurrence)}
-            occurrence={occurrence}
-            isContinued={block.isContinued}
-            frame={blockFrame(block, geometry)}
-            color={colorOf(occurrence.event.categoryId)}
-            scale={geometry.scale}
-            scheme={scheme}
-            onPress={onPressEvent}
-          />
-        ),
+    ) : (
+      <EventBlock
+        key={occurrenceKey(block.occurrence)}
+        block={block}
+        dayIndex={dayIndex}
+        color={colorOf(block.occurrence.event.categoryId)}
+        geometry={geometry}
+        scheme={scheme}
+        onPress={presses.openEvent}
+      />
+    );
+
+  const isWanted = ({ top, bottom }) =>
+    !only || (yOf(bottom, geometry) > only.top && yOf(top, geometry) < only.top + only.height);
+
+  const frame = {
+    top: yOf(0, geometry),
+    height: DAY_MINUTES * minuteHeight,
+    left: columnLeft(dayIndex, geometry),
+    width: dayWidth,
+  };
+  return (
+    <>
+      {isDay(day) && (
+        <GridButton
+          name={`${ADD_ON} ${fullDate(day)}`}
+          style={[SHEETS[scheme].slots, frame]}
+          onPress={handlePressSlots}
+        />
       )}
-      {isToday && <NowLine minuteHeight={geometry.minuteHeight} />}
-    </View>
+      {blocks.filter(isWanted).map(renderBlock)}
+    </>
   );
 }
 
 const SHEETS = themedSheets((colors) => ({
-  column: { position: 'absolute', top: 0, bottom: 0 },
   slots: {
-    ...StyleSheet.absoluteFill,
+    position: 'absolute',
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
-  },
-  more: {
-    position: 'absolute',
-    alignItems: 'center',
-    borderRadius: 4,
-    backgroundColor: colors.accentTint,
-  },
-  moreText: {
-    position: 'absolute',
-    width: 30,
-    textAlign: 'center',
-    fontSize: 10,
-    fontWeight: '700',
-    color: colors.onAccentTint,
   },
 }));

@@ -1,86 +1,63 @@
 /** @jsxImportSource react */
-import { Text } from 'react-native';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { themedSheets } from '../../../hooks/useColors';
-import { shownTimes, spokenOccurrence } from '../../../services/wording';
+import { spokenOccurrence } from '../../../services/wording';
+import { BLOCK_SHEETS } from '../utils/blockStyles';
+import { blockText } from '../utils/blockText';
 import { colorStyles } from '../utils/colorStyles';
+import { blockFrame } from '../utils/timelineGeometry';
 import GridButton from './GridButton';
 
-const ROOMY_WIDTH = 90;
-// Narrower than this, wrapping would break every word into scraps.
-const WRAPPING_WIDTH = 34;
-
-/** A block in the timeline or a bar in the strip: a tint of its colour with a solid left edge. */
-export default function EventBlock({
-  occurrence,
-  isContinued,
-  frame,
-  color,
-  scale,
-  scheme,
-  onPress,
-}) {
-  const styles = SHEETS[scheme];
-  const { title, allDay, hasNotes, event } = occurrence;
-  const isRoomy = frame.width >= ROOMY_WIDTH * scale;
-  const lines = Math.max(1, Math.floor((frame.height - 3) / ((isRoomy ? 16 : 13) * scale)));
-  const canWrap = frame.width >= WRAPPING_WIDTH * scale;
-  const hasDetail = isRoomy && lines > 1 && !allDay;
-  // In a narrow block the mark takes the last line, or the end of the only one.
-  const markLines = hasNotes && !isRoomy && lines > 1 ? 1 : 0;
+/**
+ * A block in the timeline or a bar in the strip: a tint of its colour with a solid left edge.
+ * A block has a `dayIndex`, and a bar its `barFrame`.
+ */
+function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPress }) {
+  const { occurrence, isRaised, isContinued, continues } = block;
+  const { type, lineHeight, scale } = geometry;
+  const styles = BLOCK_SHEETS[type][scheme];
+  const tints = colorStyles(color);
+  const isBar = barFrame !== undefined;
+  const frame = barFrame ?? blockFrame(block, dayIndex, geometry);
+  const textHeight = (block.clearUntil - block.top) * geometry.minuteHeight;
+  const lineCount = isBar ? 1 : Math.max(1, Math.floor((textHeight - 1.5) / lineHeight));
+  const { title, detail } = blockText(block, frame.width, lineCount, geometry);
+  // Pinched small, a quarter of an hour is less than a line.
+  const squeezed = frame.height < lineHeight - 2 && {
+    fontSize: (frame.height - 0.5) / scale,
+    lineHeight: frame.height / scale,
+  };
   return (
     <GridButton
-      aria-label={spokenOccurrence(occurrence)}
+      name={spokenOccurrence(occurrence)}
       style={[
-        isRoomy ? styles.roomyBlock : styles.block,
-        hasNotes && !markLines && styles.beforeMark,
-        isContinued && (markLines ? styles.continuedOverMark : styles.continued),
-        colorStyles(color)[scheme],
+        styles.block,
+        tints[scheme],
+        isBar ? styles.centred : textHeight - lineCount * lineHeight >= 3 && styles.padded,
+        isRaised && (frame.height < 2 * lineHeight ? styles.ruled : styles.outlined),
+        isContinued && styles.continued,
+        continues && styles.continues,
         frame,
       ]}
       onPress={() => onPress(occurrence)}
     >
-      <Text
-        numberOfLines={canWrap ? Math.min(8, lines - Number(hasDetail) - markLines) : 1}
-        ellipsizeMode={isRoomy ? 'tail' : 'clip'}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={isRoomy ? styles.roomyTitle : canWrap ? styles.title : styles.clippedTitle}
-      >
+      <Text maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.title, tints.text, squeezed]}>
         {title}
+        {detail !== '' && <Text style={[styles.detail, tints.text, squeezed]}>{detail}</Text>}
       </Text>
-      {hasDetail && (
-        <Text numberOfLines={1} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.detail}>
-          {event.location
-            ? `${shownTimes(occurrence)} · ${event.location}`
-            : shownTimes(occurrence)}
-        </Text>
-      )}
-      {hasNotes && (
-        <Text style={isRoomy && !isContinued ? styles.roomyMark : styles.mark}>
-          <Icon name="document-text" size={isRoomy ? 13 : 10} color="mutedStrong" />
-        </Text>
+      {occurrence.hasNotes && (
+        <View style={[styles.mark, tints[scheme]]}>
+          <Icon
+            name="document-text"
+            size={type === 'roomy' ? 12 : 10}
+            color={tints.text ? 'accent' : 'mutedStrong'}
+          />
+        </View>
       )}
     </GridButton>
   );
 }
 
-const SHEETS = themedSheets((colors) => {
-  const block = { position: 'absolute', overflow: 'hidden', borderRadius: 4 };
-  const title = { fontSize: 11, lineHeight: 13, fontWeight: '500', color: colors.ink };
-  return {
-    block: { ...block, borderLeftWidth: 2, paddingLeft: 2, paddingTop: 1 },
-    roomyBlock: { ...block, borderLeftWidth: 3, paddingLeft: 6, paddingRight: 4, paddingTop: 3 },
-    beforeMark: { paddingRight: 16 },
-    // The page opens in the daytime, where only the end of last night's event is in view.
-    continued: { justifyContent: 'flex-end', paddingBottom: 3 },
-    continuedOverMark: { justifyContent: 'flex-end', paddingBottom: 13 },
-    title,
-    // Wider than its block, so that no ellipsis takes the room of the few letters that fit.
-    clippedTitle: { ...title, minWidth: 120 },
-    roomyTitle: { fontSize: 13, lineHeight: 16, fontWeight: '600', color: colors.ink },
-    detail: { fontSize: 12, lineHeight: 16, color: colors.mutedStrong },
-    mark: { position: 'absolute', right: 1, bottom: 0 },
-    roomyMark: { position: 'absolute', right: 3, top: 3 },
-  };
-});
+export default memo(EventBlock);

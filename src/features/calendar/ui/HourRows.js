@@ -1,20 +1,24 @@
 /** @jsxImportSource react */
 import { StyleSheet, Text, View } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
-import { formatMinute } from '../../../utils/days';
+import { useClock } from '../../../hooks/useClock';
+import { themedSheets } from '../../../hooks/useColors';
+import { formatHour } from '../../../services/wording';
+import { DAY_MINUTES } from '../../../utils/days';
+import { yOf } from '../utils/timelineGeometry';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => formatMinute(hour * 60));
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
-export default function HourRows({ geometry: { minuteHeight } }) {
-  const styles = SHEETS[useScheme()];
-  const height = { height: 60 * minuteHeight };
+export default function HourRows({ geometry, scheme }) {
+  const styles = SHEETS[scheme];
+  const { is24Hour } = useClock();
+  const frame = { marginTop: yOf(0, geometry), height: DAY_MINUTES * geometry.minuteHeight };
   // Each label draws its own rule, which halves the views that a page needs.
   return (
-    <View aria-hidden style={styles.rows}>
+    <View aria-hidden style={frame}>
       {HOURS.map((hour) => (
-        <Text key={hour} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.hour, height]}>
-          {hour}
+        <Text key={hour} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.hour}>
+          {formatHour(hour, is24Hour)}
         </Text>
       ))}
     </View>
@@ -22,13 +26,13 @@ export default function HourRows({ geometry: { minuteHeight } }) {
 }
 
 const SHEETS = themedSheets((colors) => ({
-  rows: { position: 'absolute', top: 0, left: 0, right: 0 },
   hour: {
-    paddingLeft: 6,
+    flex: 1,
+    paddingLeft: 4,
     paddingTop: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
-    fontSize: 11,
+    fontSize: 10,
     color: colors.muted,
   },
 }));

@@ -1,22 +1,19 @@
-import { useDeferredValue } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import WeekdayLabels from '../../../components/domain/WeekdayLabels';
 import Pager from '../../../components/ui/Pager';
-import { toMonthNumber } from '../../../utils/days';
-import DayAgenda from './DayAgenda';
+import { useSettled } from '../../../hooks/useSettled';
+import Agenda from './Agenda';
 import MonthPage from './MonthPage';
 
-// Six rows of 44, the least that a thumb needs.
-const MIN_GRID_HEIGHT = 264;
+// Six rows of 44, the least that a thumb needs, and their rules.
+const MIN_GRID_HEIGHT = 270;
 
-export default function MonthView({ paging, day, today, weekStart, onPressDay }) {
+export default function MonthView({ place, paging, today, weekStart, onPressDay }) {
   const { height, fontScale } = useWindowDimensions();
   const gridHeight = Math.max(MIN_GRID_HEIGHT * Math.min(fontScale, 1.2), height * 0.38);
-  // The grid is what a swipe waits for.
-  const agendaDay = useDeferredValue(day);
+  // The grid is what a tap or a swipe waits for.
+  const listed = useSettled(place);
   return (
     <>
-      <WeekdayLabels weekStart={weekStart} />
       <View style={{ height: gridHeight }}>
         <Pager
           {...paging}
@@ -25,14 +22,14 @@ export default function MonthView({ paging, day, today, weekStart, onPressDay })
               month={month}
               weekStart={weekStart}
               today={today}
-              selectedDay={toMonthNumber(day) === month ? day : null}
+              selectedDay={month === paging.index ? place.day : null}
               onPressDay={onPressDay}
             />
           )}
         />
       </View>
-      <View className="flex-1 border-t border-border bg-page">
-        <DayAgenda day={agendaDay} />
+      <View className="flex-1 border-t border-border">
+        {listed && <Agenda day={listed.day} focus={listed.focus} />}
       </View>
     </>
   );

@@ -1,123 +1,130 @@
 /** @jsxImportSource react */
-import { memo, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Sheet from '../../../components/ui/Sheet';
+import { memo, useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
-import { useTabBarClearance } from '../../../hooks/useLayout';
-import { shortDate } from '../../../services/wording';
-import { lastTick } from '../../../store/clockStore';
-import { DAY_MINUTES, listDays } from '../../../utils/days';
-import { minuteAt } from '../../../utils/zones';
+import { useAppWidth, useTabBarClearance } from '../../../hooks/useLayout';
+import { listDays } from '../../../utils/days';
+import { usePinch } from '../hooks/usePinch';
 import { useTimelineDrag } from '../hooks/useTimelineDrag';
-import { useTimelineGeometry } from '../hooks/useTimelineGeometry';
-import { layoutBars, layoutBlocks } from '../utils/layoutBlocks';
-import { openingMinute } from '../utils/timelineGeometry';
+import { useViewport } from '../hooks/useViewport';
+import { pickUpBlock } from '../utils/dragRules';
+import { layoutBars } from '../utils/layoutBars';
+import { layoutBlocks } from '../utils/layoutBlocks';
+import { gridHeight, measureTimeline } from '../utils/timelineGeometry';
 import AllDayStrip from './AllDayStrip';
 import DayColumn from './DayColumn';
 import DragGhost from './DragGhost';
+import EdgeMarks from './EdgeMarks';
 import HourRows from './HourRows';
-import ScheduleList from './ScheduleList';
+import LandingTime from './LandingTime';
+import MoreEventsSheet from './MoreEventsSheet';
+import NowLine from './NowLine';
+import PinnedTitles from './PinnedTitles';
+import TouchGrid from './TouchGrid';
 
-const NOTHING = [];
-
-function nowMinuteOn(days) {
-  const { now, zone, today } = lastTick();
-  return days.includes(today) ? minuteAt(now, zone) : null;
+function layoutPage(occurrences, days, geometry) {
+  const [first, last] = [days[0], days.at(-1)];
+  const own = occurrences?.filter((each) => each.lastDay >= first && each.firstDay <= last) ?? [];
+  return {
+    bars: layoutBars(own, days),
+    blocksByDay: days.map((day) => layoutBlocks(own, day, geometry)),
+  };
 }
 
-/** The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without. */
-function Timeline({ firstDay, dayCount, occurrences, colorOf, today, actions }) {
+/**
+ * The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without.
+ * Until it `isWhole`, it draws only the blocks that it opens on.
+ */
+function Timeline({
+  firstDay,
+  dayCount,
+  occurrences,
+  colorOf,
+  today,
+  hourHeight,
+  focus,
+  isWhole,
+  actions,
+}) {
   const scheme = useScheme();
   const styles = SHEETS[scheme];
   const clearance = useTabBarClearance();
-  const geometry = useTimelineGeometry(dayCount);
+  const { fontScale } = useWindowDimensions();
+  const [pinchedHeight, pinchOver] = usePinch(hourHeight, actions.keepHourHeight);
+  const geometry = measureTimeline(useAppWidth(), dayCount, fontScale, pinchedHeight);
   const days = listDays(firstDay, dayCount);
-  const blocksByDay = days.map((day) => layoutBlocks(occurrences ?? NOTHING, day, geometry));
-  const bars = layoutBars(occurrences ?? NOTHING, days);
+  const { bars, blocksByDay } = layoutPage(occurrences, days, geometry);
+  const isLoaded = occurrences !== undefined;
+  const { viewport, scrollProps, opening } = useViewport({
+    days,
+    blocksByDay,
+    isLoaded,
+    focus,
+    geometry,
+  });
+  const drag = useTimelineDrag({ days, blocksByDay, geometry, viewport, actions });
   const [more, setMore] = useState(null);
 
-  // The opening position is fixed by the first data, so that a later edit never moves the page.
-  const scroller = useRef(null);
-  const wanted = openingMinute(blocksByDay, nowMinuteOn(days));
-  const [opening, setOpening] = useState(occurrences && wanted);
-  if (opening === undefined && occurrences) setOpening(wanted);
-  const openingY = (opening ?? wanted) * geometry.minuteHeight;
-  useLayoutEffect(() => {
-    scroller.current.scrollTo({ y: openingY, animated: false });
-  }, [openingY]);
-
-  function handleDrop({ occurrence, dayIndex, top }, shift) {
-    if (occurrence) return actions.moveEvent(occurrence, shift);
-    return actions.addEvent(days[dayIndex + shift.days], top + shift.minutes);
-  }
-  const { gesture, dragStore } = useTimelineDrag({ blocksByDay, geometry, onDrop: handleDrop });
-  const unlessDragging =
-    (action) =>
-    (...args) =>
-      dragStore.getState().held || action(...args);
+  const gesture = Gesture.Race(
+    drag.holdGesture((point) => pickUpBlock(point, days, blocksByDay, geometry)),
+    pinchOver(viewport),
+  );
+  const presses = {
+    addEvent: drag.unlessHeld(actions.addEvent),
+    openEvent: drag.unlessHeld(actions.openEvent),
+    showMore: drag.unlessHeld(setMore),
+  };
+  const look = { geometry, colorOf, scheme };
 
   return (
-    <View style={styles.page}>
+    <>
       {bars.length > 0 && (
-        <AllDayStrip
-          bars={bars}
-          geometry={geometry}
+        <AllDayStrip bars={bars} days={days} drag={drag} onPress={presses.openEvent} {...look} />
+      )}
+      <View style={styles.hours}>
+        <ScrollView
+          contentContainerStyle={{ paddingBottom: clearance }}
+          showsVerticalScrollIndicator={false}
+          {...scrollProps}
+        >
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <TouchGrid style={{ height: gridHeight(geometry) }}>
+              <HourRows {...look} />
+              {days.includes(today) && <NowLine dayIndex={days.indexOf(today)} {...look} />}
+              {days.map((day, dayIndex) => (
+                <DayColumn
+                  key={day}
+                  day={day}
+                  dayIndex={dayIndex}
+                  blocks={blocksByDay[dayIndex]}
+                  only={isWhole ? null : opening}
+                  presses={presses}
+                  {...look}
+                />
+              ))}
+              <DragGhost drag={drag} geometry={geometry} />
+            </TouchGrid>
+          </GestureDetector>
+        </ScrollView>
+        <PinnedTitles blocksByDay={blocksByDay} viewport={viewport} {...look} />
+        <EdgeMarks blocksByDay={blocksByDay} viewport={viewport} {...look} />
+        <LandingTime drag={drag} days={days} />
+      </View>
+      {more && (
+        <MoreEventsSheet
+          {...more}
           colorOf={colorOf}
-          scheme={scheme}
           onPress={actions.openEvent}
+          onClose={() => setMore(null)}
         />
       )}
-      <ScrollView
-        ref={scroller}
-        style={styles.hours}
-        contentContainerStyle={{ paddingBottom: clearance }}
-        contentOffset={{ x: 0, y: openingY }}
-        showsVerticalScrollIndicator={false}
-      >
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View collapsable={false} style={{ height: DAY_MINUTES * geometry.minuteHeight }}>
-            <HourRows geometry={geometry} />
-            {days.map((day, index) => (
-              <DayColumn
-                key={day}
-                day={day}
-                left={geometry.gutter + index * geometry.dayWidth}
-                isToday={day === today}
-                blocks={blocksByDay[index]}
-                geometry={geometry}
-                colorOf={colorOf}
-                scheme={scheme}
-                onPressSlot={unlessDragging(actions.addEvent)}
-                onPressEvent={unlessDragging(actions.openEvent)}
-                onPressMore={setMore}
-              />
-            ))}
-            <DragGhost dragStore={dragStore} geometry={geometry} />
-          </View>
-        </GestureDetector>
-      </ScrollView>
-      {more && (
-        <Sheet title={shortDate(more.day)} onClose={() => setMore(null)}>
-          <ScrollView contentContainerStyle={styles.list}>
-            <ScheduleList
-              {...more}
-              onPress={(occurrence) => {
-                setMore(null);
-                actions.openEvent(occurrence);
-              }}
-            />
-          </ScrollView>
-        </Sheet>
-      )}
-    </View>
+    </>
   );
 }
 
 export default memo(Timeline);
 
 const SHEETS = themedSheets((colors) => ({
-  page: { flex: 1 },
-  hours: { borderTopWidth: 1, borderColor: colors.border },
-  list: { paddingHorizontal: 16, paddingVertical: 8 },
+  hours: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,33 +1,60 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import ReadError from '../../../components/ui/ReadError';
-import { useOccurrences } from '../../../hooks/queries/events';
 import { useEventColors } from '../../../hooks/queries/labels';
-import { addDays, listDays } from '../../../utils/days';
-import { useTimelineGeometry } from '../hooks/useTimelineGeometry';
-import DayHeadings from './DayHeadings';
+import { useSettled } from '../../../hooks/useSettled';
+import { addDays, toMonthNumber } from '../../../utils/days';
+import { weekRow } from '../../../utils/monthWeeks';
+import { useMonthOccurrences } from '../hooks/useMonthOccurrences';
+import { gutterWidth } from '../utils/timelineGeometry';
+import DayGrid from './DayGrid';
 import Timeline from './Timeline';
 
-// A swipe changes `selectedDay` on two pages, and must redraw only their headings.
-function TimelinePage({ selectedDay, ...props }) {
-  const { firstDay, dayCount, today, actions } = props;
-  const { gutter } = useTimelineGeometry(dayCount);
+/**
+ * `selectedDay` is null on a page that is out of sight. A swipe changes it on two pages, and redraws
+ * only their dates.
+ */
+function TimelinePage({
+  firstDay,
+  dayCount,
+  weekStart,
+  today,
+  selectedDay,
+  hourHeight,
+  focus,
+  actions,
+}) {
+  const { fontScale } = useWindowDimensions();
   const colorOf = useEventColors();
-  const occurrences = useOccurrences(firstDay, addDays(firstDay, dayCount - 1), {
-    withNotes: true,
-  });
+  const isInSight = selectedDay !== null;
+  const month = toMonthNumber(addDays(firstDay, Math.floor(dayCount / 2)));
+  const occurrences = useMonthOccurrences(month, weekStart, isInSight);
+  const lateHourHeight = useDeferredValue(hourHeight);
+  const [isWhole, setIsWhole] = useState(false);
+  if (useSettled(isInSight) && !isWhole) setIsWhole(true);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return (
     <>
       {dayCount > 1 && (
-        <DayHeadings
-          days={listDays(firstDay, dayCount)}
+        <DayGrid
+          weeks={[weekRow(firstDay)]}
           today={today}
           selectedDay={selectedDay}
-          indent={gutter}
-          onPress={actions.openDay}
+          style={{ paddingLeft: gutterWidth(fontScale) }}
+          onPressDay={actions.openDay}
         />
       )}
-      <Timeline occurrences={occurrences.data} colorOf={colorOf} {...props} />
+      <Timeline
+        firstDay={firstDay}
+        dayCount={dayCount}
+        occurrences={occurrences.data}
+        colorOf={colorOf}
+        today={today}
+        hourHeight={isInSight ? hourHeight : lateHourHeight}
+        focus={focus}
+        isWhole={isWhole}
+        actions={actions}
+      />
     </>
   );
 }

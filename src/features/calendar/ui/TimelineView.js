@@ -1,30 +1,29 @@
 import Pager from '../../../components/ui/Pager';
+import { keepHourHeight } from '../../../hooks/queries/hourHeight';
 import { useOpen } from '../../../hooks/useOpen';
 import { targetOf } from '../../../services/occurrences/find';
-import { fromDayNumber, listDays, startOfWeek } from '../../../utils/days';
-import { moveOccurrence } from '../../events';
+import { fromDayNumber } from '../../../utils/days';
+import { moveOccurrence, resizeOccurrence } from '../../events';
 import { firstDayOfWeekPage } from '../utils/pages';
-import DayHeadings from './DayHeadings';
 import TimelinePage from './TimelinePage';
+import WeekStrip from './WeekStrip';
 
-export default function TimelineView({ view, paging, day, today, weekStart, onPressDay }) {
+export default function TimelineView({ place, paging, today, weekStart, hourHeight, onPressDay }) {
   const open = useOpen();
+  const { view, day, focus } = place;
   const isWeek = view === 'week';
   const actions = {
     openDay: onPressDay,
     openEvent: (occurrence) => open.event(targetOf(occurrence)),
     addEvent: (onDay, minute) => open.eventEditor({ day: onDay, minute }),
     moveEvent: moveOccurrence,
+    resizeEvent: resizeOccurrence,
+    keepHourHeight,
   };
   return (
     <>
       {!isWeek && (
-        <DayHeadings
-          days={listDays(startOfWeek(day, weekStart), 7)}
-          today={today}
-          selectedDay={day}
-          onPress={onPressDay}
-        />
+        <WeekStrip day={day} today={today} weekStart={weekStart} onPressDay={onPressDay} />
       )}
       <Pager
         {...paging}
@@ -32,8 +31,11 @@ export default function TimelineView({ view, paging, day, today, weekStart, onPr
           <TimelinePage
             firstDay={isWeek ? firstDayOfWeekPage(page, weekStart) : fromDayNumber(page)}
             dayCount={isWeek ? 7 : 1}
+            weekStart={weekStart}
             today={today}
-            selectedDay={isWeek && page === paging.index ? day : null}
+            selectedDay={page === paging.index ? day : null}
+            focus={page === paging.index ? focus : null}
+            hourHeight={hourHeight}
             actions={actions}
           />
         )}

@@ -1,14 +1,42 @@
 import { StyleSheet } from 'react-native';
+import { NO_CATEGORY_COLOR, PALETTES } from '../../../constants/colors';
 
+const { light, dark } = PALETTES;
 const sheets = new Map();
 
-/** A category colour as a `dot`, and as a block in the `light` and `dark` schemes. */
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+
+// A tint is opaque, so that no line shows through a block.
+function mix(color, ground, share) {
+  const under = channels(ground);
+  const mixed = channels(color).map((value, at) => value * share + under[at] * (1 - share));
+  return `rgb(${mixed.map(Math.round).join(', ')})`;
+}
+
+function isBright(color) {
+  const [red, green, blue] = channels(color);
+  return 0.3 * red + 0.59 * green + 0.11 * blue > 175;
+}
+
+function createSheet(color) {
+  // A grey block would look cancelled.
+  const hue = color === NO_CATEGORY_COLOR ? light.accent : color;
+  const block = (ground, share) => ({
+    backgroundColor: mix(hue, ground, share),
+    borderLeftColor: hue,
+  });
+  return StyleSheet.create({
+    dot: { backgroundColor: color },
+    light: block(light.card, 0.18),
+    // Darkened yellow is olive, so a bright colour stays bright, under dark text.
+    dark: block(dark.card, isBright(hue) ? 0.9 : 0.33),
+    ...(isBright(hue) && { text: { color: light.ink } }),
+  });
+}
+
+/** A category colour as a `dot`, as a block in the `light` and `dark` schemes, and its own `text` if it needs one. */
 export function colorStyles(color) {
   // Parsing a colour again for each of a page's hundreds of dots and blocks is slow.
-  if (!sheets.has(color)) {
-    const tinted = (alpha) => ({ backgroundColor: color + alpha, borderLeftColor: color });
-    const dot = { width: 6, height: 6, borderRadius: 3, backgroundColor: color };
-    sheets.set(color, StyleSheet.create({ dot, light: tinted('2E'), dark: tinted('55') }));
-  }
+  if (!sheets.has(color)) sheets.set(color, createSheet(color));
   return sheets.get(color);
 }

@@ -4,6 +4,7 @@ import { addDays } from '../../../utils/days';
 export function summarizeDays(occurrences, from, to) {
   const summaries = new Map();
   for (const { firstDay, lastDay, event } of occurrences) {
+    if (lastDay < from || firstDay > to) continue;
     const last = lastDay < to ? lastDay : to;
     for (let day = firstDay > from ? firstDay : from; ; day = addDays(day, 1)) {
       const summary = summaries.get(day) ?? { count: 0, categoryIds: new Set() };

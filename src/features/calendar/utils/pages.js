@@ -31,8 +31,9 @@ export const pageLimits = (view, weekStart) => ({
 export const firstDayOfWeekPage = (page, weekStart) =>
   fromDayNumber(page * 7 - weekLead(weekStart));
 
-/** The day to select on turning to a page: today if it is there, or else the matching day. */
+/** The day to select on turning to a page: `day` or today if it is there, or else the one like `day`. */
 export function dayOnPage(view, page, { day, today, weekStart }) {
+  if (pageOf(view, day, weekStart) === page) return day;
   if (pageOf(view, today, weekStart) === page) return today;
   if (view === 'month') return clampDay(dayInMonth(page, dayOfMonth(day)));
   return clampDay(addDays(day, (page - pageOf(view, day, weekStart)) * (view === 'week' ? 7 : 1)));
@@ -43,6 +44,9 @@ export function pageTitle(view, day, weekStart, isNarrow) {
   const last = addDays(first, 6);
   if (view !== 'week' || toMonthNumber(first) === toMonthNumber(last)) {
     return formatDay(day, isNarrow ? 'MMM YYYY' : 'MMMM YYYY');
+  }
+  if (first.slice(0, 4) !== last.slice(0, 4)) {
+    return `${formatDay(first, 'MMM YYYY')} – ${formatDay(last, 'MMM YYYY')}`;
   }
   return `${formatDay(first, 'MMM')} – ${formatDay(last, isNarrow ? 'MMM' : 'MMM YYYY')}`;
 }

@@ -2,81 +2,60 @@ import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { clamp } from '../../../utils/clamp';
 import { DAY_MINUTES } from '../../../utils/days';
 
-const HOUR_HEIGHT = 60;
-const GUTTER_WIDTH = 42;
-const DRAG_STEP_MINUTES = 15;
+/** A shorter event is drawn this long, so that it can be read and tapped. */
+export const MIN_BLOCK_MINUTES = 15;
+
+/** A slot is an empty half hour of the timeline. */
 const SLOT_MINUTES = 30;
 
+// A block's text in the day view, in a week, and in a week on a small phone. `inset` is what its
+// left edge and padding take from the text, and `em` is the width that `fitText` reckons with.
+export const TYPES = {
+  roomy: { fontSize: 13, lineHeight: 14.5, inset: 11, em: 13.6 },
+  narrow: { fontSize: 11, lineHeight: 13, inset: 3, em: 10.8 },
+  tiny: { fontSize: 10, lineHeight: 12, inset: 3, em: 9.4 },
+};
+
+const textScale = (fontScale) => clamp(fontScale, 1, DENSE_FONT_SCALE);
+
+export const gutterWidth = (fontScale) => Math.round(38 * textScale(fontScale));
+
 /** Sizes for a timeline of `dayCount` columns. Hours grow with the system's text size. */
-export function measureTimeline(width, dayCount, fontScale) {
-  const scale = clamp(fontScale, 1, DENSE_FONT_SCALE);
-  const gutter = GUTTER_WIDTH * scale;
+export function measureTimeline(width, dayCount, fontScale, hourHeight) {
+  const scale = textScale(fontScale);
+  const gutter = gutterWidth(fontScale);
   const dayWidth = (width - gutter) / dayCount;
+  const isDay = dayCount === 1;
+  const weekType = dayWidth < 46 * scale ? 'tiny' : 'narrow';
+  const type = isDay ? 'roomy' : weekType;
   return {
     scale,
     gutter,
     dayWidth,
-    minuteHeight: (HOUR_HEIGHT * scale) / 60,
-    // A 5-minute event is drawn this long, so that it can be read and tapped.
-    minMinutes: 30,
-    maxColumns: Math.max(2, Math.floor(dayWidth / (dayCount === 1 ? 64 * scale : 16))),
+    type,
+    minuteHeight: (hourHeight * scale) / 60,
+    lineHeight: TYPES[type].lineHeight * scale,
+    // How far a block is set in from the one that it lies over.
+    indent: isDay ? 14 : 3,
+    minLaneWidth: (isDay ? 96 : 22) * scale,
+    moreWidth: isDay ? 44 : 16,
   };
 }
 
-/** A block's place within its day's column. */
-export function blockFrame({ top, bottom, column, columns }, { dayWidth, minuteHeight }) {
-  const width = (dayWidth - 2) / columns;
-  return {
-    top: top * minuteHeight + 1,
-    height: (bottom - top) * minuteHeight - 2,
-    left: 1 + column * width,
-    width: width - 1,
-  };
-}
+// The hours have a margin at both ends, for the short blocks that reach past midnight.
+export const yOf = (minute, { minuteHeight }) => (minute + MIN_BLOCK_MINUTES) * minuteHeight;
+export const minuteOf = (y, { minuteHeight }) => y / minuteHeight - MIN_BLOCK_MINUTES;
+export const gridHeight = (geometry) => yOf(DAY_MINUTES + MIN_BLOCK_MINUTES, geometry);
 
-export const slotAt = (y, { minuteHeight }) =>
-  clamp(Math.floor(y / minuteHeight / SLOT_MINUTES) * SLOT_MINUTES, 0, DAY_MINUTES - SLOT_MINUTES);
+export const columnLeft = (dayIndex, { gutter, dayWidth }) => gutter + dayIndex * dayWidth;
 
-/** What a long press at a point picks up: the occurrence there, or else an hour for a new event. */
-export function pickUp({ x, y }, blocksByDay, geometry) {
-  const { gutter, dayWidth } = geometry;
-  const dayIndex = clamp(Math.floor((x - gutter) / dayWidth), 0, blocksByDay.length - 1);
-  const inDay = x - gutter - dayIndex * dayWidth;
-  const block = blocksByDay[dayIndex].find((each) => {
-    const { top, height, left, width } = blockFrame(each, geometry);
-    return y >= top - 1 && y <= top + height + 1 && inDay >= left - 1 && inDay <= left + width + 1;
-  });
-  if (block?.hidden) return null;
-  const top = block?.top ?? slotAt(y, geometry);
-  return { bottom: top + 60, ...block, top, dayIndex };
-}
+export const blockFrame = ({ top, bottom, left, width }, dayIndex, geometry) => ({
+  top: yOf(top, geometry),
+  height: (bottom - top) * geometry.minuteHeight - 1,
+  left: columnLeft(dayIndex, geometry) + 1 + left,
+  width: width - 1,
+});
 
-/** How far a drag has moved what it holds, in days and 15-minute steps, kept inside the page. */
-export function dragShift(
-  { dayIndex, top, bottom, isContinued },
-  { translationX, translationY },
-  dayCount,
-  geometry,
-) {
-  const steps = (minutes, round) => round(minutes / DRAG_STEP_MINUTES) * DRAG_STEP_MINUTES;
-  // The part after midnight of an overnight event may move up until little of it is left.
-  const earliest = steps(isContinued ? DRAG_STEP_MINUTES - bottom : -top, Math.ceil);
-  return {
-    days: clamp(Math.round(translationX / geometry.dayWidth), -dayIndex, dayCount - 1 - dayIndex),
-    minutes: clamp(
-      steps(translationY / geometry.minuteHeight, Math.round),
-      earliest,
-      steps(DAY_MINUTES - 1 - top, Math.floor),
-    ),
-  };
-}
-
-/** Where the timeline opens: a little above now, or else above the first event. */
-export function openingMinute(blocksByDay, nowMinute) {
-  if (nowMinute !== null) return Math.max(0, nowMinute - 120);
-  const starts = blocksByDay
-    .flat()
-    .filter((block) => !block.isContinued)
-    .map((block) => block.top);
-  return Math.max(0, (starts.length > 0 ? Math.min(...starts) : 8 * 60) - 30);
-}
+/** The start of the slot that holds a minute. */
+export const slotAt = (minute) =>
+  clamp(Math.floor(minute / SLOT_MINUTES) * SLOT_MINUTES, 0, DAY_MINUTES - SLOT_MINUTES);

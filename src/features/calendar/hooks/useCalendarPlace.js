@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useClock } from '../../../hooks/useClock';
+import { SETTLE_MS } from '../../../hooks/useSettled';
+import { lastTick } from '../../../store/clockStore';
+import { clamp } from '../../../utils/clamp';
+import { isDay } from '../../../utils/days';
+import { minuteAt } from '../../../utils/zones';
+import { VIEWS, dayOnPage, pageLimits, pageOf } from '../utils/pages';
+
+// Paging is measured from `chosenDay`, so the 31st comes back after a shorter month. A `focus` is
+// a new object each time that a minute of the day is to be brought into view.
+const placeAt = (view, day, minute) => ({
+  view,
+  day,
+  chosenDay: day,
+  focus: Number.isInteger(minute) ? { minute } : null,
+});
+
+const placeOf = ({ view, day, minute } = {}, shownView, today) =>
+  placeAt(VIEWS.includes(view) ? view : shownView, isDay(day) ? day : today, Number(minute));
+
+const addressOf = ({ view, day, minute } = {}) => [view, day, minute].join('/');
+
+function movesOf(setPlace, today, weekStart) {
+  function turned({ view, chosenDay }, kind, page) {
+    const { min, max } = pageLimits(kind, weekStart);
+    const day = dayOnPage(kind, clamp(page, min, max), { day: chosenDay, today, weekStart });
+    return { ...placeAt(view, day), chosenDay: kind === view ? chosenDay : day };
+  }
+  return {
+    toView: (view) => setPlace(({ day }) => placeAt(view, day)),
+    toDay: (day) => setPlace(placeAt('day', day)),
+    toMonth: (month) => setPlace((place) => turned(place, 'month', month)),
+    toPage: (page) => setPlace((place) => turned(place, place.view, page)),
+    byPages: (step) =>
+      setPlace((place) =>
+        turned(place, place.view, pageOf(place.view, place.day, weekStart) + step),
+      ),
+    toNow() {
+      const { now, zone } = lastTick();
+      setPlace(({ view }) => placeAt(view, today, minuteAt(now, zone)));
+    },
+  };
+}
+
+/**
+ * `[place, go]`: the `{ view, day, focus }` that the calendar shows, and the ways to change it. The
+ * place follows the route's params, and they follow it a moment later, since setting them redraws
+ * every navigator.
+ */
+export function useCalendarPlace(navigation, params, weekStart) {
+  const { today } = useClock();
+  const [place, setPlace] = useState(() => placeOf(params, 'month', today));
+  const [seen, setSeen] = useState({ params, today });
+  const [knownAddress, setKnownAddress] = useState(addressOf(params));
+
+  if (params !== seen.params || today !== seen.today) {
+    setSeen({ params, today });
+    if (params !== seen.params && addressOf(params) !== knownAddress) {
+      setKnownAddress(addressOf(params));
+      setPlace(placeOf(params, place.view, today));
+    } else if (today !== seen.today && place.day === seen.today) {
+      setPlace(placeAt(place.view, today));
+    }
+  }
+
+  const { view, day } = place;
+  const isInAddress =
+    params?.view === view && (params.day ?? today) === day && params.minute === undefined;
+  useEffect(() => {
+    if (isInAddress) return undefined;
+    const timer = setTimeout(() => {
+      setKnownAddress(addressOf({ view, day }));
+      navigation.setParams({ view, day, minute: undefined });
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isInAddress, view, day, navigation]);
+
+  return [place, movesOf(setPlace, today, weekStart)];
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { HOUR_HEIGHT } from '../../../constants/layout';
+import { clamp } from '../../../utils/clamp';
+
+// Each step lays the page out again.
+const HEIGHT_STEP = 4;
+
+/**
+ * The height of an hour under a pinch, and `pinchOver(viewport)` for the gesture. The other pages
+ * hear of it through `onPinched` when the fingers lift.
+ */
+export function usePinch(keptHeight, onPinched) {
+  const [pinch, setPinch] = useState(null);
+  // A pinch's height stands until the kept one has caught up, or another page has changed it.
+  if (pinch && pinch.from !== keptHeight) setPinch(null);
+
+  const heightAt = ({ scale }) =>
+    clamp(
+      Math.round((keptHeight * scale) / HEIGHT_STEP) * HEIGHT_STEP,
+      HOUR_HEIGHT.min,
+      HOUR_HEIGHT.max,
+    );
+
+  const pinchOver = (viewport) =>
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onStart(({ focalY }) => viewport.holdStill(focalY - viewport.store.getState().y))
+      .onUpdate((event) => setPinch({ from: keptHeight, height: heightAt(event) }))
+      .onEnd((event) => {
+        setPinch({ from: keptHeight, height: heightAt(event) });
+        onPinched(heightAt(event));
+      });
+
+  return [pinch?.height ?? keptHeight, pinchOver];
+}

@@ -1,0 +1,24 @@
+import { startTransition, useEffect, useState } from 'react';
+import { whenReadsEnd } from './queries/client';
+
+/** Long enough for what a tap changed to reach the screen. */
+export const SETTLE_MS = 50;
+
+/**
+ * `value` once what the user is waiting for has been read and drawn. Until then it is the value
+ * before, which at first is null.
+ */
+export function useSettled(value) {
+  const [settled, setSettled] = useState(null);
+  useEffect(() => {
+    let stopWaiting;
+    const timer = setTimeout(() => {
+      stopWaiting = whenReadsEnd(() => startTransition(() => setSettled(value)));
+    }, SETTLE_MS);
+    return () => {
+      clearTimeout(timer);
+      stopWaiting?.();
+    };
+  }, [value]);
+  return settled;
+}

@@ -5,8 +5,8 @@ const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) => {
   const letter = String.fromCharCode(code);
   if (" ijlI.,:;'!|".includes(letter)) return 0.27;
   if ('frt-/()'.includes(letter)) return 0.37;
-  if ('mwMW@%'.includes(letter)) return 0.87;
-  return /[A-Z&]/.test(letter) ? 0.68 : 0.57;
+  if ('mMW@%'.includes(letter)) return 0.87;
+  return /[A-Zw&]/.test(letter) ? 0.7 : 0.57;
 });
 
 const letterWidth = (code) => ASCII_WIDTHS[code] ?? (code < 0x2000 ? 0.62 : 1);

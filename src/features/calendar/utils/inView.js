@@ -44,14 +44,15 @@ export function findOutOfView(blocksByDay, top, bottom, geometry) {
 
 /**
  * For one day, the titles of the blocks that have lost theirs over the screen's top at `y`:
- * `{ occurrence, title, detail, frame }`. Titles that would cover each other stand one under another.
+ * `{ occurrence, title, detail, frame }`. A "+N" has no occurrence. Titles that would cover
+ * each other stand one under another.
  */
 export function pinTitles(blocks, dayIndex, y, geometry) {
   const { lineHeight, type } = geometry;
   const maxLines = type === 'roomy' ? 1 : 3;
   const pinned = [];
   for (const block of blocks) {
-    if (block.hidden || yOf(block.top, geometry) > y - 3) continue;
+    if (yOf(block.top, geometry) > y - 3) continue;
     const { top: blockTop, height, left, width } = blockFrame(block, dayIndex, geometry);
     const over = pinned.filter(
       ({ frame }) => frame.left < left + width && left < frame.left + frame.width,
@@ -59,7 +60,9 @@ export function pinTitles(blocks, dayIndex, y, geometry) {
     const top = Math.max(0, ...over.map(({ frame }) => frame.top + frame.height));
     const room = Math.min(maxLines, Math.floor((blockTop + height - y - top) / lineHeight));
     if (room < 1) continue;
-    const { title, detail } = blockText(block, width, room, geometry);
+    const { title, detail } = block.hidden
+      ? { title: `+${block.hidden.length}`, detail: '' }
+      : blockText(block, width, room, geometry);
     const frame = {
       top,
       left,

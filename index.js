@@ -1,6 +1,11 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
+import { prefetchLabels } from './src/hooks/queries/labels';
+import { prefetchPreferences } from './src/hooks/queries/settings';
 import { listenToReminders } from './src/services/reminders';
 
+// First, so that the database opens while the first screen's code is loading.
+prefetchPreferences();
+prefetchLabels('event');
 listenToReminders();
 registerRootComponent(App);

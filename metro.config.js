@@ -3,6 +3,11 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so start-up pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // expo-sqlite ships its web engine as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

@@ -2,7 +2,7 @@ import '../global.css';
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import DialogHost from './components/ui/DialogHost';
 import ErrorBoundary from './components/ui/ErrorBoundary';
+import { loadIconFont } from './components/ui/Icon';
 import ProgressHost from './components/ui/ProgressHost';
 import TapShield from './components/ui/TapShield';
 import ToastHost from './components/ui/ToastHost';
@@ -25,6 +26,7 @@ import { applyColorScheme } from './services/device/colorScheme';
 export default function App() {
   const scheme = useScheme();
   useLayoutEffect(() => applyColorScheme(scheme), [scheme]);
+  useEffect(loadIconFont, []);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

@@ -1,7 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { PALETTES } from '../constants/colors';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** One listener serves every component, where `useColorScheme` would add one for each. */
+export const useScheme = create(readScheme);
+
+Appearance.addChangeListener(() => useScheme.setState(readScheme(), true));
 
 export const useColors = () => PALETTES[useScheme()];
 

@@ -43,12 +43,17 @@ const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settin
 const renderTabBar = (props) => <FloatingTabs {...props} />;
 const idOf = ({ params }) => params?.id;
 
+// With Metro's inline requires, `getComponent` puts off loading a screen until it is opened.
 function TabScreens() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER}>
-      <Tab.Screen name="Calendar" component={CalendarTabScreen} initialParams={{ view: 'month' }} />
-      <Tab.Screen name="Notes" component={NotesTabScreen} />
-      <Tab.Screen name="Settings" component={SettingsTabScreen} />
+      <Tab.Screen
+        name="Calendar"
+        getComponent={() => CalendarTabScreen}
+        initialParams={{ view: 'month' }}
+      />
+      <Tab.Screen name="Notes" getComponent={() => NotesTabScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsTabScreen} />
     </Tab.Navigator>
   );
 }
@@ -80,14 +85,18 @@ export default function AppNavigator() {
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={TabScreens} />
-        <Stack.Screen name="Event" component={EventScreen} getId={idOf} />
-        <Stack.Screen name="EventEditor" component={EventEditorScreen} options={SLIDE_UP} />
-        <Stack.Screen name="EventSearch" component={EventSearchScreen} />
-        <Stack.Screen name="Note" component={NoteScreen} getId={idOf} />
-        <Stack.Screen name="Labels" component={LabelsScreen} />
-        <Stack.Screen name="DefaultReminder" component={DefaultReminderScreen} />
-        <Stack.Screen name="WeekStart" component={WeekStartScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Event" getComponent={() => EventScreen} getId={idOf} />
+        <Stack.Screen
+          name="EventEditor"
+          getComponent={() => EventEditorScreen}
+          options={SLIDE_UP}
+        />
+        <Stack.Screen name="EventSearch" getComponent={() => EventSearchScreen} />
+        <Stack.Screen name="Note" getComponent={() => NoteScreen} getId={idOf} />
+        <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
+        <Stack.Screen name="DefaultReminder" getComponent={() => DefaultReminderScreen} />
+        <Stack.Screen name="WeekStart" getComponent={() => WeekStartScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

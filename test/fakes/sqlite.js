@@ -9,6 +9,17 @@ import { faults } from './faults';
 let folder = null;
 let connection = null;
 let hold = null;
+const prepared = new Set();
+
+export const preparedCount = () => prepared.size;
+
+function finalize(statement) {
+  try {
+    if (prepared.delete(statement)) statement.finalize();
+  } catch {
+    // It repeats the statement's last error.
+  }
+}
 
 /** Statements that match wait, as slow ones would, until the returned function is called. */
 export function holdStatements(pattern) {
@@ -31,6 +42,7 @@ export function databasePath(name = 'calendar-notes.db') {
 
 /** As when the process dies: whatever was not committed is gone. */
 export function dropConnection() {
+  for (const statement of prepared) finalize(statement);
   if (connection?.isOpen) connection.close();
 }
 
@@ -48,22 +60,28 @@ export async function openDatabaseAsync(name) {
   // start off.
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF');
   let isRead = false;
-  const call = (method) => async (sql, params) => {
+  async function step(sql) {
     if (hold?.pattern.test(sql)) await hold.released;
     faults.step(`sql ${sql.trim().slice(0, 40)}`);
     // This reads the file, which opening does not.
     if (!isRead) db.exec('PRAGMA synchronous = OFF');
     isRead = true;
-    return db[method](
-      sql,
-      params?.map((value) => value ?? null),
-    );
-  };
+  }
+
   return {
-    getAllAsync: call('all'),
-    getFirstAsync: call('get'),
-    runAsync: call('run'),
-    execAsync: call('exec'),
-    closeAsync: async () => db.isOpen && db.close(),
+    async prepareAsync(sql) {
+      const statement = db.prepare(sql);
+      prepared.add(statement);
+      return {
+        async executeAsync(params) {
+          await step(sql);
+          const rows = statement.all(params.map((value) => value ?? null));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => finalize(statement),
+      };
+    },
+    execAsync: (sql) => step(sql).then(() => db.exec(sql)),
+    closeAsync: async () => db.isOpen && dropConnection(),
   };
 }

@@ -2,14 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { NO_CATEGORY_COLOR } from '../../constants/colors';
 import { deleteLabel, loadLabels, saveCategory, saveTag } from '../../services/labels';
 import { filterNotesBy, useNoteFilterStore } from '../../store/noteFilterStore';
-import { TOPICS, mutation } from './client';
+import { TOPICS, mutation, queryClient } from './client';
 
-export const useLabels = (kind) =>
-  useQuery({
-    queryKey: [TOPICS.labels, kind],
-    queryFn: () => loadLabels(kind),
-    gcTime: Infinity,
-  });
+const labelsOf = (kind) => ({
+  queryKey: [TOPICS.labels, kind],
+  queryFn: () => loadLabels(kind),
+  gcTime: Infinity,
+});
+
+export const prefetchLabels = (kind) => queryClient.prefetchQuery(labelsOf(kind));
+
+export const useLabels = (kind) => useQuery(labelsOf(kind));
 
 /** Returns `colorOf(categoryId)` for events. */
 export function useEventColors() {

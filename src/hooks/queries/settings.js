@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { loadSettings, saveSettings } from '../../services/settings';
-import { TOPICS, mutation } from './client';
+import { TOPICS, mutation, queryClient } from './client';
 
-export const usePreferencesQuery = () =>
-  useQuery({ queryKey: [TOPICS.settings], queryFn: loadSettings, gcTime: Infinity });
+const PREFERENCES = { queryKey: [TOPICS.settings], queryFn: loadSettings, gcTime: Infinity };
+
+export const prefetchPreferences = () => queryClient.prefetchQuery(PREFERENCES);
+
+export const usePreferencesQuery = () => useQuery(PREFERENCES);
 
 /** The app shows no screen until these are loaded. */
 export const usePreferences = () => usePreferencesQuery().data;

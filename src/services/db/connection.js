@@ -8,6 +8,7 @@ import { storageState } from '../storageState';
 import { findGeneration, generation, markAsUsed } from './generation';
 import { SCHEMA_VERSION, migrateFrom } from './migrations';
 import { isSound } from './soundness';
+import { wrapConnection } from './statements';
 
 // Overlapping transactions on one connection corrupt each other, so all access takes turns.
 const enqueue = createQueue();
@@ -16,18 +17,6 @@ let current = generation(0);
 
 /** The names of the open database's file and photo folders. */
 export const currentGeneration = () => current;
-
-// SQLite's bindings cut text at NUL, which would lose every word after it.
-const withoutNul = (params) =>
-  params.map((value) => (typeof value === 'string' ? value.replaceAll('\0', '') : value));
-
-const wrap = (connection) => ({
-  all: (sql, params = []) => connection.getAllAsync(sql, withoutNul(params)),
-  first: (sql, params = []) => connection.getFirstAsync(sql, withoutNul(params)),
-  run: (sql, params = []) => connection.runAsync(sql, withoutNul(params)),
-  exec: (sql) => connection.execAsync(sql),
-  close: () => connection.closeAsync(),
-});
 
 async function transact(db, task, ending = 'COMMIT') {
   await db.exec('BEGIN IMMEDIATE');
@@ -50,7 +39,7 @@ function reportDamage(cause) {
   return new DamageError(t('common.storage.damaged'), { detail, cause });
 }
 
-// In a browser a failed statement does not say why, so the file itself is asked.
+// Damage can show as any kind of failure, so the file itself is asked.
 async function explain(db, error) {
   if (error instanceof UserError) return error;
   return (await isSound(db).catch(() => true)) ? error : reportDamage(error);
@@ -75,7 +64,7 @@ async function migrate(db, wasUsed) {
 }
 
 async function open(wasUsed) {
-  const db = wrap(await openDatabaseAsync(current.database));
+  const db = wrapConnection(await openDatabaseAsync(current.database));
   try {
     await migrate(db, wasUsed);
     if (!wasUsed) await markAsUsed(current);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { eventRow, noteRow } from '../../../test/data/rows';
-import { databasePath } from '../../../test/fakes/sqlite';
+import { databasePath, preparedCount } from '../../../test/fakes/sqlite';
 import { restartProcess, storeRows, storedRows } from '../../../test/store';
 import { read, write } from './connection';
 import { eventTable } from './events';
@@ -29,6 +29,18 @@ test('references and field rules are enforced', async () => {
   const put = (fields) => write((db) => eventTable.put(db, [eventRow('e', '2027-01-06', fields)]));
   await expect(put({ categoryId: 'nowhere' })).rejects.toThrow('FOREIGN KEY');
   await expect(put({ title: '' })).rejects.toThrow('CHECK');
+});
+
+test('statements stay prepared up to a limit, and one that failed can run again', async () => {
+  const abs = (value) => read((db) => db.first('SELECT abs(? - 1) AS result', [value]));
+  expect(await abs(-1)).toEqual({ result: 2 });
+  const before = preparedCount();
+  expect([await abs(5), preparedCount()]).toEqual([{ result: 4 }, before]);
+  await expect(abs('-9223372036854775807')).rejects.toThrow('overflow');
+  expect(await abs(1)).toEqual({ result: 0 });
+
+  for (let index = 0; index < 150; index += 1) await read((db) => db.all(`SELECT ${index}`));
+  expect(preparedCount()).toBe(100);
 });
 
 test('text stays text, and a NUL costs no word', async () => {

@@ -22,8 +22,9 @@ function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPres
   const isBar = barFrame !== undefined;
   const frame = barFrame ?? blockFrame(block, dayIndex, geometry);
   const textHeight = (block.clearUntil - block.top) * geometry.minuteHeight;
-  const lineCount = isBar ? 1 : Math.max(1, Math.floor((textHeight - 1.5) / lineHeight));
+  const lineCount = isBar ? 1 : Math.max(1, Math.floor((textHeight - 1) / lineHeight));
   const { title, detail } = blockText(block, frame.width, lineCount, geometry);
+  const hasRoomAbove = textHeight - (title + detail).split('\n').length * lineHeight >= 4;
   // Pinched small, a quarter of an hour is less than a line.
   const squeezed = frame.height < lineHeight - 2 && {
     fontSize: (frame.height - 0.5) / scale,
@@ -35,7 +36,7 @@ function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPres
       style={[
         styles.block,
         tints[scheme],
-        isBar ? styles.centred : textHeight - lineCount * lineHeight >= 3 && styles.padded,
+        isBar ? styles.centred : hasRoomAbove && styles.padded,
         isRaised && (frame.height < 2 * lineHeight ? styles.ruled : styles.outlined),
         isContinued && styles.continued,
         continues && styles.continues,

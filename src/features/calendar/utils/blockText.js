@@ -39,7 +39,10 @@ export function blockText(block, width, lineCount, { type, scale }) {
   const isRoomy = type === 'roomy';
   const ems = (width - inset - (hasNotes && isRoomy ? NOTES_MARK_WIDTH : 0)) / (em * scale);
   const times = timesOf(block, isRoomy);
-  if (lineCount === 1) return onOneLine(title, times, ems, isRoomy);
+  // Two lines fill a half hour to its edges, so it takes one when that says everything.
+  const isBrief =
+    isRoomy && lineCount === 2 && !event.location && textWidth(`${title}  ${times[0]}`) <= ems;
+  if (lineCount === 1 || isBrief) return onOneLine(title, times, ems, isRoomy);
 
   const titleLines = fitText(title, ems, isRoomy ? lineCount - 1 : lineCount, isRoomy);
   const spare = lineCount - titleLines.length;

@@ -18,15 +18,27 @@ export default function Swap({ name, children }) {
   const [latest, setLatest] = useState({ name, turn: 0 });
   if (latest.name !== name) setLatest({ name, turn: latest.turn + 1 });
   const settledTurn = useSettled(latest.turn) ?? 0;
-  return [...new Set([settledTurn, latest.turn])].map((turn) => (
-    <View
-      key={turn}
-      aria-hidden={turn !== latest.turn}
-      style={turn === latest.turn ? styles.shown : styles.left}
-    >
-      <Held isLeft={turn !== latest.turn}>{children}</Held>
+  return (
+    <View style={styles.stack}>
+      {[...new Set([settledTurn, latest.turn])].map((turn) => {
+        const isLeft = turn !== latest.turn;
+        return (
+          <View
+            key={turn}
+            collapsable={false}
+            aria-hidden={isLeft}
+            style={isLeft ? styles.left : StyleSheet.absoluteFill}
+          >
+            <Held isLeft={isLeft}>{children}</Held>
+          </View>
+        );
+      })}
     </View>
-  ));
+  );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, left: { display: 'none' } });
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+  // With `display: 'none'` its views would be taken down at once after all.
+  left: { ...StyleSheet.absoluteFill, opacity: 0 },
+});

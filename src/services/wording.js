@@ -29,15 +29,17 @@ export const briefDate = (day) => formatDay(day, 'ddd D MMM');
 // Looked up once: a week names hundreds of blocks.
 const SPOKEN = t('events.spoken', { returnObjects: true });
 
-const spokenTimes = ({ allDay, startMinute, endMinute }) =>
-  allDay ? SPOKEN.allDay : `${formatTime(startMinute)} ${SPOKEN.to} ${formatTime(endMinute)}`;
+const spokenTimes = ({ allDay, startMinute, endMinute }, is24Hour) =>
+  allDay
+    ? SPOKEN.allDay
+    : `${formatTime(startMinute, is24Hour)} ${SPOKEN.to} ${formatTime(endMinute, is24Hour)}`;
 
 const spokenDays = ({ firstDay, lastDay }) =>
   firstDay === lastDay ? '' : `, ${briefDate(firstDay)} ${SPOKEN.to} ${briefDate(lastDay)}`;
 
 /** "Vendor sync, 13:00 to 14:00", and then its days if it has several. */
-export const spokenOccurrence = (occurrence) =>
-  `${occurrence.title}, ${spokenTimes(occurrence)}${spokenDays(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
+export const spokenOccurrence = (occurrence, is24Hour) =>
+  `${occurrence.title}, ${spokenTimes(occurrence, is24Hour)}${spokenDays(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
 
 const timeOrMidnight = (minute) => (minute === 1440 ? t('common.midnight') : formatTime(minute));
 

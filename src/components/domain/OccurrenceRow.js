@@ -24,7 +24,7 @@ export default function OccurrenceRow({
   return (
     <View style={styles.row}>
       <Tap
-        aria-label={[spokenOccurrence(occurrence), isNow && t('events.now'), suffix]
+        aria-label={[spokenOccurrence(occurrence, is24Hour), isNow && t('events.now'), suffix]
           .filter(Boolean)
           .join(', ')}
         style={styles.button}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import { dotColors, summarizeDays } from '../utils/dayDots';
-import DayCell from './DayCell';
+import DateButton from './DateButton';
 import TouchGrid from './TouchGrid';
 
 const countNames = new Map();
@@ -35,7 +35,7 @@ export default function DayGrid({
     if (!cell) return <View key={column} style={styles.gap} />;
     const summary = summaries?.get(cell.day);
     return (
-      <DayCell
+      <DateButton
         key={column}
         day={cell.day}
         name={summaries ? `${cell.name}, ${nameCount(summary?.count ?? 0)}` : cell.name}

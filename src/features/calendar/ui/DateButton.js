@@ -11,7 +11,7 @@ const MAX_DOTS = 3;
 const DOT_STEP = 9;
 
 // Its props are plain values, `colors` too, so a cell redraws only for its own day.
-function DayCell({ day, name, colors, isToday, isSelected, scheme, onPress }) {
+function DateButton({ day, name, colors, isToday, isSelected, scheme, onPress }) {
   const styles = SHEETS[scheme];
   const dots = colors ? colors.split(',') : [];
   const count = Math.min(dots.length, MAX_DOTS + 1);
@@ -36,7 +36,7 @@ function DayCell({ day, name, colors, isToday, isSelected, scheme, onPress }) {
   );
 }
 
-export default memo(DayCell);
+export default memo(DateButton);
 
 // The dots are stacked in the cell's own column and shifted into a row, which saves a view a day.
 const PLACES = StyleSheet.create(

@@ -1,1 +1,1 @@
-export { moveOccurrence } from './flows/moveOccurrence';
+export { moveOccurrence, resizeOccurrence } from './flows/moveOccurrence';

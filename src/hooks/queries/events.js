@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as events from '../../services/events';
 import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurrences/load';
 import { searchOccurrences } from '../../services/occurrences/search';
-import { refreshReminders, startReminding } from '../../services/reminders';
 import { isDay } from '../../utils/days';
 import { useClock } from '../useClock';
 import { TOPICS, mutation } from './client';
@@ -42,18 +41,10 @@ export function useEventDetail({ id, day }, topic = TOPICS.events) {
 // Notes show the title and date of their events.
 const CHANGED = [TOPICS.events, TOPICS.notes];
 
-// Reminders follow once the screens have asked for their data, and nobody waits for them.
-const afterScreens = (task) => setTimeout(task);
-
 /** Takes `{ draft }` for a new event, or `{ eventId, day, draft, scope }`. */
-export const saveEvent = mutation(async (edit) => {
-  const saved = await (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft));
-  const hasReminders = edit.draft.reminderOffsets.length > 0;
-  afterScreens(() => (hasReminders ? startReminding(saved.eventId) : refreshReminders()));
-  return saved;
-}, CHANGED);
+export const saveEvent = mutation(
+  (edit) => (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft)),
+  CHANGED,
+);
 
-export const removeEvent = mutation(async (target) => {
-  await events.deleteEvent(target);
-  afterScreens(() => refreshReminders());
-}, CHANGED);
+export const removeEvent = mutation(events.deleteEvent, CHANGED);

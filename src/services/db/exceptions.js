@@ -12,8 +12,3 @@ export const exceptionTable = defineTable('event_exceptions', {
 
 export const listExceptions = (db, eventId) =>
   exceptionTable.list(db, 'WHERE event_id = ?', [eventId]);
-
-export async function replaceExceptions(db, eventId, exceptions) {
-  await db.run('DELETE FROM event_exceptions WHERE event_id = ?', [eventId]);
-  await exceptionTable.put(db, exceptions);
-}

@@ -9,6 +9,8 @@ import { DAY_MS, MINUTE_MS, addDays, daysBetween } from '../../utils/days';
 import { isLongerThan } from '../../utils/text';
 import {
   dayAt,
+  dayOfWall,
+  minuteOfWall,
   instantToIso,
   instantToWall,
   minuteAt,
@@ -17,8 +19,19 @@ import {
   wallToInstant,
   wallToIso,
 } from '../../utils/zones';
+import {
+  describeProblem,
+  firstRuleDay,
+  isSamePattern,
+  isSameRule,
+  ruleOf,
+  ruleProblem,
+  shiftRule,
+} from '../occurrences/rule';
+import { firstDayOf } from '../occurrences/series';
 
 // A draft is what the editor shows. Its days and minutes are on the clock of its `timeZone`.
+// `stored` is the `{ rule, firstDay }` of the series that it was opened from, or null.
 
 const NEW_EVENT_MS = 60 * MINUTE_MS;
 const ALL_DAY_FALLBACK = { startMinute: 9 * 60, endMinute: 10 * 60 };
@@ -39,8 +52,8 @@ export function newDraft({ day, minute, timeZone, defaultReminder }) {
     allDay: false,
     ...timesBetween(start, start + NEW_EVENT_MS, timeZone),
     timeZone,
-    recurrence: 'none',
-    recurrenceUntil: null,
+    rule: null,
+    stored: null,
     categoryId: null,
     tagIds: [],
     reminderOffsets: defaultReminder === null ? [] : [defaultReminder],
@@ -51,11 +64,13 @@ export function newDraft({ day, minute, timeZone, defaultReminder }) {
 
 export function draftOf({ occurrence, tagIds, reminderOffsets }) {
   const { event, title, allDay, start, end, firstDay, lastDay } = occurrence;
-  const { timeZone, recurrence, recurrenceUntil, categoryId, location, description } = event;
+  const { categoryId, location, description } = event;
+  const timeZone = event.ownZone ?? event.timeZone;
+  const rule = ruleOf(event);
   // The times that turning "All day" off will show.
   const usual = event.allDay
     ? ALL_DAY_FALLBACK
-    : timesBetween(Date.parse(event.start), Date.parse(event.end), timeZone);
+    : timesBetween(Date.parse(event.start), Date.parse(event.end), event.timeZone);
   return {
     title,
     allDay,
@@ -63,8 +78,8 @@ export function draftOf({ occurrence, tagIds, reminderOffsets }) {
       ? { ...usual, startDay: firstDay, endDay: lastDay }
       : timesBetween(start, end, timeZone)),
     timeZone,
-    recurrence,
-    recurrenceUntil,
+    rule,
+    stored: rule && { rule, firstDay: firstDayOf(event) },
     categoryId,
     tagIds,
     reminderOffsets,
@@ -97,33 +112,63 @@ export function storedTimes({ allDay, startDay, startMinute, timeZone }, duratio
   return { allDay, start, end: instantToIso(Date.parse(start) + duration, timeZone) };
 }
 
-/** Changes `startDay` or `startMinute`, and moves the end with it. */
+const wallsOf = ({ startDay, startMinute, endDay, endMinute }) => [
+  toWall(startDay, startMinute),
+  toWall(endDay, endMinute),
+];
+
+/** Sets the end of a timed draft, so that it lasts `duration` milliseconds. */
+export function setDuration(draft, duration) {
+  const [startWall] = wallsOf(draft);
+  const endWall = instantToWall(draftInstants(draft).start + duration, draft.timeZone);
+  // Where the clocks go back in between, the true end would read earlier than the start.
+  const wall = endWall < startWall ? startWall + duration : endWall;
+  return { ...draft, endDay: dayOfWall(wall), endMinute: minuteOfWall(wall) };
+}
+
+/** Changes `startDay` or `startMinute`. The end moves with it, and so does a rule that is being built. */
 export function moveStart(draft, change) {
   const moved = { ...draft, ...change };
-  const duration = draftDuration(draft);
-  if (draft.allDay) {
-    return { ...moved, endDay: addDays(moved.startDay, Math.max(0, duration / DAY_MS)) };
+  // What a new date means for a stored rule depends on the answer to "This event only".
+  if (!isSamePattern(draft.rule, draft.stored?.rule)) {
+    moved.rule = shiftRule(draft.rule, draft.startDay, moved.startDay);
   }
-  const end = draftInstants(moved).start + (duration > 0 ? duration : NEW_EVENT_MS);
-  return { ...moved, endDay: dayAt(end, draft.timeZone), endMinute: minuteAt(end, draft.timeZone) };
+  const duration = draftDuration(draft);
+  return draft.allDay
+    ? { ...moved, endDay: addDays(moved.startDay, Math.max(0, duration / DAY_MS)) }
+    : setDuration(moved, duration > 0 ? duration : NEW_EVENT_MS);
 }
 
 export function setAllDay(draft, allDay) {
-  // An evening that ends at midnight is one day, not two.
-  const endsAtMidnight = draft.endMinute === 0;
-  const shift = !endsAtMidnight ? 0 : allDay ? -Number(draft.endDay > draft.startDay) : 1;
-  return { ...draft, allDay, endDay: addDays(draft.endDay, shift) };
+  const { startDay, endDay, startMinute, endMinute } = draft;
+  if (allDay === draft.allDay) return draft;
+  if (!allDay) {
+    const runsIntoNextDay = endMinute === 0 || (endDay === startDay && endMinute <= startMinute);
+    return { ...draft, allDay, endDay: addDays(endDay, Number(runsIntoNextDay)) };
+  }
+  // A timed end is exclusive, so midnight belongs to the day before.
+  const lastDay = addDays(endDay, -Number(endMinute === 0));
+  return { ...draft, allDay, endDay: draftDuration(draft) < DAY_MS ? startDay : lastDay };
 }
 
 const comparable = (value) =>
   Array.isArray(value) ? JSON.stringify([...value].sort()) : (value?.trim?.() ?? value);
 
+export const isSameValue = (a, b) => comparable(a) === comparable(b);
+
+export const TIME_FIELDS = ['allDay', 'startDay', 'startMinute', 'endDay', 'endMinute', 'timeZone'];
+
 export function changedFields(before, after) {
-  const hidden = before.allDay && after.allDay ? ['startMinute', 'endMinute'] : [];
+  const hidden = before.allDay && after.allDay ? ['startMinute', 'endMinute', 'timeZone'] : [];
+  const isSame = (field) =>
+    (field === 'rule' ? isSameRule : isSameValue)(before[field], after[field]);
   return Object.keys(after).filter(
-    (field) => !hidden.includes(field) && comparable(before[field]) !== comparable(after[field]),
+    (field) => field !== 'stored' && !hidden.includes(field) && !isSame(field),
   );
 }
+
+export const isRetimed = (before, after) =>
+  changedFields(before, after).some((field) => TIME_FIELDS.includes(field));
 
 const TEXT_LIMITS = {
   title: MAX_TITLE_LENGTH,
@@ -131,20 +176,32 @@ const TEXT_LIMITS = {
   description: MAX_TEXT_LENGTH,
 };
 
-/** A message for each invalid field. `firstDay` is where the series starts, if not on this date. */
-export function validateDraft(draft, firstDay = draft.startDay) {
+function findEndError(draft, initial) {
+  const [startWall, endWall] = wallsOf(draft);
+  if (draft.endDay > LAST_DAY) return 'range';
+  if (draft.allDay) return draft.endDay < draft.startDay && 'endDay';
+  // One date of a series can come to read backwards on the night that the clocks go back.
+  const readsBackwards = endWall < startWall && (!initial || isRetimed(initial, draft));
+  return (readsBackwards || draftDuration(draft) <= 0) && 'end';
+}
+
+function findRuleProblem({ rule, stored, startDay }) {
+  if (!rule || isSameRule(rule, stored?.rule)) return null;
+  // A series may end before the date that is open, so long as it does not end before it starts.
+  if (stored && stored.firstDay < startDay) return ruleProblem(rule, stored.firstDay);
+  return ruleProblem(rule, startDay) ?? ruleProblem(rule, firstRuleDay(rule, startDay));
+}
+
+/** A message for each invalid field, under its name or `end`. `initial` is the draft as it opened. */
+export function validateDraft(draft, initial) {
   const errors = {};
   for (const [field, limit] of Object.entries(TEXT_LIMITS)) {
     if (isLongerThan(draft[field].trim(), limit)) errors[field] = t('common.tooLong', { limit });
   }
   if (!draft.title.replaceAll('\0', '').trim()) errors.title = t('events.errors.title');
-
-  if (draft.endDay > LAST_DAY) errors.end = t('events.errors.range');
-  else if (draft.allDay && draft.endDay < draft.startDay) errors.end = t('events.errors.endDay');
-  else if (!draft.allDay && draftDuration(draft) <= 0) errors.end = t('events.errors.end');
-
-  if (draft.recurrence !== 'none' && draft.recurrenceUntil && draft.recurrenceUntil < firstDay) {
-    errors.recurrenceUntil = t('events.errors.until');
-  }
+  const endError = findEndError(draft, initial);
+  if (endError) errors.end = t(`events.errors.${endError}`);
+  const problem = findRuleProblem(draft);
+  if (problem) errors.rule = describeProblem(problem);
   return errors;
 }

@@ -15,9 +15,19 @@ test.each([
   ],
   [{ endDay: '2101-01-01' }, { end: 'Dates run from 1900 to 2100' }],
   [
-    { recurrence: 'daily', recurrenceUntil: '2027-01-05' },
-    { recurrenceUntil: 'The repeat cannot end before the event starts' },
+    { rule: { kind: 'daily', until: '2027-01-05' } },
+    { rule: 'The repeat cannot end before the event starts' },
   ],
+  [
+    { rule: { kind: 'weekly', byDay: ['FR'], until: '2027-01-07' } },
+    { rule: 'The repeat cannot end before the event starts' },
+  ],
+  [
+    { rule: { kind: 'yearly', byMonth: [2], byMonthDay: [30] } },
+    { rule: 'This repeat never comes. Choose other days.' },
+  ],
+  [{ rule: { kind: 'daily', interval: 0 } }, { rule: 'Repeat every 1 to 999' }],
+  [{ rule: { kind: 'daily', count: NaN } }, { rule: 'Repeat 1 to 99,999 times' }],
 ])('validation, case %#', (fields, errors) => {
   expect(validateDraft(draftAt('2027-01-06T14:00', fields))).toEqual(errors);
 });
@@ -36,4 +46,31 @@ test('an evening that ends at midnight becomes one all-day date, and comes back 
   const evening = draftAt('2027-01-06T23:00');
   expect(setAllDay(evening, true).endDay).toBe('2027-01-06');
   expect(setAllDay(setAllDay(evening, true), false)).toEqual(evening);
+});
+
+test.each([
+  ['2027-01-06T23:45', {}, '2027-01-06'],
+  ['2027-01-06T22:00', { endDay: '2027-01-07', endMinute: minuteOf('06:00') }, '2027-01-06'],
+  ['2027-01-06T08:00', { endDay: '2027-01-08' }, '2027-01-08'],
+])(
+  '"All day" from %s keeps one day for an event under 24 hours, and comes back the same',
+  (at, end, endDay) => {
+    const timed = draftAt(at, end);
+    expect(setAllDay(timed, true).endDay).toBe(endDay);
+    expect(setAllDay(setAllDay(timed, true), false)).toEqual(timed);
+  },
+);
+
+test('on the night that the clocks go back, no times that read backwards are made or accepted', () => {
+  const backwards = draftAt('2027-10-31T02:30', { endMinute: minuteOf('02:00') });
+  expect(validateDraft(backwards)).toEqual({ end: 'The end must be after the start' });
+  // A series gave it, and the user changes only its title.
+  expect(validateDraft({ ...backwards, title: 'Other' }, backwards)).toEqual({});
+  const halfHour = draftAt('2027-10-31T00:00', { endMinute: 30 });
+  expect(moveStart(halfHour, { startMinute: minuteOf('02:30') }).endMinute).toBe(minuteOf('03:00'));
+});
+
+test('a rule that is being built follows the start', () => {
+  const review = draftAt('2027-01-04T14:00', { rule: { kind: 'monthly', byDay: ['1MO'] } });
+  expect(moveStart(review, { startDay: '2027-01-12' }).rule.byDay).toEqual(['2TU']);
 });

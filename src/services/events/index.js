@@ -1,127 +1,121 @@
 import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { readClock, timestampNow } from '../clock';
-import { read, write } from '../db/connection';
+import { read } from '../db/connection';
+import { readEventRows } from '../db/eventRows';
 import { eventTable } from '../db/events';
-import { exceptionTable, listExceptions, replaceExceptions } from '../db/exceptions';
-import { linkTable, listEventLinks } from '../db/links';
-import { listReminderOffsets, setReminderOffsets } from '../db/reminders';
-import { listEventTagIds, setEventTagIds } from '../db/tags';
 import { newId } from '../device/ids';
-import { exceptionOn, findFirstOccurrence } from '../occurrences/find';
-import { readOccurrence } from '../occurrences/load';
-import { isSeries, originalDayOf, originalStartOf } from '../occurrences/series';
-import { changedFields, draftDuration, draftOf, storedTimes, validateDraft } from './draft';
-import { planEdit } from './planEdit';
+import { firstDayOf, isSeries } from '../occurrences/series';
+import { applyPlan } from './applyPlan';
+import { readDetail } from './detail';
+import { changedFields, draftOf, validateDraft } from './draft';
+import { detailsOf, scheduleOf } from './fields';
+import { listOutcomes, scopesFor } from './outcomes';
+import { meetingIdOf, toParts, toRows } from './parts';
+import { planDelete } from './planDelete';
+import { assertStorable, planEdit } from './planEdit';
 
-async function readDetail(db, target, clock) {
-  const occurrence = await readOccurrence(db, target, clock);
-  return (
-    occurrence && {
-      occurrence,
-      tagIds: await listEventTagIds(db, target.eventId),
-      reminderOffsets: await listReminderOffsets(db, target.eventId),
-    }
-  );
-}
+export { loadEventDetail } from './detail';
 
-/** `{ occurrence, tagIds, reminderOffsets }` for `{ eventId, day? }`, or null if it is gone. */
-export const loadEventDetail = (target, clock) => read((db) => readDetail(db, target, clock));
+// Each change resolves as `applyPlan` does. A save adds the `eventId` and `day` of the date to show.
 
-function assertValid(draft, firstDay) {
-  const [message] = Object.values(validateDraft(draft, firstDay));
+function assertValid(draft, initial) {
+  const [message] = Object.values(validateDraft(draft, initial));
   if (message) throw new UserError(message);
 }
 
-async function storeEvent(db, event, draft) {
-  await eventTable.put(db, [event]);
-  await setEventTagIds(db, event.id, draft.tagIds);
-  await setReminderOffsets(db, event.id, draft.reminderOffsets);
+// The meeting is looked up once, since the change may delete the event that led to it.
+function rowsAround(eventId) {
+  let meetingId;
+  return async (db) => {
+    meetingId ??= meetingIdOf((await eventTable.get(db, eventId)) ?? { id: eventId });
+    return readEventRows(db, [meetingId]);
+  };
 }
 
-/** Gives back the `{ eventId, day }` of the first occurrence. */
 export async function createEvent(draft) {
   assertValid(draft);
   const createdAt = timestampNow();
   const event = {
-    ...draft,
-    ...storedTimes(draft, draftDuration(draft)),
     id: newId(),
-    title: draft.title.trim(),
-    location: draft.location.trim(),
-    recurrenceUntil: draft.recurrence === 'none' ? null : draft.recurrenceUntil,
+    ...detailsOf(draft),
+    ...scheduleOf(draft),
     createdAt,
     updatedAt: createdAt,
   };
-  await write((db) => storeEvent(db, event, draft));
-  return { eventId: event.id, day: draft.startDay };
-}
-
-async function readPlan(db, { eventId, day, draft, scope }) {
-  const detail = await readDetail(db, { eventId, day }, readClock());
-  if (!detail) throw new UserError(t('events.gone'));
-  const before = draftOf(detail);
-  if (changedFields(before, draft).length === 0) return null;
-  // The plan checks the end date, once it knows where the series starts.
-  assertValid(draft, '');
-  const rows = {
-    event: detail.occurrence.event,
-    exceptions: await listExceptions(db, eventId),
-    links: await listEventLinks(db, eventId),
+  const part = { event, edits: [], links: [] };
+  assertStorable(part);
+  const saved = {
+    eventId: event.id,
+    day: firstDayOf(event),
+    hasReminders: draft.reminderOffsets.length > 0,
   };
-  return planEdit(rows, {
-    day: detail.occurrence.day,
-    before,
-    after: draft,
-    scope,
-    exceptionId: newId(),
+  return applyPlan({
+    readRows: rowsAround(event.id),
+    plan: () => ({ rows: toRows([part]), ...saved }),
   });
 }
 
-/** What `updateEvent` would store, as `planEdit` gives it, or null if nothing changed. */
-export const previewEdit = (edit) => read((db) => readPlan(db, edit));
+async function readOpenDate(db, target) {
+  const detail = await readDetail(db, target, readClock());
+  if (!detail) throw new UserError(t('events.gone'));
+  const { event, day } = detail.occurrence;
+  return { eventId: event.id, day, before: draftOf(detail) };
+}
 
-/** Takes `{ eventId, day, draft, scope }`, and gives back where that occurrence now is. */
-export const updateEvent = (edit) =>
-  write(async (db) => {
-    const plan = await readPlan(db, edit);
-    if (plan) {
-      await storeEvent(db, { ...plan.event, updatedAt: timestampNow() }, edit.draft);
-      await replaceExceptions(db, edit.eventId, plan.exceptions);
-      await linkTable.put(db, plan.links);
-    }
-    return { eventId: edit.eventId, day: (plan ?? edit).day };
+async function readEdit(db, { draft, scope, ...target }) {
+  const open = await readOpenDate(db, target);
+  assertValid(draft, open.before);
+  return { ...open, after: draft, scope };
+}
+
+const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);
+
+/** For `{ eventId, day, draft }`, what `listOutcomes` gives, or null if there is nothing to ask. */
+export const previewEdit = (request) =>
+  read(async (db) => {
+    const edit = await readEdit(db, request);
+    const parts = toParts(await rowsAround(edit.eventId)(db));
+    return isLone(parts) ? null : listOutcomes(parts, edit, readClock().zone);
   });
 
-/** Links to what is deleted go with it. The notes stay. */
-export const deleteEvent = ({ eventId, day, scope }) =>
-  write(async (db) => {
-    const event = await eventTable.get(db, eventId);
-    if (!event || scope === 'all' || !isSeries(event)) {
-      await eventTable.remove(db, eventId);
-      return;
-    }
-    const own = exceptionOn(event, await listExceptions(db, eventId), day);
-    await exceptionTable.put(db, [
-      {
-        id: own?.id ?? newId(),
-        eventId,
-        originalStart: originalStartOf(event, day),
-        kind: 'cancelled',
-        overrides: null,
-      },
-    ]);
-    // A series with no date left could never be seen or deleted again.
-    if (
-      !findFirstOccurrence(
-        { events: [event], exceptions: await listExceptions(db, eventId) },
-        'UTC',
-      )
-    )
-      await eventTable.remove(db, eventId);
-    for (const { id, occurrenceStart } of await listEventLinks(db, eventId)) {
-      if (occurrenceStart && originalDayOf(event, occurrenceStart) === day) {
-        await linkTable.remove(db, id);
-      }
-    }
+/** Takes `{ eventId, day, draft, scope }`, where `scope` is 'one', 'following' or 'all'. */
+export const updateEvent = (request) =>
+  applyPlan({
+    readRows: rowsAround(request.eventId),
+    async plan(rows, db) {
+      const edit = await readEdit(db, request);
+      const { eventId, day, before, after } = edit;
+      if (changedFields(before, after).length === 0) return { rows, eventId, day };
+      const plan = planEdit(toParts(rows), edit);
+      const next = toRows(plan.parts, rows);
+      const changedIds = [plan.own, ...plan.others].map(({ event }) => event.id);
+      const updatedAt = timestampNow();
+      next.events = next.events.map((event) =>
+        changedIds.includes(event.id) ? { ...event, updatedAt } : event,
+      );
+      return {
+        rows: next,
+        eventId: plan.own.event.id,
+        day: plan.day,
+        hasReminders: after.reminderOffsets.length > 0,
+      };
+    },
+  });
+
+/** The scopes in which `{ eventId, day }` can be deleted, or null if it stands alone. */
+export const previewDelete = (target) =>
+  read(async (db) => {
+    const parts = toParts(await rowsAround(target.eventId)(db));
+    return isLone(parts) ? null : scopesFor(parts, target.day);
+  });
+
+/** Takes `{ eventId, day, scope }`. */
+export const deleteEvent = ({ scope, ...target }) =>
+  applyPlan({
+    readRows: rowsAround(target.eventId),
+    async plan(rows, db) {
+      const open = scope === 'all' ? target : await readOpenDate(db, target);
+      return { rows: toRows(planDelete(toParts(rows), { ...open, scope }), rows) };
+    },
   });

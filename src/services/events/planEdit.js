@@ -1,148 +1,134 @@
 import { t } from '../../locales';
-import { addDays, daysBetween, isDay, toMonthNumber } from '../../utils/days';
+import { isDay } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
-import { exceptionOn, findFirstOccurrence, linkStartOf } from '../occurrences/find';
-import {
-  firstDayOf,
-  isSeries,
-  isSeriesDay,
-  originalDayOf,
-  originalStartOf,
-} from '../occurrences/series';
-import { changedFields, draftDuration, storedTimes } from './draft';
-import { shiftSeries, shiftSlot, slotOf } from './shiftSeries';
+import { describeProblem, isSamePattern, ruleOf, ruleProblem } from '../occurrences/rule';
+import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
+import { changedFields, isRetimed } from './draft';
+import { editOn, followEdits, overrideDate } from './exceptionStep';
+import { detailsOf, scheduleOf, timesOn, timingOfDraft } from './fields';
+import { followLinks } from './linkStep';
+import { hasDates, keepSeriesLinks } from './parts';
+import { reschedule } from './seriesStep';
+import { countFrom, splitPart } from './split';
 
-const TIME_FIELDS = ['allDay', 'startDay', 'startMinute', 'endDay', 'endMinute'];
+// An edit is `{ eventId, day, before, after, scope }`: the date that is open, its draft as it opened
+// and as it stands, and 'one', 'following' or 'all'.
 
-/** The changed fields that one occurrence cannot have to itself. */
-export const seriesWideChanges = (before, after) =>
-  changedFields(before, after).filter((field) => field !== 'title' && !TIME_FIELDS.includes(field));
+const changedDetails = ({ before, after }) => detailsOf(after, changedFields(before, after));
 
-/** Only what differs from the series is stored, so that later changes to the series show through. */
-function trimOverrides(event, day, { title, start, end }) {
-  const overrides = title && title !== event.title ? { title } : {};
-  if (!start) return overrides;
-  const slot = slotOf(event, day);
-  const usual = storedTimes({ ...slot, timeZone: event.timeZone }, slot.duration);
-  const allDay = isDay(start);
-  const isUsual =
-    allDay === event.allDay && Date.parse(start) === Date.parse(usual.start) && end === usual.end;
-  return isUsual
-    ? overrides
-    : { ...overrides, start, end, ...(allDay !== event.allDay && { allDay }) };
+export const isRescheduled = ({ before, after }) =>
+  isRetimed(before, after) || changedFields(before, after).includes('rule');
+
+const withDetails = (part, details) => ({ ...part, event: { ...part.event, ...details } });
+
+function editOneDate(part, edit) {
+  const { day, before, after } = edit;
+  const times = isRetimed(before, after) && timesOn(after.startDay, timingOfDraft(after));
+  return { part: overrideDate(part, day, { ...changedDetails(edit), ...times }), day };
 }
 
-// Nobody moves every birthday back by years: such a date is meant as the first one.
-const setsBirthDate = (before, after) =>
-  before.recurrence === 'yearly' &&
-  after.recurrence === 'yearly' &&
-  toMonthNumber(before.startDay) - toMonthNumber(after.startDay) > 12;
+// An event that does not repeat, begins to or ceases to is the form as it stands.
+function takeForm(part, edit) {
+  const event = {
+    ...part.event,
+    ...detailsOf(edit.after),
+    ...(isRescheduled(edit) && scheduleOf(edit.after)),
+  };
+  const day = firstDayOf(event);
+  const { links } = followLinks(part.links, [], (old) => (old === edit.day ? day : null));
+  const dropped = part.edits.filter(
+    ({ kind, day: old }) => kind === 'modified' && old !== edit.day,
+  ).length;
+  return { part: { event, edits: [], links }, day, dropped };
+}
 
-function assertStorable(event) {
+function editSeries(part, edit) {
+  const { day, before, after } = edit;
+  const isFirst = !splitPart(part, day).head;
+  const { event, follow, to } = reschedule(
+    { ...part.event, ...changedDetails(edit) },
+    { ...edit, isFirst },
+  );
+  const { edits, dropped } = followEdits(part, event, follow, day);
+  const { links, undated } = followLinks(part.links, edits, follow);
+  const next = { event, edits, links };
+  const ownDay = follow(day);
+  if (!ownDay) return { part: next, dropped, undated };
+
+  // The open date ends up as the form shows it, with its own times where the series cannot give them.
+  const isNewDay = to !== day || !isSamePattern(before.rule, after.rule);
+  const isFree = to === ownDay || (isSeriesDay(event, to) && !editOn(next, to));
+  const joinsSeries = isNewDay && (isFree || event.recurrence === 'yearly');
+  const startDay = joinsSeries ? ownDay : after.startDay;
+  const hasOwnTimes = editOn(part, day)?.overrides?.start || startDay !== ownDay;
+  const times = isRescheduled(edit) && hasOwnTimes && timesOn(startDay, timingOfDraft(after));
+  const shownDay = joinsSeries && event.recurrence !== 'yearly' ? to : ownDay;
+  return {
+    part: overrideDate(next, ownDay, { ...changedDetails(edit), ...times }),
+    day: shownDay,
+    dropped,
+    undated,
+  };
+}
+
+function editPart(part, edit) {
+  if (!isSeries(part.event) || !edit.after.rule) return takeForm(part, edit);
+  return edit.scope === 'one' ? editOneDate(part, edit) : editSeries(part, edit);
+}
+
+export function assertStorable(part) {
+  const { event } = part;
   const days = [firstDayOf(event), event.end.slice(0, 10), event.recurrenceUntil];
   if (days.some((day) => day && !isDay(day))) throw new UserError(t('events.errors.range'));
-  if (event.recurrenceUntil && event.recurrenceUntil < firstDayOf(event)) {
-    throw new UserError(t('events.errors.until'));
-  }
+  const problem = isSeries(event) && ruleProblem(ruleOf(event), firstDayOf(event));
+  if (problem) throw new UserError(describeProblem(problem));
+  if (!hasDates(part)) throw new UserError(t('changes.noDates'));
+}
+
+// The parts that an edit leaves `alone`, its `own`, and the `others` that its details reach.
+function divide(parts, edit) {
+  const own = parts.find(({ event }) => event.id === edit.eventId);
+  const rest = parts.filter((part) => part !== own);
+  if (edit.scope === 'one') return { alone: rest, own, others: [], edit };
+  if (edit.scope === 'all') return { alone: [], own, others: rest, edit };
+
+  const { head, tail, passed } = splitPart(own, edit.day);
+  const hasDetails = Object.keys(changedDetails(edit)).length > 0;
+  const halves = rest.map((part) => (hasDetails ? splitPart(part, edit.day) : { head: part }));
+  // The form's count is of the whole series, unless the user began a new rule.
+  const recount = (draft) =>
+    isSamePattern(draft.rule, edit.before.rule)
+      ? { ...draft, rule: countFrom(draft.rule, passed) }
+      : draft;
+  return {
+    alone: [head, ...halves.map((half) => half.head)].filter(Boolean),
+    own: tail,
+    others: halves.flatMap((half) => half.tail ?? []),
+    edit: { ...edit, before: recount(edit.before), after: recount(edit.after) },
+  };
 }
 
 /**
- * What the rows become when the occurrence of `day` is edited from the draft `before` to `after`,
- * for `scope` 'one' or 'all'. `dropped` counts the edited occurrences that would cease to exist, and
- * `undated` the notes whose date would. `day` is where the occurrence went, if it remains.
+ * What a meeting's parts become. `own` is the edited one, and `others` those that took its details.
+ * `day` is where the open date went, if it remains. `dropped` counts the edited dates that cease to
+ * exist, and `undated` the notes whose date does.
  */
-export function planEdit({ event, exceptions, links }, { day, before, after, scope, exceptionId }) {
-  const changed = changedFields(before, after);
-  const isRetimed = changed.some((field) => TIME_FIELDS.includes(field));
-  const isRetitled = changed.includes('title');
-  const isNewRule = changed.includes('recurrence');
-  const isForAll = scope === 'all' || !isSeries(event) || after.recurrence === 'none';
-  const title = after.title.trim();
-  const own = exceptionOn(event, exceptions, day);
-  const duration = draftDuration(after);
-
-  // Under a new rule the series takes the form as it stands: that is the date the user sees.
-  let slot = slotOf(event, day);
-  const isMoved = Boolean(own?.overrides?.start);
-  const takesForm = isForAll && isNewRule && isMoved;
-  const isBirthDate = isForAll && setsBirthDate(before, after);
-  if (takesForm || isBirthDate) slot = { ...after, duration };
-  else if (isForAll && isRetimed) slot = shiftSlot(slot, { before, after, isMoved });
-
-  // The other dates move by this edit alone, not by an earlier move of this one.
-  const to = takesForm ? addDays(day, daysBetween(before.startDay, after.startDay)) : slot.startDay;
-  const { shifted, follow } = shiftSeries(event, { from: day, to, isBirthDate }, slot, after);
-  const ownDay = takesForm ? slot.startDay : follow(day);
-  const keepsTimes = !isNewRule && !(isForAll && isRetimed);
-  const next = {
-    ...shifted,
-    ...(keepsTimes && { start: event.start, end: event.end }),
-    title: isForAll && (isRetitled || !isSeries(shifted)) ? title : event.title,
-    categoryId: after.categoryId,
-    location: after.location.trim(),
-    description: changed.includes('description') ? after.description : event.description,
-  };
-  assertStorable(next);
-
-  const ownOverrides = {
-    ...own?.overrides,
-    ...(isRetitled && { title }),
-    ...(isRetimed && (isMoved || !isForAll) && storedTimes(after, duration)),
-    ...(isBirthDate && { start: null }),
-  };
-  const edits = [
-    ...exceptions.filter((exception) => exception !== own),
-    {
-      id: own?.id ?? exceptionId,
-      eventId: event.id,
-      originalStart: originalStartOf(event, day),
-      kind: 'modified',
-      overrides: ownOverrides,
-    },
-  ];
-
-  function followStart(originalStart) {
-    const oldDay = originalDayOf(event, originalStart);
-    const newDay = oldDay === day ? ownDay : follow(oldDay);
-    if (oldDay !== day && newDay === ownDay) return null;
-    return newDay && isSeries(next) && isSeriesDay(next, newDay) ? newDay : null;
-  }
-
-  let dropped = 0;
-  const nextExceptions = edits.flatMap((edit) => {
-    const newDay = followStart(edit.originalStart);
-    const isModified = edit.kind === 'modified';
-    if (!newDay) {
-      const becomesTheEvent = edit === edits.at(-1) && !isSeries(next);
-      const wasEdited = isModified && Object.keys(edit.overrides ?? {}).length > 0;
-      if (wasEdited && !becomesTheEvent && (edit !== edits.at(-1) || own || !isForAll))
-        dropped += 1;
-      return [];
-    }
-    const overrides = isModified ? trimOverrides(next, newDay, edit.overrides ?? {}) : null;
-    if (isModified && Object.keys(overrides).length === 0) return [];
-    return [{ ...edit, originalStart: originalStartOf(next, newDay), overrides }];
-  });
-
-  const nextLinks = links.map((link) => {
-    // The notes of an event that begins to repeat were written for its first date.
-    const start = isSeries(event) ? link.occurrenceStart : event.start;
-    const newDay = start && followStart(start);
-    return { ...link, occurrenceStart: newDay ? linkStartOf(next, newDay) : null };
-  });
-  const undated = links.filter(
-    (link, index) => isSeries(next) && link.occurrenceStart && !nextLinks[index].occurrenceStart,
-  ).length;
-
-  if (!findFirstOccurrence({ events: [next], exceptions: nextExceptions }, 'UTC'))
-    throw new UserError(t('events.errors.noDates'));
+export function planEdit(parts, wanted) {
+  const { alone, own, others, edit } = divide(parts, wanted);
+  if ((edit.after.rule?.count ?? 1) < 1) throw new UserError(describeProblem('until'));
+  const { part, day, dropped = 0, undated = 0 } = editPart(own, edit);
+  assertStorable(part);
+  const reached = others.map((other) => withDetails(other, changedDetails(edit)));
+  const next = [...alone, part, ...reached];
   return {
-    previous: event,
-    event: next,
-    exceptions: nextExceptions,
-    links: nextLinks,
+    parts: keepSeriesLinks(
+      next,
+      next.flatMap(({ links }) => links),
+    ),
+    own: part,
+    others: reached,
+    day,
     dropped,
     undated,
-    day: isSeries(next) ? (followStart(originalStartOf(event, day)) ?? undefined) : slot.startDay,
   };
 }

@@ -1,9 +1,9 @@
 import { eventRow, linkRow, noteRow } from '../../../test/data/rows';
-import { edit, editOf, minuteOf, openDraft, shown } from '../../../test/edit';
+import { edit, editOf, minuteOf, openDraft, remove, shown } from '../../../test/edit';
 import { storeRows, storedRows } from '../../../test/store';
 import { january, overrides, ownNotes, storeSeries } from '../../../test/weeklySync';
 import { linkNote, loadEventNotes } from '../notes/links';
-import { deleteEvent, previewEdit } from '.';
+import { previewEdit } from '.';
 
 describe('"All events" from a date with its own times', () => {
   beforeEach(async () => {
@@ -29,24 +29,35 @@ describe('"All events" from a date with its own times', () => {
     expect(await overrides()).toEqual([]);
   });
 
-  test('a later end lengthens the others by as much', async () => {
+  test('choosing Tuesday gives Tuesdays', async () => {
+    await edit('sync', '2027-01-18', 'all', { startDay: '2027-01-19' });
+    expect(await january()).toEqual([
+      '2027-01-05 09:00 – 10:00 sync',
+      '2027-01-12 09:00 – 10:00 sync',
+      '2027-01-19 14:00 – 16:00 sync',
+      '2027-01-26 09:00 – 10:00 sync',
+    ]);
+    expect(await ownNotes('2027-01-12')).toEqual(['minutes']);
+  });
+
+  test("a new length becomes the others' too, at their own start", async () => {
     await edit('sync', '2027-01-18', 'all', { endMinute: minuteOf('16:15') });
     expect((await january()).slice(1, 3)).toEqual([
-      '2027-01-11 09:00 – 10:15 sync',
+      '2027-01-11 09:00 – 11:15 sync',
       '2027-01-20 14:00 – 16:15 sync',
     ]);
   });
 
   test("a new rule leaves the series' start and the other notes on their dates", async () => {
-    await edit('sync', '2027-01-18', 'all', { recurrence: 'daily' });
+    await edit('sync', '2027-01-18', 'all', { rule: 'daily' });
     expect((await january())[0]).toBe('2027-01-04 14:00 – 16:00 sync');
     expect(await ownNotes('2027-01-11')).toEqual(['minutes']);
   });
 
   test('a new rule keeps it when it lies on a cancelled date', async () => {
     await edit('sync', '2027-01-18', 'one', { startDay: '2027-01-25' });
-    await deleteEvent({ eventId: 'sync', day: '2027-01-25', scope: 'one' });
-    await edit('sync', '2027-01-18', 'all', { recurrence: 'daily' });
+    await remove('sync', '2027-01-25', 'one');
+    await edit('sync', '2027-01-18', 'all', { rule: 'daily' });
     expect(await shown('2027-01-25', '2027-01-25')).toEqual(['2027-01-25 14:00 – 16:00 sync']);
   });
 });
@@ -63,7 +74,7 @@ test('the notes of an event that begins to repeat stay on its date', async () =>
     notes: [noteRow('minutes')],
     noteEventLinks: [linkRow('minutes', 'sync')],
   });
-  await edit('sync', '2027-01-04', 'all', { recurrence: 'weekly' });
+  await edit('sync', '2027-01-04', 'all', { rule: 'weekly' });
   expect([await ownNotes('2027-01-04'), await ownNotes('2027-01-11')]).toEqual([['minutes'], []]);
 });
 
@@ -92,10 +103,10 @@ test("a birth date set from a moved date keeps this year's birthday", async () =
 
 test('a series is never left with no date', async () => {
   await storeSeries({ recurrenceUntil: '2027-01-11' });
-  await deleteEvent({ eventId: 'sync', day: '2027-01-04', scope: 'one' });
-  const shortened = await editOf('sync', '2027-01-11', 'all', { recurrenceUntil: '2027-01-05' });
+  await remove('sync', '2027-01-04', 'one');
+  const shortened = await editOf('sync', '2027-01-11', 'all', { rule: { until: '2027-01-05' } });
   await expect(previewEdit(shortened)).rejects.toThrow('No date would be left');
-  await deleteEvent({ eventId: 'sync', day: '2027-01-11', scope: 'one' });
+  await remove('sync', '2027-01-11', 'one');
   expect(await storedRows()).toMatchObject({ events: [], notes: [{ id: 'minutes' }] });
 });
 
@@ -110,4 +121,102 @@ test("another date's note is dated in the device's zone", async () => {
   await linkNote('minutes', { eventId: 'sync', day: '2027-01-11' });
   const { others } = await loadEventNotes({ eventId: 'sync', day: '2027-01-18' });
   expect(others).toMatchObject([{ day: '2027-01-12' }]);
+});
+
+const datesIn = async (from, to) => (await shown(from, to)).map((line) => line.slice(5, 10));
+
+test('moving the first date a week earlier leaves the end that the form shows', async () => {
+  await storeSeries({ recurrenceUntil: '2027-01-18' });
+  await edit('sync', '2027-01-04', 'all', { startDay: '2026-12-28' });
+  expect(await datesIn('2026-12-01', '2027-02-28')).toEqual(['12-28', '01-04', '01-11', '01-18']);
+});
+
+test('a birthday corrected across New Year keeps its year of birth', async () => {
+  await storeRows({ events: [eventRow('sync', '1961-01-02', { recurrence: 'yearly' })] });
+  await edit('sync', '2027-01-02', 'all', { startDay: '2026-12-30' });
+  expect((await storedRows()).events).toMatchObject([{ start: '1961-12-30' }]);
+});
+
+test.each([
+  ['a week and a day later', {}, '2027-01-26', ['01-05', '01-12', '01-19', '01-26'], '2027-01-12'],
+  [
+    'in a daily series',
+    { recurrence: 'daily', recurrenceUntil: '2027-01-20' },
+    '2027-01-20',
+    ['01-04', '01-05', '01-06', '01-07'],
+    '2027-01-11',
+  ],
+  [
+    'among several weekdays',
+    { recurrenceRule: { byDay: ['MO', 'FR'] } },
+    '2027-01-19',
+    ['01-05', '01-08', '01-12', '01-15'],
+    '2027-01-12',
+  ],
+])(
+  'a later date moved %s keeps the earlier dates and their notes',
+  async (_, fields, startDay, dates, noteDay) => {
+    await storeSeries(fields);
+    await edit('sync', '2027-01-18', 'all', { startDay });
+    expect((await datesIn('2027-01-01', '2027-01-31')).slice(0, 4)).toEqual(dates);
+    expect(await ownNotes(noteDay)).toEqual(['minutes']);
+  },
+);
+
+test('a new zone keeps the clock times, and a date with its own times keeps its instant', async () => {
+  await storeSeries();
+  await edit('sync', '2027-01-18', 'one', { startMinute: minuteOf('11:00') });
+  await edit('sync', '2027-01-04', 'all', { timeZone: 'America/New_York' });
+  expect((await january()).slice(1, 3)).toEqual([
+    '2027-01-11 15:00 – 16:00 sync',
+    '2027-01-18 11:00 – 12:00 sync',
+  ]);
+  expect(await ownNotes('2027-01-11')).toEqual(['minutes']);
+});
+
+describe('"This and following"', () => {
+  test('shares a count between the parts, and an old address still finds a later date', async () => {
+    await storeSeries({ recurrenceRule: { count: 4 }, recurrenceUntil: '2027-01-25' });
+    await edit('sync', '2027-01-18', 'following', { startMinute: minuteOf('11:00') });
+    expect(await shown('2027-01-01', '2027-03-01')).toEqual([
+      '2027-01-04 09:00 – 10:00 sync',
+      '2027-01-11 09:00 – 10:00 sync',
+      '2027-01-18 11:00 – 12:00 sync',
+      '2027-01-25 11:00 – 12:00 sync',
+    ]);
+    expect((await openDraft('sync', '2027-01-25')).rule.count).toBe(2);
+  });
+
+  test('a later "All events" renames every part, retimes its own, and deletes them all', async () => {
+    await storeSeries();
+    const { eventId } = await edit('sync', '2027-01-18', 'following', { startDay: '2027-01-19' });
+    await edit(eventId, '2027-01-26', 'all', { title: 'Review', startMinute: minuteOf('11:00') });
+    expect((await january()).slice(1, 3)).toEqual([
+      '2027-01-11 09:00 – 10:00 Review',
+      '2027-01-19 11:00 – 12:00 Review',
+    ]);
+    await remove(eventId, '2027-01-26', 'all');
+    expect(await january()).toEqual([]);
+  });
+
+  test("deleting a part keeps the notes for the whole series, and drops only its dates' links", async () => {
+    await storeSeries();
+    const { eventId } = await edit('sync', '2027-01-18', 'following', { title: 'Later' });
+    await linkNote('minutes', { eventId });
+    await remove(eventId, '2027-01-18', 'following');
+    expect(await datesIn('2027-01-01', '2027-03-01')).toEqual(['01-04', '01-11']);
+    expect((await storedRows()).noteEventLinks).toMatchObject([
+      { eventId: 'sync', occurrenceStart: null },
+    ]);
+  });
+
+  test.each([
+    ['2027-01-04', { title: 'Other' }, ['one', 'all']],
+    ['2027-01-11', { title: 'Other' }, ['one', 'following', 'all']],
+    ['2027-01-11', { rule: { interval: 2 } }, ['following', 'all']],
+  ])('on %s, %j is offered %j', async (day, fields, scopes) => {
+    await storeSeries();
+    const outcomes = await previewEdit(await editOf('sync', day, undefined, fields));
+    expect(outcomes.map(({ scope }) => scope)).toEqual(scopes);
+  });
 });

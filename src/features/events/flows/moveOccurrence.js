@@ -2,31 +2,45 @@ import { attempt } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
 import { loadEventDetail } from '../../../services/events';
-import { draftOf, moveStart } from '../../../services/events/draft';
+import { draftOf, moveStart, setDuration } from '../../../services/events/draft';
 import { targetOf } from '../../../services/occurrences/find';
-import { DAY_MINUTES } from '../../../utils/days';
+import { DAY_MINUTES, addDays } from '../../../utils/days';
 import { UserError } from '../../../utils/UserError';
 import { dayAt, minuteAt, toWall, wallToInstant } from '../../../utils/zones';
 import { commitEdit } from './commitEdit';
 
-async function move(occurrence, { days, minutes }) {
+async function commitDrag(occurrence, done, change) {
   const clock = readClock();
   const target = targetOf(occurrence);
   const detail = await loadEventDetail(target, clock);
   if (!detail) throw new UserError(t('events.gone'));
   // The drag is on the device's clock, and the draft on the event's.
-  const wall = toWall(occurrence.firstDay, occurrence.startMinute + days * DAY_MINUTES + minutes);
-  const start = wallToInstant(wall, clock.zone);
-  const before = draftOf(detail);
-  const { timeZone } = before;
-  const draft = moveStart(before, {
-    startDay: dayAt(start, timeZone),
-    startMinute: minuteAt(start, timeZone),
-  });
-  await commitEdit(target, before, draft);
+  const instantAt = (day, minute) => wallToInstant(toWall(day, minute), clock.zone);
+  await commitEdit({ ...target, draft: change(draftOf(detail), instantAt) }, { done });
 }
 
-/** Moves a timed occurrence by whole days and minutes, with the editor's own questions. */
-export async function moveOccurrence(occurrence, shift) {
-  if (shift.days !== 0 || shift.minutes !== 0) await attempt(move(occurrence, shift));
+/** Moves an occurrence by whole days and minutes, with the editor's own question. */
+export async function moveOccurrence(occurrence, { days, minutes }) {
+  function move(draft, instantAt) {
+    if (draft.allDay) return moveStart(draft, { startDay: addDays(draft.startDay, days) });
+    const start = instantAt(
+      occurrence.firstDay,
+      occurrence.startMinute + days * DAY_MINUTES + minutes,
+    );
+    return moveStart(draft, {
+      startDay: dayAt(start, draft.timeZone),
+      startMinute: minuteAt(start, draft.timeZone),
+    });
+  }
+  if (days !== 0 || minutes !== 0) await attempt(commitDrag(occurrence, 'moved', move));
+}
+
+/** Moves the end of a timed occurrence by `minutes`. */
+export async function resizeOccurrence(occurrence, minutes) {
+  const resize = (draft, instantAt) =>
+    setDuration(
+      draft,
+      instantAt(occurrence.lastDay, occurrence.endMinute + minutes) - occurrence.start,
+    );
+  if (minutes !== 0) await attempt(commitDrag(occurrence, 'changed', resize));
 }

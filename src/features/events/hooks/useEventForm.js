@@ -8,7 +8,6 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { guardUnload } from '../../../services/device/unload';
 import { changedFields, validateDraft } from '../../../services/events/draft';
 import { targetOf } from '../../../services/occurrences/find';
-import { firstDayOf } from '../../../services/occurrences/series';
 import { commitEdit } from '../flows/commitEdit';
 import { confirmDelete } from '../flows/confirmDelete';
 
@@ -22,14 +21,7 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const isChanged = changedFields(initial, draft).length > 0;
 
-  // A series may end before the occurrence that is open, so long as it does not end before it starts.
-  function validate(values) {
-    const firstDay = occurrence ? firstDayOf(occurrence.event) : values.startDay;
-    return validateDraft(
-      values,
-      firstDay < values.startDay && initial.recurrence !== 'none' ? firstDay : undefined,
-    );
-  }
+  const validate = (values) => validateDraft(values, initial);
   const { title: titleError, ...otherErrors } = validate(draft);
 
   function change(update) {
@@ -67,7 +59,7 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
     } else if (changedFields(initial, values).length === 0) {
       leave(navigation.goBack);
     } else {
-      const saved = await attempt(commitEdit(targetOf(occurrence), initial, values));
+      const saved = await attempt(commitEdit({ ...targetOf(occurrence), draft: values }));
       if (saved) leave(() => navigation.popTo('Event', { id: saved.eventId, day: saved.day }));
     }
   });

@@ -72,12 +72,7 @@ export default function EventForm({ initial, occurrence }) {
           <TextField {...textProps('location')} icon="location-outline" />
         </View>
         <TimeFields draft={draft} error={errors.end} change={change} picker={picker} />
-        <RepeatFields
-          draft={draft}
-          error={errors.recurrenceUntil}
-          change={change}
-          picker={picker}
-        />
+        <RepeatFields draft={draft} error={errors.rule} change={change} picker={picker} />
         <ReminderFields draft={draft} onToggle={toggleIn('reminderOffsets')} />
         <ChipGroup label={t('events.fields.categoryId')}>
           <LabelChips

@@ -12,15 +12,10 @@ import { MINUTE_MS } from '../../../utils/days';
 
 // Ten minutes before an event, the usual reminder of fifteen would silently never come.
 function isTooLateToRemind(draft, now, zone) {
-  const { recurrence, allDay, startDay, reminderOffsets } = draft;
+  const { rule, allDay, startDay, reminderOffsets } = draft;
   const occurrence = { allDay, firstDay: startDay, ...draftInstants(draft) };
   const isPast = (offset) => fireTimeOf(occurrence, offset, zone) < now - MINUTE_MS;
-  return (
-    recurrence === 'none' &&
-    !isPast(0) &&
-    reminderOffsets.length > 0 &&
-    reminderOffsets.every(isPast)
-  );
+  return !rule && !isPast(0) && reminderOffsets.length > 0 && reminderOffsets.every(isPast);
 }
 
 export default function ReminderFields({ draft, onToggle }) {

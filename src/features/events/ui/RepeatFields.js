@@ -4,22 +4,19 @@ import ChipGroup from '../../../components/ui/ChipGroup';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import Txt from '../../../components/ui/Txt';
 import { RECURRENCES } from '../../../constants/events';
+import { describeSkips, makeRule } from '../../../services/occurrences/rule';
 import { clampDay, dayInMonth, dayOfMonth, toMonthNumber } from '../../../utils/days';
 import WhenRow from './WhenRow';
 
 // How far off a new end date is proposed.
 const USUAL_MONTHS = { daily: 1, weekly: 3, monthly: 12, yearly: 60 };
 
-function skipWarning({ recurrence, startDay }, t) {
-  const date = dayOfMonth(startDay);
-  if (recurrence === 'monthly' && date > 28) return t('events.skipsMonths', { date });
-  return recurrence === 'yearly' && startDay.endsWith('-02-29') ? t('events.skipsYears') : null;
-}
-
 export default function RepeatFields({ draft, error, change, picker }) {
   const { t } = useTranslation();
-  const { recurrence, recurrenceUntil, startDay } = draft;
-  const warning = skipWarning(draft, t);
+  const { rule, startDay } = draft;
+  const { kind: recurrence = 'none', until: recurrenceUntil = null } = rule ?? {};
+  const warning = rule && describeSkips(rule);
+  const endOn = (until) => change({ rule: { ...rule, until, count: null } });
   const usualEnd = () =>
     clampDay(dayInMonth(toMonthNumber(startDay) + USUAL_MONTHS[recurrence], dayOfMonth(startDay)));
 
@@ -32,7 +29,11 @@ export default function RepeatFields({ draft, error, change, picker }) {
             role="radio"
             label={t(`events.repeat.${kind}`)}
             isOn={kind === recurrence}
-            onPress={() => change({ recurrence: kind })}
+            onPress={() =>
+              change({
+                rule: kind === 'none' ? null : makeRule({ kind, until: recurrenceUntil }, startDay),
+              })
+            }
           />
         ))}
       </ChipGroup>
@@ -41,7 +42,7 @@ export default function RepeatFields({ draft, error, change, picker }) {
         <SwitchRow
           label={t('events.hasEndDate')}
           value={recurrenceUntil !== null}
-          onChange={(hasEnd) => change({ recurrenceUntil: hasEnd ? usualEnd() : null })}
+          onChange={(hasEnd) => endOn(hasEnd ? usualEnd() : null)}
         />
       )}
       {recurrence !== 'none' && recurrenceUntil !== null && (
@@ -53,7 +54,7 @@ export default function RepeatFields({ draft, error, change, picker }) {
               name: t('events.fields.recurrenceUntil'),
               mode: 'date',
               value: recurrenceUntil,
-              onChange: (day) => change({ recurrenceUntil: day }),
+              onChange: endOn,
             },
           ]}
           {...picker}

@@ -7,6 +7,7 @@ export {
   patternDays,
   weekdayCodeOf,
 } from './days';
+export * from './moveDays';
 export * from './normalForm';
 export * from './shift';
 export * from './words';

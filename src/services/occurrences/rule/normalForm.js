@@ -72,6 +72,10 @@ export function nextPatternDays(pattern, anchor, from, count) {
   return days.slice(0, count).map(fromDayNumber);
 }
 
+/** Where a new series starts when the form shows `day`: there, or on the pattern's next day. */
+export const firstRuleDay = (rule, day) =>
+  nextPatternDays({ ...rule, interval: 1 }, day, day, 1)[0];
+
 /** The day after which a series that starts on `firstDay` has no date, or null if it never ends. */
 export function endOfRule(rule, firstDay) {
   if (rule.count === null) return rule.until;
@@ -128,6 +132,6 @@ export const endsBeforeStart = (until, firstDay) => until !== null && until < fi
 export function ruleProblem({ kind, until, ...parts }, firstDay) {
   const badPart = kind === 'none' || !RECURRENCES.includes(kind) ? 'kind' : findBadPart(parts);
   if (badPart) return badPart;
-  if (nextPatternDays({ kind, ...parts }, firstDay, firstDay, 1).length === 0) return 'never';
+  if (!firstRuleDay({ kind, ...parts }, firstDay)) return 'never';
   return endsBeforeStart(until, firstDay) ? 'until' : null;
 }

@@ -1,3 +1,4 @@
+import { MAX_REPEAT_COUNT, MAX_REPEAT_INTERVAL } from '../../../constants/limits';
 import { t } from '../../../locales';
 import { dayInMonth, formatDay } from '../../../utils/days';
 import { LONG_WEEKDAYS } from '../../../utils/monthWeeks';
@@ -107,3 +108,11 @@ export function describeSkips({ kind, byMonthDay, byMonth }) {
   if (kind === 'monthly' && date > 28) return word('skipsMonths', { date });
   return kind === 'yearly' && date === 29 && byMonth.includes(2) ? word('skipsYears') : null;
 }
+
+/** The message for what `ruleProblem` gave. */
+export const describeProblem = (problem) =>
+  word(`problem.${problem}`, {
+    maxInterval: MAX_REPEAT_INTERVAL,
+    maxCount: MAX_REPEAT_COUNT,
+    defaultValue: word('problem.never'),
+  });

@@ -1,0 +1,28 @@
+import { read } from '../db/connection';
+import { listReminderOffsets } from '../db/reminders';
+import { listEventTagIds } from '../db/tags';
+import { findNeighbours, targetOf } from '../occurrences/find';
+import { findInMeeting, readMeeting } from '../occurrences/load';
+
+/**
+ * `{ occurrence, tagIds, reminderOffsets, previous, next }` for `{ eventId, day? }`, or null if it is
+ * gone. `previous` and `next` are the series' neighbouring dates, each `{ eventId, day }` or null.
+ */
+export async function readDetail(db, target, clock) {
+  const meeting = await readMeeting(db, target.eventId);
+  const occurrence = findInMeeting(meeting, target, clock);
+  if (!occurrence) return null;
+  const { id, tagIds, reminderOffsets } = occurrence.event;
+  const { previous, next } = findNeighbours(meeting, occurrence, clock.zone);
+  return {
+    occurrence,
+    tagIds: tagIds ?? (await listEventTagIds(db, id)),
+    reminderOffsets: reminderOffsets
+      ? [...reminderOffsets].sort((a, b) => a - b)
+      : await listReminderOffsets(db, id),
+    previous: previous && targetOf(previous),
+    next: next && targetOf(next),
+  };
+}
+
+export const loadEventDetail = (target, clock) => read((db) => readDetail(db, target, clock));

@@ -1,0 +1,13 @@
+/**
+ * Links follow their dates. One whose date no longer exists among the new `edits` becomes a link to
+ * the series, and `undated` counts those.
+ */
+export function followLinks(links, edits, follow) {
+  const cancelled = new Set(edits.filter(({ kind }) => kind === 'cancelled').map(({ day }) => day));
+  const followed = links.map((link) => {
+    const day = link.day && follow(link.day);
+    return { ...link, day: day && !cancelled.has(day) ? day : null };
+  });
+  const countDated = (each) => each.filter(({ day }) => day).length;
+  return { links: followed, undated: countDated(links) - countDated(followed) };
+}

@@ -1,0 +1,73 @@
+import { UserError } from '../../utils/UserError';
+import { findFirstOccurrence, findLastOccurrence, findOccurrence } from '../occurrences/find';
+import { isSeries } from '../occurrences/series';
+import { changedFields } from './draft';
+import { meetingOf } from './parts';
+import { isRescheduled, planEdit } from './planEdit';
+import { splitPart } from './split';
+
+const isEndless = ({ event }) => isSeries(event) && !event.recurrenceUntil;
+
+/** The first and last occurrence of some parts. `last` is null if they never end. */
+const spanOf = (parts, zone) => ({
+  first: findFirstOccurrence(meetingOf(parts), zone),
+  last: parts.some(isEndless) ? null : findLastOccurrence(meetingOf(parts), zone),
+});
+
+/** The answers that differ for the date `day`: 'following' needs a date before it. */
+export const scopesFor = (parts, day) =>
+  ['one', 'following', 'all'].filter(
+    (scope) => scope !== 'following' || parts.some((part) => splitPart(part, day).head),
+  );
+
+// The other dates that were given their own value for something that is being changed.
+function countKept(parts, edit, day) {
+  const changed = changedFields(edit.before, edit.after);
+  const fields = isRescheduled(edit) ? [...changed, 'start'] : changed;
+  return parts
+    .flatMap(({ edits }) => edits)
+    .filter((each) => each.day !== day && fields.some((field) => field in (each.overrides ?? {})))
+    .length;
+}
+
+const isInScope = (part, { eventId, day, scope }) =>
+  part.event.id !== eventId && (scope === 'all' || Boolean(splitPart(part, day).tail));
+
+function outcomeOf(parts, edit, zone) {
+  const { own, others, day, dropped, undated } = planEdit(parts, edit);
+  const isOwnAlone = isRescheduled(edit) || others.length === 0;
+  return {
+    scope: edit.scope,
+    event: isOwnAlone ? own.event : null,
+    ...spanOf(isOwnAlone ? [own] : [own, ...others], zone),
+    own: findOccurrence(own.event, meetingOf([own]).exceptions, day, zone),
+    sparesOthers: isRescheduled(edit) && parts.some((part) => isInScope(part, edit)),
+    kept: countKept([own, ...others], edit, day),
+    dropped,
+    undated,
+  };
+}
+
+/**
+ * What each answer that can be given would store: the `event` whose rule and time then hold from the
+ * occurrence `first` to `last` (null where several parts keep theirs), the open date as `own`,
+ * and the counts of `planEdit`.
+ * Throws if no answer can be given.
+ */
+export function listOutcomes(parts, edit, zone) {
+  const isNewRule = changedFields(edit.before, edit.after).includes('rule');
+  const refusals = [];
+  const outcomes = scopesFor(parts, edit.day)
+    .filter((scope) => scope !== 'one' || !isNewRule)
+    .flatMap((scope) => {
+      try {
+        return outcomeOf(parts, { ...edit, scope }, zone);
+      } catch (error) {
+        if (!(error instanceof UserError)) throw error;
+        refusals.push(error);
+        return [];
+      }
+    });
+  if (outcomes.length === 0) throw refusals.at(-1);
+  return outcomes;
+}

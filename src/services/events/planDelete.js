@@ -1,0 +1,27 @@
+import { isSeries } from '../occurrences/series';
+import { cancelDate } from './exceptionStep';
+import { hasDates, keepSeriesLinks } from './parts';
+import { splitPart } from './split';
+
+function withoutDate(part, day) {
+  if (!isSeries(part.event)) return [];
+  const cancelled = {
+    ...cancelDate(part, day),
+    links: part.links.filter((link) => link.day !== day),
+  };
+  // A series with no date left could never be seen or deleted again.
+  return hasDates(cancelled) ? cancelled : [];
+}
+
+/** The parts that remain of a meeting. Links to the dates that go are removed, and the notes stay. */
+export function planDelete(parts, { eventId, day, scope }) {
+  const remaining = parts.flatMap((part) => {
+    if (scope === 'all') return [];
+    if (scope === 'following') return splitPart(part, day).head ?? [];
+    return part.event.id === eventId ? withoutDate(part, day) : part;
+  });
+  return keepSeriesLinks(
+    remaining,
+    parts.flatMap(({ links }) => links),
+  );
+}

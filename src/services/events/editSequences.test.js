@@ -1,67 +1,205 @@
 import { createRandom } from '../../../test/data/random';
-import { eventRow, noteRow } from '../../../test/data/rows';
-import { openDraft } from '../../../test/edit';
+import { noteRow } from '../../../test/data/rows';
+import { draftAt, openDraft, remove, settled } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
+import { faults } from '../../../test/fakes/faults';
+import { system } from '../../../test/fakes/notifeeNative';
+import { pending } from '../../../test/reminding';
 import { storeRows, storedRows } from '../../../test/store';
-import { RECURRENCES } from '../../constants/events';
 import { addDays } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
 import { countsOf } from '../backup/format';
 import { validateData } from '../backup/validate';
-import { linkNote } from '../notes/links';
-import { findOccurrence } from '../occurrences/find';
+import { linkNote, loadEventNotes } from '../notes/links';
+import { compareOccurrences, findOccurrence, targetOf } from '../occurrences/find';
 import { loadOccurrences } from '../occurrences/load';
+import { makeRule, namesInMonth, ruleOf, weekdayCodeOf } from '../occurrences/rule';
 import { originalDayOf } from '../occurrences/series';
-import { deleteEvent, updateEvent } from '.';
-import { moveStart, setAllDay } from './draft';
+import { createEvent, previewDelete, previewEdit, updateEvent } from '.';
+import { TIME_FIELDS, changedFields, moveStart, setAllDay } from './draft';
 
 const random = createRandom(process.env.SEED ?? 'edits');
 const NOTES = ['a', 'b', 'c'];
+const [FROM, TO] = ['2026-06-01', '2030-12-31'];
+
+function randomRule(day) {
+  const { byDay, byMonthDay } = namesInMonth(day);
+  const pattern = random.pick([
+    { kind: 'daily', interval: random.int(2, 4) },
+    { kind: 'weekly', interval: random.int(1, 2) },
+    { kind: 'weekly', byDay: [weekdayCodeOf(day), 'WE', 'FR'] },
+    { kind: 'monthly', byMonthDay: [random.pick(byMonthDay)] },
+    { kind: 'monthly', byDay: [random.pick(byDay)], interval: random.int(1, 2) },
+    { kind: 'yearly' },
+  ]);
+  const end = random.pick([{}, { count: random.int(4, 12) }, { until: addDays(day, 150) }]);
+  return makeRule({ ...pattern, ...end }, day);
+}
 
 const CHANGES = [
   (draft) => ({ ...draft, title: `Title ${random.int(0, 99)}` }),
+  (draft) => ({ ...draft, location: `Room ${random.int(0, 99)}` }),
+  (draft) => ({ ...draft, tagIds: draft.tagIds.length > 0 ? [] : ['urgent'] }),
+  (draft) => ({ ...draft, reminderOffsets: random.pick([[], [15], [0, 60]]) }),
+  (draft) => ({ ...draft, timeZone: random.pick(['America/New_York', 'Asia/Tokyo']) }),
+  (draft) => moveStart(draft, { startDay: addDays(draft.startDay, random.int(-3, 3)) }),
   (draft) => moveStart(draft, { startDay: addDays(draft.startDay, random.int(-35, 35)) }),
   (draft) => moveStart(draft, { startMinute: random.int(16, 95) * 15 }),
   (draft) => ({ ...draft, endDay: addDays(draft.endDay, random.int(0, 1)), endMinute: 23 * 60 }),
   (draft) => setAllDay(draft, !draft.allDay),
-  (draft) => ({ ...draft, recurrence: random.pick(RECURRENCES) }),
+  (draft) => ({ ...draft, rule: random.chance(0.1) ? null : randomRule(draft.startDay) }),
 ];
 
-const timesOf = ({ title, allDay, startDay, endDay, startMinute, endMinute }) =>
-  allDay ? { title, startDay, endDay } : { title, startDay, endDay, startMinute, endMinute };
+const timesOf = ({ title, start, end, firstDay, lastDay }) => ({
+  title,
+  start,
+  end,
+  firstDay,
+  lastDay,
+});
 
-async function takeStep(day) {
-  const target = { eventId: 'e', day };
-  if (random.chance(0.2)) return linkNote(random.pick(NOTES), target);
-  if (random.chance(0.1)) return deleteEvent({ ...target, scope: 'one' });
-  const draft = random.pick(CHANGES)(random.pick(CHANGES)(await openDraft('e', day)));
-  const saved = await updateEvent({ ...target, draft, scope: random.pick(['one', 'all']) });
-  // Whatever else moved, the date that was open is now as the form showed it.
-  return expect(timesOf(await openDraft('e', saved.day))).toEqual(timesOf(draft));
+/** The times that the form showed, and whatever else was `changed` in it. */
+function formOf(draft, changed) {
+  const clock = ['startMinute', 'endMinute', 'timeZone'];
+  return [...TIME_FIELDS, ...changed]
+    .filter((field) => field !== 'rule' && !(draft.allDay && clock.includes(field)))
+    .map((field) => [field, draft[field]]);
 }
 
-test('any run of edits keeps the open date as typed, the rows valid and the links on real dates', async () => {
-  for (let run = 0; run < 60; run += 1) {
-    const start = `2027-01-${random.pick(['04', '29', '31'])}T09:00`;
-    const event = eventRow('e', start, { recurrence: random.pick(RECURRENCES) });
-    await storeRows({ events: [event], notes: NOTES.map((id) => noteRow(id)) });
+/** The rows, the alarms, and every date with all that its detail shows. */
+async function readState() {
+  const { scheduledAlarms: _, ...rows } = await storedRows();
+  const valuesIn = (table, id, field) =>
+    rows[table].filter(({ eventId }) => eventId === id).map((row) => row[field]);
+  const occurrences = (await loadOccurrences(FROM, TO, device.zone)).sort(compareOccurrences);
+  const dates = occurrences.map(({ event, day, ...times }) => ({
+    eventId: event.id,
+    day,
+    facts: JSON.stringify([
+      timesOf(times),
+      event.location,
+      event.tagIds ?? valuesIn('eventTags', event.id, 'tagId'),
+      [...(event.reminderOffsets ?? valuesIn('reminders', event.id, 'offsetMinutes'))].sort(),
+    ]),
+  }));
+  const alarms = pending().map(({ notification, trigger }) => [notification.data, trigger]);
+  const everything = [...Object.values(rows).flat(), ...alarms];
+  return { rows, occurrences, dates, stored: everything.map((row) => JSON.stringify(row)).sort() };
+}
 
-    for (let step = 0; step < 12; step += 1) {
-      const shown = await loadOccurrences('2026-12-01', '2027-03-20', device.zone);
+function expectOthersUntouched(before, after, { eventId, day }, scope) {
+  const isSpared = {
+    one: (date) => date.eventId !== eventId || date.day !== day,
+    following: (date) => date.day < day,
+    all: () => false,
+  }[scope];
+  const remaining = new Set(after.dates.map(({ facts }) => facts));
+  expect(before.dates.filter((date) => isSpared(date) && !remaining.has(date.facts))).toEqual([]);
+}
+
+function expectAsAsked({ scope, event, first, last, own }, saved, { rows, occurrences }) {
+  const ofPart = occurrences.filter((each) => each.event.id === saved.eventId);
+  const open = ofPart.filter(({ day }) => day === saved.day);
+  if (!(own?.lastDay > TO)) expect(open.map(timesOf)).toEqual(own ? [timesOf(own)] : []);
+  if (scope === 'one' || !event) return;
+  expect(ruleOf(rows.events.find(({ id }) => id === saved.eventId))).toEqual(ruleOf(event));
+  if (first.firstDay >= FROM) expect(timesOf(ofPart[0])).toEqual(timesOf(first));
+  if (last?.lastDay <= TO) expect(timesOf(ofPart.at(-1))).toEqual(timesOf(last));
+}
+
+async function expectNotesKept(before, target) {
+  const listed = Object.values(await loadEventNotes(target)).flat();
+  const linked = before.rows.noteEventLinks.map(({ noteId }) => noteId);
+  expect(listed.flatMap((note) => note?.id ?? []).sort()).toEqual(linked.sort());
+}
+
+function expectSound({ rows }) {
+  const whole = { ...rows, scheduledAlarms: [] };
+  validateData(whole, countsOf(whole));
+  for (const { eventId, occurrenceStart } of rows.noteEventLinks) {
+    const event = rows.events.find(({ id }) => id === eventId);
+    const exceptions = rows.eventExceptions.filter((row) => row.eventId === eventId);
+    const day = occurrenceStart && originalDayOf(event, occurrenceStart);
+    if (day) expect(findOccurrence(event, exceptions, day, device.zone)).not.toBeNull();
+  }
+}
+
+async function editDate(target, before) {
+  const opened = await openDraft(target.eventId, target.day);
+  const draft = random.pick(CHANGES)(random.pick(CHANGES)(opened));
+  const changed = changedFields(opened, draft);
+  if (changed.length === 0) return editDate(target, before);
+  const outcome = random.pick((await previewEdit({ ...target, draft })) ?? [null]);
+  const scope = outcome?.scope ?? 'all';
+  const change = await settled(updateEvent({ ...target, draft, scope }));
+  const after = await readState();
+  // A series that is moved onto one of its own dates shows that date, with that date's times.
+  const landsOnAnother = before.dates.some(
+    ({ day }) => day === draft.startDay && day !== target.day,
+  );
+  if (!change.day) {
+    // Only an end that the form showed can take the open date away.
+    expect(draft.rule.count ?? draft.rule.until).not.toBeNull();
+  } else if (scope === 'one' || !landsOnAnother) {
+    const reopened = await openDraft(change.eventId, change.day);
+    expect(formOf(reopened, changed)).toEqual(formOf(draft, changed));
+  }
+  if (outcome) expectAsAsked(outcome, change, after);
+  if (scope === 'one') expect(after.dates).toHaveLength(before.dates.length);
+  await expectNotesKept(before, change);
+  return { scope, change, after };
+}
+
+async function deleteDate(target, before) {
+  const scope = random.pick((await previewDelete(target))?.slice(0, -1) ?? ['all']);
+  const change = await remove(target.eventId, target.day, scope);
+  const after = await readState();
+  const left = {
+    one: before.dates.length - 1,
+    following: before.dates.filter(({ day }) => day < target.day).length,
+    all: 0,
+  };
+  expect(after.dates).toHaveLength(left[scope]);
+  return { scope, change, after };
+}
+
+test('random edits and deletes keep to their scope and question, keep notes, and can be undone', async () => {
+  const counts = { one: 0, following: 0, all: 0, refused: 0, undone: 0 };
+  system.permission = 'granted';
+  for (let run = 0; run < 30; run += 1) {
+    faults.reset();
+    await storeRows({
+      notes: NOTES.map((id) => noteRow(id)),
+      tags: [{ id: 'urgent', name: 'Urgent' }],
+    });
+    const day = `2027-01-${random.pick(['04', '29', '31'])}`;
+    const fields = { rule: randomRule(day), reminderOffsets: [15] };
+    await settled(createEvent(draftAt(`${day}T09:00`, fields)));
+
+    for (let step = 0; step < 10; step += 1) {
+      const shown = (await readState()).occurrences.slice(0, 12).map(targetOf);
       if (shown.length === 0) break;
-      await takeStep(random.pick(shown).day).catch((error) => {
-        if (!(error instanceof UserError)) throw error;
-      });
+      const linked = random.pick(shown);
+      await linkNote(random.pick(NOTES), random.chance(0.8) ? linked : { eventId: linked.eventId });
 
-      const rows = await storedRows();
-      validateData(rows, countsOf(rows));
-      const [stored] = rows.events;
-      for (const { occurrenceStart } of rows.noteEventLinks.filter(
-        (link) => link.occurrenceStart,
-      )) {
-        const day = originalDayOf(stored, occurrenceStart);
-        expect(findOccurrence(stored, rows.eventExceptions, day, device.zone)).not.toBeNull();
+      const [target, before] = [random.pick(shown), await readState()];
+      try {
+        const take = random.chance(0.15) ? deleteDate : editDate;
+        const { scope, change, after } = await take(target, before);
+        counts[scope] += 1;
+        expectOthersUntouched(before, after, target, scope);
+        expectSound(after);
+        if (random.chance(0.7)) continue;
+        await settled(change.undo());
+        counts.undone += 1;
+      } catch (error) {
+        if (!(error instanceof UserError)) throw error;
+        counts.refused += 1;
       }
+      expect((await readState()).stored).toEqual(before.stored);
     }
   }
+  const { refused, ...succeeded } = counts;
+  expect(Math.min(...Object.values(succeeded))).toBeGreaterThan(50);
+  expect(refused).toBeLessThan(10);
 });

@@ -3,7 +3,7 @@ import { UserError } from '../../utils/UserError';
 import { readClock, timestampNow } from '../clock';
 import { read } from '../db/connection';
 import { readEventRows } from '../db/eventRows';
-import { eventTable } from '../db/events';
+import { eventTable, meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { firstDayOf, isSeries } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
@@ -11,7 +11,7 @@ import { readDetail } from './detail';
 import { changedFields, draftOf, validateDraft } from './draft';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
-import { meetingIdOf, toParts, toRows } from './parts';
+import { toParts, toRows } from './parts';
 import { planDelete } from './planDelete';
 import { assertStorable, planEdit } from './planEdit';
 

@@ -8,8 +8,6 @@ import { firstDayOf, isSeries, originalDayOf, originalStartOf } from '../occurre
 // `{ event, edits, links }`. Its event has `tagIds` and `reminderOffsets`, an edit is
 // `{ id, day, kind, overrides }`, and a link is `{ id, noteId, day }`, with no day for the whole series.
 
-export const meetingIdOf = (event) => event.meetingId ?? event.id;
-
 /** The parts in rows from `readEventRows`, the earliest first. */
 export function toParts(rows) {
   const [tags, reminders, exceptions, links] = [

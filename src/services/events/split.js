@@ -1,9 +1,10 @@
 import { addDays, toDayNumber } from '../../utils/days';
+import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { ruleFields, ruleOf } from '../occurrences/rule';
 import { firstDayOf, nextSeriesDay, previousSeriesDay, seriesDays } from '../occurrences/series';
 import { timesOn, timingOf } from './fields';
-import { hasDates, meetingIdOf } from './parts';
+import { hasDates } from './parts';
 
 /** The rule with the dates that have `passed` taken off its count. */
 export const countFrom = (rule, passed) =>

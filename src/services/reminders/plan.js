@@ -77,7 +77,8 @@ const compareAlarms = (a, b) =>
 /** The alarms with `after < fireAt <= until`, nearest first. */
 export function alarmsBetween(runs, after, until, zone) {
   const current = runs.filter(({ earliest, latest }) => earliest <= until && latest > after);
-  const alarms = [];
+  // By key, since two parts of a series that fall on one time are one alarm.
+  const alarms = new Map();
   // Each offset looks at its own stretch of days, so a year's notice costs no more than a minute's.
   for (const [offset, group] of groupBy(current, (run) => run.offset)) {
     const runsByEvent = new Map(group.map((run) => [run.event.id, run]));
@@ -95,10 +96,10 @@ export function alarmsBetween(runs, after, until, zone) {
       const { id, reminderOffsets = runsByEvent.get(id).offsets } = occurrence.event;
       if (!reminderOffsets.includes(offset)) continue;
       const alarm = alarmFor(occurrence, offset, zone);
-      if (alarm.fireAt > after && alarm.fireAt <= until) alarms.push(alarm);
+      if (alarm.fireAt > after && alarm.fireAt <= until) alarms.set(alarm.key, alarm);
     }
   }
-  return alarms.sort(compareAlarms);
+  return [...alarms.values()].sort(compareAlarms);
 }
 
 /**

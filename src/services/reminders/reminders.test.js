@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { eventRow } from '../../../test/data/rows';
-import { draftAt, edit, minuteOf } from '../../../test/edit';
+import { draftAt, edit, minuteOf, settled } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { system } from '../../../test/fakes/notifeeNative';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
@@ -19,11 +19,8 @@ import { reminderState } from './state';
 const isAndroid = Platform.OS === 'android';
 const onAndroid = isAndroid ? test : test.skip;
 
-async function save(start, fields) {
-  const saved = await createEvent(draftAt(start, { reminderOffsets: [15], ...fields }));
-  await startReminding(saved.eventId);
-  return saved;
-}
+const save = (start, fields) =>
+  settled(createEvent(draftAt(start, { reminderOffsets: [15], ...fields })));
 
 beforeAll(listenToReminders);
 afterEach(settle);
@@ -112,7 +109,7 @@ test('a title shows as typed, and a later date goes in the subtitle', async () =
 });
 
 test("the fifth week's alert opens the fifth week, and its repeat at launch is ignored", async () => {
-  const { eventId } = await save('2027-01-06T14:00', { recurrence: 'weekly' });
+  const { eventId } = await save('2027-01-06T14:00', { rule: 'weekly' });
   system.isForeground = false;
   await waitUntil('14:00', '2027-02-03');
   await system.press(system.alerts[4]);
@@ -123,12 +120,18 @@ test("the fifth week's alert opens the fifth week, and its repeat at launch is i
   expect(reminderState.getState().pressed).toBeNull();
 });
 
+test('two parts of a series that fall on one time give one alert', async () => {
+  const { eventId } = await save('2027-01-06T14:00', { rule: 'weekly' });
+  await edit(eventId, '2027-01-13', 'following', { startDay: '2027-01-06' });
+  await waitUntil('20:00');
+  expect(alerts()).toEqual([['Meeting', at('13:45')]]);
+});
+
 test('reminders follow a move and die with a delete', async () => {
   const moved = await save('2027-01-06T14:00', { title: 'Moved' });
   const deleted = await save('2027-01-06T15:00');
   await edit(moved.eventId, moved.day, 'all', { startMinute: minuteOf('16:00') });
-  await deleteEvent({ ...deleted, scope: 'all' });
-  await refreshReminders();
+  await settled(deleteEvent({ ...deleted, scope: 'all' }));
   await waitUntil('20:00');
   expect(alerts()).toEqual([['Moved', at('15:45')]]);
 });
@@ -157,8 +160,7 @@ describe('snooze', () => {
   });
 
   test('dies with its event', async () => {
-    await deleteEvent({ ...(await snoozeFirstAlert()), scope: 'all' });
-    await refreshReminders();
+    await settled(deleteEvent({ ...(await snoozeFirstAlert()), scope: 'all' }));
     expect(pending()).toEqual([]);
   });
 

@@ -1,27 +1,48 @@
 import { Platform } from 'react-native';
 import { createRandom } from '../../../test/data/random';
 import { eventRow, reminderRow } from '../../../test/data/rows';
-import { draftAt, edit } from '../../../test/edit';
+import { draftAt, edit, remove, settled } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { faults } from '../../../test/fakes/faults';
 import { system } from '../../../test/fakes/notifeeNative';
-import { settle, storeRows, storedRows } from '../../../test/store';
+import { settle, storeRows } from '../../../test/store';
 import { DAY_MS, MINUTE_MS, addDays, formatMinute, listDays } from '../../utils/days';
 import { dayAt, toWall, wallToInstant } from '../../utils/zones';
-import { createEvent, deleteEvent } from '../events';
+import { read } from '../db/connection';
+import { reminderTable } from '../db/reminders';
+import { createEvent } from '../events';
 import { loadOccurrences } from '../occurrences/load';
-import { listenToReminders, refreshReminders, startReminding } from '.';
+import { listenToReminders, refreshReminders } from '.';
 
 // What the platforms make impossible is left out: neither tells a closed app that the zone or a
 // permission has changed, so here the app is opened after each such change. docs/reminders.md
 // says what happens when it is not.
 
 const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'];
+const SCOPES = ['one', 'following', 'all'];
 const QUARTER_MS = 15 * MINUTE_MS;
 const isAndroid = Platform.OS === 'android';
 const random = createRandom(process.env.SEED ?? 'a year of reminders');
 
+const RULES = [
+  ['stand-up', '2027-01-04T08:30', 'weekly', { byDay: ['MO', 'TU', 'WE', 'TH', 'FR'] }],
+  ['bins', '2027-01-05T19:00', 'weekly', { interval: 2 }],
+  ['review', '2027-01-04T15:00', 'monthly', { byDay: ['1MO'] }],
+  ['rent', '2027-01-31T12:00', 'monthly', { byMonthDay: [-1] }],
+  [
+    'payroll',
+    '2027-01-29T17:00',
+    'monthly',
+    { byDay: ['MO', 'TU', 'WE', 'TH', 'FR'], bySetPos: [-1] },
+  ],
+  ['plants', '2027-01-02T18:00', 'daily', { interval: 3 }],
+  ['fair', '2026-05-10T10:00', 'yearly', { byMonth: [5], byDay: ['2SU'] }],
+];
+
 function startingRows() {
+  const ruled = RULES.map(([name, at, recurrence, recurrenceRule]) =>
+    eventRow(`meeting ${name}`, at, { recurrence, recurrenceRule }),
+  );
   const meetings = listDays('2027-01-04', 5).flatMap((day) =>
     ['09', '10', '11', '13', '14', '16'].map((hour) =>
       eventRow(`meeting ${day} ${hour}`, `${day}T${hour}:00`, { recurrence: 'weekly' }),
@@ -37,9 +58,11 @@ function startingRows() {
   );
   const remind = (events, offset) => events.map(({ id }) => reminderRow(id, offset));
   return {
-    events: [...meetings, ...doses, ...birthdays],
+    events: [...meetings, ...ruled, ...doses, ...birthdays],
     reminders: [
       ...remind(meetings, 15),
+      // The first has no reminder but those that its dates are given.
+      ...remind(ruled.slice(1), 30),
       ...remind(doses, 0),
       ...remind(birthdays, 0),
       ...remind(birthdays, 1440),
@@ -50,32 +73,37 @@ function startingRows() {
 /** Every reminder of the stored events around a stretch of time, worked out without the planner. */
 async function remindersAround(from, to) {
   const { zone } = device;
-  const { reminders } = await storedRows();
+  const reminders = await read((db) => reminderTable.list(db));
   const occurrences = await loadOccurrences(
     dayAt(from - 2 * DAY_MS, zone),
     dayAt(to + 3 * DAY_MS, zone),
     zone,
   );
+  const offsetsOf = ({ id, reminderOffsets }) =>
+    reminderOffsets ??
+    reminders.filter(({ eventId }) => eventId === id).map(({ offsetMinutes }) => offsetMinutes);
   return occurrences.flatMap(({ event, day, allDay, start, firstDay }) =>
-    reminders
-      .filter(({ eventId }) => eventId === event.id)
-      .map(({ offsetMinutes }) => ({
-        key: `${offsetMinutes}/${day}/${allDay ? firstDay : start}/${event.id}`,
-        fireAt: allDay
-          ? wallToInstant(toWall(firstDay, 540 - offsetMinutes), zone)
-          : start - offsetMinutes * MINUTE_MS,
-      })),
+    offsetsOf(event).map((offset) => ({
+      key: `${offset}/${day}/${allDay ? firstDay : start}/${event.meetingId ?? event.id}`,
+      fireAt: allDay
+        ? wallToInstant(toWall(firstDay, 540 - offset), zone)
+        : start - offset * MINUTE_MS,
+      isOwn: Boolean(event.reminderOffsets),
+      isSplit: Boolean(event.meetingId) && event.meetingId !== event.id,
+      hasRule: Boolean(event.recurrenceRule),
+    })),
   );
 }
 
 test('over a year, every due reminder comes exactly once and no other does', async () => {
   // Each key that fell due, and whether the user was owed it.
   const owed = new Map();
-  const counts = { handOvers: 0, gaps: 0 };
+  const counts = { handOvers: 0, gaps: 0, isOwn: 0, isSplit: 0, hasRule: 0 };
   let handedOverAt = Infinity;
 
   function markDue(reminders) {
-    for (const { key, fireAt } of reminders) {
+    for (const { key, fireAt, ...kinds } of reminders) {
+      for (const kind of Object.keys(kinds)) counts[kind] += Number(kinds[kind]);
       const isInGap = fireAt > handedOverAt;
       counts.gaps += Number(isInGap);
       if (!owed.has(key)) owed.set(key, system.permission === 'granted' && !isInGap);
@@ -114,11 +142,9 @@ test('over a year, every due reminder comes exactly once and no other does', asy
     await open();
     const today = dayAt(device.now, device.zone);
     const upcoming = await loadOccurrences(today, addDays(today, 6), device.zone);
-    const { event, day } = random.pick(
-      upcoming.filter((each) => each.event.id.startsWith('meeting')),
-    );
-    await change(event.id, day, today);
-    await startReminding(event.id);
+    const { event, day } = random.pick(upcoming.filter((each) => each.title.startsWith('meeting')));
+    const made = await change(event.id, day, today);
+    if (random.chance(0.2)) await settled(made.undo());
   }
 
   const someTime = () => random.int(28, 80) * 15;
@@ -131,22 +157,22 @@ test('over a year, every due reminder comes exactly once and no other does', asy
     },
     open,
     move: () =>
-      changeAnEvent((id, day) =>
-        edit(id, day, random.pick(['one', 'all']), { startMinute: someTime() }),
-      ),
+      changeAnEvent((id, day) => edit(id, day, random.pick(SCOPES), { startMinute: someTime() })),
     postpone: () => changeAnEvent((id, day) => edit(id, day, 'one', { startDay: addDays(day, 1) })),
+    changeReminders: () =>
+      changeAnEvent((id, day) =>
+        edit(id, day, random.pick(['one', 'one', 'following']), {
+          reminderOffsets: random.pick([[], [0, 45], [120], [15, 1440]]),
+        }),
+      ),
     cancel: () =>
-      changeAnEvent((eventId, day) =>
-        deleteEvent({ eventId, day, scope: random.chance(0.1) ? 'all' : 'one' }),
-      ),
+      changeAnEvent((id, day) => remove(id, day, random.chance(0.2) ? random.pick(SCOPES) : 'one')),
     add: () =>
-      changeAnEvent((_, __, today) =>
-        createEvent(
-          draftAt(`${addDays(today, random.int(0, 40))}T${formatMinute(someTime())}`, {
-            reminderOffsets: [0, 60],
-          }),
-        ),
-      ),
+      changeAnEvent((_, __, today) => {
+        const at = `${addDays(today, random.int(0, 40))}T${formatMinute(someTime())}`;
+        const rule = random.chance(0.3) ? { kind: 'daily', count: 10 } : null;
+        return settled(createEvent(draftAt(at, { reminderOffsets: [0, 60], rule })));
+      }),
     async reboot() {
       await open();
       system.powerOff();
@@ -198,5 +224,6 @@ test('over a year, every due reminder comes exactly once and no other does', asy
   expect(delivered.filter((key) => !owed.has(key))).toEqual([]);
   expect([...owed].filter(([key, isOwed]) => isOwed && !heardOnce.has(key))).toEqual([]);
   expect(delivered.length).toBeGreaterThan(1000);
+  expect(Math.min(counts.isOwn, counts.isSplit, counts.hasRule)).toBeGreaterThan(5);
   expect([counts.handOvers > 0, counts.gaps > 0]).toEqual([!isAndroid, !isAndroid]);
 });

@@ -4,6 +4,7 @@ import PageTitle from '../components/ui/PageTitle';
 import Row from '../components/ui/Row';
 import ScrollBody from '../components/ui/ScrollBody';
 import SectionLabel from '../components/ui/SectionLabel';
+import { CalendarFileRows } from '../features/calendarFiles';
 import ReminderStatusRows from '../features/reminders/ui/ReminderStatusRows';
 import BackupRows from '../features/settings/ui/BackupRows';
 import { usePreferences } from '../hooks/queries/settings';
@@ -42,6 +43,7 @@ export default function SettingsTabScreen({ navigation }) {
         {labelsRow('tag')}
         <SectionLabel>{t('settings.yourData')}</SectionLabel>
         <BackupRows />
+        <CalendarFileRows />
         <Row label={t('settings.about.title')} onPress={() => navigation.navigate('About')} />
       </ScrollBody>
     </Page>

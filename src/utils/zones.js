@@ -57,6 +57,17 @@ export function offsetAt(instant, zone) {
   return instant < block.changeAt ? block.before : block.after;
 }
 
+/** Each `{ changeAt, before, after }` of a zone's clocks between two instants. */
+export function listClockChanges(zone, from, to) {
+  const state = zoneState(zone);
+  const changes = [];
+  for (let index = Math.floor(from / BLOCK_MS); index * BLOCK_MS < to; index += 1) {
+    const block = state.blocks.get(index) ?? readBlock(state, index);
+    if (block.before !== block.after) changes.push(block);
+  }
+  return changes;
+}
+
 export function isZone(zone) {
   try {
     return typeof zone === 'string' && Boolean(zoneState(zone));

@@ -4,7 +4,9 @@ import { loadNotePage } from '../../src/services/notes';
 import { loadOccurrences } from '../../src/services/occurrences/load';
 import { originalStartOf } from '../../src/services/occurrences/series';
 import { refreshReminders } from '../../src/services/reminders';
+import { UserError } from '../../src/utils/UserError';
 import { instantToIso } from '../../src/utils/zones';
+import { importText, shownDates } from '../calendarFile';
 import { noteRow } from '../data/rows';
 import { device } from '../fakes/device';
 import { reminderScheduler } from '../fakes/memoryScheduler';
@@ -67,6 +69,17 @@ const CHECKS = {
     expect(handOvers.map(({ fireAt }) => toSeconds(fireAt))).toEqual(
       handOverAt ? [handOverAt] : [],
     );
+  },
+
+  async calendars({ ics, deviceZone, from, to, expect: expected }) {
+    device.zone = deviceZone;
+    reminderScheduler.reset();
+    // A file that is refused leaves the app empty.
+    await importText(ics).catch((error) => {
+      if (!(error instanceof UserError) || expected.length > 0) throw error;
+    });
+    const keyOf = (each) => `${each.start} ${each.end} ${each.title}`;
+    expect(inAnyOrder(await shownDates(from, to), keyOf)).toEqual(inAnyOrder(expected, keyOf));
   },
 
   async search({ notes, query, expect: expected }) {

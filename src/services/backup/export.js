@@ -1,23 +1,14 @@
-import { formatMinute } from '../../utils/days';
-import { minuteAt } from '../../utils/zones';
-import { readClock, timestampNow } from '../clock';
+import { timestampNow } from '../clock';
 import { read } from '../db/connection';
 import { SCHEMA_VERSION } from '../db/migrations';
 import { readAllRows } from '../db/allRows';
 import { fileSize, readFile } from '../device/files';
 import { startOutgoingFile } from '../device/outbox';
+import { exportName } from '../exportName';
 import { photoPath, withPhotoSet } from '../photos/store';
 import { writeArchive } from './archive';
 import { assertWithinLimits, countsOf } from './format';
 import { validateData } from './validate';
-
-function backupName() {
-  const { now, today, zone } = readClock();
-  const time = formatMinute(minuteAt(now, zone)).replace(':', '');
-  // iOS refuses to save over a file, so two backups in one minute need different names.
-  const seconds = new Date(now).toISOString().slice(17, 19);
-  return `calendar-notes-${today}-${time}${seconds}.zip`;
-}
 
 function jsonEntry(name, value) {
   const bytes = new TextEncoder().encode(JSON.stringify(value));
@@ -59,7 +50,7 @@ export const buildBackup = (onProgress) =>
     for (const fileName of fileNames) {
       entries.push({ name: `photos/${fileName}`, read: () => readFile(photoPath(set, fileName)) });
     }
-    const output = startOutgoingFile(backupName());
+    const output = startOutgoingFile(exportName('zip'));
     try {
       await writeArchive(entries, output.write, onProgress);
     } catch (error) {

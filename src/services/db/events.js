@@ -53,3 +53,17 @@ export const findPartId = async (db, eventId, meetingId) =>
       [eventId, meetingId],
     )
   )?.id ?? null;
+
+/** A map to its meeting's id from each of `names` that is an event's id, UID or meeting id. */
+export async function findMeetingIds(db, names) {
+  const events = await eventTable.list(
+    db,
+    `WHERE id IN (SELECT value FROM json_each(?1)) OR uid IN (SELECT value FROM json_each(?1))
+        OR meeting_id IN (SELECT value FROM json_each(?1))`,
+    [JSON.stringify(names)],
+    ['id', 'uid', 'meetingId'],
+  );
+  return new Map(
+    events.flatMap((event) => Object.values(event).map((name) => [name, meetingIdOf(event)])),
+  );
+}

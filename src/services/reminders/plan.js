@@ -1,3 +1,4 @@
+import { ALL_DAY_REMINDER_MINUTE } from '../../constants/events';
 import { LAST_DAY } from '../../constants/limits';
 import { DAY_MS, MINUTE_MS, addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
@@ -9,7 +10,6 @@ import { isSeries } from '../occurrences/series';
 
 export const MAX_ALARMS = 60;
 const WINDOW_MS = 30 * DAY_MS;
-const ALL_DAY_MINUTE = 9 * 60;
 const FIRST_STEP_MS = 4 * DAY_MS;
 const LONGEST_STEP_MS = 366 * DAY_MS;
 // In any zone, an occurrence starts within this much of its stored day's midnight in UTC.
@@ -17,7 +17,7 @@ const MARGIN_MS = 2 * DAY_MS;
 
 export const fireTimeOf = ({ allDay, start, firstDay }, offset, zone) =>
   allDay
-    ? wallToInstant(toWall(firstDay, ALL_DAY_MINUTE - offset), zone)
+    ? wallToInstant(toWall(firstDay, ALL_DAY_REMINDER_MINUTE - offset), zone)
     : start - offset * MINUTE_MS;
 
 /**

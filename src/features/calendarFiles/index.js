@@ -1,0 +1,2 @@
+export { default as CalendarFileRows } from './ui/CalendarFileRows';
+export { default as ShareEventButton } from './ui/ShareEventButton';

@@ -1,0 +1,118 @@
+import { editOn, overrideDate } from '../events/exceptionStep';
+import { trimOverrides } from '../events/fields';
+import { keepSeriesLinks } from '../events/parts';
+import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
+import { uidOf } from './format';
+
+// How what a file says meets what is stored of the same meeting. The file decides dates and text.
+// Notes stay, and so does what it is silent on: the category, and tags and reminders if it has none.
+
+const holds = (part, day) =>
+  isSeriesDay(part.event, day) && editOn(part, day)?.kind !== 'cancelled';
+
+function unsaidOf(stored, event) {
+  const fields = ['categoryId', 'tagIds', 'reminderOffsets'].filter(
+    (field) => field in stored && !event[field]?.length,
+  );
+  return Object.fromEntries(fields.map((field) => [field, stored[field]]));
+}
+
+function mergeEdits(part, event, storedEdits) {
+  const edits = new Map(part.edits.map((edit) => [edit.day, edit]));
+  for (const { day, overrides } of isSeries(event) ? storedEdits : []) {
+    const edit = edits.get(day);
+    if (!overrides || edit?.kind === 'cancelled' || !isSeriesDay(event, day)) continue;
+    const merged = trimOverrides(event, day, {
+      ...unsaidOf(overrides, part.event),
+      ...edit?.overrides,
+    });
+    if (Object.keys(merged).length > 0)
+      edits.set(day, { day, kind: 'modified', overrides: merged });
+  }
+  return [...edits.values()];
+}
+
+// A part takes the place of its `twin`. One that has none still takes after the `kin` of its meeting.
+function succeed(part, twin, kin, storedEdits) {
+  const event = { ...twin?.event, ...part.event, ...unsaidOf((twin ?? kin).event, part.event) };
+  if (twin && event.uid === twin.event.id) event.uid = twin.event.uid;
+  if (twin?.event.allDay && event.allDay) event.timeZone = twin.event.timeZone;
+  const editIds = new Map(twin?.edits.map(({ day, id }) => [day, id]));
+  const edits = mergeEdits(part, event, storedEdits).map((edit) => ({
+    ...edit,
+    id: editIds.get(edit.day),
+  }));
+  return { event: { ...event, id: twin?.event.id }, edits, links: [] };
+}
+
+// The stored part that each new one continues: the one of its name, or else one of its first day.
+function pairUp(parts, stored) {
+  const twins = new Map();
+  let free = stored;
+  for (const keyOf of [uidOf, firstDayOf]) {
+    const byKey = new Map(free.map((old) => [keyOf(old.event), old]));
+    for (const part of parts.filter((each) => !twins.has(each))) {
+      const twin = byKey.get(keyOf(part.event));
+      if (byKey.delete(keyOf(part.event))) twins.set(part, twin);
+    }
+    const taken = new Set(twins.values());
+    free = free.filter((old) => !taken.has(old));
+  }
+  return twins;
+}
+
+function replaceParts(stored, parts, kin) {
+  const twins = pairUp(parts, stored);
+  const storedEdits = stored.flatMap(({ edits }) => edits);
+  const next = parts.map((part) => succeed(part, twins.get(part), kin, storedEdits));
+  const undated = [];
+  for (const { event, links } of stored) {
+    for (const link of links) {
+      const heir = next.find((part) => part.event.id === event.id);
+      // An event that does not repeat takes its notes along when it moves.
+      const isAlone = heir && !isSeries(event) && !isSeries(heir.event);
+      const home = link.day && [heir, ...next].find((part) => part && holds(part, link.day));
+      if (home) home.links.push(link);
+      else if (isAlone) heir.links.push({ ...link, day: firstDayOf(heir.event) });
+      else if (!link.day && heir && isSeries(heir.event)) heir.links.push(link);
+      else undated.push({ ...link, day: null });
+    }
+  }
+  return keepSeriesLinks(next, undated);
+}
+
+function mergeOne(stored, { uid, parts, dayIn }) {
+  const old =
+    stored.find(({ event }) => uidOf(event) === uid) ??
+    stored.find(
+      ({ event }) =>
+        dayIn &&
+        (isSeries(event) || !event.uid?.startsWith(uid.replace(/[^/]*$/, ''))) &&
+        isSeriesDay(event, dayIn(event)),
+    );
+  const others = stored.filter((part) => part !== old);
+  if (!old || !dayIn || !isSeries(old.event)) {
+    return [...others, ...replaceParts(old ? [old] : [], parts, stored[0])];
+  }
+  const { uid: _, recurrence, recurrenceUntil, recurrenceRule, ...values } = parts[0].event;
+  const day = dayIn(old.event);
+  const unsaid = unsaidOf({ ...old.event, ...editOn(old, day)?.overrides }, values);
+  return [...others, overrideDate(old, day, { ...values, ...unsaid })];
+}
+
+/**
+ * The parts of a stored meeting after its `arrivals`. Parts and edits that are new have no id yet.
+ * A file that has the meeting itself replaces every part, however it was split here. One that has
+ * only a part or a date of it leaves the rest.
+ */
+export function mergeMeeting(meetingId, stored, arrivals) {
+  const whole = arrivals.filter(({ dayIn }) => !dayIn);
+  if (!whole.some((arrival) => arrival.meetingId === meetingId))
+    return arrivals.reduce(mergeOne, stored);
+  const parts = replaceParts(
+    stored,
+    whole.flatMap((arrival) => arrival.parts),
+    stored[0],
+  );
+  return arrivals.filter(({ dayIn }) => dayIn).reduce(mergeOne, parts);
+}

@@ -1,0 +1,81 @@
+import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
+import { DAY_MS, addDays, fromDayNumber, toDayNumber } from '../../../utils/days';
+import { dayOfWall, isoToWall, minuteOfWall } from '../../../utils/zones';
+import { timesOn, timingOf } from '../../events/fields';
+import { endOfRule, endsBeforeStart, nextPatternDays, ruleFields } from '../../occurrences/rule';
+import { firstDayOf, originalStartOf, seriesDays } from '../../occurrences/series';
+import { LeftOut } from '../format';
+import { toRule } from './repeat';
+import { instantOf, timesOf, toMoment, wallIn, wholeDayOf } from './times';
+
+const NO_RULE = ruleFields(null);
+const MAX_RULES = 10;
+// Where an event's rules overlap, each shared date costs a row.
+const MAX_SHARED_DAYS = 1000;
+
+/** Every day number on which an event starts. */
+export const allDaysOf = (event) => seriesDays(event, -Infinity, toDayNumber(LAST_DAY));
+
+/** The day of an event's own calendar that a moment falls on. */
+export const dayIn = (event, moment, zones) =>
+  event.allDay ? wholeDayOf(moment, zones) : dayOfWall(wallIn(moment, event.timeZone));
+
+export function toEvent(details, times, rule = NO_RULE) {
+  // A year past 9999 is written with a sign, which sorts before any digit.
+  const isCovered =
+    times.start >= FIRST_DAY && times.end >= FIRST_DAY && times.end.slice(0, 10) <= LAST_DAY;
+  if (!isCovered) throw new LeftOut('range');
+  return { uid: null, ...details, ...times, ...rule };
+}
+
+function lastDayBy(until, times, { period }, zones) {
+  const day = dayIn(times, until, zones);
+  if (times.allDay || until.isDate) return day;
+  const start = Date.parse(originalStartOf(times, day)) + period.start.seconds * 1000;
+  return start <= instantOf(until, times.timeZone) + until.seconds * 1000 ? day : addDays(day, -1);
+}
+
+function seriesOf(recur, times, { content, zones }) {
+  const firstDay = firstDayOf(times);
+  const end = recur.until && toMoment(recur.until);
+  const hasEnd = end && end.wall < Date.parse(LAST_DAY) + 2 * DAY_MS;
+  const rule = toRule(recur, {
+    firstDay,
+    startMinute: times.allDay ? null : minuteOfWall(isoToWall(times.start)),
+    until: hasEnd ? lastDayBy(end, times, content, zones) : null,
+  });
+  // This is how some calendars delete a series.
+  if (endsBeforeStart(rule.until, firstDay)) throw new LeftOut('noDates');
+  if (firstDay >= FIRST_DAY) return toEvent(content.details, times, ruleFields(rule, firstDay));
+
+  // Apple starts a birthday of unknown year in 1604.
+  const covered = { ...rule, until: endOfRule(rule, firstDay), count: null };
+  const [day] = nextPatternDays(rule, firstDay, FIRST_DAY, 1);
+  if (!day || endsBeforeStart(covered.until, day)) throw new LeftOut('range');
+  return toEvent(content.details, timesOn(day, timingOf(times)), ruleFields(covered, day));
+}
+
+/** A part for each rule of an entry. A date that two of them give is cancelled in the later. */
+export function ruleParts(entry, times) {
+  if (entry.content.recurs.length > MAX_RULES) throw new LeftOut('rule');
+  const recurs = new Map(entry.content.recurs.map((recur) => [JSON.stringify(recur), recur]));
+  const events = [...recurs.values()].map((recur) => seriesOf(recur, times, entry));
+  return events.map((event, index) => {
+    const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
+    const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];
+    if (shared.length > MAX_SHARED_DAYS) throw new LeftOut('rule');
+    return { event, edits: shared.map((day) => cancelledOn(fromDayNumber(day))), links: [] };
+  });
+}
+
+export const cancelledOn = (day) => ({ day, kind: 'cancelled', overrides: null });
+
+/** The times of an RDATE. What it leaves unsaid is as on the event's first date. */
+export function extraTimes(period, times, zones) {
+  const { start, end, length } = period;
+  if (end || length) return timesOf(period, times.timeZone);
+  const timing = timingOf(times);
+  return times.allDay || start.isDate
+    ? timesOn(dayIn(times, start, zones), timing)
+    : timesOf({ start, length: { days: 0, time: timing.duration } }, times.timeZone);
+}

@@ -1,0 +1,54 @@
+import { addDays, clampDay, daysBetween } from '../../../utils/days';
+import { dayOfWall, isoToWall, minuteOfWall } from '../../../utils/zones';
+import { timesOn, timingOf } from '../../events/fields';
+import { splitPart } from '../../events/split';
+import { ruleFields, ruleOf, shiftRule } from '../../occurrences/rule';
+import { firstDayOf, isSeries } from '../../occurrences/series';
+import { LeftOut } from '../format';
+import { allDaysOf, toEvent } from './dates';
+
+const startWallOf = ({ allDay, start }) => (allDay ? Date.parse(start) : isoToWall(start));
+
+function movePart({ event, edits }, shift, details, timing) {
+  const wall = startWallOf(event) + shift;
+  const [from, to] = [firstDayOf(event), dayOfWall(wall)];
+  const days = daysBetween(from, to);
+  const rule = shiftRule(ruleOf(event), from, to);
+  const moved = toEvent(
+    details,
+    timesOn(to, { ...timing, startMinute: minuteOfWall(wall) }),
+    ruleFields(rule && { ...rule, until: rule.until && clampDay(addDays(rule.until, days)) }, to),
+  );
+  // No rule says "the day after each first Monday".
+  const [before, after] = [event, moved].map(allDaysOf);
+  if (after.some((day, index) => index < before.length && day !== before[index] + days)) {
+    throw new LeftOut('rule');
+  }
+  return {
+    event: moved,
+    edits: edits.map((edit) => ({ ...edit, day: addDays(edit.day, days) })),
+    links: [],
+  };
+}
+
+function cutAt(part, day) {
+  if (isSeries(part.event)) return splitPart(part, day);
+  return firstDayOf(part.event) < day ? { head: part } : { tail: part };
+}
+
+/**
+ * Applies the edits that say RANGE=THISANDFUTURE, each `{ day, details, times }`, as "This and
+ * following" would. `firstTimes` are those of the series' first date.
+ */
+export function changeLaterDates(parts, changes, firstTimes) {
+  let earlier = parts;
+  let later = [];
+  for (const { day, details, times } of [...changes].sort((a, b) => daysBetween(a.day, b.day))) {
+    const shift = startWallOf(times) - startWallOf(timesOn(day, timingOf(firstTimes)));
+    const halves = earlier.map((part) => cutAt(part, day));
+    const tails = halves.flatMap(({ tail }) => tail ?? []);
+    earlier = halves.flatMap(({ head }) => head ?? []);
+    later = [...tails.map((part) => movePart(part, shift, details, timingOf(times))), ...later];
+  }
+  return [...earlier, ...later];
+}

@@ -1,0 +1,118 @@
+import { ALL_DAY_REMINDER_MINUTE } from '../../../constants/events';
+import { DAY_MINUTES, addDays } from '../../../utils/days';
+import {
+  instantToWall,
+  isoToInstant,
+  isoToWall,
+  toWall,
+  wallToInstant,
+} from '../../../utils/zones';
+import { editOn } from '../../events/exceptionStep';
+import { timesOn, timingOf } from '../../events/fields';
+import { meetingIdOf } from '../../events/parts';
+import { ruleOf } from '../../occurrences/rule';
+import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
+import { DAY_PROPERTY, MEETING_PROPERTY, RULE_LISTS, clockText, uidOf } from '../format';
+
+// The format allows no control character but a tab and an escaped line feed.
+const toText = (name, value) => [
+  name,
+  {},
+  'text',
+  value.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0b-\x1f\x7f]/g, ''),
+];
+const toDate = (name, day) => [name, {}, 'date', day];
+const toUtc = (name, instant) => [name, {}, 'date-time', `${clockText(instant)}Z`];
+const toLocal = (name, wall, tzid) => [name, { tzid }, 'date-time', clockText(wall)];
+
+// A clock time that comes twice means its first pass, so the second is given in UTC.
+const toTime = (name, instant, zone, wall = instantToWall(instant, zone)) =>
+  wallToInstant(wall, zone) === instant ? toLocal(name, wall, zone) : toUtc(name, instant);
+
+const toOriginal = (name, { allDay, start, timeZone }, day) =>
+  allDay ? toDate(name, day) : toLocal(name, isoToWall(day + start.slice(10)), timeZone);
+
+function timeProperties({ allDay, start, end, timeZone }) {
+  if (allDay) return [toDate('dtstart', start), toDate('dtend', addDays(end, 1))];
+  const instant = isoToInstant(start, timeZone);
+  return [
+    toTime('dtstart', instant, timeZone, isoToWall(start)),
+    toTime('dtend', instant + Date.parse(end) - Date.parse(start), timeZone),
+  ];
+}
+
+function toRrule(event) {
+  const rule = ruleOf(event);
+  const recur = { freq: rule.kind.toUpperCase() };
+  if (rule.interval > 1) recur.interval = rule.interval;
+  for (const part of RULE_LISTS) if (rule[part].length > 0) recur[part.toLowerCase()] = rule[part];
+  if (rule.kind === 'weekly') recur.wkst = rule.weekStart;
+  if (rule.count) recur.count = rule.count;
+  else if (rule.until) {
+    const dayEnd = wallToInstant(toWall(rule.until, DAY_MINUTES), event.timeZone) - 1000;
+    recur.until = event.allDay ? rule.until : `${clockText(dayEnd)}Z`;
+  }
+  return ['rrule', {}, 'recur', recur];
+}
+
+function toValarm({ allDay, title }, offset) {
+  const lead = offset - (allDay ? ALL_DAY_REMINDER_MINUTE : 0);
+  const trigger = ['trigger', {}, 'duration', `${lead > 0 ? '-' : ''}PT${Math.abs(lead)}M`];
+  return ['valarm', [toText('action', 'DISPLAY'), toText('description', title), trigger], []];
+}
+
+function toVevent(event, further, { tagNames, now }) {
+  const [createdAt, updatedAt] = [event.createdAt, event.updatedAt].map(Date.parse);
+  const meetingId = meetingIdOf(event);
+  const properties = [
+    toText('uid', uidOf(event)),
+    toUtc('dtstamp', now),
+    // It grows with each edit, so a calendar that has the event already takes the newer one.
+    ['sequence', {}, 'integer', Math.max(0, Math.ceil((updatedAt - createdAt) / 1000))],
+    toText('summary', event.title),
+    ...timeProperties(event),
+    ...further,
+    event.location && toText('location', event.location),
+    event.description && toText('description', event.description),
+    ...event.tagIds
+      .filter((id) => tagNames.has(id))
+      .map((id) => toText('categories', tagNames.get(id))),
+    meetingId !== uidOf(event) && toText(MEETING_PROPERTY, meetingId),
+  ];
+  return [
+    'vevent',
+    properties.filter(Boolean),
+    event.reminderOffsets.map((offset) => toValarm(event, offset)),
+  ];
+}
+
+const eventOn = (event, day, overrides) => ({
+  ...event,
+  ...timesOn(day, timingOf(event)),
+  ...overrides,
+});
+
+/** A part as jCal VEVENTs: itself, and each edited date. `context` is `{ tagNames, now }`. */
+export function partToVevents({ event, edits }, context) {
+  if (!isSeries(event)) return [toVevent(event, [], context)];
+  const ofKind = (kind) =>
+    edits.filter((edit) => edit.kind === kind && isSeriesDay(event, edit.day));
+  const exdates = ofKind('cancelled').map(({ day }) => toOriginal('exdate', event, day));
+  return [
+    toVevent(eventOn(event, firstDayOf(event)), [toRrule(event), ...exdates], context),
+    ...ofKind('modified').map(({ day, overrides }) =>
+      toVevent(eventOn(event, day, overrides), [toOriginal('recurrence-id', event, day)], context),
+    ),
+  ];
+}
+
+/** One date of a meeting as an event of its own, which needs no series to be understood. */
+export function dateToVevent(part, day, context) {
+  const { event } = part;
+  const shown = isSeries(event) ? eventOn(event, day, editOn(part, day)?.overrides) : event;
+  return toVevent(
+    { ...shown, uid: `${uidOf(event)}/${day}` },
+    [toDate(DAY_PROPERTY, day)],
+    context,
+  );
+}

@@ -107,11 +107,11 @@ test('a tapped reminder closes the open picker, and the typed words are kept', a
   launch('/notes/n');
   await type('Note text', 'Half a thought');
   await press(/^Linked event/);
-  await findField('Search events');
+  await findText('Link to an event');
   await act(() => system.advanceTo(device.now + 5 * 60_000));
   await act(() => system.press(system.alerts[0]));
   await findText('Wed 6 Jan 2027, 12:05 – 13:05');
-  expect(screen.queryByLabelText('Search events', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryAllByText('Link to an event', { includeHiddenElements: true }).length).toBe(0);
   await eventually(async () => expect(await bodies()).toEqual(['Half a thought']));
 });
 

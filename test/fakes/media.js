@@ -7,6 +7,8 @@ export const media = {
   reset() {
     Object.assign(this, {
       picked: [],
+      // A promise that keeps the picker open.
+      pickerDelay: null,
       unclaimed: null,
       isCameraAllowed: true,
       document: null,
@@ -28,6 +30,7 @@ const temporary = (folder, extension, content) =>
   putFile(`/cache/${folder}/${counter++}.${extension}`, content);
 
 async function pick() {
+  await media.pickerDelay;
   const assets = media.picked.map((image) => ({
     uri: temporary('ImagePicker', 'jpg', JSON.stringify(image)),
   }));

@@ -3,6 +3,7 @@ import { t } from '../../locales';
 import { showToast } from '../../store/toast';
 import { cn } from '../../utils/cn';
 import { splitAtLinks } from '../../utils/splitAtLinks';
+import { guardPress } from '../ui/pressGuard';
 import Txt from '../ui/Txt';
 
 // Rejects where no app takes the link, such as a phone number on a tablet.
@@ -20,7 +21,7 @@ export default function LinkedText({ className, children, ...props }) {
             key={place}
             role="link"
             className="text-link underline"
-            onPress={() => openLink(href)}
+            onPress={guardPress(() => openLink(href))}
           >
             {text}
           </Text>

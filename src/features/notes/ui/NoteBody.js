@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
+import { acceptPress } from '../../../components/ui/pressGuard';
 import { hasBoxes, withTick } from '../../../utils/noteLines';
 import { splitAtLinks } from '../../../utils/splitAtLinks';
 import NoteBodyInput from './NoteBodyInput';
@@ -37,7 +38,7 @@ export default function NoteBody({ ref, draft, isTyping, onStart, onStop }) {
         tabIndex={-1}
         pointerEvents={isReading ? 'box-only' : 'auto'}
         className="min-h-6 grow basis-0"
-        onPress={() => isReading && ref.current.typeAt()}
+        onPress={(event) => isReading && acceptPress(event) && ref.current.typeAt()}
       >
         <NoteBodyInput
           ref={ref}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import LinkedText from '../../../components/domain/LinkedText';
+import { guardPress } from '../../../components/ui/pressGuard';
 import { cn } from '../../../utils/cn';
 import ActionBox from './ActionBox';
 
@@ -20,7 +21,7 @@ export default function NoteLine({ line, onTick, onPress }) {
         box && 'flex-1 py-2.5',
         box?.isDone && 'text-muted line-through',
       )}
-      onPress={onPress && (() => onPress(line))}
+      onPress={onPress && guardPress(() => onPress(line))}
     >
       {text || ' '}
     </LinkedText>

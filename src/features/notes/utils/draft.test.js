@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { device } from '../../../../test/fakes/device';
+import { createDraft } from './draft';
+
+const textOf = (draft) => ({ title: draft.getState().title, body: draft.getState().body });
+
+const pieces = fc.constantFrom('', 'a', 'a', '\r\n', '😀', '😁', 'שלום', '- [ ] same\n');
+const texts = fc.array(pieces, { maxLength: 8 }).map((parts) => parts.join(''));
+const edits = fc.record({
+  field: fc.constantFrom('title', 'body', 'body'),
+  at: fc.nat(40),
+  removed: fc.constantFrom(0, 0, 1, 5, 1000),
+  inserted: pieces,
+});
+
+test('Undo returns through every edit to the first text, and Redo to the last', () => {
+  let steps = 0;
+  fc.assert(
+    fc.property(texts, fc.array(edits, { maxLength: 25 }), (body, changes) => {
+      let heard = { title: 'Sync', body };
+      const draft = createDraft(heard, (fields) => (heard = { ...heard, ...fields }));
+      const history = [textOf(draft)];
+      for (const { field, at, removed, inserted } of changes) {
+        const old = textOf(draft)[field];
+        const next = old.slice(0, at) + inserted + old.slice(at + removed);
+        device.now += 2000;
+        draft.type(field, next);
+        if (next !== old) history.push(textOf(draft));
+      }
+      for (const earlier of history.slice(0, -1).reverse()) {
+        draft.undo();
+        expect([textOf(draft), heard]).toEqual([earlier, earlier]);
+      }
+      for (const later of history.slice(1)) {
+        draft.redo();
+        expect(textOf(draft)).toEqual(later);
+      }
+      steps += history.length - 1;
+    }),
+    { seed: 14, numRuns: 200 },
+  );
+  expect(steps).toBeGreaterThan(500);
+});
+
+test('a run of keys is one step, and a key over a selection is its own', () => {
+  const draft = createDraft({ title: '', body: 'Old' }, () => {});
+  for (const body of ['Old ', 'Old n', 'Old ne', 'Old new', 'x', 'xy']) draft.type('body', body);
+  const undone = [1, 2, 3].map(() => [draft.undo(), draft.getState().body]);
+  expect(undone).toEqual([
+    [1, 'x'],
+    [7, 'Old new'],
+    [3, 'Old'],
+  ]);
+  expect(draft.getState()).toMatchObject({ canUndo: false, canRedo: true });
+  draft.type('body', 'Old!');
+  expect(draft.getState()).toMatchObject({ canUndo: true, canRedo: false });
+});

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { FIRST_DAY, LAST_DAY } from '../constants/limits';
 import { clamp } from './clamp';
+import { remember } from './remember';
 
 dayjs.extend(utc);
 
@@ -10,7 +11,7 @@ export const DAY_MS = 86_400_000;
 export const DAY_MINUTES = 1440;
 
 // A day is a `YYYY-MM-DD` string. Its number counts days from 1970-01-01.
-export const toDayNumber = (day) => Date.parse(day) / DAY_MS;
+export const toDayNumber = (day) => (Date.parse(day) / DAY_MS) | 0;
 export const fromDayNumber = (number) => new Date(number * DAY_MS).toISOString().slice(0, 10);
 
 export const addDays = (day, count) => fromDayNumber(toDayNumber(day) + count);
@@ -29,7 +30,13 @@ export const startOfWeek = (day, weekStart) =>
 /** Months counted from the year 0, so that month maths is plain subtraction. */
 export const toMonthNumber = (day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
 export const dayOfMonth = (day) => Number(day.slice(8, 10));
-export const monthStartNumber = (month) => Date.UTC(Math.floor(month / 12), month % 12, 1) / DAY_MS;
+export const monthStartNumber = remember(
+  (month) => (Date.UTC(Math.floor(month / 12), month % 12, 1) / DAY_MS) | 0,
+);
+export const monthOfDayNumber = remember((number) => {
+  const date = new Date(number * DAY_MS);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+});
 export const monthLength = (month) => monthStartNumber(month + 1) - monthStartNumber(month);
 
 /** That date of the month, or its last day where the month is shorter. */

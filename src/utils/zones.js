@@ -1,32 +1,23 @@
 import { DAY_MS, MINUTE_MS, formatMinute, fromDayNumber } from './days';
+import { remember } from './remember';
 
 // An instant is milliseconds since 1970. A wall is a zone's clock reading, counted as if it were UTC.
 
 // No zone changes its clocks twice within six days, so a block holds at most one change.
 const BLOCK_MS = 6 * DAY_MS;
 
-const zones = new Map();
-
-/** Lets a benchmark start from empty caches. */
-export const forgetZones = () => zones.clear();
-
-function zoneState(zone) {
-  let state = zones.get(zone);
-  if (!state) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: zone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    state = { formatter, blocks: new Map() };
-    zones.set(zone, state);
-  }
-  return state;
-}
+const zoneState = remember((timeZone) => ({
+  formatter: new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  }),
+  blocks: new Map(),
+}));
 
 // Hermes on iOS mislabels `formatToParts`, so the digits are read from the text.
 function askOffset(formatter, wholeMinute) {
@@ -123,6 +114,11 @@ export function instantToIso(instant, zone) {
 export const wallToIso = (wall, zone) => writeIso(wall, wall - wallToInstant(wall, zone));
 
 export const isoToWall = (iso) => Date.parse(`${iso.slice(0, 19)}Z`);
+
+const readClockText = remember((text) => Date.parse(`1970-01-01T${text}Z`) | 0);
+
+/** Milliseconds from midnight to the clock reading of a stored time. */
+export const clockOfIso = (iso) => readClockText(iso.slice(11, 19));
 
 /** If the zone's rules have changed since the time was stored, its clock reading holds. */
 export function isoToInstant(iso, zone) {

@@ -2,6 +2,7 @@ import { FIRST_DAY, LAST_DAY } from '../../constants/limits';
 import { addDays } from '../../utils/days';
 import { compareText } from '../../utils/text';
 import { expandEvents } from './expand';
+import { leavesItsTime } from './overrides';
 import {
   firstDayOf,
   isSeries,
@@ -36,7 +37,7 @@ function closestPlainDay(event, exceptions, day, direction) {
   const closest = direction > 0 ? nextSeriesDay : previousSeriesDay;
   const taken = new Set(
     exceptions
-      .filter(({ kind, overrides }) => kind === 'cancelled' || overrides?.start)
+      .filter(leavesItsTime)
       .map(({ originalStart }) => originalDayOf(event, originalStart)),
   );
   let found = closest(event, day);

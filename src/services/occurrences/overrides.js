@@ -16,3 +16,7 @@ export function withOverrides(event, { title, start, end, allDay, timeZone, ...d
   if (timeZone) details.ownZone = timeZone;
   return Object.keys(details).length > 0 ? { ...event, ...details } : event;
 }
+
+/** Whether an exception takes its date away from where the rule puts it. */
+export const leavesItsTime = (exception) =>
+  exception?.kind === 'cancelled' || Boolean(exception?.overrides?.start);

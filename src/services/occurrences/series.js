@@ -1,7 +1,7 @@
 import { LAST_DAY } from '../../constants/limits';
 import { addDays, fromDayNumber, toDayNumber } from '../../utils/days';
 import { instantToIso, isoToWall, wallToInstant } from '../../utils/zones';
-import { completePattern, everyNthDay, patternDays } from './rule';
+import { completePattern, everyNth, patternDays } from './rule';
 
 const DAY_STEPS = { daily: 1, weekly: 7 };
 const NO_PARTS = {};
@@ -19,10 +19,12 @@ export function seriesDays(event, low, high) {
   const to = Math.min(high, recurrenceUntil ? toDayNumber(recurrenceUntil) : LAST_NUMBER);
   if (from > to) return [];
   if (!isSeries(event)) return from === first ? [first] : [];
-  const step = !recurrenceRule && DAY_STEPS[recurrence];
-  if (step) return everyNthDay(step, first, from, to);
-  const pattern = completePattern(recurrence, recurrenceRule ?? NO_PARTS, firstDay);
-  const days = patternDays(pattern, firstDay, from, to);
+  const parts = recurrenceRule ?? NO_PARTS;
+  const step =
+    !(parts.byDay || parts.byMonthDay || parts.byMonth || parts.bySetPos) && DAY_STEPS[recurrence];
+  if (step) return everyNth(step * (parts.interval ?? 1), first, from, to);
+  const pattern = completePattern(recurrence, parts, firstDay);
+  const days = patternDays(pattern, first, from, to);
   // A start that the rule would not give is still an occurrence.
   if (from === first && days[0] !== first) days.unshift(first);
   return days;

@@ -2,7 +2,7 @@
 export {
   WEEKDAY_CODES,
   completePattern,
-  everyNthDay,
+  everyNth,
   nthIn,
   patternDays,
   weekdayCodeOf,

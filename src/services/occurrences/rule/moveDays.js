@@ -13,7 +13,7 @@ const DAYS_IN = { daily: 1, weekly: 7 };
 const MONTHS_IN = { monthly: 1, yearly: 12 };
 
 export const isPatternDay = (pattern, anchor, day) =>
-  patternDays(pattern, anchor, toDayNumber(day), toDayNumber(day)).length === 1;
+  patternDays(pattern, toDayNumber(anchor), toDayNumber(day), toDayNumber(day)).length === 1;
 
 export const hasOneDayPerPeriod = ({ byDay, byMonthDay }) => byDay.length + byMonthDay.length <= 1;
 
@@ -35,8 +35,11 @@ export function createDayMover(pattern, from, to, isNearest) {
   const months = crossed - (isNearest ? whole - (whole % period) : 0);
   return (day) => {
     const month = toMonthNumber(day) + months;
-    return patternDays(pattern, to, monthStartNumber(month), monthStartNumber(month + 1) - 1).map(
-      fromDayNumber,
-    );
+    return patternDays(
+      pattern,
+      toDayNumber(to),
+      monthStartNumber(month),
+      monthStartNumber(month + 1) - 1,
+    ).map(fromDayNumber);
   };
 }

@@ -66,7 +66,7 @@ export function nextPatternDays(pattern, anchor, from, count) {
   let low = toDayNumber(from);
   for (let span = 32; low <= LAST_NUMBER && days.length < count; span *= 4) {
     const high = Math.min(low + span, LAST_NUMBER);
-    for (const day of patternDays(pattern, anchor, low, high)) days.push(day);
+    for (const day of patternDays(pattern, toDayNumber(anchor), low, high)) days.push(day);
     low = high + 1;
   }
   return days.slice(0, count).map(fromDayNumber);

@@ -29,3 +29,9 @@ export const uidOf = (event) => event.uid ?? event.id;
 
 /** A wall as ical.js takes it: `2027-03-15T09:00:00`. */
 export const clockText = (wall) => new Date(wall).toISOString().slice(0, 19);
+
+/** The name of one date that travels without its series. `original` starts with its original day. */
+export const loneDateUid = (uid, original) => `${uid}_on_${original}`;
+
+/** The original day in such a name, or undefined for any other name. */
+export const dayInUid = (uid) => /_on_(\d{4}-\d\d-\d\d)(T\d\d:\d\d:00)?$/.exec(uid)?.[1];

@@ -2,7 +2,7 @@ import { editOn, overrideDate } from '../events/exceptionStep';
 import { trimOverrides } from '../events/fields';
 import { keepSeriesLinks } from '../events/parts';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
-import { uidOf } from './format';
+import { dayInUid, uidOf } from './format';
 
 // How what a file says meets what is stored of the same meeting. The file decides dates and text.
 // Notes stay, and so does what it is silent on: the category, and tags and reminders if it has none.
@@ -82,14 +82,10 @@ function replaceParts(stored, parts, kin) {
 }
 
 function mergeOne(stored, { uid, parts, dayIn }) {
-  const old =
-    stored.find(({ event }) => uidOf(event) === uid) ??
-    stored.find(
-      ({ event }) =>
-        dayIn &&
-        (isSeries(event) || !event.uid?.startsWith(uid.replace(/[^/]*$/, ''))) &&
-        isSeriesDay(event, dayIn(event)),
-    );
+  // Another lone date may have been moved to this one's day.
+  const hasItsDay = ({ event }) =>
+    (isSeries(event) || !dayInUid(event.uid)) && isSeriesDay(event, dayIn(event));
+  const old = stored.find(({ event }) => uidOf(event) === uid) ?? (dayIn && stored.find(hasItsDay));
   const others = stored.filter((part) => part !== old);
   if (!old || !dayIn || !isSeries(old.event)) {
     return [...others, ...replaceParts(old ? [old] : [], parts, stored[0])];

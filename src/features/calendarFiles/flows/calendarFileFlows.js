@@ -1,5 +1,5 @@
 import { ask } from '../../../components/ui/dialog';
-import { TOPICS, mutation } from '../../../hooks/queries/client';
+import { TOPICS, refresh } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
 import { pickIncomingFile } from '../../../services/device/inbox';
 import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
@@ -24,19 +24,15 @@ export async function pickCalendar() {
   );
 }
 
-const storeEvents = mutation(
-  (preview, choices) =>
-    withService('importing', (ical, onProgress) =>
-      ical.importCalendar(preview, choices, onProgress),
-    ),
-  [TOPICS.events, TOPICS.notes, TOPICS.labels],
-);
-
+// Not a `mutation`, which would rehearse the undo of a large import as soon as it is offered.
 export async function importPreviewed(preview, choices) {
-  offerUndo(
-    t('calendarFiles.imported', { count: preview.count }),
-    await storeEvents(preview, choices),
-  );
+  const change = await withService('importing', async (ical, onProgress) => {
+    const stored = await ical.importCalendar(preview, choices, onProgress);
+    await refresh([TOPICS.events, TOPICS.notes, TOPICS.labels]);
+    return stored;
+  });
+  const undo = () => withProgress(t('calendarFiles.undoing'), change.undo);
+  offerUndo(t('calendarFiles.imported', { count: preview.count }), { ...change, undo });
 }
 
 const build = () => withService('exporting', (ical, onProgress) => ical.exportCalendar(onProgress));

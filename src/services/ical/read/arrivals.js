@@ -1,8 +1,8 @@
 import { groupBy } from '../../../utils/groupBy';
-import { LeftOut } from '../format';
+import { LeftOut, clockText, loneDateUid } from '../format';
 import { dayIn } from './dates';
 import { lonePart, orLeaveOut, partsOf } from './meeting';
-import { instantOf, timesOf } from './times';
+import { instantOf, timesOf, wallIn } from './times';
 
 // An arrival is what a file says under one name: `{ uid, meetingId, parts }`. If it is one date of
 // a series that the file lacks, `dayIn(series)` gives that date's original day.
@@ -14,10 +14,12 @@ function toArrival(uid, meetingId, parts) {
 
 function loneDates(edits) {
   const seen = new Set();
-  function arrive({ uid: seriesUid, meetingId, original, zones, content, reason }) {
-    const uid = `${seriesUid}/${new Date(instantOf(original, 'UTC')).toISOString().slice(0, 16)}`;
-    if (seen.has(uid)) throw new LeftOut('older');
-    seen.add(uid);
+  function arrive({ uid: seriesUid, hasOwnUid, meetingId, original, zones, content, reason }) {
+    const instant = instantOf(original, 'UTC');
+    const wall = wallIn(original, original.zone ?? zones.own ?? 'UTC');
+    const uid = hasOwnUid ? seriesUid : loneDateUid(seriesUid, clockText(wall));
+    if (seen.has(instant) || seen.has(uid)) throw new LeftOut('older');
+    seen.add(instant).add(uid);
     if (reason) return null;
     const parts = [lonePart(content.details, timesOf(content.period, content.zone))];
     return {
@@ -41,6 +43,17 @@ const unnamedEvents = (entries) =>
     (entry, index) => wholeEvent(entry, `${nameByContent(entry)}/${index}`, []) ?? [],
   );
 
+// Of entries in the order of their SEQUENCE, those with the highest, and one for each start.
+function latestOf(entries) {
+  const starts = new Set();
+  for (const entry of entries) {
+    if (entry.sequence < entries[0].sequence || starts.has(entry.writtenStart))
+      entry.reason = 'older';
+    starts.add(entry.writtenStart);
+  }
+  return entries.filter(({ reason }) => reason !== 'older');
+}
+
 /** The entries that have to be read together. */
 export const groupEntries = (entries) => [
   ...groupBy(entries, (entry) => entry.uid || nameByContent(entry)).values(),
@@ -54,16 +67,11 @@ export function arrivalsOf(entries) {
 
   entries.sort((a, b) => b.sequence - a.sequence);
   const edits = entries.filter((entry) => entry.isEdit);
-  const [latest, ...others] = entries.filter((entry) => !entry.isEdit);
-  const series = latest && wholeEvent(latest, uid, edits);
-  const arrivals = series ? [series] : loneDates(edits);
+  const current = latestOf(entries.filter((entry) => !entry.isEdit));
   // Some sites give one UID to all their events. Those are no versions of each other.
-  const seen = new Set(latest && [nameByContent(latest)]);
-  for (const entry of others) {
-    const name = nameByContent(entry);
-    if (entry.sequence < latest.sequence || seen.has(name)) entry.reason = 'older';
-    seen.add(name);
-    arrivals.push(wholeEvent(entry, name, []));
-  }
-  return arrivals.filter(Boolean);
+  const [series, ...others] = current.map((entry, index) => {
+    const ownsUid = index === 0 && (current.length === 1 || edits.length > 0);
+    return ownsUid ? wholeEvent(entry, uid, edits) : wholeEvent(entry, nameByContent(entry), []);
+  });
+  return [...(series ? [series] : loneDates(edits)), ...others.filter(Boolean)];
 }

@@ -4,6 +4,9 @@ import { invalidCalendar } from '../format';
 // ical.js gives jCal: a component is `[name, properties, components]`, and a property is
 // `[name, parameters, type, ...values]`.
 
+// Real files give dates that do not say VALUE=DATE, and times that do.
+ICAL.design.strict = false;
+
 const BOUNDARY = /\n\ufeff?(BEGIN|END):(VCALENDAR|VEVENT|VTODO|VJOURNAL|VTIMEZONE)(?=\n|$)/gi;
 const SCHEDULE_LINE = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]/i;
 

@@ -2,7 +2,13 @@ import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
 import { DAY_MS, addDays, fromDayNumber, toDayNumber } from '../../../utils/days';
 import { dayOfWall, isoToWall, minuteOfWall } from '../../../utils/zones';
 import { timesOn, timingOf } from '../../events/fields';
-import { endOfRule, endsBeforeStart, nextPatternDays, ruleFields } from '../../occurrences/rule';
+import {
+  endOfRule,
+  endsBeforeStart,
+  firstRuleDay,
+  nextPatternDays,
+  ruleFields,
+} from '../../occurrences/rule';
 import { firstDayOf, originalStartOf, seriesDays } from '../../occurrences/series';
 import { LeftOut } from '../format';
 import { toRule } from './repeat';
@@ -35,7 +41,7 @@ function lastDayBy(until, times, { period }, zones) {
   return start <= instantOf(until, times.timeZone) + until.seconds * 1000 ? day : addDays(day, -1);
 }
 
-function seriesOf(recur, times, { content, zones }) {
+function seriesOf(recur, times, { content, zones }, isFirstRule) {
   const firstDay = firstDayOf(times);
   const end = recur.until && toMoment(recur.until);
   const hasEnd = end && end.wall < Date.parse(LAST_DAY) + 2 * DAY_MS;
@@ -46,6 +52,8 @@ function seriesOf(recur, times, { content, zones }) {
   });
   // This is how some calendars delete a series.
   if (endsBeforeStart(rule.until, firstDay)) throw new LeftOut('noDates');
+  // The start counts as a date of the first rule. Further rules count it only if they give it.
+  if (!isFirstRule && rule.count && firstRuleDay(rule, firstDay) !== firstDay) rule.count += 1;
   if (firstDay >= FIRST_DAY) return toEvent(content.details, times, ruleFields(rule, firstDay));
 
   // Apple starts a birthday of unknown year in 1604.
@@ -59,7 +67,9 @@ function seriesOf(recur, times, { content, zones }) {
 export function ruleParts(entry, times) {
   if (entry.content.recurs.length > MAX_RULES) throw new LeftOut('rule');
   const recurs = new Map(entry.content.recurs.map((recur) => [JSON.stringify(recur), recur]));
-  const events = [...recurs.values()].map((recur) => seriesOf(recur, times, entry));
+  const events = [...recurs.values()].map((recur, index) =>
+    seriesOf(recur, times, entry, index === 0),
+  );
   return events.map((event, index) => {
     const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
     const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];

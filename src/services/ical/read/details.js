@@ -14,6 +14,9 @@ import { listOf, textOf } from './components';
 import { readableText } from './htmlText';
 import { instantOf, spanOf, toLength, toMoment, wallIn } from './times';
 
+// Older Google calendars mark every event with such a category.
+const GOOGLE_KIND = 'http://schemas.google.com/';
+
 const oneLine = (text, joint) =>
   text.includes('\n')
     ? text
@@ -85,6 +88,7 @@ export function readDetails(component, { period, zone, isOurs }, changes) {
     location: fit(location, MAX_LOCATION_LENGTH, 'location', changes),
     description: fit(descriptionOf(component, isOurs), MAX_TEXT_LENGTH, 'description', changes),
     tagIds: listOf(component, 'categories')
+      .filter((category) => !textOf(category).startsWith(GOOGLE_KIND))
       .map((category) => fit(oneLine(textOf(category), ' '), MAX_NAME_LENGTH, 'tag', changes))
       .filter((name) => !isBlank(name)),
     reminderOffsets: reminderOffsetsOf(component, period, zone, changes),

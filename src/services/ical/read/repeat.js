@@ -40,7 +40,7 @@ export function toRule(recur, { firstDay, startMinute, until = null }) {
     interval: recur.interval ?? 1,
     weekStart: recur.wkst ? WEEKDAY_CODES[recur.wkst - 1] : 'MO',
     // Confluence writes -1 for no count.
-    count: recur.count >= 0 && recur.count <= MAX_REPEAT_COUNT ? recur.count || 1 : null,
+    count: recur.count >= 0 && recur.count < MAX_REPEAT_COUNT ? recur.count || 1 : null,
   };
   RULE_LISTS.forEach((part, index) => (parts[part] = asList(recur[lists[index]])));
   if (findBadPart(parts)) throw new LeftOut('rule');

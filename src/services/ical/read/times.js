@@ -12,8 +12,7 @@ import { LeftOut } from '../format';
 // A moment is a date or time as a file gives it: `{ wall, seconds, isDate, isUtc, zone }`. Its wall
 // has no seconds, and it has a zone only if it named one.
 
-// ical.js makes "2019-01-01T::" of a date that does not say that it is one.
-const MOMENT = /^(\d{4}-\d\d-(\d\d))(?:T::|T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
+const MOMENT = /^(\d{4}-\d\d-(\d\d))(?:T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
 
 export function toMoment(value) {
   const match = MOMENT.exec(value);
@@ -25,14 +24,21 @@ export function toMoment(value) {
   return { wall, seconds: Number(match[4] ?? 0), isDate: !match[3], isUtc, zone: null };
 }
 
-/** The moment of a property. `zones` is what `readZones` gave for its calendar. */
-export function readMoment(property, zones, value = property[3]) {
+const UTC_NAME = /^(Etc\/)?UTC$/;
+
+/**
+ * The moment of a property. `zones` is what `readZones` gave for its calendar. If no IANA zone has
+ * the offsets that the file gives for that year, a time that `isAlone` needs none, and one of a series
+ * takes the zone that has today's.
+ */
+export function readMoment([, { tzid }, , value], zones, isAlone) {
   const moment = toMoment(value);
-  const { tzid } = property[1];
   if (!tzid || moment.isDate || moment.isUtc) return moment;
-  moment.zone = zones.find(tzid, value.slice(0, 4));
-  if (!moment.zone) throw new LeftOut('zone');
-  return moment.zone === 'UTC' && zones.own ? { ...moment, isUtc: true, zone: null } : moment;
+  const zone = zones.find(tzid, value.slice(0, 4)) ?? (isAlone ? null : zones.find(tzid));
+  if (zone && !(zones.own && UTC_NAME.test(zone))) return Object.assign(moment, { zone });
+  const offset = zone ? 0 : isAlone && zones.offsetAtWall(tzid, moment.wall);
+  if (typeof offset !== 'number') throw new LeftOut('zone');
+  return { ...moment, wall: moment.wall - offset, isUtc: true };
 }
 
 /** Whether a date property has a value at all. Some calendars write empty ones. */

@@ -31,14 +31,26 @@ function onsetsOf(observance, year) {
   return walls.map((wall) => ({ instant: wall - before, before, after }));
 }
 
-/**
- * What a VTIMEZONE says of a year, as `{ instant, offset }` for each month, and for `margin`
- * milliseconds on either side of each clock change. Throws if it cannot be read.
- */
-export function sampleOffsets(vtimezone, year, margin) {
-  const onsets = vtimezone.children
+const onsetsUpTo = (vtimezone, year) =>
+  vtimezone.children
     .flatMap((observance) => onsetsOf(observance, year))
     .sort((a, b) => a.instant - b.instant);
+
+// Both of these throw if the VTIMEZONE cannot be read.
+
+/** The offset that a VTIMEZONE gives to a clock reading. */
+export function offsetAtWall(vtimezone, wall) {
+  const onsets = onsetsUpTo(vtimezone, new Date(wall).getUTCFullYear());
+  const isPast = ({ instant, before, after }) => instant + Math.max(before, after) <= wall;
+  return onsets.findLast(isPast)?.after ?? onsets[0].before;
+}
+
+/**
+ * What a VTIMEZONE says of a year, as `{ instant, offset }` for each month, and for `margin`
+ * milliseconds on either side of each clock change.
+ */
+export function sampleOffsets(vtimezone, year, margin) {
+  const onsets = onsetsUpTo(vtimezone, year);
   const months = Array.from({ length: 12 }, (_, month) => Date.UTC(year, month, 17, 12));
   const changes = onsets
     .filter(({ instant }) => new Date(instant).getUTCFullYear() === year)

@@ -12,7 +12,15 @@ import { timesOn, timingOf } from '../../events/fields';
 import { meetingIdOf } from '../../events/parts';
 import { ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
-import { DAY_PROPERTY, MEETING_PROPERTY, RULE_LISTS, clockText, uidOf } from '../format';
+import {
+  DAY_PROPERTY,
+  MEETING_PROPERTY,
+  RULE_LISTS,
+  clockText,
+  dayInUid,
+  loneDateUid,
+  uidOf,
+} from '../format';
 
 // The format allows no control character but a tab and an escaped line feed.
 const toText = (name, value) => [
@@ -94,7 +102,10 @@ const eventOn = (event, day, overrides) => ({
 
 /** A part as jCal VEVENTs: itself, and each edited date. `context` is `{ tagNames, now }`. */
 export function partToVevents({ event, edits }, context) {
-  if (!isSeries(event)) return [toVevent(event, [], context)];
+  if (!isSeries(event)) {
+    const day = dayInUid(event.uid);
+    return [toVevent(event, [day && toDate(DAY_PROPERTY, day)], context)];
+  }
   const ofKind = (kind) =>
     edits.filter((edit) => edit.kind === kind && isSeriesDay(event, edit.day));
   const exdates = ofKind('cancelled').map(({ day }) => toOriginal('exdate', event, day));
@@ -109,10 +120,8 @@ export function partToVevents({ event, edits }, context) {
 /** One date of a meeting as an event of its own, which needs no series to be understood. */
 export function dateToVevent(part, day, context) {
   const { event } = part;
-  const shown = isSeries(event) ? eventOn(event, day, editOn(part, day)?.overrides) : event;
-  return toVevent(
-    { ...shown, uid: `${uidOf(event)}/${day}` },
-    [toDate(DAY_PROPERTY, day)],
-    context,
-  );
+  const shown = isSeries(event)
+    ? { ...eventOn(event, day, editOn(part, day)?.overrides), uid: loneDateUid(uidOf(event), day) }
+    : event;
+  return toVevent(shown, [toDate(DAY_PROPERTY, dayInUid(shown.uid) ?? day)], context);
 }

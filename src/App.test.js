@@ -14,6 +14,7 @@ import {
   findText,
   launch,
   listedNotes,
+  pickFile,
   pickFromMenu,
   press,
   quit,
@@ -131,12 +132,12 @@ test('acceptance 10: a backup brings everything back to a new install', async ()
   await quit();
   const { scheduledAlarms, ...rows } = await storedRows();
   const photos = storedPhotos();
-  media.document = disk.get(filesUnder('/picked')[0]);
+  const backup = disk.get(filesUnder('/picked')[0]);
 
   await reinstall();
   system.reset();
   launch('/settings');
-  await press('Import backup');
+  await pickFile('Import backup', backup);
   expect(await answer('Replace all data')).toContain('1 event, 1 note and 2 photos');
   await findText('Scheduled through Wed 20 Jan 2027');
   expect(await storedRows()).toMatchObject({ ...rows, noteEventLinks: [{ eventId: 'Fair' }] });
@@ -146,13 +147,11 @@ test('acceptance 10: a backup brings everything back to a new install', async ()
 test('acceptance 11: a text file is refused, and a backup restores', async () => {
   await storeRows({ notes: [noteRow('old')] });
   launch('/settings');
-  media.document = 'Dear diary';
-  await press('Import backup');
+  await pickFile('Import backup', 'Dear diary');
   await findText('File is not a valid backup');
   expect((await storedRows()).notes).toMatchObject([{ id: 'old' }]);
 
-  media.document = await backupZip({ notes: [noteRow('new')] });
-  await press('Import backup');
+  await pickFile('Import backup', await backupZip({ notes: [noteRow('new')] }));
   await answer('Replace all data');
   await findText('Backup restored');
   expect((await storedRows()).notes).toMatchObject([{ id: 'new' }]);

@@ -11,6 +11,7 @@ import {
   eventually,
   isAsking,
   launch,
+  pickFile,
   pickFromMenu,
   press,
   quit,
@@ -119,11 +120,11 @@ const ACTIONS = {
   },
   async importBackup({ name }) {
     launch('/settings');
-    media.document = await backupZip(
+    const backup = await backupZip(
       { ...starterRows(name), attachments: [photoRow(name, 'a.jpg')] },
       { photos: { 'a.jpg': JSON.stringify(IMAGE) } },
     );
-    await press('Import backup');
+    await pickFile('Import backup', backup);
     await eventually(() => expect(isAsking()).toBe(true));
     return {
       commit: () => answer('Replace all data'),

@@ -1,5 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { ActionSheetIOS, Linking, Platform } from 'react-native';
 import App from '../src/App';
 import { cancelQuestion } from '../src/components/ui/dialog';
@@ -79,6 +87,15 @@ export async function addEventAt(minute, title) {
   launch(`/event-editor?day=2027-01-06&minute=${minute}`);
   await type('Title', title);
   await press('Save');
+}
+
+/** Presses a row of Settings that opens the file picker, and picks a file with this content. */
+export async function pickFile(row, content) {
+  await find(row);
+  // The launch empties the picker's folder, and no person is quicker than that.
+  await act(settle);
+  media.document = content;
+  await press(row);
 }
 
 export async function addFromGallery(images) {

@@ -1,10 +1,14 @@
+import { countsOf } from '../src/services/backup/format';
+import { validateData } from '../src/services/backup/validate';
 import { pickIncomingFile } from '../src/services/device/inbox';
-import { importCalendar, previewImport } from '../src/services/ical';
+import { exportCalendar, importCalendar, previewImport } from '../src/services/ical';
 import { loadOccurrences } from '../src/services/occurrences/load';
 import { compareText } from '../src/utils/text';
 import { instantToIso } from '../src/utils/zones';
 import { device } from './fakes/device';
+import { disk, pathOf } from './fakes/fileSystem';
 import { media } from './fakes/media';
+import { storedRows } from './store';
 
 /** The preview of a picked file with this text, or these bytes. */
 export async function previewText(content) {
@@ -17,6 +21,9 @@ export async function importText(content, choices = {}) {
   const preview = await previewText(content);
   const { alarmsSet, undo } = await importCalendar(preview, choices, () => {});
   await alarmsSet;
+  // Whatever comes in must be fit for a backup.
+  const rows = await storedRows();
+  validateData(rows, countsOf(rows));
   return { ...preview, undo };
 }
 
@@ -29,3 +36,11 @@ export async function shownDates(from, to) {
   }));
   return dates.sort((a, b) => compareText(JSON.stringify(a), JSON.stringify(b)));
 }
+
+export const textOfFile = ({ uri }) => disk.get(pathOf(uri)).toString();
+
+export const exportText = async () => textOfFile(await exportCalendar(() => {}));
+
+/** A preview's `leftOut` or `changed`, as the titles for each reason. */
+export const byReason = (notices) =>
+  Object.fromEntries(notices.map(({ reason, titles }) => [reason, titles]));

@@ -4,6 +4,7 @@ import Header from '../components/ui/Header';
 import Page from '../components/ui/Page';
 import ScrollBody from '../components/ui/ScrollBody';
 import Unavailable from '../components/ui/Unavailable';
+import { ShareEventButton } from '../features/calendarFiles';
 import EventFacts from '../features/events/ui/EventFacts';
 import { confirmDelete } from '../features/events/flows/confirmDelete';
 import EventNotes from '../features/notes/ui/EventNotes';
@@ -31,6 +32,7 @@ export default function EventScreen({ navigation, route: { params } }) {
   return (
     <Page>
       <Header title={t('events.event')} onBack={navigation.goBack}>
+        <ShareEventButton detail={detail.data} />
         <Button
           look="plain"
           label={t('common.edit')}

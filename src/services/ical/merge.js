@@ -61,6 +61,20 @@ function pairUp(parts, stored) {
   return twins;
 }
 
+// The `{ part, day }` among the `next` parts for a link of a stored `event`, if it still has a place.
+function placeLink({ day }, event, next) {
+  const heir = next.find((part) => part.event.id === event.id);
+  if (!day) return heir && isSeries(heir.event) ? { part: heir, day } : undefined;
+  const findHolder = (wanted) => [heir, ...next].find((part) => part && holds(part, wanted));
+  // A lone date goes back to its original day once its series is here.
+  const ownDay = (!heir && dayInUid(event.uid)) || day;
+  const heldDay = [ownDay, day].find(findHolder);
+  if (heldDay) return { part: findHolder(heldDay), day: heldDay };
+  // An event that does not repeat takes its notes along when it moves.
+  const isAlone = heir && !isSeries(event) && !isSeries(heir.event);
+  return isAlone ? { part: heir, day: firstDayOf(heir.event) } : undefined;
+}
+
 function replaceParts(stored, parts, kin) {
   const twins = pairUp(parts, stored);
   const storedEdits = stored.flatMap(({ edits }) => edits);
@@ -68,13 +82,8 @@ function replaceParts(stored, parts, kin) {
   const undated = [];
   for (const { event, links } of stored) {
     for (const link of links) {
-      const heir = next.find((part) => part.event.id === event.id);
-      // An event that does not repeat takes its notes along when it moves.
-      const isAlone = heir && !isSeries(event) && !isSeries(heir.event);
-      const home = link.day && [heir, ...next].find((part) => part && holds(part, link.day));
-      if (home) home.links.push(link);
-      else if (isAlone) heir.links.push({ ...link, day: firstDayOf(heir.event) });
-      else if (!link.day && heir && isSeries(heir.event)) heir.links.push(link);
+      const place = placeLink(link, event, next);
+      if (place) place.part.links.push({ ...link, day: place.day });
       else undated.push({ ...link, day: null });
     }
   }

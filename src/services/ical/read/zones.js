@@ -34,7 +34,9 @@ function zoneNamed(name) {
 
 // Outlook lists a zone as "(UTC+10:00) Canberra, Sydney" or "(UTC-05:00) Eastern Time (US & Canada)".
 const zonesMentionedIn = (name) => [
-  ...CANDIDATES.filter((zone) => !zone.startsWith('Etc/') && name.includes(zoneCity(zone))),
+  ...CANDIDATES.filter(
+    (zone) => !zone.startsWith('Etc/') && new RegExp(`${zoneCity(zone)}\\b`).test(name),
+  ),
   ...MAIN_ZONES.filter(({ windowsName }) =>
     name.includes(`) ${windowsName.replace('Standard ', '')} (US`),
   ).map(({ iana }) => iana[0]),

@@ -7,9 +7,9 @@ import {
   toWall,
   wallToInstant,
 } from '../../../utils/zones';
+import { meetingIdOf } from '../../db/events';
 import { editOn } from '../../events/exceptionStep';
 import { timesOn, timingOf } from '../../events/fields';
-import { meetingIdOf } from '../../events/parts';
 import { ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
 import {

@@ -5,7 +5,8 @@ const ical = require('node-ical');
 
 const { texts, from, to } = JSON.parse(readFileSync(0, 'utf8'));
 
-function describe({ start, end, isFullDay, summary }) {
+function describe({ start, end, event, summary }) {
+  const isFullDay = event.datetype === 'date';
   const times = [start, end].map((date) => date.toISOString().slice(0, isFullDay ? 10 : 19));
   return [...times, summary].join(' ');
 }

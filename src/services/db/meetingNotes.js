@@ -13,18 +13,20 @@ export const LINKED_START = `
 const DATES = `
   dates AS MATERIALIZED (
     SELECT key AS place, value ->> 'eventId' AS event_id, value ->> 'meetingId' AS meeting_id,
-      value ->> 'linkDay' AS link_day, julianday(value ->> 'start') AS start
+      value ->> 'linkDay' AS link_day, (value ->> 'linkDay') || 'T24' AS link_day_end,
+      julianday(value ->> 'start') AS start
     FROM json_each(?1))`;
 
+const IS_PART = '(e.id = d.event_id OR e.meeting_id = d.meeting_id)';
+
 // CROSS JOIN fixes the order, so that the cost follows the meeting and not all notes.
+const LINKED_NOTES = `note_event_links l CROSS JOIN notes n ON n.id = l.note_id ${LINKED_EXCEPTION}`;
 const NOTES_OF_DATES = `
-  dates d CROSS JOIN events e ON e.id = d.event_id OR e.meeting_id = d.meeting_id
-  CROSS JOIN note_event_links l ON l.event_id = e.id
-  CROSS JOIN notes n ON n.id = l.note_id ${LINKED_EXCEPTION}`;
+  dates d CROSS JOIN events e ON ${IS_PART} CROSS JOIN ${LINKED_NOTES} WHERE l.event_id = e.id`;
 
 const IS_SERIES = `(e.recurrence <> 'none' AND l.occurrence_start IS NULL)`;
 const IS_OWN = `(e.id = d.event_id AND
-  (e.recurrence = 'none' OR substr(l.occurrence_start, 1, 10) IS d.link_day))`;
+  (e.recurrence = 'none' OR l.occurrence_start BETWEEN d.link_day AND d.link_day_end))`;
 const HAS_EARLIER_OPEN_ACTIONS = `
   n.open_count > 0 AND NOT ${IS_OWN} AND julianday(${LINKED_START}) < d.start`;
 const LATEST_DATE_FIRST = `julianday(${LINKED_START}) DESC, n.updated_at DESC, n.id`;
@@ -38,30 +40,44 @@ export const listMeetingNotes = (db, date, otherCount) =>
     `WITH ${DATES}
      SELECT * FROM (
        SELECT ${ROW}, iif(${IS_SERIES}, 'series', 'own') AS kind FROM ${NOTES_OF_DATES}
-       WHERE ${IS_SERIES} OR ${IS_OWN} ORDER BY n.updated_at DESC)
+       AND (${IS_SERIES} OR ${IS_OWN}) ORDER BY n.updated_at DESC)
      UNION ALL
      SELECT * FROM (
        SELECT ${ROW}, 'others' FROM ${NOTES_OF_DATES}
-       WHERE NOT (${IS_SERIES} OR ${IS_OWN}) ORDER BY ${LATEST_DATE_FIRST} LIMIT ?2)`,
+       AND NOT (${IS_SERIES} OR ${IS_OWN}) ORDER BY ${LATEST_DATE_FIRST} LIMIT ?2)`,
     [JSON.stringify([date]), otherCount],
   );
 
 /** The number of open actions at each of `dates`, in their order. */
 export async function countOpenActions(db, dates) {
   const rows = await db.all(
-    `WITH ${DATES} SELECT d.place, sum(n.open_count) AS count FROM ${NOTES_OF_DATES}
-     WHERE ${HAS_EARLIER_OPEN_ACTIONS} GROUP BY d.place`,
+    `WITH ${DATES}
+     SELECT (SELECT total(n.open_count) FROM events e CROSS JOIN ${LINKED_NOTES}
+       WHERE ${IS_PART} AND l.event_id = e.id AND ${HAS_EARLIER_OPEN_ACTIONS}) AS count
+     FROM dates d ORDER BY d.place`,
     [JSON.stringify(dates)],
   );
-  return dates.map((_, place) => rows.find((row) => row.place === place)?.count ?? 0);
+  return rows.map(({ count }) => count);
 }
+
+// A part's links lie in their index by date, so only the last few and the edited dates are read.
+const MAY_BE_LATEST = `
+  SELECT * FROM (
+    SELECT l.rowid FROM ${LINKED_NOTES}
+    WHERE l.event_id = e.id AND x.id IS NULL AND ${HAS_EARLIER_OPEN_ACTIONS}
+    ORDER BY l.occurrence_start DESC, n.id LIMIT ?2)
+  UNION ALL
+  SELECT l.rowid FROM event_exceptions x CROSS JOIN note_event_links l
+  WHERE x.event_id = e.id AND l.event_id = e.id AND l.occurrence_start = x.original_start`;
 
 /** The latest notes of earlier dates that still have open actions, with their bodies. */
 export const listNotesWithOpenActions = (db, date, limit) =>
   db.all(
     `WITH ${DATES}, latest AS MATERIALIZED (
-       SELECT n.id, ${LINKED_START} AS linkedStart FROM ${NOTES_OF_DATES}
-       WHERE ${HAS_EARLIER_OPEN_ACTIONS} ORDER BY julianday(linkedStart) DESC, n.id LIMIT ?2)
+       SELECT n.id, ${LINKED_START} AS linkedStart
+       FROM dates d CROSS JOIN events e ON ${IS_PART} CROSS JOIN ${LINKED_NOTES}
+       WHERE l.rowid IN (${MAY_BE_LATEST}) AND ${HAS_EARLIER_OPEN_ACTIONS}
+       ORDER BY julianday(linkedStart) DESC, n.id LIMIT ?2)
      SELECT latest.*, body FROM latest CROSS JOIN notes USING (id)`,
     [JSON.stringify([date]), limit],
   );

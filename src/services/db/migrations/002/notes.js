@@ -28,6 +28,10 @@ export const NOTE_CHANGES = `
   CREATE INDEX notes_in_order ON notes (sort_key);
   CREATE INDEX notes_by_category ON notes (category_id, sort_key);
 
+  -- With the note in it, counting a meeting's open actions reads no link's row.
+  DROP INDEX links_by_event;
+  CREATE INDEX links_by_event ON note_event_links (event_id, occurrence_start, note_id);
+
   CREATE TABLE note_versions (
     id TEXT PRIMARY KEY NOT NULL,
     note_id TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,

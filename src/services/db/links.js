@@ -5,8 +5,6 @@ export const linkTable = defineTable('note_event_links', {
   fields: ['id', 'noteId', 'eventId', 'occurrenceStart'],
 });
 
-export const listEventLinks = (db, eventId) => linkTable.list(db, 'WHERE event_id = ?', [eventId]);
-
 /** Links to a whole series, and to the occurrences that may show from one day to another. */
 export const listLinksInRange = (db, from, to) =>
   linkTable.list(
@@ -26,8 +24,17 @@ export const listLinksInRange = (db, from, to) =>
     ['eventId', 'occurrenceStart'],
   );
 
+/** The `meetingId` of each split series with a note for all of it, whichever part holds the link. */
+export async function readMeetingsWithSeriesNotes(db, meetingIds) {
+  if (meetingIds.length === 0) return new Set();
+  const rows = await db.all(
+    `SELECT e.meeting_id AS id FROM events e CROSS JOIN note_event_links l ON l.event_id = e.id
+     WHERE e.meeting_id IN (SELECT value FROM json_each(?))
+       AND e.recurrence <> 'none' AND l.occurrence_start IS NULL`,
+    [JSON.stringify(meetingIds)],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
 export const readNoteLink = async (db, noteId) =>
   (await linkTable.list(db, 'WHERE note_id = ?', [noteId]))[0] ?? null;
-
-export const deleteNoteLink = (db, noteId) =>
-  db.run('DELETE FROM note_event_links WHERE note_id = ?', [noteId]);

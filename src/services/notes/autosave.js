@@ -28,10 +28,10 @@ export function createAutosave(initial, save) {
   function flush({ force = false } = {}) {
     stopTimers();
     return enqueue(async () => {
-      const snapshot = text;
+      const textToSave = text;
       try {
-        if (force || snapshot !== saved) await save(snapshot);
-        saved = snapshot;
+        if (force || textToSave !== saved) await save(textToSave);
+        saved = textToSave;
         status.setState({ isDirty: text !== saved, error: null });
         return true;
       } catch (error) {

@@ -100,19 +100,19 @@ export const withLinkedDay = ({ linkedStart, ...row }, zone) => ({
  * A meeting's notes as seen from one occurrence: its `own`, the `series`', and the latest
  * `otherCount` of `others`.
  */
-export const loadEventNotes = (occurrenceId, otherCount = 10) =>
+export const loadEventNotes = (target, otherCount = 10) =>
   read(async (db) => {
     const clock = readClock();
     const groups = { own: [], series: [], others: [] };
-    const occurrence = await readOccurrence(db, occurrenceId, clock);
+    const occurrence = await readOccurrence(db, target, clock);
     const rows = occurrence ? await listMeetingNotes(db, dateOf(occurrence), otherCount) : [];
     for (const { kind, ...row } of rows) groups[kind].push(withLinkedDay(row, clock.zone));
     return groups;
   });
 
 /** The id of the occurrence's latest note, or with `orSeries` of the series', or undefined. */
-export async function findLatestNoteId(occurrenceId, { orSeries = false } = {}) {
-  const { own, series } = await loadEventNotes(occurrenceId, 0);
+export async function findLatestNoteId(target, { orSeries = false } = {}) {
+  const { own, series } = await loadEventNotes(target, 0);
   return (own[0] ?? (orSeries ? series[0] : undefined))?.id;
 }
 

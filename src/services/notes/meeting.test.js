@@ -1,7 +1,7 @@
 import { eventRow, linkRow, noteRow } from '../../../test/data/rows';
 import { storeRows, storedRows } from '../../../test/store';
 import { readClock } from '../clock';
-import { loadOccurrences } from '../occurrences/load';
+import { loadOccurrences, loadOccurrencesWithNotes } from '../occurrences/load';
 import { loadNotePage } from '.';
 import { findLatestNoteId, linkNote, loadEventNotes, loadNoteLink } from './links';
 import { loadOpenActionCounts, loadOpenActions, storeTick } from './openActions';
@@ -84,6 +84,18 @@ test('the whole series means the whole meeting, from an extra date too', async (
   });
 });
 
+test("the series' note marks every part, and an extra date's note only that date", async () => {
+  const marked = async () =>
+    (await loadOccurrencesWithNotes('2027-01-15', '2027-01-26', 'Europe/Berlin'))
+      .filter(({ hasNotes }) => hasNotes)
+      .map(({ day }) => day.slice(8))
+      .sort();
+  await storeRows({ ...MEETING, noteEventLinks: [linkRow('agenda', 'old')] });
+  expect(await marked()).toEqual(['15', '19', '26']);
+  await storeRows({ ...MEETING, noteEventLinks: [linkRow('friday', 'extra')] });
+  expect(await marked()).toEqual(['15']);
+});
+
 test('open actions are the unticked ones of earlier dates, the latest first', async () => {
   expect(await openAt('old', '04')).toEqual([0]);
   expect(await openAt('new', '19')).toEqual([4, '15 friday', '11 second', '04 A', '04 C']);
@@ -98,6 +110,23 @@ test('a moved date counts as when it is held', async () => {
   await storeRows({ ...MEETING, eventExceptions: [{ ...MEETING.eventExceptions[0], overrides }] });
   expect(await openAt('new', '19')).toEqual([3, '15 friday', '04 A', '04 C']);
   expect(await openAt('new', '26', 1)).toEqual([5, '20 second']);
+});
+
+test('a short list takes the latest dates, wherever their places in the series are', async () => {
+  const dates = ['04', '11', '18', '25'];
+  const moved = (from, to) => ({
+    ...MEETING.eventExceptions[0],
+    id: from,
+    originalStart: at(from),
+    overrides: { allDay: false, start: at(to), end: at(to, '10:00') },
+  });
+  await storeRows({
+    events: [eventRow('old', '2027-01-04T09:00', { recurrence: 'daily' })],
+    eventExceptions: [moved('04', '27'), moved('25', '02'), moved('18', '03')],
+    notes: dates.map((date) => noteRow(date, { body: `- [ ] from ${date}` })),
+    noteEventLinks: dates.map((date) => linkRow(date, 'old', at(date))),
+  });
+  expect(await openAt('old', '30', 2)).toEqual([4, '27 from 04', '11 from 11']);
 });
 
 test('a tick is refused once its line has changed', async () => {

@@ -11,9 +11,9 @@ import { dateOf, withLinkedDay } from './links';
 // An occurrence's open actions are the unticked ones in the notes of its meeting's earlier dates.
 
 /** Their `count`, and the first `limit` as `{ noteId, day, start, text }`, the latest date first. */
-export const loadOpenActions = (occurrenceId, limit, clock) =>
+export const loadOpenActions = (target, limit, clock) =>
   read(async (db) => {
-    const occurrence = await readOccurrence(db, occurrenceId, clock);
+    const occurrence = await readOccurrence(db, target, clock);
     const date = occurrence && dateOf(occurrence);
     const [count] = date ? await countOpenActions(db, [date]) : [0];
     const actions = [];

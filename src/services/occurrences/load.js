@@ -3,7 +3,7 @@ import { readCandidates } from '../db/candidates';
 import { read } from '../db/connection';
 import { listParts } from '../db/events';
 import { exceptionTable } from '../db/exceptions';
-import { listLinksInRange } from '../db/links';
+import { listLinksInRange, readMeetingsWithSeriesNotes } from '../db/links';
 import { expandEvents } from './expand';
 import { findNearestOccurrence, findOccurrence } from './find';
 import { firstDayOf, isSeries, originalDayOf } from './series';
@@ -19,12 +19,16 @@ export async function loadOccurrencesWithNotes(from, to, zone) {
     loadOccurrences(from, to, zone),
     read((db) => listLinksInRange(db, from, to)),
   ]);
+  const meetingIds = [...new Set(occurrences.map(({ event }) => event.meetingId))].filter(Boolean);
+  const withSeriesNotes = await read((db) => readMeetingsWithSeriesNotes(db, meetingIds));
   const linksByEvent = groupBy(links, (link) => link.eventId);
   for (const occurrence of occurrences) {
     const { event, day } = occurrence;
-    occurrence.hasNotes = (linksByEvent.get(event.id) ?? []).some(
-      ({ occurrenceStart }) => !occurrenceStart || originalDayOf(event, occurrenceStart) === day,
-    );
+    occurrence.hasNotes =
+      withSeriesNotes.has(event.meetingId) ||
+      (linksByEvent.get(event.id) ?? []).some(
+        ({ occurrenceStart }) => !occurrenceStart || originalDayOf(event, occurrenceStart) === day,
+      );
   }
   return occurrences;
 }
@@ -57,5 +61,5 @@ export function findInMeeting(meeting, { eventId, day }, { today, zone }) {
 }
 
 /** As `findInMeeting`, from the database. */
-export const readOccurrence = async (db, occurrenceId, clock) =>
-  findInMeeting(await readMeeting(db, occurrenceId.eventId), occurrenceId, clock);
+export const readOccurrence = async (db, target, clock) =>
+  findInMeeting(await readMeeting(db, target.eventId), target, clock);

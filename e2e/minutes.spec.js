@@ -131,6 +131,24 @@ for (const [width, height] of [
   });
 }
 
+test('open actions that gave way to the keyboard are one tap away', async ({ page, app }) => {
+  await app.seed(FIRST_MINUTES, meetingOn('11'));
+  await app.press('New linked note');
+  await page.setViewportSize({ width: 375, height: 347 });
+  await app.press('1 open action');
+  await expect(boxOf(app, 'Call Bob')).toBeInViewport();
+});
+
+test('a note scrolls as one page, and stays where the typing ended', async ({ page, app }) => {
+  const body = Array.from({ length: 60 }, (_, number) => `- [ ] Task ${number}`).join('\n');
+  await app.seed({ notes: [noteRow('Tasks', { body })] }, '/notes/Tasks');
+  await app.press('Action');
+  await page.keyboard.type('The last one');
+  await app.press('Done');
+  await expect(boxOf(app, 'The last one')).toBeInViewport();
+  await expect(app.field('Title')).not.toBeInViewport();
+});
+
 test('a photo zooms on a double tap and on a pinch', async ({ page, app }) => {
   await app.seed(FIRST_MINUTES, '/notes/Minutes');
   await app.addPhotos(['assets/icon.png']);

@@ -184,3 +184,12 @@ test("the Today card folds what is over, counts open actions, and opens the seri
   await press('Take notes for Sync');
   expect((await bodyInput()).props.value).toBe('Wins');
 });
+
+test('with the keyboard down, the action button adds an action and leaves the last one', async () => {
+  await storeRows(DECEMBER);
+  launch('/notes/Minutes');
+  await typeKeys('!');
+  await press('Done');
+  await press('Action');
+  expect((await bodyInput()).props.value).toBe('- [ ] Call Bob\n- [ ] Pay!\n- [ ] ');
+});

@@ -33,26 +33,28 @@ export const useNoteText = (id, seed, screenKey) =>
   });
 
 /** A read that is repeated when notes change, and shows its last result meanwhile. */
-function useNoteQuery(key, load) {
+function useNoteQuery(key, load, enabled = true) {
   const clock = useClock();
   return useQuery({
     queryKey: [TOPICS.notes, ...key, clock],
     queryFn: () => load(clock),
-    placeholderData: keepPreviousData,
+    enabled,
+    placeholderData: enabled ? keepPreviousData : undefined,
   });
 }
 
 export const useNoteContext = (id, seed) =>
   useNoteQuery(['context', id], (clock) => notes.loadNoteContext(id, seed, clock));
 
-export const useEventNotes = (occurrenceId, otherCount) =>
-  useNoteQuery(['ofEvent', occurrenceId, otherCount], () =>
-    loadEventNotes(occurrenceId, otherCount),
-  );
+export const useEventNotes = (target, otherCount) =>
+  useNoteQuery(['ofEvent', target, otherCount], () => loadEventNotes(target, otherCount));
 
-export const useOpenActions = (occurrenceId, limit) =>
-  useNoteQuery(['openActions', occurrenceId, limit], (clock) =>
-    loadOpenActions(occurrenceId, limit, clock),
+/** With no `target` there is no data. */
+export const useOpenActions = (target, limit) =>
+  useNoteQuery(
+    ['openActions', target, limit],
+    (clock) => loadOpenActions(target, limit, clock),
+    target !== null,
   );
 
 /** The counts by `occurrenceKey`. */

@@ -11,11 +11,13 @@ const ALL_ROWS = 7;
 
 /**
  * Which `field` is being typed in, 'title', 'body' or null, and which parts of the editor have room
- * meanwhile. `onLayout` goes on the view that the keyboard makes shorter.
+ * meanwhile. `leftAt` is where in the body typing ended. `onLayout` goes on the view that the
+ * keyboard makes shorter.
  */
 export function useTyping(firstField) {
   const { fontScale } = useWindowDimensions();
-  const [field, setField] = useState(firstField);
+  // A field hears that it lost the focus only after `finish`, so `last` remembers which it was.
+  const [{ field, leftAt }, setFocus] = useState({ field: firstField, last: firstField });
   const [spareRows, setSpareRows] = useState(ALL_ROWS);
 
   useEffect(() => {
@@ -27,14 +29,20 @@ export function useTyping(firstField) {
 
   return {
     field,
+    leftAt,
     showsTitle: field !== 'body' || spareRows >= 1,
     showsLink: field !== 'body' || spareRows >= 2,
     showsAll: !field || spareRows === ALL_ROWS,
-    start: setField,
-    stop: (stopped) => setField((current) => (current === stopped ? null : current)),
+    start: (started) => setFocus({ field: started, last: started }),
+    stop: (stopped, cursor) =>
+      setFocus((focus) => (focus.last === stopped ? { field: null, leftAt: cursor } : focus)),
     finish() {
       Keyboard.dismiss();
-      setField(null);
+      setFocus((focus) => ({ ...focus, field: null }));
+    },
+    finishAtTop() {
+      Keyboard.dismiss();
+      setFocus({ field: null });
     },
     onLayout({ nativeEvent: { layout } }) {
       const spare = layout.height - BARS_HEIGHT - LINES_HEIGHT * fontScale;

@@ -48,7 +48,7 @@ function DateNotes({ occurrence }) {
           onPress={() => setIsPicking(true)}
         />
       </View>
-      {repeats && <OpenActions {...target} firstCount={FIRST_COUNT} className="mt-4" />}
+      {repeats && <OpenActions target={target} firstCount={FIRST_COUNT} className="mt-4" />}
       {notes.isError && <ReadError query={notes} />}
       {notes.data && (
         <>

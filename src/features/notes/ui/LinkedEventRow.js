@@ -9,13 +9,19 @@ import { cn } from '../../../utils/cn';
 import EventPickerSheet from './EventPickerSheet';
 import MeetingDateSheet from './MeetingDateSheet';
 
-export default function LinkedEventRow({ link, writtenAt, onOpen, onChange }) {
+export default function LinkedEventRow({ link, writtenAt, onOpen, onStartPicking, onChange }) {
   const { t } = useTranslation();
   const [picker, setPicker] = useState(null);
   const isWhole = link?.isWholeSeries;
 
+  function openPicker(kind) {
+    // A sheet's own keyboard would otherwise make this row give way, and the sheet with it.
+    onStartPicking();
+    setPicker(kind);
+  }
+
   // A link to the series holds no date, so the user picks the one that it goes back to.
-  const handleSeries = () => (isWhole ? setPicker('date') : onChange({ eventId: link.eventId }));
+  const handleSeries = () => (isWhole ? openPicker('date') : onChange({ eventId: link.eventId }));
 
   return (
     <>
@@ -23,7 +29,7 @@ export default function LinkedEventRow({ link, writtenAt, onOpen, onChange }) {
         <Tap
           aria-label={`${t('notes.link.row')}, ${link ? `${link.title}, ${link.when}` : t('notes.link.choose')}`}
           className="flex-1 flex-row items-center gap-2 pl-3"
-          onPress={() => (link ? onOpen() : setPicker('event'))}
+          onPress={() => (link ? onOpen() : openPicker('event'))}
         >
           <Icon
             name={link ? 'calendar' : 'calendar-outline'}
@@ -34,7 +40,7 @@ export default function LinkedEventRow({ link, writtenAt, onOpen, onChange }) {
             <Txt numberOfLines={1} className="text-[13px] font-semibold leading-[18px]">
               {link?.title ?? t('notes.link.row')}
             </Txt>
-            <Txt numberOfLines={1} className="text-xs text-muted-strong">
+            <Txt numberOfLines={1} className="text-[11px] leading-4 text-muted-strong">
               {link?.when ?? t('notes.link.choose')}
             </Txt>
           </View>
@@ -65,7 +71,7 @@ export default function LinkedEventRow({ link, writtenAt, onOpen, onChange }) {
               size={20}
               color="mutedStrong"
               label={t('notes.link.change')}
-              onPress={() => setPicker('event')}
+              onPress={() => openPicker('event')}
             />
             <IconButton
               icon="close"

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+/** @jsxImportSource react */
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { acceptPress } from '../../../components/ui/pressGuard';
 import { hasBoxes, withTick } from '../../../utils/noteLines';
@@ -9,35 +10,43 @@ import NoteReader from './NoteReader';
 // An input lays out all of its text at once, so it gets a longer one only when typing starts.
 const LONG_LENGTH = 10_000;
 
-/** Text with nothing to tick or open looks the same in the input, which is then all there is. */
-function modeAtRest(body) {
+/** Text with nothing to tick or open stays in the input, where a tap reaches the very letter. */
+function modeAtRest(body, isHeaderTall) {
   if (body.length > LONG_LENGTH) return 'readingLong';
-  return hasBoxes(body) || splitAtLinks(body).some(({ href }) => href) ? 'reading' : 'input';
+  const isPlain = !hasBoxes(body) && !splitAtLinks(body).some(({ href }) => href);
+  return isPlain && !isHeaderTall ? 'input' : 'reading';
 }
 
-function DraftReader({ draft, onPressLine }) {
-  const body = useStore(draft, (text) => text.body);
+/**
+ * The page: `header`, then the text, to read or to type in. `ref` is that of the NoteBodyInput,
+ * which under the reader is the blank rest of the page.
+ */
+export default function NoteBody({ ref, draft, typing, header, isHeaderTall }) {
+  const isTyping = typing.field === 'body';
+  const mode = useStore(draft, ({ body }) => (isTyping ? 'input' : modeAtRest(body, isHeaderTall)));
+  const isReading = mode !== 'input';
+  const bodyToRead = useStore(draft, ({ body }) => (isReading ? body : ''));
+
   function handleTick(line) {
     const ticked = withTick(draft.getState().body, line, !line.box.isDone);
     if (ticked) draft.edit({ body: ticked });
   }
-  return <NoteReader body={body} onTick={handleTick} onPressLine={onPressLine} />;
-}
 
-/** `ref` is that of the NoteBodyInput. Under the reader, the input is the blank rest of the page. */
-export default function NoteBody({ ref, draft, isTyping, onStart, onStop }) {
-  const mode = useStore(draft, ({ body }) => (isTyping ? 'input' : modeAtRest(body)));
-  const isReading = mode !== 'input';
   return (
-    <View className="flex-1">
-      {isReading && (
-        <DraftReader draft={draft} onPressLine={({ end }) => ref.current.typeAt(end)} />
-      )}
+    <View style={styles.page}>
+      <NoteReader
+        body={bodyToRead}
+        header={header}
+        offsetInView={typing.leftAt}
+        style={isReading ? styles.reader : styles.headerAlone}
+        onTick={handleTick}
+        onPressLine={({ end }) => ref.current.typeAt(end)}
+      />
       <Pressable
         accessible={false}
         tabIndex={-1}
         pointerEvents={isReading ? 'box-only' : 'auto'}
-        className="min-h-6 grow basis-0"
+        style={styles.rest}
         onPress={(event) => isReading && acceptPress(event) && ref.current.typeAt()}
       >
         <NoteBodyInput
@@ -45,10 +54,17 @@ export default function NoteBody({ ref, draft, isTyping, onStart, onStop }) {
           draft={draft}
           mode={mode}
           isTyping={isTyping}
-          onStart={onStart}
-          onStop={onStop}
+          onStart={() => typing.start('body')}
+          onStop={(cursor) => typing.stop('body', cursor)}
         />
       </Pressable>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  reader: { flexGrow: 0 },
+  headerAlone: { flexGrow: 0, maxHeight: '60%' },
+  rest: { flexGrow: 1, flexBasis: 0, minHeight: 24 },
+});

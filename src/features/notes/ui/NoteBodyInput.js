@@ -18,6 +18,8 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
   const input = useRef(null);
   const isEmptied = mode === 'readingLong';
   const body = useStore(draft, (text) => (isEmptied ? '' : text.body));
+  // The reader has nothing to show of an empty note, so the hint stays.
+  const isCovered = isEmptied || (mode === 'reading' && body !== '');
   const [autoFocus] = useState(isTyping);
   const wasTyping = useRef(isTyping);
   // Null until the user has been in the text.
@@ -61,7 +63,8 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
     typeAt,
     toggleAction() {
       const { text, place } = readInput();
-      apply(cursor.current === null ? appendAction(text) : toggleAction(text, place));
+      // With the keyboard down no cursor shows, so there is no current line to turn.
+      apply(isTyping ? toggleAction(text, place) : appendAction(text));
       onStart();
     },
     /** Returns `write(words)`, which replaces its last words, or gives false once the user types. */
@@ -106,7 +109,7 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
     onChangeText: handleChange,
     onSelectionChange: handleSelectionChange,
     onFocus: onStart,
-    onBlur: onStop,
+    onBlur: () => onStop(cursor.current),
   };
 
   return (
@@ -122,7 +125,7 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
       textAlignVertical="top"
       className={cn(
         'flex-1 px-4 py-2 text-[16px] leading-[24px] text-ink web:!pointer-events-auto web:outline-none',
-        mode !== 'input' && 'opacity-0',
+        isCovered && 'opacity-0',
       )}
       value={withPlainBreaks(body)}
       onMouseDown={mode === 'input' ? undefined : keepFocus}

@@ -1,16 +1,17 @@
+/** @jsxImportSource react */
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Thumbnail from '../../../components/domain/Thumbnail';
 import Badge from '../../../components/ui/Badge';
 import Dot from '../../../components/ui/Dot';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
-import Txt from '../../../components/ui/Txt';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { t } from '../../../locales';
 import { describeLink, describeProgress } from '../utils/describeRow';
 
 function NoteCard({ note, color, onPress, onMenu }) {
-  const { t } = useTranslation();
+  const styles = SHEETS[useScheme()];
   const { excerpt, pinned, firstPhoto } = note;
   const link = describeLink(note);
   const progress = describeProgress(note);
@@ -24,32 +25,32 @@ function NoteCard({ note, color, onPress, onMenu }) {
   return (
     <Tap
       aria-label={[heading, excerpt, ...marks].filter(Boolean).join(', ')}
-      className="mx-4 mb-2.5 flex-row items-center gap-3 rounded-xl border border-border bg-card p-4"
+      style={styles.card}
       onPress={() => onPress(note)}
       onLongPress={onMenu && (() => onMenu(note))}
     >
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
+      <View style={styles.words}>
+        <View style={styles.top}>
           {color && <Dot color={color} size={8} />}
-          <Txt numberOfLines={1} className="shrink font-medium">
+          <Text numberOfLines={1} style={styles.heading}>
             {heading}
-          </Txt>
+          </Text>
           {pinned && <Badge label={t('notes.pinned')} />}
         </View>
         {excerpt !== '' && (
-          <Txt numberOfLines={1} className="text-[13px] text-muted">
+          <Text numberOfLines={1} style={styles.excerpt}>
             {excerpt}
-          </Txt>
+          </Text>
         )}
         {(link || progress) && (
-          <View className="flex-row items-center gap-1 pt-0.5">
+          <View style={styles.foot}>
             {link && <Icon name="link" size={14} />}
             {link && (
-              <Txt numberOfLines={1} className="shrink pr-2 text-xs text-muted">
+              <Text numberOfLines={1} style={styles.link}>
                 {link}
-              </Txt>
+              </Text>
             )}
-            {progress && <Txt className="shrink-0 text-xs font-semibold text-link">{progress}</Txt>}
+            {progress && <Text style={styles.progress}>{progress}</Text>}
           </View>
         )}
       </View>
@@ -59,3 +60,25 @@ function NoteCard({ note, color, onPress, onMenu }) {
 }
 
 export default memo(NoteCard);
+
+const SHEETS = themedSheets((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: 16,
+    marginBottom: 10,
+    padding: 16,
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: { flexShrink: 1, fontSize: 16, lineHeight: 24, fontWeight: '500', color: colors.ink },
+  excerpt: { fontSize: 13, lineHeight: 18, color: colors.muted },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 2 },
+  link: { flexShrink: 1, paddingRight: 8, fontSize: 12, lineHeight: 16, color: colors.muted },
+  progress: { flexShrink: 0, fontSize: 12, lineHeight: 16, fontWeight: '600', color: colors.link },
+}));

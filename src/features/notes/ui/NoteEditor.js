@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { setLink } from '../../../hooks/queries/notes';
+import { setLink, useOpenActions } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
 import { useNoteSession } from '../hooks/useNoteSession';
 import { useTyping } from '../hooks/useTyping';
@@ -25,60 +25,67 @@ export default function NoteEditor({ id, storedText, seed, context }) {
   const typing = useTyping(seed ? 'body' : null);
   const open = useOpen();
   const body = useRef(null);
+  const target =
+    link?.isSeries && !link.isWholeSeries ? { eventId: link.eventId, day: link.day } : null;
+  const openCount = useOpenActions(target, FEW_ACTIONS).data?.count ?? 0;
+
+  function handleOpenEvent() {
+    typing.finishAtTop();
+    // Stored first, so that the link follows if the event is moved from there.
+    session.withStored(async () => open.event(link));
+  }
+
+  const header = (
+    <View>
+      {typing.showsTitle && (
+        <NoteTitleInput
+          draft={session.draft}
+          isOneLine={typing.field === 'body' && !typing.showsAll}
+          onFocus={() => typing.start('title')}
+          onBlur={() => typing.stop('title')}
+          onSubmit={() => body.current.typeAt()}
+        />
+      )}
+      {typing.showsLink && (
+        <LinkedEventRow
+          link={link}
+          writtenAt={createdAt}
+          onOpen={handleOpenEvent}
+          onStartPicking={typing.finishAtTop}
+          onChange={(picked) => session.withStored(() => setLink(id, picked))}
+        />
+      )}
+      {typing.showsAll && target && (
+        <OpenActions
+          key={`${target.eventId} ${target.day}`}
+          target={target}
+          firstCount={FEW_ACTIONS}
+          className="mt-2"
+        />
+      )}
+    </View>
+  );
 
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={{ flex: 1 }}
-    >
-      <View className="flex-1" style={{ marginBottom: bottom }} onLayout={typing.onLayout}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <View style={{ flex: 1, marginBottom: bottom }} onLayout={typing.onLayout}>
         <NoteHeader session={session} pinned={pinned} typing={typing} />
         <SaveFailedBanner autosave={session.autosave} />
-        <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, maxHeight: '48%' }}>
-          {typing.showsTitle && (
-            <NoteTitleInput
-              draft={session.draft}
-              isOneLine={typing.field === 'body' && !typing.showsAll}
-              onFocus={() => typing.start('title')}
-              onBlur={() => typing.stop('title')}
-              onSubmit={() => body.current.typeAt()}
-            />
-          )}
-          {typing.showsLink && (
-            <LinkedEventRow
-              link={link}
-              writtenAt={createdAt}
-              // Stored first, so that the link follows if the event is moved from there.
-              onOpen={() => session.withStored(async () => open.event(link))}
-              onChange={(target) => session.withStored(() => setLink(id, target))}
-            />
-          )}
-          {typing.showsAll && link?.isSeries && !link.isWholeSeries && (
-            <OpenActions
-              key={`${link.eventId} ${link.day}`}
-              eventId={link.eventId}
-              day={link.day}
-              firstCount={FEW_ACTIONS}
-              className="mt-2"
-            />
-          )}
-        </ScrollView>
         <NoteBody
           ref={body}
           draft={session.draft}
-          isTyping={typing.field === 'body'}
-          onStart={() => typing.start('body')}
-          onStop={() => typing.stop('body')}
+          typing={typing}
+          header={header}
+          isHeaderTall={openCount > 0}
         />
         {typing.showsAll && photos.length > 0 && <PhotoStrip photos={photos} />}
         <NoteToolbar
           session={session}
           categoryId={categoryId}
           photoCount={photos.length}
-          isTyping={typing.field !== null}
+          hiddenActionCount={typing.showsAll ? 0 : openCount}
+          typing={typing}
           body={body}
         />
       </View>

@@ -1,8 +1,8 @@
+/** @jsxImportSource react */
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../../components/ui/Button';
 import Header from '../../../components/ui/Header';
 import IconButton from '../../../components/ui/IconButton';
 import { useMenu } from '../../../components/ui/useMenu';
@@ -54,10 +54,11 @@ export default function NoteHeader({ session, pinned, typing }) {
       <View onMouseDown={keepFocus}>
         <Header title={t(pinned ? 'notes.pinnedNote' : 'notes.note')} onBack={navigation.goBack}>
           {typing.field && (
-            <Button
-              look="plain"
+            <IconButton
+              icon="checkmark-circle"
+              size={30}
+              color="link"
               label={t('notes.doneTyping')}
-              className="px-1.5"
               onPress={typing.finish}
             />
           )}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+/** @jsxImportSource react */
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { firstLines } from '../../../utils/noteLines';
 import NoteLine from './NoteLine';
@@ -6,26 +7,61 @@ import NoteLine from './NoteLine';
 const FIRST_LINES = 100;
 // A screen holds about this many characters or lines, and the rest is drawn after it shows.
 const SCREEN_LENGTH = 1200;
-const SCREEN_LINES = 18;
+const SCREEN_LINES = 16;
+const SCROLL_STEP_MS = 60;
+const MAX_SCROLL_STEPS = 15;
 
 const keyOf = (_, index) => String(index);
 
-/** A body with boxes and links. It reads only as far into a long one as the user scrolls. */
-export default function NoteReader({ body, onTick, onPressLine }) {
+/**
+ * A body with boxes and links, under a `header` that scrolls with it. It reads only as far into a
+ * long one as the user scrolls. A new `offsetInView` brings that place in the body on screen.
+ */
+export default function NoteReader({ body, header, offsetInView, style, onTick, onPressLine }) {
+  const list = useRef(null);
+  const isUnderWay = useRef(false);
   const [count, setCount] = useState(FIRST_LINES);
   const lines = firstLines(body, count);
   const onScreen = lines.slice(0, SCREEN_LINES).filter(({ start }) => start < SCREEN_LENGTH);
+
+  const scrollToLine = useEffectEvent(() => {
+    const index = lines.findLastIndex(({ start }) => start <= offsetInView);
+    isUnderWay.current = false;
+    if (index > 0) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
+  });
+
+  useEffect(() => {
+    if (!offsetInView) return undefined;
+    let steps = 0;
+    const timer = setInterval(() => {
+      scrollToLine();
+      steps += 1;
+      if (!isUnderWay.current || steps === MAX_SCROLL_STEPS) clearInterval(timer);
+    }, SCROLL_STEP_MS);
+    return () => clearInterval(timer);
+  }, [offsetInView]);
+
+  // The list knows the place only of a line that it has drawn, so it gets there by estimates.
+  function handleLineNotDrawn({ index, averageItemLength }) {
+    isUnderWay.current = true;
+    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+  }
+
   return (
     <FlatList
+      ref={list}
       data={lines}
       keyExtractor={keyOf}
       renderItem={({ item }) => <NoteLine line={item} onTick={onTick} onPress={onPressLine} />}
+      ListHeaderComponent={header}
       initialNumToRender={onScreen.length}
       windowSize={5}
+      // Android would take the focus from a title that has scrolled out of view.
+      removeClippedSubviews={false}
       onEndReached={() => lines.length === count && setCount(count * 2)}
+      onScrollToIndexFailed={handleLineNotDrawn}
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0 }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8 }}
+      style={style}
     />
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import LabelChips from '../../../components/domain/LabelChips';
 import Chip from '../../../components/ui/Chip';
 import IconButton from '../../../components/ui/IconButton';
+import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { useMenu } from '../../../components/ui/useMenu';
 import { MAX_PHOTOS_PER_NOTE } from '../../../constants/limits';
@@ -14,8 +15,17 @@ import { useDictation } from '../hooks/useDictation';
 import { addPhotosFrom } from '../flows/addPhotosFrom';
 import { keepFocus } from '../utils/keepFocus';
 import HistoryButtons from './HistoryButtons';
+import OpenCount from './OpenCount';
 
-export default function NoteToolbar({ session, categoryId, photoCount, isTyping, body }) {
+/** `hiddenActionCount` is the number of open actions that have given way to the keyboard. */
+export default function NoteToolbar({
+  session,
+  categoryId,
+  photoCount,
+  hiddenActionCount,
+  typing,
+  body,
+}) {
   const { id, draft, withStored } = session;
   const { t } = useTranslation();
   const showMenu = useMenu();
@@ -39,6 +49,35 @@ export default function NoteToolbar({ session, categoryId, photoCount, isTyping,
     withStored(() => setCategory(id, pressedId === categoryId ? null : pressedId));
   }
 
+  function renderStatus() {
+    if (dictation.isListening) {
+      return (
+        <Txt aria-live="polite" className="text-[13px] font-semibold text-error">
+          {t('notes.voice.listening')}
+        </Txt>
+      );
+    }
+    if (hiddenActionCount > 0) {
+      return (
+        <Tap
+          aria-label={t('notes.actions.count', { count: hiddenActionCount })}
+          onPress={typing.finishAtTop}
+        >
+          <OpenCount count={hiddenActionCount} className="px-3 py-1.5 text-[13px]" />
+        </Tap>
+      );
+    }
+    return (
+      <Chip
+        aria-label={category ? `${t('notes.category')}, ${category.name}` : undefined}
+        aria-expanded={isChoosing}
+        color={category?.color}
+        label={category?.name ?? t('notes.category')}
+        onPress={() => setIsChoosing(!isChoosing)}
+      />
+    );
+  }
+
   return (
     <View className="border-t border-input">
       {isChoosing && (
@@ -51,25 +90,10 @@ export default function NoteToolbar({ session, categoryId, photoCount, isTyping,
         </ScrollView>
       )}
       <View className="flex-row items-center pl-4 pr-1" onMouseDown={keepFocus}>
-        <View className="flex-1 flex-row">
-          {dictation.isListening ? (
-            <Txt aria-live="polite" className="text-[13px] font-semibold text-error">
-              {t('notes.voice.listening')}
-            </Txt>
-          ) : (
-            <Chip
-              aria-label={category ? `${t('notes.category')}, ${category.name}` : undefined}
-              aria-expanded={isChoosing}
-              icon={category ? undefined : 'folder-outline'}
-              color={category?.color}
-              label={category?.name ?? t('notes.category')}
-              onPress={() => setIsChoosing(!isChoosing)}
-            />
-          )}
-        </View>
+        <View className="flex-1 flex-row">{renderStatus()}</View>
         <HistoryButtons
           draft={draft}
-          isTyping={isTyping}
+          isTyping={typing.field !== null}
           onBodyChange={(offset) => body.current.moveTo(offset)}
         />
         <IconButton

@@ -24,11 +24,11 @@ const inOrder = (a, b) =>
   compareText(b.day, a.day) || compareText(a.noteId, b.noteId) || a.start - b.start;
 
 /** The unticked actions of a meeting's earlier dates. It draws nothing if there are none. */
-export default function OpenActions({ eventId, day, firstCount, className }) {
+export default function OpenActions({ target, firstCount, className }) {
   const { t } = useTranslation();
   const open = useOpen();
   const [limit, setLimit] = useState(firstCount);
-  const query = useOpenActions({ eventId, day }, limit);
+  const query = useOpenActions(target, limit);
   // What was ticked here stays in its place until the user moves on, so a slip can be taken back.
   const [ticked, setTicked] = useState(NONE);
   useCloseOnBlur(() => setTicked(NONE));
@@ -60,7 +60,7 @@ export default function OpenActions({ eventId, day, firstCount, className }) {
       </View>
       {shown.map((action) => {
         const isDone = done.includes(action);
-        const date = briefDate(action.day, day);
+        const date = briefDate(action.day, target.day);
         return (
           <View key={keyOf(action)} className="flex-row items-center">
             <ActionBox

@@ -28,7 +28,7 @@ export default function PhotoStrip({ photos }) {
   }
 
   return (
-    <View>
+    <View className="border-t border-input">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -62,6 +62,7 @@ export default function TodayCard() {
       {schedule.data?.length === 0 && (
         <Txt className="text-sm text-muted">{t('notes.nothingToday')}</Txt>
       )}
+      {shown.filter(({ allDay }) => allDay).map(renderRow)}
       {finished.length > 0 && (
         <Tap
           aria-expanded={showsFinished}
@@ -75,7 +76,7 @@ export default function TodayCard() {
         </Tap>
       )}
       {showsFinished && finished.map(renderRow)}
-      {shown.map(renderRow)}
+      {shown.filter(({ allDay }) => !allDay).map(renderRow)}
       {showsLater && later.map(renderRow)}
       {later.length > 0 && (
         <Button

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import OccurrenceRow from '../../../components/domain/OccurrenceRow';
 import IconButton from '../../../components/ui/IconButton';
-import Txt from '../../../components/ui/Txt';
 import { targetOf } from '../../../services/occurrences/find';
+import OpenCount from './OpenCount';
 
 export default function TodayRow({ occurrence, openCount, open, ...props }) {
   const { t } = useTranslation();
@@ -14,14 +14,7 @@ export default function TodayRow({ occurrence, openCount, open, ...props }) {
       onPress={() => open.event(target)}
       {...props}
     >
-      {openCount > 0 && (
-        <Txt
-          aria-hidden
-          className="ml-1.5 overflow-hidden rounded-full bg-warning-tint px-2 py-0.5 text-[11px] font-bold text-warning"
-        >
-          {t('notes.actions.short', { count: openCount })}
-        </Txt>
-      )}
+      {openCount > 0 && <OpenCount count={openCount} className="ml-1.5 px-2 py-0.5 text-[11px]" />}
       <IconButton
         icon={occurrence.hasNotes ? 'document-text' : 'create-outline'}
         size={20}

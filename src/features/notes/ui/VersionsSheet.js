@@ -26,9 +26,7 @@ function VersionPage({ id, when, onBack, onBringBack }) {
     <>
       <Txt className="px-4 pt-3 text-[13px] text-muted">{when}</Txt>
       {title !== '' && <Txt className="px-4 pt-1 text-[20px] font-bold">{title}</Txt>}
-      <View className="flex-1">
-        <NoteReader body={body} />
-      </View>
+      <NoteReader body={body} />
       <View className="flex-row gap-2.5 p-4">
         <Button look="tinted" label={t('notes.versions.all')} className="grow" onPress={onBack} />
         <Button

@@ -28,8 +28,11 @@ export function toggleAction(text, cursor) {
   return replaceRange(text, cursor, [from, from + bullet.length], NEW_BOX);
 }
 
+/** Starts an action at the end, unless an empty one waits there already. */
 export function appendAction(text) {
-  const longer = `${text}${text === '' || text.endsWith('\n') ? '' : '\n'}${NEW_BOX}`;
+  const last = lineAt(text, lineStartBefore(text, text.length));
+  const isWaiting = last.box && last.text === '';
+  const longer = isWaiting ? text : `${text}${last.text === '' ? '' : '\n'}${NEW_BOX}`;
   return { text: longer, cursor: longer.length };
 }
 

@@ -1,4 +1,4 @@
-import { continueList, toggleAction } from './lineEdits';
+import { appendAction, continueList, toggleAction } from './lineEdits';
 
 // "|" marks the cursor.
 const parse = (marked) => [marked.replace('|', ''), marked.indexOf('|')];
@@ -32,4 +32,8 @@ test.each([
 
 test('pasted lines are left as they are', () => {
   expect(continueList('- a', '- a\nb', 3)).toBeNull();
+});
+
+test.each(['a', 'a\n', 'a\n- [ ] '])('a new action after %j starts the second line', (text) => {
+  expect(mark(appendAction(text))).toBe('a\n- [ ] |');
 });

@@ -104,7 +104,7 @@ test('a birthday in 1961 takes seven taps', async ({ page, app }) => {
     'Saturday 14 January 1961',
   ];
   for (const name of taps) await app.press(name);
-  await app.chip('Yearly').click();
+  await app.setRepeat('Yearly');
   await app.press('Save');
   await expect(app.button('Thursday 14 January 2027, 1 event')).toBeVisible();
 });

@@ -38,6 +38,14 @@ export function driveApp(page) {
     await field('Time').press('Enter');
   }
 
+  const chip = (name) => control('checkbox', name).or(control('radio', name));
+
+  /** Opens the editor's Repeat row, and taps each choice in turn. */
+  async function setRepeat(...choices) {
+    await press(/^Repeat, /);
+    for (const name of choices) await chip(name).click();
+  }
+
   return {
     control,
     button,
@@ -48,8 +56,9 @@ export function driveApp(page) {
     pickFromMenu,
     importFile,
     setTime,
+    setRepeat,
+    chip,
     tab: (name) => control('tab', name).click(),
-    chip: (name) => control('checkbox', name).or(control('radio', name)),
 
     /** Loads rows the way a user would, through a backup, then opens `path`. */
     async seed(tables, path, options) {
@@ -65,7 +74,7 @@ export function driveApp(page) {
       await field('Title').fill(title);
       if (start) await setTime('Start', start);
       if (end) await setTime('End', end);
-      if (repeat) await control('radio', repeat).click();
+      if (repeat) await setRepeat(repeat);
       await press('Save');
       await button('Save').waitFor({ state: 'hidden' });
     },

@@ -12,6 +12,37 @@ const stopper = (page, visit) => async (name, landmark, path) => {
   await visit(name);
 };
 
+async function tourEditor(app, stop) {
+  await stop('editor', app.text(/^Next: /));
+  await app.press(/^Start date/);
+  await stop('date-picker', app.button('Friday 15 January 2027'));
+  await app.press(/^Start time/);
+  await stop('time-picker', app.field('Time'));
+  await app.chip('30 min').click();
+  await app.press('Save');
+  await stop('edit-question', app.button('This and following'));
+  await app.press('This and following');
+  await stop('undo', app.button('Undo'));
+  await app.press('Edit');
+  await app.press(/^Time zone/);
+  await stop('zones', app.text('This device'));
+  await app.field('Search by city or country').fill('new');
+  await stop('zone-search', app.chip(/^New York/));
+  await app.chip(/^New York/).click();
+  await app.setRepeat('Monday to Friday', 'After');
+  await stop('repeat-weekly', app.field('Number of times'));
+  for (const name of ['Monthly', 'On a date']) await app.chip(name).click();
+  await stop('repeat-monthly', app.chip('Last day'));
+  for (const name of ['Yearly', 'By weekday']) await app.chip(name).click();
+  await stop('repeat-yearly', app.chip('November'));
+  await app.press(/^Tags/);
+  await stop('tags', app.chip('Q1 launch'));
+  await app.press(/^Reminders, /);
+  await app.press('Custom');
+  await stop('custom-reminder', app.field('How long before'));
+  await stop('new-event', app.field('Title'), '/event-editor');
+}
+
 /** Visits every screen and sheet with a busy month's data, and calls `visit(name)` on each. */
 export async function tourScreens(page, app, visit) {
   const stop = stopper(page, visit);
@@ -31,13 +62,7 @@ export async function tourScreens(page, app, visit) {
   await stop('question', app.button('This event only'));
   await app.press('Cancel');
   await app.press('Edit');
-  await stop('editor', app.chip('Q1 launch'));
-  await app.press(/^Start date/);
-  await stop('date-picker', app.button('Friday 15 January 2027'));
-  await app.press(/^Start time/);
-  await stop('time-picker', app.field('Time'));
-  await app.press('Custom');
-  await stop('custom-reminder', app.field('How long before'));
+  await tourEditor(app, stop);
   await stop('notes', app.button(/^Packing list/), '/notes');
   await stop('note', app.field('Note text'), '/notes/today');
   await app.press('More actions');

@@ -38,8 +38,9 @@ export function destinationsOf(navigation) {
     event: ({ eventId, day }) => stackUp(navigation, 'Event', { id: eventId, day }),
     eventEditor: (params) => navigation.navigate('EventEditor', params),
     eventSearch: (query) => navigation.navigate('EventSearch', { query }),
+    // Merged, so the calendar keeps its view unless one is named.
     calendar: (params) =>
-      navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true }),
+      navigation.navigate('Tabs', { screen: 'Calendar', params, merge: true }, { pop: true }),
   };
 }
 

@@ -20,7 +20,9 @@ function StoredEvent({ params }) {
   const detail = useEventDetail(params, TOPICS.readOnce);
   if (!detail.data)
     return <Unavailable title={t('events.edit')} query={detail} goneMessage={t('events.gone')} />;
-  return <EventForm initial={draftOf(detail.data)} occurrence={detail.data.occurrence} />;
+  const draft = draftOf(detail.data);
+  if (params.copy) return <EventForm initial={{ ...draft, stored: null }} />;
+  return <EventForm initial={draft} occurrence={detail.data.occurrence} />;
 }
 
 export default function EventEditorScreen({ route: { params = {} } }) {

@@ -1,11 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
-import { edit, minuteOf } from '../../test/edit';
+import { minuteOf } from '../../test/edit';
+import { choose, iosPicker, pick, setRepeat, switchAllDay } from '../../test/editor';
+import { device } from '../../test/fakes/device';
 import { nativeNotifee, system } from '../../test/fakes/notifeeNative';
 import {
   addEventAt,
-  answer,
   eventually,
   find,
   findField,
@@ -15,24 +15,7 @@ import {
   type,
 } from '../../test/launch';
 import { storedRows } from '../../test/store';
-import { storeSeries } from '../../test/weeklySync';
-
-/** Answers the system's picker, which runs in UTC, with a date such as `1961-01-14T12:00`. */
-async function pick(chip, wall) {
-  const timestamp = Date.parse(`${wall}Z`);
-  for (const picker of [NativeModules.RNCDatePicker, NativeModules.RNCTimePicker]) {
-    const action = picker === NativeModules.RNCDatePicker ? 'dateSetAction' : 'timeSetAction';
-    picker.open.mockResolvedValue({ action, timestamp, utcOffset: 0 });
-  }
-  await press(new RegExp(`^${chip}, `));
-  if (Platform.OS === 'android') await act(async () => {});
-  else {
-    const native = screen
-      .UNSAFE_getByType(DateTimePicker)
-      .find(({ type: tag }) => tag === 'RNDateTimePicker');
-    fireEvent(native, 'change', { nativeEvent: { timestamp, utcOffset: 0 } });
-  }
-}
+import { saveSettings } from '../services/settings';
 
 test('typing a title and saving at once keeps every letter, and a double tap saves once', async () => {
   launch('/event-editor');
@@ -47,8 +30,8 @@ test('typing a title and saving at once keeps every letter, and a double tap sav
   expect((await storedRows()).events).toMatchObject([{ title: 'Review' }]);
 });
 
-test('an empty title gets a message and keeps the form', async () => {
-  await addEventAt(14 * 60, ' ');
+test.each([' ', '\u200b\u3164'])('a title that shows nothing gets a message', async (title) => {
+  await addEventAt(14 * 60, title);
   await findText('Enter a title');
   expect((await storedRows()).events).toEqual([]);
 });
@@ -69,7 +52,7 @@ test("the system's pickers set a birthday in 1961 and its time", async () => {
   await type('Title', 'Mum');
   await pick('Start date', '1961-01-14T12:00');
   await pick('Start time', '2000-01-01T18:45');
-  await press('Yearly', 'radio');
+  await setRepeat('Yearly');
   await press('Save');
   await find('Thursday 14 January 2027, 1 event');
   expect((await storedRows()).events).toMatchObject([
@@ -77,38 +60,107 @@ test("the system's pickers set a birthday in 1961 and its time", async () => {
   ]);
 });
 
-test('the form says when it is too late for the chosen reminders', async () => {
-  launch(`/event-editor?day=2027-01-06&minute=${minuteOf('12:10')}`);
-  await findText(/too late for this reminder/);
-  await press('5 minutes', 'checkbox');
-  expect(screen.queryByText(/too late for this reminder/)).toBeNull();
+test.each([
+  { weekStart: 0, is24Hour: true, time: '13:00', locales: ['en_US', 'en_GB'] },
+  { weekStart: 1, is24Hour: false, time: '1:00 PM', locales: ['en_GB', 'en_US'] },
+])('the pickers start weeks on day $weekStart, and read $time', async (wanted) => {
+  const { weekStart, is24Hour, time, locales } = wanted;
+  const isIos = Platform.OS === 'ios';
+  const lastOpened = (name) => NativeModules[name].open.mock.lastCall[0];
+  device.is24Hour = is24Hour;
+  await saveSettings({ weekStart });
+  launch('/event-editor');
+  await find(`Start time, ${time}`);
+  await pick('Start date', '2027-01-08T12:00');
+  if (isIos) expect(iosPicker().props.locale).toBe(locales[0]);
+  else expect(lastOpened('RNCDatePicker').firstDayOfWeek).toBe(weekStart);
+  await pick('Start time', '2000-01-01T18:45');
+  if (isIos) expect(iosPicker().props.locale).toBe(locales[1]);
+  else expect(lastOpened('RNCTimePicker').is24Hour).toBe(is24Hour);
 });
 
-test('from a moved date, the question says where the other dates would go', async () => {
-  await storeSeries();
-  await edit('sync', '2027-01-18', 'one', { startMinute: minuteOf('14:00') });
-  launch('/event-editor?id=sync&day=2027-01-18');
-  await pick('Start time', '2000-01-01T12:00');
-  await press('Save');
-  expect(await answer('Cancel')).toContain('the other dates become 07:00 – 08:00');
+describe('the warning that it is too late for a reminder', () => {
+  const expectNone = () =>
+    eventually(() => expect(screen.queryAllByText(/too late/).length).toBe(0));
+
+  test('stays for a series, and goes with a shorter reminder', async () => {
+    launch(`/event-editor?day=2027-01-06&minute=${minuteOf('12:10')}`);
+    await findText('It is too late for this reminder. Choose a shorter one.');
+    await setRepeat('Daily');
+    await findText(/too late for this reminder on Wed 6 Jan/);
+    await press('Reminders, 15 minutes before');
+    await choose('5 minutes');
+    await expectNone();
+  });
+
+  test('shows for an all-day event today, and not tomorrow', async () => {
+    launch('/event-editor');
+    await switchAllDay(true);
+    await findText(/too late for this reminder. All-day reminders count back from 09:00/);
+    await pick('Start date', '2027-01-07T12:00');
+    await expectNone();
+  });
 });
 
-test('a new rule that drops dates and their notes asks first', async () => {
-  await storeSeries();
-  const before = await storedRows();
-  launch('/event-editor?id=sync&day=2027-01-18');
-  await press('Yearly', 'radio');
-  await press('Save');
-  await answer('All events');
-  expect(await answer('Cancel')).toMatch(/start on Mon 18 Jan 2027.*1 note will lose its date/);
-  expect(await storedRows()).toEqual(before);
+test('at 23:10, All day makes an event of one day', async () => {
+  device.now = Date.parse('2027-01-06T23:10:00+01:00');
+  launch('/event-editor');
+  await find('End date, Thu 7 Jan 2027');
+  await switchAllDay(true);
+  expect(await find('End date, Wed 6 Jan 2027')).toBeTruthy();
 });
 
-test('a later birth date asks before it drops the years before it', async () => {
-  await storeSeries({ recurrence: 'yearly' }, '1990-01-11T09:00');
-  launch('/event-editor?id=sync&day=2027-01-11');
-  await pick('Start date', '2020-01-11T12:00');
+test('02:30 to 02:00 is refused on the night that the clocks go back', async () => {
+  launch(`/event-editor?day=2027-10-31&minute=${minuteOf('02:30')}`);
+  await type('Title', 'Shift');
+  await pick('End time', '2000-01-01T02:00');
   await press('Save');
-  await answer('All events');
-  expect(await answer('Cancel')).toContain('start on Sat 11 Jan 2020');
+  await findText('The end must be after the start');
+  expect((await storedRows()).events).toEqual([]);
+});
+
+test('a duration sets the end, past midnight too', async () => {
+  launch(`/event-editor?day=2027-01-06&minute=${minuteOf('23:30')}`);
+  await choose('15 min');
+  await find('End date, Wed 6 Jan 2027');
+  await choose('90 min');
+  await find('End date, Thu 7 Jan 2027');
+  await find('End time, 01:00');
+  expect(await find('90 min', 'radio')).toBeChecked();
+});
+
+test('another zone keeps the clock times, and is offered first the next time', async () => {
+  launch(`/event-editor?day=2027-01-12&minute=${minuteOf('20:00')}`);
+  await type('Title', 'Call');
+  await setRepeat('Weekly');
+  await press('Time zone, Berlin');
+  await type('Search by city or country', 'philadel');
+  await choose(/^New York \(GMT-5\)/);
+  await find('Start time, 20:00');
+  await findText(/For you, that is Wed 13 Jan 2027, 02:00 – 03:00/);
+  await findText('Every Tuesday in New York');
+  await press('Save');
+  await press('New event');
+  expect((await storedRows()).events).toMatchObject([
+    { start: '2027-01-12T20:00:00-05:00', timeZone: 'America/New_York' },
+  ]);
+  // The calendar went to the day on which the call falls here.
+  await find('Start date, Wed 13 Jan 2027');
+  await press('Time zone, Berlin');
+  await findText('This device');
+  expect(screen.getAllByText(/\(GMT/).map(({ props }) => props.children)).toEqual([
+    'Berlin (GMT+1)',
+    'New York (GMT-5)',
+    'UTC (GMT+0)',
+  ]);
+});
+
+test('after Save the calendar goes to the new event, in the view that it had', async () => {
+  launch('/calendar/week/2027-01-06');
+  await press('New event');
+  await type('Title', 'Dentist');
+  await pick('Start date', '2027-03-18T12:00');
+  await press('Save');
+  await find(/^Dentist, 13:00 to 14:00/);
+  expect(await find('Week', 'tab')).toBeSelected();
 });

@@ -5,52 +5,53 @@ import Page from '../components/ui/Page';
 import ScrollBody from '../components/ui/ScrollBody';
 import Unavailable from '../components/ui/Unavailable';
 import { ShareEventButton } from '../features/calendarFiles';
-import EventFacts from '../features/events/ui/EventFacts';
 import { confirmDelete } from '../features/events/flows/confirmDelete';
+import { useShownEvent } from '../features/events/hooks/useShownEvent';
+import EventFacts from '../features/events/ui/EventFacts';
+import EventToolbar from '../features/events/ui/EventToolbar';
+import SeriesSteps from '../features/events/ui/SeriesSteps';
 import EventNotes from '../features/notes/ui/EventNotes';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
-import { useEventDetail } from '../hooks/queries/events';
 import { useOpen } from '../hooks/useOpen';
 
-export default function EventScreen({ navigation, route: { params } }) {
+export default function EventScreen({ navigation, route }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const detail = useEventDetail(params);
-  if (!detail.data || detail.isError) {
+  const { query, detail, close } = useShownEvent(navigation, route);
+  if (!detail || query.isError) {
     return (
       <Page>
-        <Unavailable title={t('events.event')} query={detail} goneMessage={t('events.gone')} />
+        <Unavailable title={t('events.event')} query={query} goneMessage={t('events.gone')} />
       </Page>
     );
   }
-  const { occurrence } = detail.data;
+  const { occurrence, previous, next } = detail;
+  const address = { id: occurrence.event.id, day: occurrence.day };
 
   async function handleDelete() {
-    if (await confirmDelete(occurrence)) navigation.goBack();
+    if (await confirmDelete(occurrence)) close();
   }
 
   return (
     <Page>
       <Header title={t('events.event')} onBack={navigation.goBack}>
-        <ShareEventButton detail={detail.data} />
-        <Button
-          look="plain"
-          label={t('common.edit')}
-          onPress={() => open.eventEditor({ id: params.id, day: occurrence.day })}
-        />
+        <ShareEventButton detail={detail} />
+        <Button look="plain" label={t('common.edit')} onPress={() => open.eventEditor(address)} />
       </Header>
-      {detail.data.reminderOffsets.length > 0 && <RemindersOffBanner />}
+      {detail.reminderOffsets.length > 0 && <RemindersOffBanner />}
       <ScrollBody>
-        <EventFacts detail={detail.data} />
-        <EventNotes occurrence={occurrence} />
-        <Button
-          look="danger"
-          icon="trash-outline"
-          label={t('common.delete')}
-          className="mx-4 mt-4"
-          onPress={handleDelete}
+        <SeriesSteps
+          previous={previous}
+          next={next}
+          onStep={({ eventId, day }) => navigation.setParams({ id: eventId, day })}
         />
+        <EventFacts detail={detail} />
+        <EventNotes occurrence={occurrence} />
       </ScrollBody>
+      <EventToolbar
+        onDuplicate={() => open.eventEditor({ ...address, copy: '1' })}
+        onDelete={handleDelete}
+      />
     </Page>
   );
 }

@@ -18,13 +18,23 @@ export function parseOffset(text, unitMinutes) {
   return hundredths % 100 === 0 ? { minutes: hundredths / 100 } : { problem: 'notWhole' };
 }
 
-/** The minute of the day for "14:30", "1430", "14.30", "9" or "2:30 pm", or null. */
-export function parseClockTime(text) {
+/** A whole number, or 0 for anything else. */
+export function parseCount(text) {
+  const typed = toPlainDigits(text);
+  return /^\d+$/.test(typed) ? Number(typed) : 0;
+}
+
+/**
+ * The minute of the day for "14:30", "1430", "14.30", "9" or "2:30 pm", or null. On a 12-hour
+ * clock, `shownHalf` is the 'a' or 'p' that "2:30" means, while "02:30" stays in the night.
+ */
+export function parseClockTime(text, shownHalf) {
   const match = /^(\d{1,2}?)(?:[:.h ]?([0-5]\d))?\s*(?:([ap])\.?m?\.?)?$/i.exec(
     toPlainDigits(text),
   );
   if (!match) return null;
-  const [, hour, minute = 0, half] = match;
+  const [, hour, minute = 0, typedHalf] = match;
+  const half = typedHalf ?? (/^([1-9]|1[0-2])$/.test(hour) && shownHalf);
   if (half ? hour < 1 || hour > 12 : hour > 23) return null;
   const hourOfDay = half ? (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
   return hourOfDay * 60 + Number(minute);

@@ -6,7 +6,7 @@ import {
 } from '../../constants/limits';
 import { t } from '../../locales';
 import { DAY_MS, MINUTE_MS, addDays, daysBetween } from '../../utils/days';
-import { isLongerThan } from '../../utils/text';
+import { isBlank, isLongerThan } from '../../utils/text';
 import {
   dayAt,
   dayOfWall,
@@ -198,7 +198,7 @@ export function validateDraft(draft, initial) {
   for (const [field, limit] of Object.entries(TEXT_LIMITS)) {
     if (isLongerThan(draft[field].trim(), limit)) errors[field] = t('common.tooLong', { limit });
   }
-  if (!draft.title.replaceAll('\0', '').trim()) errors.title = t('events.errors.title');
+  if (isBlank(draft.title)) errors.title = t('events.errors.title');
   const endError = findEndError(draft, initial);
   if (endError) errors.end = t(`events.errors.${endError}`);
   const problem = findRuleProblem(draft);

@@ -1,15 +1,29 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { CommonActions, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ask } from '../../../components/ui/dialog';
 import { attempt } from '../../../hooks/queries/client';
 import { saveEvent } from '../../../hooks/queries/events';
+import { destinationsOf } from '../../../hooks/useOpen';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
+import { readClock } from '../../../services/clock';
 import { guardUnload } from '../../../services/device/unload';
+import { nearestDateOf } from '../../../services/events/comingDates';
 import { changedFields, validateDraft } from '../../../services/events/draft';
 import { targetOf } from '../../../services/occurrences/find';
+import { withdrawUndo } from '../../../store/undoStore';
 import { commitEdit } from '../flows/commitEdit';
 import { confirmDelete } from '../flows/confirmDelete';
+
+const paramsOf = ({ eventId, day }) => ({ id: eventId, day });
+
+/** Turns the topmost screen of the event `from` to the date `to`, whose id a change may have changed. */
+function redirect(navigation, from, to) {
+  const route = navigation
+    .getState()
+    .routes.findLast(({ name, params }) => name === 'Event' && params.id === from.eventId);
+  if (route) navigation.dispatch({ ...CommonActions.setParams(paramsOf(to)), source: route.key });
+}
 
 /** Owns the draft, its validation, and every way out of the editor. `occurrence` is the one edited. */
 export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
@@ -19,7 +33,7 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
   const latest = useRef(initial);
   const isLeaving = useRef(false);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
-  const isChanged = changedFields(initial, draft).length > 0;
+  const isChanged = draft !== initial && changedFields(initial, draft).length > 0;
 
   const validate = (values) => validateDraft(values, initial);
   const { title: titleError, ...otherErrors } = validate(draft);
@@ -35,6 +49,14 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
     navigate();
   }
 
+  // The event's own page lies under the editor, unless the editor was opened by its address.
+  function pageBelow() {
+    const route = navigation.getState().routes.at(-2);
+    return route.name === 'Event' && route;
+  }
+
+  // An undo would change the rows under the open form, and its bar would lie over the fields.
+  useEffect(withdrawUndo, []);
   useEffect(() => guardUnload(() => isChanged), [isChanged]);
   usePreventRemove(isChanged, async ({ data }) => {
     const mayLeave =
@@ -47,27 +69,39 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
     if (mayLeave) navigation.dispatch(data.action);
   });
 
+  async function create(values) {
+    await saveEvent({ draft: values });
+    const { firstDay: day, allDay, startMinute } = nearestDateOf(values, readClock());
+    const minute = allDay ? undefined : startMinute;
+    leave(() => destinationsOf(navigation).calendar({ day, minute }));
+  }
+
+  async function update(values) {
+    const target = targetOf(occurrence);
+    const onUndone = () => redirect(navigation, saved, target);
+    const saved = await commitEdit({ ...target, draft: values }, { onUndone });
+    if (!saved) return;
+    const page = pageBelow();
+    if (page) redirect(navigation, { eventId: page.params.id }, saved);
+    leave(() => (page ? navigation.goBack() : navigation.replace('Event', paramsOf(saved))));
+  }
+
   const save = useSingleFlight(async () => {
     if (isLeaving.current) return;
     const values = latest.current;
     const errors = validate(values);
-    setHasTriedSaving(true);
     if (Object.keys(errors).length > 0) {
+      setHasTriedSaving(true);
       onInvalid(errors);
-    } else if (!occurrence) {
-      if (await attempt(saveEvent({ draft: values }))) leave(navigation.goBack);
-    } else if (changedFields(initial, values).length === 0) {
+    } else if (occurrence && changedFields(initial, values).length === 0) {
       leave(navigation.goBack);
     } else {
-      const saved = await attempt(commitEdit({ ...targetOf(occurrence), draft: values }));
-      if (saved) leave(() => navigation.popTo('Event', { id: saved.eventId, day: saved.day }));
+      await attempt(occurrence ? update(values) : create(values));
     }
   });
 
   const remove = useSingleFlight(async () => {
-    if (!(await confirmDelete(occurrence))) return;
-    // The event's own page lies under the editor, unless the editor was opened by its address.
-    leave(() => navigation.pop(navigation.getState().routes.at(-2).name === 'Event' ? 2 : 1));
+    if (await confirmDelete(occurrence)) leave(() => navigation.pop(pageBelow() ? 2 : 1));
   });
 
   // An empty title is how every new event starts, so it is no error until Save.

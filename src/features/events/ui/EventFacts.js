@@ -1,36 +1,52 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LinkedText from '../../../components/domain/LinkedText';
+import Button from '../../../components/ui/Button';
+import Chip from '../../../components/ui/Chip';
 import Icon from '../../../components/ui/Icon';
 import Txt from '../../../components/ui/Txt';
 import { NO_CATEGORY_COLOR } from '../../../constants/colors';
 import { useLabels } from '../../../hooks/queries/labels';
 import { useClock } from '../../../hooks/useClock';
+import { useOpen } from '../../../hooks/useOpen';
 import { describeReminder } from '../../../services/events/describe';
 import { describeRepeat } from '../../../services/occurrences/rule';
-import { describeInOtherZone, describeWhen } from '../../../services/wording';
 import { isSeries } from '../../../services/occurrences/series';
+import { describeInOtherZone, describeWhen } from '../../../services/wording';
 
 // Past this, a heading at full size would push the time off a small screen.
 const LONG_TITLE = 80;
+// An invitation's small print must not push the notes out of sight.
+const FOLDED_LINES = 6;
+const isLong = (text) => text.length > 500 || text.split('\n').length > FOLDED_LINES + 2;
+
+const FACT_TEXT = 'min-w-0 flex-1 text-[15px] leading-[21px]';
 
 export default function EventFacts({ detail: { occurrence, tagIds, reminderOffsets } }) {
   const { t } = useTranslation();
   const { zone } = useClock();
-  const { event } = occurrence;
+  const open = useOpen();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { event, title, allDay } = occurrence;
   const category = useLabels('event').data?.find(({ id }) => id === event.categoryId);
   const tags = useLabels('tag').data?.filter(({ id }) => tagIds.includes(id)) ?? [];
+  const labels = category ? [category, ...tags] : tags;
+  const description = event.description.trim();
+  const ownZone = event.ownZone ?? event.timeZone;
+  const reminders = reminderOffsets.map(describeReminder).join(', ');
   const facts = [
-    ['globe-outline', !occurrence.allDay && describeInOtherZone(occurrence, event.timeZone, zone)],
-    ['repeat', isSeries(event) && describeRepeat(event)],
-    ['location-outline', event.location],
-    [
-      'notifications-outline',
-      reminderOffsets.map(describeReminder).join(', ') || t('events.noReminder'),
-    ],
-    ['folder-outline', category?.name],
-    ['pricetag-outline', tags.map((tag) => tag.name).join(', ')],
-    ['reorder-three-outline', event.description.trim()],
-  ].filter(([, text]) => text);
+    { icon: 'globe-outline', text: !allDay && describeInOtherZone(occurrence, ownZone, zone) },
+    { icon: 'repeat', text: isSeries(event) && describeRepeat(event, zone) },
+    { icon: 'location-outline', text: event.location, hasLinks: true },
+    { icon: 'notifications-outline', text: reminders || t('events.noReminder') },
+    {
+      icon: 'reorder-three-outline',
+      text: description,
+      hasLinks: true,
+      lines: isLong(description) && !isUnfolded ? FOLDED_LINES : undefined,
+    },
+  ].filter(({ text }) => text);
 
   return (
     <View className="mx-4 mt-4 gap-3 rounded-2xl border border-border bg-card p-4">
@@ -44,23 +60,49 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
             selectable
             role="heading"
             aria-level={2}
-            className={
-              occurrence.title.length > LONG_TITLE ? 'font-bold' : 'text-xl font-extrabold'
-            }
+            className={title.length > LONG_TITLE ? 'font-bold' : 'text-xl font-extrabold'}
           >
-            {occurrence.title}
+            {title}
           </Txt>
-          <Txt className="text-[15px] text-muted">{describeWhen(occurrence)}</Txt>
+          <Txt aria-live="polite" className="text-[15px] text-muted">
+            {describeWhen(occurrence)}
+          </Txt>
         </View>
       </View>
-      {facts.map(([icon, text]) => (
-        <View key={icon} className="flex-row gap-3">
-          <Icon name={icon} />
-          <Txt selectable className="flex-1 text-[15px] leading-[21px]">
-            {text}
-          </Txt>
+      {facts.map(({ icon, text, hasLinks, lines }) => {
+        const Words = hasLinks ? LinkedText : Txt;
+        return (
+          <View key={icon} className="flex-row gap-3">
+            <Icon name={icon} />
+            {/* Android scrolls selectable text that is cut short. */}
+            <Words selectable={!lines} numberOfLines={lines} className={FACT_TEXT}>
+              {text}
+            </Words>
+          </View>
+        );
+      })}
+      {isLong(description) && (
+        <Button
+          look="plain"
+          label={t(isUnfolded ? 'events.readLess' : 'events.readMore')}
+          className="-my-3 ml-5 self-start"
+          onPress={() => setIsUnfolded(!isUnfolded)}
+        />
+      )}
+      {labels.length > 0 && (
+        <View className="-mb-1.5 flex-row flex-wrap gap-x-2">
+          {labels.map(({ name, color }, index) => (
+            <Chip
+              key={index}
+              label={name}
+              color={color}
+              icon={color ? undefined : 'pricetag-outline'}
+              aria-label={t('events.searchFor', { name })}
+              onPress={() => open.eventSearch(name)}
+            />
+          ))}
         </View>
-      ))}
+      )}
     </View>
   );
 }

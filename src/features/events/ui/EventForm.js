@@ -4,36 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import LabelChips from '../../../components/domain/LabelChips';
 import Button from '../../../components/ui/Button';
-import ChipGroup from '../../../components/ui/ChipGroup';
 import Header from '../../../components/ui/Header';
 import TextField from '../../../components/ui/TextField';
+import { targetOf } from '../../../services/occurrences/find';
 import { useEventForm } from '../hooks/useEventForm';
+import { useOpenRow } from '../hooks/useOpenRow';
+import { toggled } from '../utils/toggled';
+import LabelRow from './LabelRow';
 import ReminderFields from './ReminderFields';
 import RepeatFields from './RepeatFields';
 import TimeFields from './TimeFields';
-
-const toggled = (list, item) =>
-  list.includes(item) ? list.filter((each) => each !== item) : [...list, item];
 
 export default function EventForm({ initial, occurrence }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef(null);
-  const [openName, setOpenName] = useState(null);
+  const { rows, scrollProps } = useOpenRow(scroller, bottom);
   // While the open picker holds text that is no time, it shows why and Save waits.
   const [isUnreadable, setIsUnreadable] = useState(false);
-  function handleOpen(name) {
-    setIsUnreadable(false);
-    setOpenName(name);
-  }
-  const picker = { openName, onOpen: handleOpen, onUnreadable: setIsUnreadable };
 
-  function showFirstError({ description, ...nearTheTop }) {
-    setOpenName(null);
-    if (Object.keys(nearTheTop).length > 0) scroller.current?.scrollTo({ y: 0 });
+  function showFirstError({ description, rule, ...nearTheTop }) {
+    if (Object.keys(nearTheTop).length > 0) {
+      rows.open(null);
+      scroller.current?.scrollTo({ y: 0 });
+    } else if (rule) rows.open(t('events.fields.recurrence'));
     else scroller.current?.scrollToEnd();
   }
   const { draft, errors, change, save, remove } = useEventForm({
@@ -42,11 +38,18 @@ export default function EventForm({ initial, occurrence }) {
     navigation,
     onInvalid: showFirstError,
   });
+  const form = { draft, errors, rows, target: occurrence && targetOf(occurrence) };
+
   const toggleIn = (field) => (item) =>
     change((now) => ({ ...now, [field]: toggled(now[field], item) }));
+  function handleCategory(id) {
+    rows.open(null);
+    change((now) => ({ ...now, categoryId: now.categoryId === id ? null : id }));
+  }
   const textProps = (field) => ({
     label: t(`events.fields.${field}`),
     keepsLabel: true,
+    placeholder: t(`events.hints.${field}`),
     value: draft[field],
     error: errors[field],
     onChangeText: (text) => change({ [field]: text }),
@@ -58,41 +61,50 @@ export default function EventForm({ initial, occurrence }) {
         <Button
           look="plain"
           label={t('common.save')}
-          onPress={() => (isUnreadable && !draft.allDay) || save()}
+          onPress={() => (isUnreadable ? scroller.current?.scrollTo({ y: 0 }) : save())}
         />
       </Header>
       <KeyboardAwareScrollView
         ref={scroller}
         bottomOffset={24}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        {...scrollProps}
       >
-        <View className="gap-2.5 px-4 pb-2 pt-4">
-          <TextField {...textProps('title')} autoFocus={!occurrence} className="font-semibold" />
-          <TextField {...textProps('location')} icon="location-outline" />
+        <View className="gap-2 px-4 pt-2.5">
+          <TextField {...textProps('title')} autoFocus={initial.title === ''} />
+          <TextField {...textProps('location')} />
         </View>
-        <TimeFields draft={draft} error={errors.end} change={change} picker={picker} />
-        <RepeatFields draft={draft} error={errors.rule} change={change} picker={picker} />
-        <ReminderFields draft={draft} onToggle={toggleIn('reminderOffsets')} />
-        <ChipGroup label={t('events.fields.categoryId')}>
-          <LabelChips
-            kind="event"
-            chosenIds={[draft.categoryId]}
-            onToggle={(id) =>
-              change((now) => ({ ...now, categoryId: now.categoryId === id ? null : id }))
-            }
-          />
-        </ChipGroup>
-        <ChipGroup label={t('events.fields.tagIds')}>
-          <LabelChips kind="tag" chosenIds={draft.tagIds} onToggle={toggleIn('tagIds')} />
-        </ChipGroup>
-        <View className="gap-4 p-4">
+        <TimeFields
+          draft={draft}
+          error={errors.end}
+          change={change}
+          rows={rows}
+          onUnreadable={setIsUnreadable}
+        />
+        <RepeatFields {...form} initial={initial} change={change} />
+        <ReminderFields {...form} onToggle={toggleIn('reminderOffsets')} />
+        <LabelRow
+          kind="event"
+          label={t('events.fields.categoryId')}
+          chosenIds={draft.categoryId ? [draft.categoryId] : []}
+          rows={rows}
+          onToggle={handleCategory}
+        />
+        <LabelRow
+          kind="tag"
+          label={t('events.fields.tagIds')}
+          chosenIds={draft.tagIds}
+          rows={rows}
+          onToggle={toggleIn('tagIds')}
+        />
+        <View className="ml-4 gap-2 border-t border-input py-2.5 pr-4">
           {/* A fixed height: the keyboard-aware scroll view jumps when an input grows. */}
           <TextField
             {...textProps('description')}
             multiline
             textAlignVertical="top"
-            className="h-32 py-3"
+            className={initial.description ? 'h-36 py-3' : 'h-16 py-2.5'}
           />
           {occurrence && <Button look="danger" label={t('common.delete')} onPress={remove} />}
         </View>

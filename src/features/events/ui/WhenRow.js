@@ -1,58 +1,47 @@
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import FieldError from '../../../components/ui/FieldError';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
-import { shortDate } from '../../../services/wording';
+import { useClock } from '../../../hooks/useClock';
+import { formatTime, shortDate } from '../../../services/wording';
 import { cn } from '../../../utils/cn';
-import { formatMinute } from '../../../utils/days';
 import WallPicker from './WallPicker';
 
 /**
  * A row of date and time chips, each `{ name, mode, value, onChange }`. The chip whose name is
- * `openName` has its picker under the row.
+ * `rows.openName` has its picker under the row.
  */
-export default function WhenRow({ label, chips, error, openName, onOpen, onUnreadable }) {
-  const openChip = chips.find((chip) => chip.name === openName);
+export default function WhenRow({ label, chips, error, rows }) {
+  const { is24Hour } = useClock();
+  const openChip = chips.find((chip) => chip.name === rows.openName);
   return (
-    <View>
-      <View className="ml-4 min-h-[50px] justify-center border-b border-input pr-4">
-        <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
-          <Txt className="grow">{label}</Txt>
-          {chips.map(({ name, mode, value }) => {
-            const text = mode === 'date' ? shortDate(value) : formatMinute(value);
-            const isOpen = name === openName;
-            return (
-              <Tap
-                key={name}
-                aria-label={`${name}, ${text}`}
-                aria-expanded={isOpen}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  onOpen(isOpen ? null : name);
-                }}
+    <View onLayout={({ nativeEvent }) => openChip && rows.reveal?.(nativeEvent.layout)}>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1.5 px-4 pt-0.5">
+        <Txt className="grow">{label}</Txt>
+        {chips.map(({ name, mode, value }) => {
+          const text = mode === 'date' ? shortDate(value) : formatTime(value, is24Hour);
+          const isOpen = name === rows.openName;
+          return (
+            <Tap
+              key={name}
+              aria-label={`${name}, ${text}`}
+              aria-expanded={isOpen}
+              onPress={() => rows.open(isOpen ? null : name)}
+            >
+              <Txt
+                className={cn(
+                  'overflow-hidden rounded-md px-2 py-1 text-[15px] leading-6',
+                  isOpen ? 'bg-accent text-on-accent' : 'bg-input',
+                )}
               >
-                <View
-                  className={cn(
-                    'min-h-8 justify-center rounded-md px-2.5',
-                    isOpen ? 'bg-accent' : 'bg-input',
-                  )}
-                >
-                  <Txt className={cn('text-[15px]', isOpen && 'text-on-accent')}>{text}</Txt>
-                </View>
-              </Tap>
-            );
-          })}
-        </View>
-        <FieldError message={error} className="pb-2 pt-0" />
+                {text}
+              </Txt>
+            </Tap>
+          );
+        })}
       </View>
-      {openChip && (
-        <WallPicker
-          key={openName}
-          {...openChip}
-          onUnreadable={onUnreadable}
-          onClose={() => onOpen(null)}
-        />
-      )}
+      {error && <FieldError message={error} className="px-4 pt-0" />}
+      {openChip && <WallPicker key={openChip.name} {...openChip} onClose={() => rows.open(null)} />}
     </View>
   );
 }

@@ -6,7 +6,9 @@ export {
   nthIn,
   patternDays,
   weekdayCodeOf,
+  weekdayIn,
 } from './days';
+export * from './choices';
 export * from './moveDays';
 export * from './normalForm';
 export * from './shift';

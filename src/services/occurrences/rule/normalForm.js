@@ -31,19 +31,22 @@ function respell(pattern) {
   return pattern;
 }
 
+/** Whether the day on which a week starts can change a pattern's days. */
+export const countsWeeks = ({ kind, interval, bySetPos }) =>
+  kind === 'weekly' && (interval > 1 || bySetPos.length > 0);
+
 /** The one form of a rule, from its `kind` and any of its other parts. `day` fills in the rest. */
 export function makeRule({ kind, until = null, count = null, ...parts }, day) {
   const pattern = completePattern(kind, parts, day);
   const hasOrdinals = kind === 'monthly' || kind === 'yearly';
   const spell = (entry) => ((hasOrdinals && nthIn(entry)) || '') + entry.slice(-2);
-  const hasWeeks = kind === 'weekly' && (pattern.interval > 1 || pattern.bySetPos.length > 0);
   const tidy = respell({
     ...pattern,
     byDay: inOrder(pattern.byDay.map(spell), dayRank),
     byMonthDay: inOrder(pattern.byMonthDay, placeRank),
     byMonth: inOrder(pattern.byMonth, placeRank),
     bySetPos: inOrder(pattern.bySetPos, placeRank),
-    weekStart: hasWeeks ? pattern.weekStart : 'MO',
+    weekStart: countsWeeks(pattern) ? pattern.weekStart : 'MO',
   });
   return { ...tidy, until: count === null ? until : null, count };
 }

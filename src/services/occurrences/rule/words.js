@@ -26,7 +26,7 @@ function placeName(place) {
   return place < 0 ? word('fromEnd', { place: name }) : name;
 }
 
-const WORKING_DAYS = 'MO,TU,WE,TH,FR';
+export const WORKING_DAYS = 'MO,TU,WE,TH,FR';
 
 const monthNames = (byMonth) =>
   joinList(byMonth.map((month) => formatDay(dayInMonth(2000 * 12 + month - 1, 1), 'MMMM')));

@@ -1,0 +1,61 @@
+import { eventRow } from '../test/data/rows';
+import { expect, test } from './support/fixtures';
+
+test('a usual event needs no scrolling', async ({ page, app }) => {
+  // What an iPhone of 844 points leaves between its status bar and its home bar.
+  await page.setViewportSize({ width: 390, height: 763 });
+  await page.goto('/event-editor');
+  for (const name of ['Title', 'Location', 'Description']) {
+    await expect(app.field(name)).toBeInViewport({ ratio: 1 });
+    await expect(app.field(name)).toHaveAttribute('placeholder', /\w/);
+  }
+});
+
+test('25:99, then All day on and off, leaves Save alive', async ({ page, app }) => {
+  await page.goto('/event-editor?day=2027-01-07');
+  await app.field('Title').fill('Call');
+  await app.press(/^Start time/);
+  await app.field('Time').fill('25:99');
+  await app.control('switch', 'All day').check();
+  await app.control('switch', 'All day').uncheck();
+  await expect(app.button('Start time, 09:00')).toBeVisible();
+  await app.press('Save');
+  await expect(app.button('Thursday 7 January 2027, 1 event')).toBeVisible();
+});
+
+test('after Save, the day view scrolls to a late event', async ({ page, app }) => {
+  await page.goto('/calendar/day/2027-01-07');
+  await app.createEvent({ title: 'Night train', start: '22:30' });
+  await expect(app.button('Night train, 22:30 to 23:30')).toBeInViewport();
+  await expect(page).toHaveURL(/day\/2027-01-07$/);
+});
+
+test('a long link wraps inside the card, with the words after it', async ({ page, app }) => {
+  const link = `https://meet.example.com/${'j8x2'.repeat(30)}`;
+  const fields = { location: `${link} or room 9`, description: `Join ${link} early` };
+  await app.seed({ events: [eventRow('Call', '2027-01-07T09:00', fields)] }, '/events/Call');
+  for (const words of [/or room 9$/, /early$/]) {
+    const rightEdge = await app.text(words).evaluate((text) => {
+      const range = document.createRange();
+      range.selectNodeContents(text);
+      return range.getBoundingClientRect().right;
+    });
+    expect(rightEdge).toBeLessThan(page.viewportSize().width - 16);
+  }
+});
+
+test.describe('on a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('times are shown, tapped and typed with AM and PM', async ({ page, app }) => {
+    await page.goto('/event-editor?day=2027-01-07');
+    await app.press('Start time, 9:00 AM');
+    for (const name of ['PM', '3 PM', ':45']) await app.chip(name).click();
+    await expect(app.field('Time')).toHaveValue('3:45 PM');
+    const readings = { '2:30': '2:30 PM', '11a': '11:00 AM', '08:15': '8:15 AM', 1900: '7:00 PM' };
+    for (const [typed, shown] of Object.entries(readings)) {
+      await app.field('Time').fill(typed);
+      await expect(app.button(`Start time, ${shown}`)).toBeVisible();
+    }
+  });
+});

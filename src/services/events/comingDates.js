@@ -1,0 +1,71 @@
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
+import { read } from '../db/connection';
+import { readEventRows } from '../db/eventRows';
+import { meetingIdOf } from '../db/events';
+import { findNearestOccurrence, findNeighbours, targetOf } from '../occurrences/find';
+import { ruleOf } from '../occurrences/rule';
+import { readDetail } from './detail';
+import { draftOf } from './draft';
+import { scheduleOf } from './fields';
+import { listOutcomes } from './outcomes';
+import { meetingOf, toParts } from './parts';
+import { isRescheduled, planEdit } from './planEdit';
+
+const SHOWN_DATES = 3;
+
+const newPart = (draft) => ({ event: { id: 'new', title: '', ...scheduleOf(draft) }, edits: [] });
+
+// The `{ scope, part }` that Save would store under each answer of its question.
+async function readPlans(db, target, schedule, clock) {
+  const detail = await readDetail(db, target, clock);
+  if (!detail) throw new UserError(t('events.gone'));
+  const { occurrence } = detail;
+  const before = draftOf(detail);
+  const edit = { ...targetOf(occurrence), before, after: { ...before, ...schedule } };
+  const parts = toParts(await readEventRows(db, [meetingIdOf(occurrence.event)]));
+  if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
+  return listOutcomes(parts, edit, clock.zone).map(({ scope }) => ({
+    scope,
+    part: planEdit(parts, { ...edit, scope }).own,
+  }));
+}
+
+function datesFrom(part, day, zone) {
+  const meeting = meetingOf([part]);
+  const dates = [];
+  let next = findNearestOccurrence(meeting, day, zone);
+  while (next && dates.length < SHOWN_DATES) {
+    if (next.firstDay >= day) dates.push(next);
+    next = findNeighbours(meeting, next, zone).next;
+  }
+  return dates;
+}
+
+function comingDatesOf(part, { startDay, timeZone }, today) {
+  const coming = datesFrom(part, startDay > today ? startDay : today, timeZone);
+  const isOver = coming.length === 0;
+  return { isOver, dates: isOver ? datesFrom(part, startDay, timeZone) : coming };
+}
+
+const daysOf = ({ dates }) => dates.map(({ firstDay }) => firstDay).join();
+
+/**
+ * What a repeating draft's times and rule, its `schedule`, would store: the `pattern`, and its next
+ * `dates` on the draft's own clock. A series that `isOver` gives those from the draft's start.
+ * `target` is the `{ eventId, day }` being edited, if any. Where the answers to Save's question
+ * give different dates, these are the first answer's, and `scope` names it.
+ */
+export async function loadComingDates(schedule, target, clock) {
+  const plans = target
+    ? await read((db) => readPlans(db, target, schedule, clock))
+    : [{ part: newPart(schedule) }];
+  const [first, ...others] = plans.map(({ part }) => comingDatesOf(part, schedule, clock.today));
+  const isCertain = others.every((other) => daysOf(other) === daysOf(first));
+  const [{ scope, part }] = plans;
+  return { ...first, pattern: ruleOf(part.event), scope: isCertain ? null : scope };
+}
+
+/** The date of a new event that is nearest to today: a birthday's next, and not its first. */
+export const nearestDateOf = (draft, { today, zone }) =>
+  findNearestOccurrence(meetingOf([newPart(draft)]), today, zone);

@@ -1,0 +1,43 @@
+import { forgetZones } from '../../utils/zones';
+import { findZones } from './directory';
+
+const zonesFor = (query, familiar = []) => findZones(query, familiar).map(({ zone }) => zone);
+
+test.each([
+  [' new  YORK ', 'America/New_York'],
+  ['America/Los_Angeles', 'America/Los_Angeles'],
+  ['san francisco', 'America/Los_Angeles'],
+  ['são paulo', 'America/Sao_Paulo'],
+  ['koln', 'Europe/Berlin'],
+  ['london', 'Europe/London'],
+  ['india', 'Asia/Kolkata'],
+  ['japan', 'Asia/Tokyo'],
+  ['utc', 'UTC'],
+])('"%s" finds %s first', (query, zone) => {
+  expect(zonesFor(query)[0]).toBe(zone);
+});
+
+test.each([
+  ['eastern time', 'America/New_York'],
+  ['CET', 'Europe/Paris'],
+  ['united states', 'America/Chicago'],
+  ['gmt', 'UTC'],
+])('"%s" lists %s', (query, zone) => {
+  expect(zonesFor(query)).toContain(zone);
+});
+
+test('a familiar zone comes before the others that match', () => {
+  expect(zonesFor('central european', ['Europe/Zurich'])[0]).toBe('Europe/Zurich');
+});
+
+test('a zone that this phone does not know is offered by its older name, or not at all', () => {
+  const { DateTimeFormat } = Intl;
+  forgetZones();
+  const olderIntl = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (/Kyiv|Ciudad_Juarez/.test(options.timeZone)) throw new RangeError('Invalid time zone');
+    return new DateTimeFormat(locale, options);
+  });
+  const found = [zonesFor('kyiv'), zonesFor('ciudad juarez mountain')];
+  olderIntl.mockRestore();
+  expect(found).toEqual([['Europe/Kiev'], []]);
+});

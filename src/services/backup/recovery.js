@@ -9,20 +9,11 @@ function markReplaced() {
 }
 
 /** Sets a damaged database aside, and goes on with an empty one. */
-export const replaceWithEmpty = () => inPhotoTurn(setDatabaseAside).then(markReplaced);
+export const replaceWithEmpty = () => inPhotoTurn(() => setDatabaseAside()).then(markReplaced);
 
-/**
- * Runs `fill`, which replaces every row, on a sound database. If that had to be a new one and `fill`
- * fails, the damaged one returns, since some of it may still be readable.
- */
+/** Runs `fill`, which replaces every row, on a sound database: this one, or else a new one. */
 export const replaceThrough = (fill) =>
   inPhotoTurn(async () => {
-    const takeBack = (await isDatabaseSound()) ? null : await setDatabaseAside();
-    try {
-      await fill();
-    } catch (error) {
-      await takeBack?.();
-      throw error;
-    }
+    await ((await isDatabaseSound()) ? fill() : setDatabaseAside(fill));
     markReplaced();
   });

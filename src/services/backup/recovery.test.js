@@ -5,7 +5,7 @@ import { disk, putFile } from '../../../test/fakes/fileSystem';
 import { databasePath } from '../../../test/fakes/sqlite';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
 import { PHOTO, good, restore, storeOldData } from '../../../test/pickBackup';
-import { restartProcess, storedRows } from '../../../test/store';
+import { reinstall, restartProcess, storedRows } from '../../../test/store';
 import { readFile } from '../device/files';
 import { photoPath, sweepPhotos, withPhotoSet } from '../photos/store';
 import { replaceWithEmpty } from '.';
@@ -60,6 +60,21 @@ test('a restore that fails leaves the damaged database in use, and can be tried 
   await expect(storedRows()).rejects.toThrow('Your data is damaged');
   await restore(await good());
   expect((await storedRows()).notes).toHaveLength(5);
+});
+
+test('a restore that is killed at any step leaves the damaged database, never an empty one', async () => {
+  const backup = await good();
+  for (let last = 1; ; last += 1) {
+    await reinstall();
+    await storeOldData();
+    await DAMAGES.events();
+    faults.failWhen((_, step) => step >= last);
+    const failure = await restore(backup).catch((error) => error);
+    await restartProcess();
+    takeLoggedErrors();
+    if (!failure) return expect(last).toBeGreaterThan(30);
+    await expect(storedRows()).rejects.toThrow('Your data is damaged');
+  }
 });
 
 test('a first launch that is killed at any step is not taken for damage', async () => {

@@ -67,7 +67,6 @@ async function open(wasUsed) {
   const db = wrapConnection(await openDatabaseAsync(current.database));
   try {
     await migrate(db, wasUsed);
-    if (!wasUsed) await markAsUsed(current);
   } catch (error) {
     const explained = await explain(db, error);
     await db.close();
@@ -82,7 +81,9 @@ async function connect() {
   const [isOurs, used] = await Promise.all([claimDatabase(), findGeneration()]);
   if (!isOurs) throw new UserError(t('common.storage.otherTab'));
   current = used ?? generation(0);
-  return open(used !== null);
+  const db = await open(used !== null);
+  if (!used) await markAsUsed(current);
+  return db;
 }
 
 async function close() {
@@ -117,12 +118,24 @@ export const isDatabaseSound = () =>
     throw error;
   });
 
-/** Leaves the database and its photos as they are, and opens a new one. Resolves to the way back. */
-export const setDatabaseAside = () =>
-  enqueue(async () => {
-    await close();
-    const next = generation(current.number + 1);
-    current = next;
-    await open(false);
-    return () => enqueue(() => close().then(() => deleteFolder([next.photos])));
-  });
+/**
+ * Leaves the database and its photos as they are, and opens a new one for `fill`. Until that has
+ * succeeded, a failure or a kill brings the old one back, since some of it may still be readable.
+ */
+export async function setDatabaseAside(fill) {
+  const next = generation(current.number + 1);
+  try {
+    await enqueue(async () => {
+      await close();
+      current = next;
+      await open(false);
+    });
+    await fill?.();
+    await markAsUsed(next);
+  } catch (error) {
+    await disconnect();
+    current = generation(next.number - 1);
+    await deleteFolder([next.photos]);
+    throw error;
+  }
+}

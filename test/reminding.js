@@ -1,7 +1,12 @@
+import { Platform } from 'react-native';
+import { createEvent } from '../src/services/events';
 import { refreshReminders } from '../src/services/reminders';
 import { eventRow, reminderRow } from './data/rows';
+import { draftAt, settled } from './edit';
 import { system } from './fakes/notifeeNative';
 import { settle, storeRows } from './store';
+
+export const onAndroid = Platform.OS === 'android' ? test : test.skip;
 
 /** An instant on the clock in Berlin, in winter. */
 export const at = (time, day = '2027-01-06') => Date.parse(`${day}T${time}+01:00`);
@@ -27,3 +32,14 @@ export async function storeAndOpen(events, offset = 0, tables = {}) {
   });
   await refreshReminders();
 }
+
+export async function snoozeLatest() {
+  await system.press(system.alerts.at(-1), 'snooze');
+  await settle();
+}
+
+export const open = () => refreshReminders().then(settle);
+
+/** Saves an event as the editor does, with a reminder 15 minutes before it. */
+export const save = (start, fields) =>
+  settled(createEvent(draftAt(start, { reminderOffsets: [15], ...fields })));

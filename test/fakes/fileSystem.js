@@ -84,11 +84,11 @@ class FileSystemFile extends Entry {
     return Buffer.from(await this.bytes()).toString('base64');
   }
 
-  async move(target) {
-    if (target.exists) throw new Error(`${target.path} already exists`);
-    store(target.path, disk.get(this.path));
+  async move(destination) {
+    if (destination.exists) throw new Error(`${destination.path} already exists`);
+    store(destination.path, disk.get(this.path));
     disk.delete(this.path);
-    this.uri = target.uri;
+    this.uri = destination.uri;
   }
 
   // As on a real disk, a failure leaves the part that was written.

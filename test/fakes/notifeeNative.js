@@ -165,7 +165,7 @@ const CALLS = {
     // On iOS it is a request like any other, and replaces the pending one of its id.
     if (!isAndroid()) system.triggers.delete(notification.id);
     display(notification);
-    if (isAndroid()) emit(TYPES.delivered, { notification });
+    emit(TYPES.delivered, { notification });
   },
   getTriggerNotificationIds: async () => [...system.triggers.keys()],
   getTriggerNotifications: async () =>

@@ -60,9 +60,14 @@ export async function openDatabaseAsync(name) {
   // start off.
   db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA foreign_keys = OFF');
   let isRead = false;
+  // Executing steps once, so a statement that gives rows runs until they are read.
+  const unread = new Set();
   async function step(sql) {
     if (hold?.pattern.test(sql)) await hold.released;
     faults.step(`sql ${sql.trim().slice(0, 40)}`);
+    if (sql === 'COMMIT' && [...unread].some((statement) => prepared.has(statement))) {
+      throw new Error('SQL statements in progress');
+    }
     // This reads the file, which opening does not.
     if (!isRead) db.exec('PRAGMA synchronous = OFF');
     isRead = true;
@@ -76,7 +81,13 @@ export async function openDatabaseAsync(name) {
         async executeAsync(params) {
           await step(sql);
           const rows = statement.all(params.map((value) => value ?? null));
-          return { getAllAsync: async () => rows };
+          if (rows.length > 0) unread.add(statement);
+          return {
+            async getAllAsync() {
+              unread.delete(statement);
+              return rows;
+            },
+          };
         },
         finalizeAsync: async () => finalize(statement),
       };

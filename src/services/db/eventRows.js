@@ -2,7 +2,6 @@ import { eventTable } from './events';
 import { exceptionTable } from './exceptions';
 import { linkTable } from './links';
 import { reminderTable } from './reminders';
-import { snoozeTable } from './snoozes';
 import { eventTagTable } from './tags';
 
 const CHILDREN = {
@@ -10,7 +9,6 @@ const CHILDREN = {
   eventTags: eventTagTable,
   reminders: reminderTable,
   noteEventLinks: linkTable,
-  snoozes: snoozeTable,
 };
 
 /** Every row of the meetings whose `meetingId`, or else `id`, is one of `meetingIds`. */

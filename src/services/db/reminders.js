@@ -1,4 +1,3 @@
-import { newId } from '../device/ids';
 import { CANDIDATE_IDS, widenRange } from './candidates';
 import { defineTable } from './table';
 
@@ -11,21 +10,6 @@ export async function listReminderOffsets(db, eventId) {
     eventId,
   ]);
   return rows.map((row) => row.offsetMinutes);
-}
-
-/** An offset that stays keeps its row, and so its scheduled alarms. */
-export async function setReminderOffsets(db, eventId, offsets) {
-  await db.run(
-    `DELETE FROM reminders
-     WHERE event_id = ? AND offset_minutes NOT IN (SELECT value FROM json_each(?))`,
-    [eventId, JSON.stringify(offsets)],
-  );
-  const kept = await listReminderOffsets(db, eventId);
-  const added = offsets.filter((offset) => !kept.includes(offset));
-  await reminderTable.put(
-    db,
-    added.map((offsetMinutes) => ({ id: newId(), eventId, offsetMinutes })),
-  );
 }
 
 export const listRemindersInRange = (db, from, to) =>

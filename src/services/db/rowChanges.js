@@ -1,13 +1,8 @@
 import { noteVersionTable } from './noteVersions';
-import { snoozeTable } from './snoozes';
 import { TABLES } from './tables';
 
 // `rows` here is an array of rows for each of some of these names, parents first.
-const CHANGEABLE = Object.entries({
-  ...TABLES,
-  snoozes: snoozeTable,
-  noteVersions: noteVersionTable,
-});
+const CHANGEABLE = Object.entries({ ...TABLES, noteVersions: noteVersionTable });
 
 // Deleting one of these would take its children along, so a changed one is updated in place.
 const PARENTS = ['categories', 'tags', 'events', 'notes'];

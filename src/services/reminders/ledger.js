@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../utils/days';
 import { readDeviceState, writeDeviceState } from '../db/deviceState';
-import { keysOf } from './notices';
+import { isSnooze, keysOf } from './notices';
 
 // The ledger keeps an alert from coming twice. iOS reports no delivery to a closed app, so an alarm
 // counts as given once it was set and the system holds it no more.
@@ -17,7 +17,8 @@ const UNDO_MS = MINUTE_MS;
 
 /**
  * `set` maps a key to its fire time, and `given` to the time when its alert was noticed.
- * `withdrawn` holds the notices that were cancelled moments before their time.
+ * `withdrawn` holds the notices just cancelled that an undo could not work out again from the events:
+ * snoozes, and alarms whose time will have passed by then.
  */
 export async function readLedger(db, { pending, delivered }, now) {
   const lastSet = Object.entries((await readDeviceState(db, SET)) ?? {});
@@ -40,7 +41,7 @@ export async function readLedger(db, { pending, delivered }, now) {
   return {
     set: new Map(lastSet.filter(([key]) => heldKeys.has(key))),
     given: new Map(given.filter(([, at]) => Math.abs(at - now) < MEMORY_MS)),
-    withdrawn: history.withdrawn.filter(({ fireAt }) => Math.abs(fireAt - now) < UNDO_MS),
+    withdrawn: history.withdrawn.filter(({ cancelledAt }) => Math.abs(cancelledAt - now) < UNDO_MS),
   };
 }
 
@@ -54,7 +55,11 @@ export function noteGiven(ledger, notices, now) {
 
 export function noteCancelled(ledger, notices, now) {
   for (const key of notices.flatMap(keysOf)) ledger.set.delete(key);
-  ledger.withdrawn.push(...notices.filter(({ fireAt }) => fireAt > now && fireAt < now + UNDO_MS));
+  for (const { fireAt, covers } of notices) {
+    if (fireAt < now + UNDO_MS || covers.some(isSnooze)) {
+      ledger.withdrawn.push({ fireAt, covers, cancelledAt: now });
+    }
+  }
 }
 
 export async function writeLedger(db, { set, given, withdrawn }, now) {

@@ -19,6 +19,8 @@ const toCovered = ({ key, occurrence, offset = null }) => ({
   offset,
 });
 
+export const isSnooze = (covered) => covered.offset === null;
+
 export const keysOf = (notice) => notice.covers.map(({ key }) => key);
 
 function listTitles(titles) {

@@ -5,9 +5,10 @@ import { readDeviceState, writeDeviceState } from '../db/deviceState';
 import { snoozeTable } from '../db/snoozes';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { targetOf } from '../occurrences/find';
+import { readNamedDate, readSnoozedDate } from './namedDate';
 import { keysOf, snoozeFailedNotice } from './notices';
 import { refreshReminders } from './refresh';
-import { readNamedOccurrence, snoozeKey } from './source';
+import { snoozeKey } from './source';
 import { reminderState } from './state';
 
 const SNOOZE_MS = 10 * MINUTE_MS;
@@ -28,26 +29,32 @@ async function claimPress(db, id, action) {
   return true;
 }
 
-async function snooze(id, covered, target) {
+// Null if the date is gone. One that cannot be read is taken to be as the notification names it.
+const findTarget = (readDate, covered) =>
+  read((db) => readDate(db, covered, readClock())).then(
+    (occurrence) => occurrence && targetOf(occurrence),
+    (error) => logFailure(error) ?? covered,
+  );
+
+async function snooze(id, covered) {
+  const target = await findTarget(readSnoozedDate, covered);
+  if (!target) return;
   const fireAt = Date.now() + SNOOZE_MS;
   const key = snoozeKey(id);
-  if (target)
-    await write((db) => snoozeTable.put(db, [{ id, ...target, fireAt }])).catch(logFailure);
+  // The row outlives a stop. Once the system has answered, its list is the record.
+  await write((db) => snoozeTable.put(db, [{ ...target, id, fireAt }])).catch(logFailure);
   await refreshReminders({ snooze: { fireAt, covers: [{ ...covered, key, offset: null }] } });
   const pending = await reminderScheduler.listPending().catch(() => []);
   if (pending.flatMap(keysOf).includes(key)) reminderState.setState({ snoozedUntil: fireAt });
   else await reminderScheduler.showAll([snoozeFailedNotice(covered, Date.now())]);
+  await write((db) => snoozeTable.remove(db, id)).catch(logFailure);
 }
 
 async function handlePress({ id, covers: [covered] }, action) {
   if ((await write((db) => claimPress(db, id, action)).catch(logFailure)) === false) return;
-  const occurrence = await read((db) => readNamedOccurrence(db, covered, readClock())).catch(
-    logFailure,
-  );
-  const target = occurrence && targetOf(occurrence);
-  if (action === 'snooze') await snooze(id, covered, target);
+  if (action === 'snooze') await snooze(id, covered);
   else {
-    const { eventId, day } = target ?? covered;
+    const { eventId, day } = (await findTarget(readNamedDate, covered)) ?? covered;
     reminderState.setState({ pressed: { action: action ?? 'open', eventId, day } });
   }
   await reminderScheduler.dismiss(id);

@@ -4,12 +4,12 @@ import { replaceScheduledAlarms } from '../db/scheduledAlarms';
 import { deleteSnoozesUpTo } from '../db/snoozes';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { originalStartOf } from '../occurrences/series';
-import { findUnwanted, readAgenda } from './agenda';
+import { findUnwanted, readWanted } from './wanted';
 import { noteCancelled, noteGiven, noteSet, writeLedger } from './ledger';
 import { findUnchangedIds, startSwap } from './swap';
 
 // A force stop or the loss of exact alarms disarms a trigger and leaves it listed, so an open app
-// sets them all again. A run in the background must be short, and makes sure of the next alone.
+// sets them all again. A rebuild in the background must be short, and sets only the next again.
 function worthSetting(held, pending) {
   const unchangedIds = findUnchangedIds(held, pending);
   return held.filter(({ id, fireAt }) => !unchangedIds.has(id) || fireAt === held[0].fireAt);
@@ -33,10 +33,10 @@ const toRecord = ({ key, occurrence, offset, fireAt }, notice) => ({
 export async function rebuildAlarms(request = {}) {
   const clock = readClock();
   const { now } = clock;
-  const agenda = await readAgenda(request, clock);
-  const { ledger, dueNow, alarms, handOver, snoozes, list } = agenda;
-  const { overdue, beyond, wrong } = findUnwanted(agenda);
-  const swap = startSwap(agenda.pending, [...beyond, ...wrong], (notices) =>
+  const wanted = await readWanted(request, clock);
+  const { ledger, dueNow, alarms, handOver, snoozes, list } = wanted;
+  const { overdue, beyond, wrong } = findUnwanted(wanted);
+  const swap = startSwap(wanted.pending, [...beyond, ...wrong], (notices) =>
     noteCancelled(ledger, notices, now),
   );
   // A full disk must not keep the alarms from being set.
@@ -61,7 +61,7 @@ export async function rebuildAlarms(request = {}) {
   // What has no older trigger behind it comes first.
   const [held, fresh] = [list.filter(swap.isHeld), list.filter((notice) => !swap.isHeld(notice))];
   await swap.set(fresh);
-  await swap.set(request.isAfterDelivery ? worthSetting(held, agenda.pending) : held);
+  await swap.set(request.isAfterDelivery ? worthSetting(held, wanted.pending) : held);
   await swap.cancel(handOver && !swap.isSet(handOver) ? wrong : [...beyond, ...wrong]);
   // Last, since a cancelled notice may have covered one of these alarms too.
   noteSet(ledger, [...first, ...list].filter(swap.isSet));
@@ -74,7 +74,7 @@ export async function rebuildAlarms(request = {}) {
     if (unshownIds.length === 0) await deleteSnoozesUpTo(db, now);
   });
   return {
-    hasReminders: agenda.hasReminders,
+    hasReminders: wanted.hasReminders,
     hasFailed: unshownIds.length > 0 || ![...first, ...list].every(swap.isSet),
     scheduledThrough: (handOver ?? list.at(-1))?.fireAt ?? null,
   };

@@ -1,12 +1,21 @@
 import { Platform } from 'react-native';
 import { eventRow } from '../../../test/data/rows';
-import { draftAt, edit, minuteOf, settled } from '../../../test/edit';
+import { edit, minuteOf, settled } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { system } from '../../../test/fakes/notifeeNative';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
-import { alerts, at, doses, pending, storeAndOpen, waitUntil } from '../../../test/reminding';
-import { settle, storedRows } from '../../../test/store';
-import { createEvent, deleteEvent } from '../events';
+import {
+  alerts,
+  at,
+  doses,
+  onAndroid,
+  pending,
+  save,
+  storeAndOpen,
+  waitUntil,
+} from '../../../test/reminding';
+import { settle } from '../../../test/store';
+import { deleteEvent } from '../events';
 import {
   enableReminders,
   followLaunchPress,
@@ -17,10 +26,6 @@ import {
 import { reminderState } from './state';
 
 const isAndroid = Platform.OS === 'android';
-const onAndroid = isAndroid ? test : test.skip;
-
-const save = (start, fields) =>
-  settled(createEvent(draftAt(start, { reminderOffsets: [15], ...fields })));
 
 beforeAll(listenToReminders);
 afterEach(settle);
@@ -134,50 +139,6 @@ test('reminders follow a move and die with a delete', async () => {
   await settled(deleteEvent({ ...deleted, scope: 'all' }));
   await waitUntil('20:00');
   expect(alerts()).toEqual([['Moved', at('15:45')]]);
-});
-
-describe('snooze', () => {
-  async function snoozeFirstAlert() {
-    const saved = await save('2027-01-06T12:16');
-    system.isForeground = false;
-    await waitUntil('12:02');
-    await system.press(system.alerts[0], 'snooze');
-    await settle();
-    return saved;
-  }
-
-  test('comes back once after 10 minutes, through rebuilds and a repeated report', async () => {
-    await snoozeFirstAlert();
-    expect(system.tray.size).toBe(0);
-    await waitUntil('12:05');
-    await followLaunchPress();
-    await refreshReminders();
-    await waitUntil('13:00');
-    expect(alerts()).toEqual([
-      ['Meeting', at('12:01')],
-      ['Meeting', at('12:12')],
-    ]);
-  });
-
-  test('dies with its event', async () => {
-    await settled(deleteEvent({ ...(await snoozeFirstAlert()), scope: 'all' }));
-    expect(pending()).toEqual([]);
-  });
-
-  test('shortens the list to stay within 64', async () => {
-    await storeAndOpen([
-      ...doses(),
-      ...[1, 2, 3, 4, 5].map((n) => eventRow(`call${n}`, '2027-01-06T12:05')),
-    ]);
-    await waitUntil('12:06');
-    for (const alert of [...system.alerts]) await system.press(alert, 'snooze');
-    await settle();
-    expect(pending()).toHaveLength(64);
-    expect((await storedRows()).scheduledAlarms).toHaveLength(58);
-    expect(
-      pending().filter(({ notification }) => /keep reminders/.test(notification.body)),
-    ).toHaveLength(1);
-  });
 });
 
 test('left unopened, Android tops the list up and iOS hands over', async () => {

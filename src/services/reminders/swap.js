@@ -2,19 +2,19 @@ import { reminderScheduler } from '../device/reminderScheduler';
 import { keysOf } from './notices';
 
 /**
- * Gives a notice the id of the pending one for the same alarm. Setting it then replaces that one
- * in a single step, so the alarm is never absent and never there twice.
+ * Returns a function that gives a notice the id of the pending one for the same alarm. Setting it
+ * then replaces that one in a single step, so the alarm is never absent and never there twice.
  */
-export function inheritIds(notices, pending) {
-  const pendingByKey = new Map(pending.flatMap((old) => keysOf(old).map((key) => [key, old])));
+export function inheritIdsFrom(pending) {
+  const byKey = new Map(pending.flatMap((old) => keysOf(old).map((key) => [key, old])));
   const free = new Set(pending.filter((old) => !old.isLeaving));
-  return notices.map((notice) => {
+  return (notice) => {
     const old = keysOf(notice)
-      .map((key) => pendingByKey.get(key))
+      .map((key) => byKey.get(key))
       .find((each) => free.has(each));
     free.delete(old);
     return old ? { ...notice, id: old.id } : notice;
-  });
+  };
 }
 
 const contentOf = ({ id, title, subtitle, body, fireAt, covers }) =>

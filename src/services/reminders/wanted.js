@@ -6,13 +6,13 @@ import { readLedger } from './ledger';
 import { handOverNotice, keysOf, noticeFor } from './notices';
 import { MAX_ALARMS, planAlarms } from './plan';
 import { readRuns, readSnoozeAlarms } from './source';
-import { inheritIds } from './swap';
+import { inheritIdsFrom } from './swap';
 
 // iOS keeps 64 pending notifications, and one of them is the hand-over.
 const MAX_PENDING = 63;
 
 /** What to show now, and the snoozes, list and hand-over that the system should hold. */
-export async function readAgenda({ saves = [], reported = [], snoozed = [] }, clock) {
+export async function readWanted({ saves = [], reported = [], snoozed = [] }, clock) {
   const { now, zone } = clock;
   const pending = await reminderScheduler.listPending();
   const delivered = [...reported, ...(await reminderScheduler.listShown())];
@@ -21,7 +21,7 @@ export async function readAgenda({ saves = [], reported = [], snoozed = [] }, cl
     return {
       ledger: stored,
       runs: await readRuns(db, clock.today),
-      allSnoozes: await readSnoozeAlarms(db, [...pending, ...snoozed], clock),
+      allSnoozes: await readSnoozeAlarms(db, [...stored.withdrawn, ...pending, ...snoozed], clock),
       overdue: await readOverdue(db, [...pending, ...stored.withdrawn], clock),
       hasReminders: await hasAnyReminder(db),
     };
@@ -39,27 +39,24 @@ export async function readAgenda({ saves = [], reported = [], snoozed = [] }, cl
   const limit = Math.min(MAX_ALARMS, MAX_PENDING - snoozes.length);
   const { alarms, handOver } = planAlarms(runs, clock, { limit, given });
   const dueNow = noticesDueNow(late, { pending, given }, clock);
-  const notices = inheritIds(
-    [
-      ...(handOver.length > 0 ? [handOverNotice(handOver, zone)] : []),
-      ...[...snoozes, ...alarms].map((alarm) => noticeFor(alarm, zone)),
-    ],
-    pending.filter(({ id }) => !dueNow.some((notice) => notice.id === id)),
+  const inheritId = inheritIdsFrom(
+    pending.filter(({ id }) => !dueNow.some((due) => due.id === id)),
   );
+  const toNotice = (alarm) => inheritId(noticeFor(alarm, zone));
   return {
     pending,
     ledger,
     dueNow,
     alarms,
-    handOver: handOver.length > 0 ? notices.shift() : null,
-    snoozes: notices.slice(0, snoozes.length),
-    list: notices.slice(snoozes.length),
+    handOver: handOver.length > 0 ? inheritId(handOverNotice(handOver, zone)) : null,
+    snoozes: snoozes.map(toNotice),
+    list: alarms.map(toNotice),
     hasReminders: hasReminders || runs.length > 0,
   };
 }
 
 /**
- * The pending notices that the agenda has no place for. Those that the hand-over now stands for come
+ * The pending notices that `readWanted` has no place for. Those that the hand-over now stands for come
  * first. The others go nearest first, as the alarms that succeed them are set.
  */
 export function findUnwanted({ pending, dueNow, handOver, snoozes, list }) {

@@ -74,11 +74,18 @@ const compareAlarms = (a, b) =>
   compareText(a.occurrence.event.id, b.occurrence.event.id) ||
   compareText(a.occurrence.day, b.occurrence.day);
 
+// Two parts of a series that fall on one time are one alarm, which has the titles of both.
+function joinTwins(twins) {
+  const [alarm] = twins;
+  if (twins.length === 1) return alarm;
+  const title = [...new Set(twins.map(({ occurrence }) => occurrence.title))].sort().join(', ');
+  return { ...alarm, occurrence: { ...alarm.occurrence, title } };
+}
+
 /** The alarms with `after < fireAt <= until`, nearest first. */
 export function alarmsBetween(runs, after, until, zone) {
   const current = runs.filter(({ earliest, latest }) => earliest <= until && latest > after);
-  // By key, since two parts of a series that fall on one time are one alarm.
-  const alarms = new Map();
+  const alarms = [];
   // Each offset looks at its own stretch of days, so a year's notice costs no more than a minute's.
   for (const [offset, group] of groupBy(current, (run) => run.offset)) {
     const runsByEvent = new Map(group.map((run) => [run.event.id, run]));
@@ -96,10 +103,10 @@ export function alarmsBetween(runs, after, until, zone) {
       const { id, reminderOffsets = runsByEvent.get(id).offsets } = occurrence.event;
       if (!reminderOffsets.includes(offset)) continue;
       const alarm = alarmFor(occurrence, offset, zone);
-      if (alarm.fireAt > after && alarm.fireAt <= until) alarms.set(alarm.key, alarm);
+      if (alarm.fireAt > after && alarm.fireAt <= until) alarms.push(alarm);
     }
   }
-  return [...alarms.values()].sort(compareAlarms);
+  return [...groupBy(alarms, ({ key }) => key).values()].map(joinTwins).sort(compareAlarms);
 }
 
 /**

@@ -125,11 +125,14 @@ test("the fifth week's alert opens the fifth week, and its repeat at launch is i
   expect(reminderState.getState().pressed).toBeNull();
 });
 
-test('two parts of a series that fall on one time give one alert', async () => {
+test.each([
+  ['Meeting', 'Meeting'],
+  ['Review', 'Meeting, Review'],
+])('a part named %s on the time of another gives the one alert "%s"', async (title, heard) => {
   const { eventId } = await save('2027-01-06T14:00', { rule: 'weekly' });
-  await edit(eventId, '2027-01-13', 'following', { startDay: '2027-01-06' });
+  await edit(eventId, '2027-01-13', 'following', { title, startDay: '2027-01-06' });
   await waitUntil('20:00');
-  expect(alerts()).toEqual([['Meeting', at('13:45')]]);
+  expect(alerts()).toEqual([[heard, at('13:45')]]);
 });
 
 test('reminders follow a move and die with a delete', async () => {

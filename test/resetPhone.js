@@ -17,18 +17,23 @@ console.error = (...parts) => {
   if (!String(parts[0]).includes('not wrapped in act')) loggedErrors.push(format(...parts));
 };
 
-// Every test starts with a fresh install.
-beforeEach(() => {
+async function uninstall() {
+  await disconnect();
+  eraseDatabase();
   eraseDisk();
+}
+
+// Every test starts with a fresh install. The last one's is erased here, because this file's
+// `afterEach` runs before a test's own has ended the app.
+beforeEach(async () => {
+  await uninstall();
   storageState.setState(storageState.getInitialState());
   for (const fake of [device, faults, media, speech, system]) fake.reset();
 });
 
-afterEach(async () => {
+afterEach(() => {
   faults.reset();
-  await disconnect();
-  // Together, or work that outlives the test would find photos with no database.
-  eraseDatabase();
-  eraseDisk();
   expect(takeLoggedErrors()).toEqual([]);
 });
+
+afterAll(uninstall);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { copyFileSync } from 'node:fs';
 import { Keyboard } from 'react-native';
 import { DAMAGES } from '../../../test/damage';
@@ -36,6 +36,8 @@ const offerBackup = async () => {
 async function expectRestored() {
   await answer('Replace all data');
   await findText('Backup restored');
+  // The navigator is starting afresh, and no person is quicker than that.
+  await act(settle);
   await press('Notes', 'tab');
   await eventually(() => expect(listedNotes()).toEqual(['Restored']));
 }

@@ -40,6 +40,17 @@ test.describe('a double tap', () => {
     await expect(app.button(/^Unlink/)).toHaveCount(1);
   });
 
+  test("on the Today card's note icon opens the note, and presses nothing in it", async ({
+    page,
+    app,
+  }) => {
+    const events = [eventRow('Sync', '2027-01-06T14:00')];
+    const noteEventLinks = [linkRow('Plan', 'Sync')];
+    await app.seed({ events, notes: [noteRow('Plan')], noteEventLinks }, '/notes');
+    await doubleTap(page, app.button('Take notes for Sync'));
+    await expect(app.button(/^Linked event, Sync/)).toBeVisible();
+  });
+
   test('on one control acts twice', async ({ page, app }) => {
     await page.goto('/');
     await doubleTap(page, app.button('Next month'));

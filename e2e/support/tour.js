@@ -1,5 +1,6 @@
 import { BUSY_MONTH } from '../../test/data/busyMonth';
 import { CROWDED_DAY } from '../../test/data/crowdedDay';
+import { linkRow, noteRow } from '../../test/data/rows';
 
 export const TOUR_TIME = '2027-01-13T10:41:00+01:00';
 
@@ -43,6 +44,41 @@ async function tourEditor(app, stop) {
   await stop('new-event', app.field('Title'), '/event-editor');
 }
 
+const MINUTES = {
+  '06': 'Pricing is late.\n- [ ] Draft the contract\n- [x] Share the roadmap\n- [ ] Order samples',
+  13: 'Slides: example.com/deck\n- [x] Book the stand\n- [ ] Write the press text',
+};
+
+/** A meeting's second minutes: to read, above a keyboard, and in an earlier version. */
+async function tourMinutes(page, app, stop) {
+  const notes = Object.entries(MINUTES).map(([id, body]) =>
+    noteRow(id, { title: 'Vendor sync', body }),
+  );
+  const noteEventLinks = notes.map(({ id }) =>
+    linkRow(id, 'vendor', `2027-01-${id}T07:00:00-05:00`),
+  );
+  await app.seed({ ...BUSY_MONTH, notes, noteEventLinks }, '/notes');
+  await stop('minutes-list', app.button(/2 open actions$/));
+  await stop('open-actions', app.chip('Order samples'), '/events/vendor?day=2027-01-13');
+  await stop('minutes', app.chip('Order samples'), '/notes/13');
+  const viewport = page.viewportSize();
+  await app.text('Write the press text').click();
+  await page.keyboard.type('\nCall the printer');
+  await page.setViewportSize({ ...viewport, height: viewport.height - 380 });
+  await stop('minutes-typing', app.button('2 open actions'));
+  await page.setViewportSize(viewport);
+  await app.press('More actions');
+  await app.pickFromMenu('Earlier versions');
+  await stop('versions', app.button(/Slides/));
+  await app.press(/Slides/);
+  await stop('version', app.button('Bring back'));
+  await app.press('Close');
+  await app.control('switch', 'Link to the whole series').click();
+  await stop('link-changed', app.button('Undo'));
+  await app.control('switch', 'Link to the whole series').click();
+  await stop('meeting-dates', app.button('Later dates'));
+}
+
 /** Visits every screen and sheet with a busy month's data, and calls `visit(name)` on each. */
 export async function tourScreens(page, app, visit) {
   const stop = stopper(page, visit);
@@ -83,6 +119,7 @@ export async function tourScreens(page, app, visit) {
   await stop('default-reminder', app.chip('None'), '/settings/default-reminder');
   await stop('first-day', app.chip('Monday'), '/settings/first-day');
   await stop('about', app.text('Yours alone'), '/settings/about');
+  await tourMinutes(page, app, stop);
 }
 
 /** Visits the main screens on a day with 40 events and the longest titles, with reminders off. */

@@ -142,3 +142,15 @@ test.each([
   await eventually(async () => expect(await links()).toEqual(LINKED.noteEventLinks));
   expect(screen.queryByText('Undo')).toBeNull();
 });
+
+test('the event picker stays open when its search brings up the keyboard', async () => {
+  await storeRows(LINKED);
+  launch('/notes/Plan');
+  fireEvent(await findField('Note text'), 'focus');
+  await press('Change event');
+  await find(/^Second, /);
+  const header = screen.getByLabelText('Share note', { includeHiddenElements: true });
+  fireEvent(header, 'layout', { nativeEvent: { layout: { height: 347 } } });
+  await press(/^Second, /);
+  expect(await find(/^Linked event, Second/)).toBeTruthy();
+});

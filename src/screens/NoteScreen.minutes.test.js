@@ -39,6 +39,7 @@ const isTicked = (name) => screen.getByRole('checkbox', { name }).props.accessib
 
 /** At the end of the text. As on a phone, the cursor is reported after the text that moved it. */
 async function typeKeys(keys) {
+  fireEvent(await bodyInput(), 'focus');
   for (const key of keys) {
     const text = (await bodyInput()).props.value + key;
     await type('Note text', text);
@@ -192,4 +193,15 @@ test('with the keyboard down, the action button adds an action and leaves the la
   await press('Done');
   await press('Action');
   expect((await bodyInput()).props.value).toBe('- [ ] Call Bob\n- [ ] Pay!\n- [ ] ');
+});
+
+test('a correction that iOS makes as the keyboard closes does not bring the keyboard back', async () => {
+  await storeRows({ notes: [noteRow('n')] });
+  launch('/notes/n');
+  await typeKeys('teh');
+  await press('Done');
+  await type('Note text', 'the');
+  expect(screen.queryAllByLabelText('Done').length).toBe(0);
+  await quit();
+  expect(await bodies()).toEqual(['the']);
 });

@@ -6,6 +6,7 @@ const PREVIEW_LENGTH = 120;
 // In characters: what a row shows on a small phone, and of that what leads up to a match.
 const SHOWN_LENGTH = 36;
 const LEAD_LENGTH = 12;
+const HALF_CHARACTER = /^[\udc00-\udfff]/;
 
 const oneLine = (text) =>
   takeStart(
@@ -31,14 +32,7 @@ function leadUpTo(word, passage) {
   // Some scripts write no spaces, and then a whole sentence is one word.
   const skipped = Math.max(0, folded[place].indexOf(word) - LEAD_LENGTH);
   if (skipped > 0)
-    return `…${[
-      ...words
-        .slice(place)
-        .join(' ')
-        .slice(skipped - 1),
-    ]
-      .slice(1)
-      .join('')}`;
+    return `…${words.slice(place).join(' ').slice(skipped).replace(HALF_CHARACTER, '')}`;
   let first = place;
   while (first > 0 && words.slice(first - 1, place).join(' ').length <= LEAD_LENGTH) first -= 1;
   return `${first > 0 ? '…' : ''}${words.slice(first).join(' ')}`;

@@ -24,9 +24,8 @@ export const listLinksInRange = (db, from, to) =>
     ['eventId', 'occurrenceStart'],
   );
 
-/** The `meetingId` of each split series with a note for all of it, whichever part holds the link. */
+/** Those of the `meetingIds` with a note for the whole series, whichever part holds the link. */
 export async function readMeetingsWithSeriesNotes(db, meetingIds) {
-  if (meetingIds.length === 0) return new Set();
   const rows = await db.all(
     `SELECT e.meeting_id AS id FROM events e CROSS JOIN note_event_links l ON l.event_id = e.id
      WHERE e.meeting_id IN (SELECT value FROM json_each(?))

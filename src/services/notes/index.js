@@ -26,15 +26,19 @@ export const loadNoteText = (id, seed, clock) =>
 /** Everything around a note's text, or null if the note is gone. */
 export const loadNoteContext = (id, seed, clock) =>
   read(async (db) => {
-    const note = await readNoteMeta(db, id);
+    // Side by side, since each is a trip to the database's thread.
+    const [note, link, photos] = await Promise.all([
+      readNoteMeta(db, id),
+      describeNoteLink(db, id, clock),
+      listNotePhotos(db, id),
+    ]);
     if (note) {
       const { pinned, categoryId, createdAt } = note;
-      const link = await describeNoteLink(db, id, clock);
-      return { pinned, categoryId, createdAt, link, photos: await listNotePhotos(db, id) };
+      return { pinned, categoryId, createdAt, link, photos };
     }
     if (!seed) return null;
-    const link = await describeSeed(db, seed, clock);
-    return { pinned: false, categoryId: seed.categoryId ?? null, link, photos: [] };
+    const seedLink = await describeSeed(db, seed, clock);
+    return { pinned: false, categoryId: seed.categoryId ?? null, link: seedLink, photos };
   });
 
 export const pinNote = (id, pinned) =>

@@ -20,7 +20,10 @@ export async function loadOccurrencesWithNotes(from, to, zone) {
     read((db) => listLinksInRange(db, from, to)),
   ]);
   const meetingIds = [...new Set(occurrences.map(({ event }) => event.meetingId))].filter(Boolean);
-  const withSeriesNotes = await read((db) => readMeetingsWithSeriesNotes(db, meetingIds));
+  const withSeriesNotes =
+    meetingIds.length > 0
+      ? await read((db) => readMeetingsWithSeriesNotes(db, meetingIds))
+      : new Set();
   const linksByEvent = groupBy(links, (link) => link.eventId);
   for (const occurrence of occurrences) {
     const { event, day } = occurrence;

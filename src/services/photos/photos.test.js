@@ -1,7 +1,9 @@
+import { backupZip } from '../../../test/data/backupZip';
 import { noteRow } from '../../../test/data/rows';
 import { faults } from '../../../test/fakes/faults';
 import { disk, filesUnder, pathOf, putFile } from '../../../test/fakes/fileSystem';
 import { media } from '../../../test/fakes/media';
+import { restore } from '../../../test/pickBackup';
 import { restartProcess, storeRows, storedRows } from '../../../test/store';
 import { pickImages } from '../device/images';
 import { deleteNote } from '../notes';
@@ -98,4 +100,14 @@ test('the sweep takes only files with no row', async () => {
   putFile('/documents/photos/staged/other.jpg', 'x');
   await sweepPhotos();
   expect(filesUnder('/documents')).toEqual(kept);
+});
+
+test('a restored photo gets a thumbnail of its own, under an old name too', async () => {
+  await add([image(640, 480)]);
+  const { notes, attachments } = await storedRows();
+  const [{ fileName }] = attachments;
+  await loadThumbnailUri(fileName);
+  const photos = { [fileName]: Buffer.from(JSON.stringify(image(480, 640))) };
+  await restore(await backupZip({ notes, attachments }, { photos }));
+  expect(contentOf(await loadThumbnailUri(fileName))).toMatchObject({ width: 240, height: 320 });
 });

@@ -31,8 +31,10 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
 
   useLayoutEffect(() => {
     if (isTyping && !wasTyping.current) input.current.focus();
+    // A long note's input is gone before a phone can report its blur.
+    if (!isTyping && wasTyping.current) onStop(cursor.current);
     wasTyping.current = isTyping;
-  }, [isTyping]);
+  }, [isTyping, onStop]);
 
   function readInput() {
     const text = withPlainBreaks(draft.getState().body);
@@ -92,7 +94,6 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
       setSelection(undefined);
       draft.type('body', next);
     }
-    if (!isTyping) onStart();
   }
 
   function handleSelectionChange({ nativeEvent }) {

@@ -5,10 +5,12 @@ const ical = require('node-ical');
 
 const { texts, from, to } = JSON.parse(readFileSync(0, 'utf8'));
 
-function describe({ start, end, event, summary }) {
-  const isFullDay = event.datetype === 'date';
-  const times = [start, end].map((date) => date.toISOString().slice(0, isFullDay ? 10 : 19));
-  return [...times, summary].join(' ');
+function describe(instance) {
+  // Its expansion takes every date of a series for all-day or timed alike, so an edited one is asked itself.
+  const { event } = instance;
+  const { start, end, summary } = event.recurrenceid ? event : instance;
+  const length = event.datetype === 'date' ? 10 : 19;
+  return [...[start, end].map((date) => date.toISOString().slice(0, length)), summary].join(' ');
 }
 
 const datesOf = (text) =>

@@ -1,8 +1,21 @@
 import { BUSY_MONTH } from '../../test/data/busyMonth';
+import { vcalendar, vevent } from '../../test/data/calendarText';
 import { CROWDED_DAY } from '../../test/data/crowdedDay';
 import { linkRow, noteRow } from '../../test/data/rows';
 
 export const TOUR_TIME = '2027-01-13T10:41:00+01:00';
+
+const CLUB_CALENDAR = vcalendar(
+  vevent(
+    'SUMMARY:Training',
+    'DTSTART:20270119T183000',
+    'DURATION:PT90M',
+    'RRULE:FREQ=WEEKLY;COUNT=20',
+  ),
+  vevent('SUMMARY:Spring cup', 'DTSTART:20270417', 'ATTENDEE:mailto:team@example.com'),
+  vevent('SUMMARY:Winter friendly', 'DTSTART:20270206', 'STATUS:CANCELLED'),
+  ['BEGIN:VTODO', 'SUMMARY:Pay the club fee', 'END:VTODO'],
+);
 
 const stopper = (page, visit) => async (name, landmark, path) => {
   if (path) await page.goto(path);
@@ -112,6 +125,13 @@ export async function tourScreens(page, app, visit) {
   await app.press('Photo 1 of 2');
   await stop('photo', app.button('Remove photo'));
   await stop('settings', app.text(/Scheduled through/), '/settings');
+  await app.chooseFiles('Import calendar', {
+    name: 'club.ics',
+    mimeType: 'text/calendar',
+    buffer: Buffer.from(CLUB_CALENDAR),
+  });
+  await stop('import-calendar', app.chip('Clients'));
+  await app.press('Close');
   await app.press('Event categories');
   await stop('categories', app.button('Clients'));
   await app.press('Clients');

@@ -52,6 +52,14 @@ test('a single event that moved takes its note along', async () => {
   expect(await links()).toMatchObject([{ eventId: await idOn('2027-01-20') }]);
 });
 
+test('two extra dates on one day each keep their own notes', async () => {
+  const file = vcalendar(sync('04T0900', 'RDATE:20270111T090000,20270111T150000'));
+  await importWithNote(file, '2027-01-11');
+  const before = await storedRows();
+  await importText(file);
+  expect(await storedRows()).toEqual(before);
+});
+
 test('a file with one edited date changes that date alone, and a cancellation removes nothing', async () => {
   await importWithNote(MONDAYS, '2027-01-11');
   const before = await links();

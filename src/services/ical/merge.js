@@ -45,11 +45,11 @@ function succeed(part, twin, kin, storedEdits) {
   return { event: { ...event, id: twin?.event.id }, edits, links: [] };
 }
 
-// The stored part that each new one continues: the one of its name, or else one of its first day.
+// The stored part that each new one continues: that of its name, else of its start or day.
 function pairUp(parts, stored) {
   const twins = new Map();
   let free = stored;
-  for (const keyOf of [uidOf, firstDayOf]) {
+  for (const keyOf of [uidOf, ({ start }) => start, firstDayOf]) {
     const byKey = new Map(free.map((old) => [keyOf(old.event), old]));
     for (const part of parts.filter((each) => !twins.has(each))) {
       const twin = byKey.get(keyOf(part.event));
@@ -62,7 +62,7 @@ function pairUp(parts, stored) {
 }
 
 // The `{ part, day }` among the `next` parts for a link of a stored `event`, if it still has a place.
-function placeLink({ day }, event, next) {
+function placeLink({ day }, event, next, wasAlone) {
   const heir = next.find((part) => part.event.id === event.id);
   if (!day) return heir && isSeries(heir.event) ? { part: heir, day } : undefined;
   const findHolder = (wanted) => [heir, ...next].find((part) => part && holds(part, wanted));
@@ -71,7 +71,7 @@ function placeLink({ day }, event, next) {
   const heldDay = [ownDay, day].find(findHolder);
   if (heldDay) return { part: findHolder(heldDay), day: heldDay };
   // An event that does not repeat takes its notes along when it moves.
-  const isAlone = heir && !isSeries(event) && !isSeries(heir.event);
+  const isAlone = wasAlone && heir && !isSeries(event) && !isSeries(heir.event);
   return isAlone ? { part: heir, day: firstDayOf(heir.event) } : undefined;
 }
 
@@ -82,7 +82,7 @@ function replaceParts(stored, parts, kin) {
   const undated = [];
   for (const { event, links } of stored) {
     for (const link of links) {
-      const place = placeLink(link, event, next);
+      const place = placeLink(link, event, next, stored.length === 1);
       if (place) place.part.links.push({ ...link, day: place.day });
       else undated.push({ ...link, day: null });
     }

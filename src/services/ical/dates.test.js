@@ -1,4 +1,4 @@
-import { byReason, importText, shownDates } from '../../../test/calendarFile';
+import { byReason, exportText, importText, shownDates } from '../../../test/calendarFile';
 import { vcalendar, vevent, vtimezone } from '../../../test/data/calendarText';
 import { storedRows } from '../../../test/store';
 
@@ -180,4 +180,13 @@ test('a single event keeps the offset of a VTIMEZONE that no real zone has', asy
   expect(await shownDates('2027-06-01', '2027-06-01')).toMatchObject([
     { start: '2027-06-01T08:50:00+02:00' },
   ]);
+});
+
+test('a start that the rule would not give comes on top of its count, through an export too', async () => {
+  const starts = async () =>
+    (await shownDates('2027-01-01', '2027-03-01')).map(({ start }) => start.slice(5));
+  await importText(vcalendar(sync('DTSTART:20270104', 'RRULE:FREQ=WEEKLY;BYDAY=TU;COUNT=2')));
+  expect(await starts()).toEqual(['01-04', '01-05', '01-12']);
+  await importText(await exportText());
+  expect(await starts()).toEqual(['01-04', '01-05', '01-12']);
 });

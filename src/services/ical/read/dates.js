@@ -41,7 +41,7 @@ function lastDayBy(until, times, { period }, zones) {
   return start <= instantOf(until, times.timeZone) + until.seconds * 1000 ? day : addDays(day, -1);
 }
 
-function seriesOf(recur, times, { content, zones }, isFirstRule) {
+function seriesOf(recur, times, { content, zones }) {
   const firstDay = firstDayOf(times);
   const end = recur.until && toMoment(recur.until);
   const hasEnd = end && end.wall < Date.parse(LAST_DAY) + 2 * DAY_MS;
@@ -52,8 +52,8 @@ function seriesOf(recur, times, { content, zones }, isFirstRule) {
   });
   // This is how some calendars delete a series.
   if (endsBeforeStart(rule.until, firstDay)) throw new LeftOut('noDates');
-  // The start counts as a date of the first rule. Further rules count it only if they give it.
-  if (!isFirstRule && rule.count && firstRuleDay(rule, firstDay) !== firstDay) rule.count += 1;
+  // Calendars differ on whether a start that the rule would not give is counted, so no date is dropped.
+  if (rule.count && firstRuleDay(rule, firstDay) !== firstDay) rule.count += 1;
   if (firstDay >= FIRST_DAY) return toEvent(content.details, times, ruleFields(rule, firstDay));
 
   // Apple starts a birthday of unknown year in 1604.
@@ -67,9 +67,7 @@ function seriesOf(recur, times, { content, zones }, isFirstRule) {
 export function ruleParts(entry, times) {
   if (entry.content.recurs.length > MAX_RULES) throw new LeftOut('rule');
   const recurs = new Map(entry.content.recurs.map((recur) => [JSON.stringify(recur), recur]));
-  const events = [...recurs.values()].map((recur, index) =>
-    seriesOf(recur, times, entry, index === 0),
-  );
+  const events = [...recurs.values()].map((recur) => seriesOf(recur, times, entry));
   return events.map((event, index) => {
     const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
     const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];

@@ -10,7 +10,7 @@ import {
 import { meetingIdOf } from '../../db/events';
 import { editOn } from '../../events/exceptionStep';
 import { timesOn, timingOf } from '../../events/fields';
-import { ruleOf } from '../../occurrences/rule';
+import { firstRuleDay, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
 import {
   DAY_PROPERTY,
@@ -55,10 +55,12 @@ function toRrule(event) {
   if (rule.interval > 1) recur.interval = rule.interval;
   for (const part of RULE_LISTS) if (rule[part].length > 0) recur[part.toLowerCase()] = rule[part];
   if (rule.kind === 'weekly') recur.wkst = rule.weekStart;
-  if (rule.count) recur.count = rule.count;
-  else if (rule.until) {
-    const dayEnd = wallToInstant(toWall(rule.until, DAY_MINUTES), event.timeZone) - 1000;
-    recur.until = event.allDay ? rule.until : `${clockText(dayEnd)}Z`;
+  const [firstDay, until] = [firstDayOf(event), event.recurrenceUntil];
+  // Calendars differ on counting a start that the rule would not give, so that series ends by date.
+  if (rule.count && firstRuleDay(rule, firstDay) === firstDay) recur.count = rule.count;
+  else if (until) {
+    const dayEnd = wallToInstant(toWall(until, DAY_MINUTES), event.timeZone) - 1000;
+    recur.until = event.allDay ? until : `${clockText(dayEnd)}Z`;
   }
   return ['rrule', {}, 'recur', recur];
 }

@@ -44,6 +44,38 @@ test('a long link wraps inside the card, with the words after it', async ({ page
   }
 });
 
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('an opened row, its picker and its error come into view', async ({ page, app }) => {
+    await page.goto('/event-editor?day=2027-01-07');
+    await app.field('Title').fill('Rent');
+    await app.press(/^Repeat, /);
+    await expect(app.chip('Monthly')).toBeInViewport({ ratio: 1 });
+    for (const name of ['Monthly', 'On a date']) await app.chip(name).click();
+    await app.press(/^Repeat end date/);
+    await expect(app.button('Friday 28 January 2028')).toBeInViewport();
+    await app.field('Repeat every').fill('0');
+    await app.field('Description').scrollIntoViewIfNeeded();
+    await app.press('Save');
+    await expect(app.text('Repeat every 1 to 999')).toBeInViewport();
+  });
+
+  test('a long description hides neither the actions nor the notes', async ({ app }) => {
+    const description = `${'Small print\n'.repeat(200)}The end`;
+    await app.seed(
+      { events: [eventRow('Call', '2027-01-07T09:00', { description })] },
+      '/events/Call',
+    );
+    for (const name of ['Edit', 'Duplicate', 'Delete', 'New linked note']) {
+      await expect(app.button(name)).toBeInViewport();
+    }
+    await app.press('Read more');
+    await expect(app.button('New linked note')).not.toBeInViewport();
+    await expect(app.button('Delete')).toBeInViewport();
+  });
+});
+
 test.describe('on a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
 

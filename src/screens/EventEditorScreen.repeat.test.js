@@ -157,6 +157,14 @@ describe('the question', () => {
     expect(await storedRows()).toEqual(before);
   });
 
+  test('gives the dates of a rule in another zone on that clock', async () => {
+    await storeSeries({ timeZone: 'America/New_York' }, '2027-01-04T20:00');
+    launch('/event-editor?id=sync&day=2027-01-18');
+    await choose('30 min');
+    await press('Save');
+    expect(await answer('Cancel')).toContain('20:00 – 20:30 in New York\nFrom Mon 4 Jan 2027');
+  });
+
   test('shows a later birth date as the first one', async () => {
     await storeSeries({ recurrence: 'yearly' }, '1990-01-11T09:00');
     launch('/event-editor?id=sync&day=2027-01-11');

@@ -155,6 +155,28 @@ test('another zone keeps the clock times, and is offered first the next time', a
   ]);
 });
 
+test('a category and a tag are made without leaving the form', async () => {
+  launch('/event-editor');
+  await type('Title', 'Pitch');
+  for (const [row, action, name] of [
+    ['Category', 'New category', 'Clients'],
+    ['Tags', 'New tag', 'Launch'],
+  ]) {
+    await press(`${row}, None`);
+    await press(action);
+    await type('Name', name);
+    fireEvent(await findField('Name'), 'submitEditing');
+    await find(`${row}, ${name}`);
+  }
+  await press('Save');
+  await find('New event');
+  const { events, categories, eventTags, tags } = await storedRows();
+  expect(events).toMatchObject([
+    { categoryId: categories.find(({ name }) => name === 'Clients').id },
+  ]);
+  expect(eventTags).toMatchObject([{ tagId: tags[0].id }]);
+});
+
 test('after Save the calendar goes to the new event, in the view that it had', async () => {
   launch('/calendar/week/2027-01-06');
   await press('New event');

@@ -10,20 +10,29 @@ const NOTABLE_GROWTH = 40;
  */
 export function useOpenRow(scroller, bottomInset) {
   const [openName, setOpenName] = useState(null);
-  const seen = useRef({ top: 0, height: 0, rowHeight: 0 });
+  const seen = useRef({ top: 0, height: 0, row: null, growsAtEnd: false });
 
-  function open(name) {
-    Keyboard.dismiss();
-    seen.current.rowHeight = 0;
-    setOpenName(name);
+  function reveal(row) {
+    const { top, height, row: before, growsAtEnd } = seen.current;
+    Object.assign(seen.current, { row, growsAtEnd: false });
+    if (before && row.height - before.height <= NOTABLE_GROWTH) return;
+    const showsEnd = Math.max(top, row.y + row.height + bottomInset - height);
+    // Of a row too tall for the screen, the start stays in view, unless the user has left it.
+    const limit = growsAtEnd ? Infinity : before ? Math.max(top, row.y) : row.y;
+    const y = Math.min(showsEnd, limit);
+    if (y !== top) scroller.current?.scrollTo({ y });
   }
 
-  function reveal({ y, height }) {
-    const hasGrown = height - seen.current.rowHeight > NOTABLE_GROWTH;
-    seen.current.rowHeight = height;
-    const lowest = y + height + bottomInset - seen.current.height;
-    const top = Math.min(y, Math.max(lowest, seen.current.top));
-    if (hasGrown && top !== seen.current.top) scroller.current?.scrollTo({ y: top });
+  function followEnd() {
+    seen.current.growsAtEnd = true;
+  }
+
+  function open(name) {
+    const { row } = seen.current;
+    Keyboard.dismiss();
+    seen.current.row = null;
+    setOpenName(name);
+    if (row && name === openName) reveal(row);
   }
 
   const scrollProps = {
@@ -35,5 +44,5 @@ export function useOpenRow(scroller, bottomInset) {
       seen.current.height = nativeEvent.layout.height;
     },
   };
-  return { rows: { openName, open, reveal }, scrollProps };
+  return { rows: { openName, open, reveal, followEnd }, scrollProps };
 }

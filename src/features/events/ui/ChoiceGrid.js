@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { useAppWidth } from '../../../hooks/useLayout';
 import { cn } from '../../../utils/cn';
 
 /**
@@ -18,11 +19,13 @@ export default function ChoiceGrid({
   className,
   onPick,
 }) {
+  // On the narrowest phones, seven columns need the margins to stay a thumb wide.
+  const isTight = useAppWidth() < 336 && columns === 7;
   return (
     <View
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      className={cn('flex-row flex-wrap', columns === 7 ? 'px-1.5' : 'px-3.5', className)}
+      className={cn('flex-row flex-wrap', isTight ? 'px-1.5' : 'px-3.5', className)}
     >
       {choices.map(({ value, text, name = text, span = 1 }) => {
         const isOn = chosen.includes(value);

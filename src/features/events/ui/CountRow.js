@@ -22,7 +22,7 @@ export default function CountRow({ words, unit, value, max, onChange }) {
   }
 
   return (
-    <View className="min-h-[50px] flex-row flex-wrap items-center gap-x-2 pl-4 pr-1.5">
+    <View className="py-1.5 flex-row flex-wrap items-center gap-x-2 pl-4 pr-1.5">
       <Txt aria-hidden>{words.label}</Txt>
       <TextInput
         selectTextOnFocus

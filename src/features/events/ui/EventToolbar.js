@@ -14,7 +14,7 @@ export default function EventToolbar({ onDuplicate, onDelete }) {
   return (
     <View
       className="flex-row items-end border-t border-border bg-card px-2"
-      style={{ paddingBottom: bottom, minHeight: offersUndo ? clearance : 0 }}
+      style={{ paddingBottom: bottom, minHeight: offersUndo ? clearance + 8 : 0 }}
     >
       <Button
         look="plain"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chip from '../../../components/ui/Chip';
+import FieldError from '../../../components/ui/FieldError';
 import { RECURRENCES } from '../../../constants/events';
 import { MAX_REPEAT_INTERVAL } from '../../../constants/limits';
 import { usePreferences } from '../../../hooks/queries/settings';
@@ -20,7 +21,14 @@ import RepeatInMonth from './RepeatInMonth';
 import WeekdayCircles from './WeekdayCircles';
 
 /** `openedRule` is the rule that the form opened with. */
-export default function RepeatChoices({ rule, openedRule, startDay, onChange }) {
+export default function RepeatChoices({
+  rule,
+  openedRule,
+  startDay,
+  intervalError,
+  onChange,
+  onOpenPicker,
+}) {
   const { t } = useTranslation();
   const weekStart = WEEKDAY_CODES[usePreferences().weekStart];
   const form = { startDay, openedRule, weekStart };
@@ -47,6 +55,7 @@ export default function RepeatChoices({ rule, openedRule, startDay, onChange }) 
           onChange={(interval) => change({ interval })}
         />
       )}
+      <FieldError message={intervalError} className="px-4 pt-0" />
       {choice === 'weekly' && (
         <>
           <WeekdayCircles
@@ -71,7 +80,9 @@ export default function RepeatChoices({ rule, openedRule, startDay, onChange }) 
       {(choice === 'monthly' || choice === 'yearly') && (
         <RepeatInMonth rule={rule} startDay={startDay} onChange={change} />
       )}
-      {rule && <RepeatEnd rule={rule} startDay={startDay} onChange={change} />}
+      {rule && (
+        <RepeatEnd rule={rule} startDay={startDay} onChange={change} onOpenPicker={onOpenPicker} />
+      )}
     </>
   );
 }

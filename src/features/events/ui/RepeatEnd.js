@@ -7,15 +7,20 @@ import ChoiceGrid from './ChoiceGrid';
 import CountRow from './CountRow';
 import WhenRow from './WhenRow';
 
-export default function RepeatEnd({ rule, startDay, onChange }) {
+export default function RepeatEnd({ rule, startDay, onChange, onOpenPicker }) {
   const { t } = useTranslation();
   // Its picker opens inside the open row, so it is not one of the form's rows.
-  const [openName, open] = useState(null);
+  const [openName, setOpenName] = useState(null);
   const ending = endingOf(rule);
   const label = t('repeat.form.ending.label');
 
+  function open(name) {
+    if (name) onOpenPicker();
+    setOpenName(name);
+  }
+
   function handlePick(picked) {
-    open(null);
+    setOpenName(null);
     onChange(withEnding(rule, picked, startDay));
   }
 

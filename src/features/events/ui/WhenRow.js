@@ -26,6 +26,7 @@ export default function WhenRow({ label, chips, error, rows }) {
               key={name}
               aria-label={`${name}, ${text}`}
               aria-expanded={isOpen}
+              className="py-0.5"
               onPress={() => rows.open(isOpen ? null : name)}
             >
               <Txt

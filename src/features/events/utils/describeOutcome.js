@@ -4,11 +4,13 @@ import { describePattern, ruleOf } from '../../../services/occurrences/rule';
 import { isSeries } from '../../../services/occurrences/series';
 import { describeWhen, shortDate, shownTimes, zoneCity } from '../../../services/wording';
 import { MINUTE_MS } from '../../../utils/days';
+import { dayAt } from '../../../utils/zones';
 
 function describeSeries(event, deviceZone) {
   const { allDay, startMinute, duration, timeZone } = timingOf(event);
   const times = shownTimes({ allDay, startMinute, endMinute: startMinute + duration / MINUTE_MS });
-  const when = `${describePattern(ruleOf(event))}, ${times}`;
+  // On a narrow card, the last "AM" would get a line to itself.
+  const when = `${describePattern(ruleOf(event))}, ${times.replace(/ (?=[AP]M)/g, '\u00a0')}`;
   return allDay || timeZone === deviceZone
     ? when
     : t('events.inZone', { when, city: zoneCity(timeZone) });
@@ -20,9 +22,12 @@ export function describeOutcome(
   deviceZone,
 ) {
   if (scope === 'one') return t('changes.outcome.one', { when: describeWhen(own) });
+  // Beside a rule, dates are on its clock too: a Friday in New York may be a Saturday here.
+  const dateOf = ({ allDay, start, firstDay }) =>
+    shortDate(event && !allDay ? dayAt(start, event.timeZone) : firstDay);
   const span = t(last ? 'changes.outcome.span' : 'changes.outcome.endless', {
-    first: shortDate(first.firstDay),
-    last: last && shortDate(last.firstDay),
+    first: dateOf(first),
+    last: last && dateOf(last),
   });
   const series =
     event && !isSeries(event)

@@ -78,7 +78,7 @@ test('on a day of 40 events, each has its start in sight or is counted', async (
 test('the now line passes behind a block', async ({ page, app }) => {
   await app.seed({ events: [eventRow('Lunch', '2027-01-06T11:52')] }, '/calendar/day/2027-01-06');
   const { x, y } = await app.button(/^Lunch/).boundingBox();
-  const line = page.getByTestId('now-line');
+  const line = page.getByTestId('now-line').filter({ visible: true });
   const look = (left) => page.screenshot({ clip: { x: left, y, width: 20, height: 20 } });
   const withLine = await look(x + 20);
   expect((await line.boundingBox()).y - y).toBeLessThan(20);

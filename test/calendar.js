@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import PagerView from 'react-native-pager-view';
@@ -8,7 +8,8 @@ import { minuteOf } from './edit';
 
 // Drives the calendar's pager, scroll views and gestures with the events that a phone sends.
 
-const pager = () => screen.UNSAFE_getAllByType(PagerView).at(-1);
+const pager = () =>
+  screen.UNSAFE_getAllByType(PagerView).find((each) => !isHiddenFromAccessibility(each));
 
 export const pages = () =>
   pager().findAll(
@@ -19,16 +20,18 @@ const currentPosition = () => pages().findIndex(({ props }) => !props['aria-hidd
 export const currentPage = () => pages()[currentPosition()];
 
 /** Turns the page, and gives the names that the coming one showed during the swipe. */
-export function swipe(step) {
+export function swipe(step, whileSettling) {
+  const { props: swiped } = pager();
   const position = currentPosition() + step;
   const report = (pageScrollState) =>
-    act(() => pager().props.onPageScrollStateChanged({ nativeEvent: { pageScrollState } }));
+    act(() => swiped.onPageScrollStateChanged({ nativeEvent: { pageScrollState } }));
   report('dragging');
   const coming = pages()[position];
   const labels = within(coming).queryAllByLabelText(/./, { includeHiddenElements: true });
   const names = labels.map(({ props }) => props['aria-label']);
   report('settling');
-  act(() => pager().props.onPageSelected({ nativeEvent: { position } }));
+  whileSettling?.();
+  act(() => swiped.onPageSelected({ nativeEvent: { position } }));
   report('idle');
   return names;
 }

@@ -1,3 +1,4 @@
+import { useIsShown } from './useIsShown';
 import { useSettled } from './useSettled';
 
 /**
@@ -5,7 +6,7 @@ import { useSettled } from './useSettled';
  * come and go after the turn, or when a swipe needs them.
  */
 export function useDrawnPages({ index, min, max }, isSwiping) {
-  const settled = useSettled(index);
+  const settled = useSettled(index, useIsShown());
   const around = (page) => [page - 1, page, page + 1];
   const pages = [
     ...(isSwiping ? around(index) : [index]),

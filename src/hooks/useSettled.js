@@ -8,9 +8,10 @@ export const SETTLE_MS = 50;
  * `value` once what the user is waiting for has been read and drawn. Until then it is the value
  * before, which at first is null.
  */
-export function useSettled(value) {
+export function useSettled(value, maySettle = true) {
   const [settled, setSettled] = useState(null);
   useEffect(() => {
+    if (!maySettle) return undefined;
     let stopWaiting;
     const timer = setTimeout(() => {
       stopWaiting = whenReadsEnd(() => startTransition(() => setSettled(value)));
@@ -19,6 +20,6 @@ export function useSettled(value) {
       clearTimeout(timer);
       stopWaiting?.();
     };
-  }, [value]);
+  }, [value, maySettle]);
   return settled;
 }

@@ -13,21 +13,12 @@ import { useRecoveredPhotos } from '../features/notes/hooks/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useColors, useScheme } from '../hooks/useColors';
-import AboutScreen from '../screens/AboutScreen';
-import CalendarTabScreen from '../screens/CalendarTabScreen';
-import DefaultReminderScreen from '../screens/DefaultReminderScreen';
-import EventEditorScreen from '../screens/EventEditorScreen';
-import EventScreen from '../screens/EventScreen';
-import EventSearchScreen from '../screens/EventSearchScreen';
-import LabelsScreen from '../screens/LabelsScreen';
-import NoteScreen from '../screens/NoteScreen';
-import NotesTabScreen from '../screens/NotesTabScreen';
-import SettingsTabScreen from '../screens/SettingsTabScreen';
-import WeekStartScreen from '../screens/WeekStartScreen';
 import { restores } from '../services/restoreCount';
 import { detachHiddenScreens } from './detachHiddenScreens';
 import FloatingTabs from './FloatingTabs';
 import { LINKING } from './linking';
+import Preload from './Preload';
+import { SCREENS } from './screens';
 
 detachHiddenScreens();
 
@@ -40,20 +31,24 @@ const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
 
 const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] };
 
-const renderTabBar = (props) => <FloatingTabs {...props} />;
+const renderTabBar = (props) => (
+  <>
+    <FloatingTabs {...props} />
+    <Preload />
+  </>
+);
 const idOf = ({ params }) => params?.id;
 
-// With Metro's inline requires, `getComponent` puts off loading a screen until it is opened.
 function TabScreens() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER}>
       <Tab.Screen
         name="Calendar"
-        getComponent={() => CalendarTabScreen}
+        getComponent={SCREENS.CalendarTab}
         initialParams={{ view: 'month' }}
       />
-      <Tab.Screen name="Notes" getComponent={() => NotesTabScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsTabScreen} />
+      <Tab.Screen name="Notes" getComponent={SCREENS.NotesTab} />
+      <Tab.Screen name="Settings" getComponent={SCREENS.SettingsTab} />
     </Tab.Navigator>
   );
 }
@@ -85,18 +80,14 @@ export default function AppNavigator() {
     >
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={TabScreens} />
-        <Stack.Screen name="Event" getComponent={() => EventScreen} getId={idOf} />
-        <Stack.Screen
-          name="EventEditor"
-          getComponent={() => EventEditorScreen}
-          options={SLIDE_UP}
-        />
-        <Stack.Screen name="EventSearch" getComponent={() => EventSearchScreen} />
-        <Stack.Screen name="Note" getComponent={() => NoteScreen} getId={idOf} />
-        <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
-        <Stack.Screen name="DefaultReminder" getComponent={() => DefaultReminderScreen} />
-        <Stack.Screen name="WeekStart" getComponent={() => WeekStartScreen} />
-        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="Event" getComponent={SCREENS.Event} getId={idOf} />
+        <Stack.Screen name="EventEditor" getComponent={SCREENS.EventEditor} options={SLIDE_UP} />
+        <Stack.Screen name="EventSearch" getComponent={SCREENS.EventSearch} />
+        <Stack.Screen name="Note" getComponent={SCREENS.Note} getId={idOf} />
+        <Stack.Screen name="Labels" getComponent={SCREENS.Labels} />
+        <Stack.Screen name="DefaultReminder" getComponent={SCREENS.DefaultReminder} />
+        <Stack.Screen name="WeekStart" getComponent={SCREENS.WeekStart} />
+        <Stack.Screen name="About" getComponent={SCREENS.About} />
       </Stack.Navigator>
     </NavigationContainer>
   );

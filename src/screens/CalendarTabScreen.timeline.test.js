@@ -92,7 +92,7 @@ describe('dragging', () => {
 
   test('a block that is held and let go has a handle, until a tap elsewhere', async () => {
     await open([sync]);
-    const findHandle = () => screen.findByTestId('resize-handle');
+    const findHandle = () => eventually(() => screen.getByTestId('resize-handle'));
     hold(pointAt(1, '09:20', WEEK)).release();
     begin(gesturesAround(await findHandle())[0])
       .move(down(45))
@@ -166,7 +166,7 @@ describe('what is in view', () => {
     device.now = Date.parse('2027-01-06T23:00+01:00');
     await storeRows(MEETING_WEEK);
     launch('/calendar/week/2027-01-06');
-    await screen.findAllByLabelText(/^Team standup/);
+    await eventually(() => screen.getAllByLabelText(/^Team standup/));
     expect(topMinute()).toBe(8 * 60 + 40);
     await press('Today');
     expect(topMinute()).toBeGreaterThan(10 * 60);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DENSE_FONT_SCALE } from '../../constants/layout';
 import IconButton from './IconButton';
 import Txt from './Txt';
 
@@ -15,7 +16,13 @@ export default function Header({ title, onBack, onClose, children }) {
           onPress={() => (onBack ?? onClose)()}
         />
       </View>
-      <Txt role="heading" aria-level={1} numberOfLines={1} className="shrink font-semibold">
+      <Txt
+        role="heading"
+        aria-level={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+        className="shrink font-semibold"
+      >
         {title}
       </Txt>
       <View className="min-w-[88px] flex-1 flex-row items-center justify-end">{children}</View>

@@ -49,10 +49,12 @@ export function defineTable(name, options) {
     get: async (db, id) => (await list(db, 'WHERE id = ?', [id]))[0] ?? null,
     remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, [id]),
     /** The rows whose `field` holds one of `values`. */
-    listIn: (db, field, values) =>
-      list(db, `WHERE ${toColumn(field)} IN (SELECT value FROM json_each(?))`, [
-        JSON.stringify(values),
-      ]),
+    listIn: async (db, field, values) =>
+      values.length === 0
+        ? []
+        : list(db, `WHERE ${toColumn(field)} IN (SELECT value FROM json_each(?))`, [
+            JSON.stringify(values),
+          ]),
     removeRows: (db, rows) =>
       db.run(
         `DELETE FROM ${name} WHERE (${key.map(toColumn)}) IN

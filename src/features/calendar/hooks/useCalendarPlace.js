@@ -8,12 +8,12 @@ import { minuteAt } from '../../../utils/zones';
 import { VIEWS, dayOnPage, pageLimits, pageOf } from '../utils/pages';
 
 // Paging is measured from `chosenDay`, so the 31st comes back after a shorter month. A `focus` is
-// a new object each time that a minute of the day is to be brought into view.
+// a new object each time that a view is to open afresh: at its `minute`, or else at its events.
 const placeAt = (view, day, minute) => ({
   view,
   day,
   chosenDay: day,
-  focus: Number.isInteger(minute) ? { minute } : null,
+  focus: { minute: Number.isInteger(minute) ? minute : undefined },
 });
 
 const placeOf = ({ view, day, minute } = {}, shownView, today) =>
@@ -25,13 +25,13 @@ function movesOf(setPlace, today, weekStart) {
   function turned({ view, chosenDay }, kind, page) {
     const { min, max } = pageLimits(kind, weekStart);
     const day = dayOnPage(kind, clamp(page, min, max), { day: chosenDay, today, weekStart });
-    return { ...placeAt(view, day), chosenDay: kind === view ? chosenDay : day };
+    return { view, day, chosenDay: kind === view ? chosenDay : day, focus: null };
   }
   return {
     toView: (view) => setPlace(({ day }) => placeAt(view, day)),
     toDay: (day) => setPlace(placeAt('day', day)),
-    toMonth: (month) => setPlace((place) => turned(place, 'month', month)),
-    toPage: (page) => setPlace((place) => turned(place, place.view, page)),
+    // A swipe can end after its view was left, so the page comes with its kind.
+    toPage: (kind, page) => setPlace((place) => turned(place, kind, page)),
     byPages: (step) =>
       setPlace((place) =>
         turned(place, place.view, pageOf(place.view, place.day, weekStart) + step),

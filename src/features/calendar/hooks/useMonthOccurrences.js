@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
 import { useOccurrences } from '../../../hooks/queries/events';
+import { useSettled } from '../../../hooks/useSettled';
 import { addDays, dayInMonth, startOfWeek } from '../../../utils/days';
 
 /**
@@ -12,6 +12,6 @@ export function useMonthOccurrences(month, weekStart, isInSight) {
     addDays(startOfWeek(dayInMonth(month, 31), weekStart), 6),
     { withNotes: true },
   );
-  const lateData = useDeferredValue(data);
+  const lateData = useSettled(data) ?? data;
   return { data: isInSight ? data : lateData, isError, error, refetch };
 }

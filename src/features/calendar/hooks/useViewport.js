@@ -26,15 +26,16 @@ export function useViewport({ days, blocksByDay, isLoaded, focus, geometry }) {
     const { now, zone, today } = lastTick();
     const nowMinute = days.includes(today) ? minuteAt(now, zone) : null;
     const shownMinutes = height / geometry.minuteHeight;
-    const minute = focus
+    const hasMinute = focus?.minute !== undefined;
+    const minute = hasMinute
       ? focus.minute - shownMinutes * FOCUS_SHARE
       : openingMinute(blocksByDay.flat(), nowMinute, shownMinutes);
     const offset = { x: 0, y: Math.max(0, yOf(minute, geometry)) };
-    return { focus, isFinal: isLoaded || Boolean(focus), offset };
+    return { focus, isFinal: isLoaded || hasMinute, offset };
   }
 
   const [aim, setAim] = useState(takeAim);
-  if (focus ? focus !== aim.focus : isLoaded && !aim.isFinal) setAim(takeAim());
+  if ((focus && focus !== aim.focus) || (isLoaded && !aim.isFinal)) setAim(takeAim());
   const [viewport] = useState(() => createViewport({ y: aim.offset.y, height }));
 
   useLayoutEffect(() => viewport.follow(geometry), [viewport, geometry]);

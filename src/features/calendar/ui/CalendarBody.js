@@ -1,30 +1,37 @@
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import WeekdayLabels from '../../../components/domain/WeekdayLabels';
 import { useHourHeight } from '../../../hooks/queries/hourHeight';
 import { useClock } from '../../../hooks/useClock';
-import { pageLimits, pageOf } from '../utils/pages';
+import { useHasIdled } from '../../../hooks/useHasIdled';
+import { VIEWS, pageLimits, pageOf } from '../utils/pages';
 import { gutterWidth } from '../utils/timelineGeometry';
+import KeptView from './KeptView';
 import MonthView from './MonthView';
-import Swap from './Swap';
 import TimelineView from './TimelineView';
 
 export default function CalendarBody({ place, weekStart, go }) {
-  const { view, day } = place;
   const { today } = useClock();
   const { fontScale } = useWindowDimensions();
   // Read here, so that it is known before the first week is asked for.
   const hourHeight = useHourHeight();
-  const paging = {
-    ...pageLimits(view, weekStart),
-    index: pageOf(view, day, weekStart),
-    onIndexChange: go.toPage,
-  };
-  const Body = view === 'month' ? MonthView : TimelineView;
-  return (
-    <>
-      <WeekdayLabels weekStart={weekStart} indent={view === 'week' ? gutterWidth(fontScale) : 0} />
-      <Swap name={`${view}/${weekStart}`}>
+  const hasIdled = useHasIdled();
+
+  function renderView(view) {
+    const Body = view === 'month' ? MonthView : TimelineView;
+    const paging = {
+      ...pageLimits(view, weekStart),
+      index: pageOf(view, place.day, weekStart),
+      onIndexChange: (page) => go.toPage(view, page),
+    };
+    return (
+      <KeptView
+        key={`${view}/${weekStart}`}
+        isShown={view === place.view}
+        // The week has the most to draw.
+        isExpected={hasIdled && view === 'week'}
+      >
         <Body
+          view={view}
           place={place}
           paging={paging}
           today={today}
@@ -32,7 +39,17 @@ export default function CalendarBody({ place, weekStart, go }) {
           hourHeight={hourHeight}
           onPressDay={go.toDay}
         />
-      </Swap>
+      </KeptView>
+    );
+  }
+
+  return (
+    <>
+      <WeekdayLabels
+        weekStart={weekStart}
+        indent={place.view === 'week' ? gutterWidth(fontScale) : 0}
+      />
+      <View className="flex-1 overflow-hidden">{VIEWS.map(renderView)}</View>
     </>
   );
 }

@@ -25,7 +25,7 @@ export default function CalendarToolbar({ view, day, weekStart, go }) {
 
   function handlePick(month) {
     setIsJumping(false);
-    go.toMonth(month);
+    go.toPage('month', month);
   }
 
   return (

@@ -7,11 +7,12 @@ import { dayOfMonth } from '../../../utils/days';
 import { colorStyles } from '../utils/colorStyles';
 import GridButton from './GridButton';
 
+const CIRCLE = 30;
 const MAX_DOTS = 3;
 const DOT_STEP = 9;
 
 // Its props are plain values, `colors` too, so a cell redraws only for its own day.
-function DateButton({ day, name, colors, isToday, isSelected, scheme, onPress }) {
+function DateButton({ day, name, colors, isToday, isSelected, scale, scheme, onPress }) {
   const styles = SHEETS[scheme];
   const dots = colors ? colors.split(',') : [];
   const count = Math.min(dots.length, MAX_DOTS + 1);
@@ -20,7 +21,13 @@ function DateButton({ day, name, colors, isToday, isSelected, scheme, onPress })
     <GridButton name={name} isToday={isToday} style={styles.cell} onPress={() => onPress(day)}>
       <Text
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={isSelected ? styles.selected : isToday ? styles.today : styles.number}
+        style={
+          isSelected
+            ? [styles.selected, { minWidth: CIRCLE * scale }]
+            : isToday
+              ? styles.today
+              : styles.number
+        }
       >
         {dayOfMonth(day)}
       </Text>
@@ -47,9 +54,9 @@ const PLACES = StyleSheet.create(
 
 const SHEETS = themedSheets((colors) => {
   const number = {
-    minWidth: 30,
+    minWidth: CIRCLE,
     marginBottom: 2,
-    lineHeight: 30,
+    lineHeight: CIRCLE,
     borderRadius: 20,
     overflow: 'hidden',
     textAlign: 'center',

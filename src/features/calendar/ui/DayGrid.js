@@ -1,8 +1,9 @@
 /** @jsxImportSource react */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import { dotColors, summarizeDays } from '../utils/dayDots';
+import { textScale } from '../utils/timelineGeometry';
 import DateButton from './DateButton';
 import TouchGrid from './TouchGrid';
 
@@ -28,6 +29,7 @@ export default function DayGrid({
 }) {
   const scheme = useScheme();
   const styles = SHEETS[scheme];
+  const scale = textScale(useWindowDimensions().fontScale);
   const cells = weeks.flat().filter(Boolean);
   const summaries = occurrences && summarizeDays(occurrences, cells[0].day, cells.at(-1).day);
 
@@ -42,6 +44,7 @@ export default function DayGrid({
         colors={dotColors(summary, colorOf).join()}
         isToday={cell.day === today}
         isSelected={cell.day === selectedDay}
+        scale={scale}
         scheme={scheme}
         onPress={onPressDay}
       />

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
@@ -52,9 +52,17 @@ function Timeline({
   const clearance = useTabBarClearance();
   const { fontScale } = useWindowDimensions();
   const [pinchedHeight, pinchOver] = usePinch(hourHeight, actions.keepHourHeight);
-  const geometry = measureTimeline(useAppWidth(), dayCount, fontScale, pinchedHeight);
-  const days = listDays(firstDay, dayCount);
-  const { bars, blocksByDay } = layoutPage(occurrences, days, geometry);
+  const width = useAppWidth();
+  // The React Compiler does not keep these, and new ones would redraw every block.
+  const geometry = useMemo(
+    () => measureTimeline(width, dayCount, fontScale, pinchedHeight),
+    [width, dayCount, fontScale, pinchedHeight],
+  );
+  const days = useMemo(() => listDays(firstDay, dayCount), [firstDay, dayCount]);
+  const { bars, blocksByDay } = useMemo(
+    () => layoutPage(occurrences, days, geometry),
+    [occurrences, days, geometry],
+  );
   const isLoaded = occurrences !== undefined;
   const { viewport, scrollProps, opening } = useViewport({
     days,

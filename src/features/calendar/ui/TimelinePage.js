@@ -2,6 +2,7 @@ import { memo, useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import ReadError from '../../../components/ui/ReadError';
 import { useEventColors } from '../../../hooks/queries/labels';
+import { useIsShown } from '../../../hooks/useIsShown';
 import { useSettled } from '../../../hooks/useSettled';
 import { addDays, toMonthNumber } from '../../../utils/days';
 import { weekRow } from '../../../utils/monthWeeks';
@@ -26,7 +27,7 @@ function TimelinePage({
 }) {
   const { fontScale } = useWindowDimensions();
   const colorOf = useEventColors();
-  const isInSight = selectedDay !== null;
+  const isInSight = useIsShown() && selectedDay !== null;
   const month = toMonthNumber(addDays(firstDay, Math.floor(dayCount / 2)));
   const occurrences = useMonthOccurrences(month, weekStart, isInSight);
   const lateHourHeight = useDeferredValue(hourHeight);

@@ -8,9 +8,17 @@ import { firstDayOfWeekPage } from '../utils/pages';
 import TimelinePage from './TimelinePage';
 import WeekStrip from './WeekStrip';
 
-export default function TimelineView({ place, paging, today, weekStart, hourHeight, onPressDay }) {
+export default function TimelineView({
+  view,
+  place,
+  paging,
+  today,
+  weekStart,
+  hourHeight,
+  onPressDay,
+}) {
   const open = useOpen();
-  const { view, day, focus } = place;
+  const { day, focus } = place;
   const isWeek = view === 'week';
   const actions = {
     openDay: onPressDay,

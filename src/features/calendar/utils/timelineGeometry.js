@@ -16,7 +16,7 @@ export const TYPES = {
   tiny: { fontSize: 10, lineHeight: 12, inset: 3, em: 9.4 },
 };
 
-const textScale = (fontScale) => clamp(fontScale, 1, DENSE_FONT_SCALE);
+export const textScale = (fontScale) => clamp(fontScale, 1, DENSE_FONT_SCALE);
 
 export const gutterWidth = (fontScale) => Math.round(38 * textScale(fontScale));
 

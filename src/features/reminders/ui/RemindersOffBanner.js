@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
+import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { attempt } from '../../../hooks/queries/client';
 import { useReminderState } from '../../../hooks/useReminderState';
 import { enableReminders } from '../../../services/reminders';
@@ -19,7 +20,12 @@ export default function RemindersOffBanner() {
       onPress={() => attempt(enableReminders(), t('reminders.settingsFailed'))}
     >
       <Icon name="notifications-off-outline" size={18} color="warning" />
-      <Txt className="flex-1 text-[13px] font-semibold text-warning">{t('reminders.off')}</Txt>
+      <Txt
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+        className="flex-1 text-[13px] font-semibold text-warning"
+      >
+        {t('reminders.off')}
+      </Txt>
       <Icon name="chevron-forward" size={16} color="warning" />
     </Tap>
   );

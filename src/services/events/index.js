@@ -107,7 +107,7 @@ export const updateEvent = (request) =>
 export const previewDelete = (target) =>
   read(async (db) => {
     const parts = toParts(await rowsAround(target.eventId)(db));
-    return isLone(parts) ? null : scopesFor(parts, target.day);
+    return isLone(parts) ? null : scopesFor(parts, await readOpenDate(db, target));
   });
 
 /** Takes `{ eventId, day, scope }`. */

@@ -1,10 +1,10 @@
 import { UserError } from '../../utils/UserError';
 import { findFirstOccurrence, findLastOccurrence, findOccurrence } from '../occurrences/find';
 import { isSeries } from '../occurrences/series';
+import { cutMeeting } from './cut';
 import { changedFields } from './draft';
 import { meetingOf } from './parts';
 import { isRescheduled, planEdit } from './planEdit';
-import { splitPart } from './split';
 
 const isEndless = ({ event }) => isSeries(event) && !event.recurrenceUntil;
 
@@ -14,10 +14,10 @@ const spanOf = (parts, zone) => ({
   last: parts.some(isEndless) ? null : findLastOccurrence(meetingOf(parts), zone),
 });
 
-/** The answers that differ for the date `day`: 'following' needs a date before it. */
-export const scopesFor = (parts, day) =>
+/** The answers that differ for a date: 'following' needs a date before it. */
+export const scopesFor = (parts, target) =>
   ['one', 'following', 'all'].filter(
-    (scope) => scope !== 'following' || parts.some((part) => splitPart(part, day).head),
+    (scope) => scope !== 'following' || cutMeeting(parts, target).earlier.length > 0,
   );
 
 // The other dates that were given their own value for something that is being changed.
@@ -30,18 +30,20 @@ function countKept(parts, edit, day) {
     .length;
 }
 
-const isInScope = (part, { eventId, day, scope }) =>
-  part.event.id !== eventId && (scope === 'all' || Boolean(splitPart(part, day).tail));
+const hasOthersInScope = (parts, edit) =>
+  edit.scope === 'following' ? cutMeeting(parts, edit).later.length > 0 : parts.length > 1;
 
 function outcomeOf(parts, edit, zone) {
   const { own, others, day, dropped, undated } = planEdit(parts, edit);
   const isOwnAlone = isRescheduled(edit) || others.length === 0;
   return {
     scope: edit.scope,
+    changesNothing:
+      JSON.stringify(own) === JSON.stringify(parts.find(({ event }) => event.id === edit.eventId)),
     event: isOwnAlone ? own.event : null,
     ...spanOf(isOwnAlone ? [own] : [own, ...others], zone),
     own: findOccurrence(own.event, meetingOf([own]).exceptions, day, zone),
-    sparesOthers: isRescheduled(edit) && parts.some((part) => isInScope(part, edit)),
+    sparesOthers: isRescheduled(edit) && hasOthersInScope(parts, edit),
     kept: countKept([own, ...others], edit, day),
     dropped,
     undated,
@@ -57,7 +59,7 @@ function outcomeOf(parts, edit, zone) {
 export function listOutcomes(parts, edit, zone) {
   const isNewRule = changedFields(edit.before, edit.after).includes('rule');
   const refusals = [];
-  const outcomes = scopesFor(parts, edit.day)
+  const outcomes = scopesFor(parts, edit)
     .filter((scope) => scope !== 'one' || !isNewRule)
     .flatMap((scope) => {
       try {

@@ -57,10 +57,9 @@ export const meetingOf = (parts) => ({
 export const hasDates = (part) =>
   Boolean(findFirstOccurrence(meetingOf([part]), part.event.timeZone));
 
-/** The rows of `parts`. A reminder or snooze among the rows `before` stays as it was. */
-export function toRows(parts, { reminders = [], snoozes = [] } = {}) {
+/** The rows of `parts`. A reminder among the rows `before` stays as it was. */
+export function toRows(parts, { reminders = [] } = {}) {
   const { events, exceptions } = meetingOf(parts);
-  const eventIds = new Set(events.map(({ id }) => id));
   const reminderIds = new Map(
     reminders.map((row) => [`${row.offsetMinutes}/${row.eventId}`, row.id]),
   );
@@ -82,7 +81,6 @@ export function toRows(parts, { reminders = [], snoozes = [] } = {}) {
         occurrenceStart: day && linkStartOf(event, day),
       })),
     ),
-    snoozes: snoozes.filter(({ eventId }) => eventIds.has(eventId)),
   };
 }
 
@@ -91,7 +89,8 @@ export function keepSeriesLinks(parts, links) {
   const home = parts.find(({ event }) => isSeries(event)) ?? parts[0];
   const staying = ({ event, links: own }) => own.filter(({ day }) => day || isSeries(event));
   const placed = new Set(parts.flatMap(staying).map(({ id }) => id));
-  const homeless = links.filter(({ id, day }) => !day && !placed.has(id));
+  const undated = new Map(links.filter(({ day }) => !day).map((link) => [link.id, link]));
+  const homeless = [...undated.values()].filter(({ id }) => !placed.has(id));
   return parts.map((part) => ({
     ...part,
     links: [...staying(part), ...(part === home ? homeless : [])],

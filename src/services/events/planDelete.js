@@ -1,7 +1,7 @@
 import { isSeries } from '../occurrences/series';
+import { cutMeeting } from './cut';
 import { cancelDate } from './exceptionStep';
 import { hasDates, keepSeriesLinks } from './parts';
-import { splitPart } from './split';
 
 function withoutDate(part, day) {
   if (!isSeries(part.event)) return [];
@@ -15,11 +15,11 @@ function withoutDate(part, day) {
 
 /** The parts that remain of a meeting. Links to the dates that go are removed, and the notes stay. */
 export function planDelete(parts, { eventId, day, scope }) {
-  const remaining = parts.flatMap((part) => {
-    if (scope === 'all') return [];
-    if (scope === 'following') return splitPart(part, day).head ?? [];
-    return part.event.id === eventId ? withoutDate(part, day) : part;
-  });
+  if (scope === 'all') return [];
+  const remaining =
+    scope === 'following'
+      ? cutMeeting(parts, { eventId, day }).earlier
+      : parts.flatMap((part) => (part.event.id === eventId ? withoutDate(part, day) : part));
   return keepSeriesLinks(
     remaining,
     parts.flatMap(({ links }) => links),

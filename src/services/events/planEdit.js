@@ -1,8 +1,11 @@
+import { LAST_DAY } from '../../constants/limits';
 import { t } from '../../locales';
 import { isDay } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
 import { describeProblem, isSamePattern, ruleOf, ruleProblem } from '../occurrences/rule';
-import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
+import { firstDayOf, isSeries, isSeriesDay, previousSeriesDay } from '../occurrences/series';
+import { shortDate } from '../wording';
+import { cutMeeting } from './cut';
 import { changedFields, isRetimed } from './draft';
 import { editOn, followEdits, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf, timesOn, timingOfDraft } from './fields';
@@ -85,6 +88,22 @@ export function assertStorable(part) {
   if (!hasDates(part)) throw new UserError(t('changes.noDates'));
 }
 
+/** The first day on which two series both run, or null. */
+function findOverlap(...events) {
+  if (!events.every(isSeries)) return null;
+  const [, from] = events.map(firstDayOf).sort();
+  const [to] = events.map((event) => previousSeriesDay(event, LAST_DAY)).sort();
+  return from <= to ? from : null;
+}
+
+// Parts that run side by side would double every meeting, or every dose.
+function assertApart(before, after, others) {
+  for (const { event } of others) {
+    const day = !findOverlap(before.event, event) && findOverlap(after.event, event);
+    if (day) throw new UserError(t('changes.overlap', { date: shortDate(day) }));
+  }
+}
+
 // The parts that an edit leaves `alone`, its `own`, and the `others` that its details reach.
 function divide(parts, edit) {
   const own = parts.find(({ event }) => event.id === edit.eventId);
@@ -92,18 +111,15 @@ function divide(parts, edit) {
   if (edit.scope === 'one') return { alone: rest, own, others: [], edit };
   if (edit.scope === 'all') return { alone: [], own, others: rest, edit };
 
-  const { head, tail, passed } = splitPart(own, edit.day);
+  // A change of time or rule alone has no need to split the other parts.
   const hasDetails = Object.keys(changedDetails(edit)).length > 0;
-  const halves = rest.map((part) => (hasDetails ? splitPart(part, edit.day) : { head: part }));
-  // The form's count is of the whole series, unless the user began a new rule.
-  const recount = (draft) =>
-    isSamePattern(draft.rule, edit.before.rule)
-      ? { ...draft, rule: countFrom(draft.rule, passed) }
-      : draft;
+  const cut = cutMeeting(hasDetails ? parts : [own], edit);
+  // The form's count is of the whole series.
+  const recount = (draft) => ({ ...draft, rule: countFrom(draft.rule, cut.passed) });
   return {
-    alone: [head, ...halves.map((half) => half.head)].filter(Boolean),
-    own: tail,
-    others: halves.flatMap((half) => half.tail ?? []),
+    alone: [...cut.earlier, ...(hasDetails ? [] : rest)],
+    own: cut.own,
+    others: cut.later,
     edit: { ...edit, before: recount(edit.before), after: recount(edit.after) },
   };
 }
@@ -118,12 +134,13 @@ export function planEdit(parts, wanted) {
   if ((edit.after.rule?.count ?? 1) < 1) throw new UserError(describeProblem('until'));
   const { part, day, dropped = 0, undated = 0 } = editPart(own, edit);
   assertStorable(part);
+  assertApart(own, part, [...alone, ...others]);
   const reached = others.map((other) => withDetails(other, changedDetails(edit)));
   const next = [...alone, part, ...reached];
   return {
     parts: keepSeriesLinks(
       next,
-      next.flatMap(({ links }) => links),
+      [...parts, part].flatMap(({ links }) => links),
     ),
     own: part,
     others: reached,

@@ -17,8 +17,7 @@ import { timesOn, timingOf, timingOfDraft } from './fields';
 /** The series' timing, with the value that the user chose for each part of it that they changed. */
 function retime(event, before, after) {
   const [usual, shown, chosen] = [timingOf(event), timingOfDraft(before), timingOfDraft(after)];
-  // Under a new rule, or a new kind of day, the series is the form as it stands.
-  if (!isSamePattern(before.rule, after.rule) || before.allDay !== after.allDay) return chosen;
+  if (before.allDay !== after.allDay) return chosen;
   // The times of a date that alone is all-day, or alone is timed, say nothing of the rest.
   if (after.allDay !== usual.allDay) return usual;
   const take = (part) => (shown[part] === chosen[part] ? usual : chosen)[part];

@@ -1,6 +1,14 @@
+import { eventRow } from '../../../test/data/rows';
 import { edit, minuteOf, remove, settled } from '../../../test/edit';
 import { system } from '../../../test/fakes/notifeeNative';
-import { at, onAndroid, save, snoozeLatest, waitUntil } from '../../../test/reminding';
+import {
+  at,
+  onAndroid,
+  save,
+  snoozeLatest,
+  storeAndOpen,
+  waitUntil,
+} from '../../../test/reminding';
 import { settle } from '../../../test/store';
 import { listenToReminders } from '.';
 
@@ -112,11 +120,14 @@ describe.each(SCOPES)('in the scope "%s"', (scope) => {
 });
 
 describe('two parts of a meeting on one day', () => {
-  let later;
+  const later = '15:00';
   beforeEach(async () => {
-    const id = await createSync({ rule: 'daily' });
-    const move = { startDay: '2027-01-04', startMinute: minuteOf('15:00') };
-    later = (await edit(id, '2027-01-09', 'following', move)).eventId;
+    // As a calendar file with two rules for one event gives them.
+    const fields = { recurrence: 'daily', meetingId: 'sync' };
+    await storeAndOpen(
+      ['12:20', later].map((time) => eventRow(time, `2027-01-04T${time}`, fields)),
+      15,
+    );
     await waitUntil('14:46');
     await snoozeLatest();
   });

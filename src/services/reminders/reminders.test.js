@@ -129,8 +129,9 @@ test.each([
   ['Meeting', 'Meeting'],
   ['Review', 'Meeting, Review'],
 ])('a part named %s on the time of another gives the one alert "%s"', async (title, heard) => {
-  const { eventId } = await save('2027-01-06T14:00', { rule: 'weekly' });
-  await edit(eventId, '2027-01-13', 'following', { title, startDay: '2027-01-06' });
+  const part = (name, index) =>
+    eventRow(`${index}`, '2027-01-06T14:00', { title: name, meetingId: '0' });
+  await storeAndOpen(['Meeting', title].map(part), 15);
   await waitUntil('20:00');
   expect(alerts()).toEqual([[heard, at('13:45')]]);
 });

@@ -18,10 +18,11 @@ function describeSeries(event, deviceZone) {
 
 /** What one answer to the series question will store, in a few lines. It takes one of `listOutcomes`. */
 export function describeOutcome(
-  { scope, event, first, last, own, sparesOthers, ...counts },
+  { scope, event, first, last, own, changesNothing, sparesOthers, ...counts },
   deviceZone,
 ) {
   if (scope === 'one') return t('changes.outcome.one', { when: describeWhen(own) });
+  if (changesNothing) return t('changes.outcome.nothing');
   // Beside a rule, dates are on its clock too: a Friday in New York may be a Saturday here.
   const dateOf = ({ allDay, start, firstDay }) =>
     shortDate(event && !allDay ? dayAt(start, event.timeZone) : firstDay);

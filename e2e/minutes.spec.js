@@ -79,6 +79,17 @@ test('a long note opens for reading, and typing keeps all of it', async ({ page,
   expect([lines.length, lines[2]]).toEqual([2001, 'A line of minutes!']);
 });
 
+test('a long note reads on as it is scrolled, with no hint under it', async ({ page, app }) => {
+  const body = Array.from({ length: 900 }, (_, number) => `This is line ${number}`).join('\n');
+  await app.seed({ notes: [noteRow('Long', { body })] }, '/notes/Long');
+  await app.text('This is line 5').hover();
+  await expect(page.getByPlaceholder('Start writing')).toHaveCount(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    expect(await app.text('This is line 220').count()).toBe(1);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+});
+
 test('a wiped note comes back by Undo, and by its version after a restart', async ({
   page,
   app,

@@ -121,7 +121,7 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
       multiline
       autoFocus={autoFocus && isTyping}
       aria-label={t('notes.body')}
-      placeholder={t('notes.bodyHint')}
+      placeholder={isCovered ? undefined : t('notes.bodyHint')}
       placeholderTextColor={muted}
       textAlignVertical="top"
       className={cn(

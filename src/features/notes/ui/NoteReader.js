@@ -26,8 +26,10 @@ export default function NoteReader({ body, header, offsetInView, style, onTick, 
 
   const scrollToLine = useEffectEvent(() => {
     const index = lines.findLastIndex(({ start }) => start <= offsetInView);
+    // The list draws its way to a line, which past these would take seconds.
+    const isInReach = index > 0 && index < FIRST_LINES - 1;
     isUnderWay.current = false;
-    if (index > 0) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
+    if (isInReach) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
   });
 
   useEffect(() => {

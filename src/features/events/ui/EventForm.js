@@ -12,6 +12,7 @@ import { useEventForm } from '../hooks/useEventForm';
 import { useOpenRow } from '../hooks/useOpenRow';
 import { toggled } from '../utils/toggled';
 import LabelRow from './LabelRow';
+import LengthAndZone from './LengthAndZone';
 import ReminderFields from './ReminderFields';
 import RepeatFields from './RepeatFields';
 import TimeFields from './TimeFields';
@@ -38,7 +39,7 @@ export default function EventForm({ initial, occurrence }) {
     navigation,
     onInvalid: showFirstError,
   });
-  const form = { draft, errors, rows, target: occurrence && targetOf(occurrence) };
+  const form = { draft, errors, change, rows, target: occurrence && targetOf(occurrence) };
 
   const toggleIn = (field) => (item) =>
     change((now) => ({ ...now, [field]: toggled(now[field], item) }));
@@ -75,14 +76,9 @@ export default function EventForm({ initial, occurrence }) {
           <TextField {...textProps('title')} autoFocus={initial.title === ''} />
           <TextField {...textProps('location')} />
         </View>
-        <TimeFields
-          draft={draft}
-          error={errors.end}
-          change={change}
-          rows={rows}
-          onUnreadable={setIsUnreadable}
-        />
-        <RepeatFields {...form} initial={initial} change={change} />
+        <TimeFields {...form} onUnreadable={setIsUnreadable} />
+        {!draft.allDay && <LengthAndZone {...form} />}
+        <RepeatFields {...form} initial={initial} />
         <ReminderFields {...form} onToggle={toggleIn('reminderOffsets')} />
         <LabelRow
           kind="event"

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import PhotoStrip from './PhotoStrip';
 import SaveFailedBanner from './SaveFailedBanner';
 
 const FEW_ACTIONS = 3;
+const TOOLBAR_HEIGHT = 45;
 
 /** `storedText` is read once. `context` is what lies around it: pin, category, link and photos. */
 export default function NoteEditor({ id, storedText, seed, context }) {
@@ -25,6 +26,8 @@ export default function NoteEditor({ id, storedText, seed, context }) {
   const typing = useTyping(seed ? 'body' : null);
   const open = useOpen();
   const body = useRef(null);
+  // The toolbar is a third of the screen's components, so the text does not wait for it.
+  const isTextDrawn = useDeferredValue(true, false);
   const target =
     link?.isSeries && !link.isWholeSeries ? { eventId: link.eventId, day: link.day } : null;
   const openCount = useOpenActions(target, FEW_ACTIONS).data?.count ?? 0;
@@ -80,14 +83,18 @@ export default function NoteEditor({ id, storedText, seed, context }) {
           isHeaderTall={openCount > 0}
         />
         {typing.showsAll && photos.length > 0 && <PhotoStrip photos={photos} />}
-        <NoteToolbar
-          session={session}
-          categoryId={categoryId}
-          photoCount={photos.length}
-          hiddenActionCount={typing.showsAll ? 0 : openCount}
-          typing={typing}
-          body={body}
-        />
+        {isTextDrawn ? (
+          <NoteToolbar
+            session={session}
+            categoryId={categoryId}
+            photoCount={photos.length}
+            hiddenActionCount={typing.showsAll ? 0 : openCount}
+            typing={typing}
+            body={body}
+          />
+        ) : (
+          <View style={{ height: TOOLBAR_HEIGHT }} />
+        )}
       </View>
     </KeyboardAvoidingView>
   );

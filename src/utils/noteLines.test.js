@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { countActions, firstLines, firstOpenActions, withTick } from './noteLines';
 import { excerptOfMatches, notePreview } from './notePreview';
 

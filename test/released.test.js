@@ -1,6 +1,7 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import JSZip from 'jszip';
+import { loadVersionRows } from '../src/services/notes/versions';
 import { shown } from './edit';
 import { databasePath } from './fakes/sqlite';
 import { restore } from './pickBackup';
@@ -8,28 +9,48 @@ import { storedPhotos, storedRows } from './store';
 
 // The fixtures are frozen: every later version must open them whole.
 const fixture = (name) => path.join(__dirname, 'fixtures', name);
-const backup = readFileSync(fixture('schema-1.zip'));
-const entry = async (name) => (await JSZip.loadAsync(backup)).file(name).async('nodebuffer');
+const entry = async (schema, name) =>
+  (await JSZip.loadAsync(readFileSync(fixture(`schema-${schema}.zip`))))
+    .file(name)
+    .async('nodebuffer');
 
-async function expectReleasedData() {
-  const { settings, ...tables } = JSON.parse(await entry('data.json'));
+const SATURDAYS = {
+  1: ['2027-01-09 All day Pay rent', '2027-01-30 10:00 – 11:00 Swim'],
+  2: [
+    '2027-01-09 All day Pay rent',
+    '2027-01-30 08:00 – 09:00 Swim',
+    '2027-01-30 19:00 – 21:00 Book club',
+  ],
+};
+
+async function expectDataOf(schema) {
+  const { settings, scheduledAlarms, ...tables } = JSON.parse(await entry(schema, 'data.json'));
   expect(await storedRows()).toMatchObject({
     ...tables,
     settings: [{ weekStart: 1, defaultReminder: 15 }],
   });
-  expect(await shown('2027-01-09', '2027-01-09')).toEqual(['2027-01-09 All day Pay rent']);
+  const days = await Promise.all(['2027-01-09', '2027-01-30'].map((day) => shown(day, day)));
+  expect(days.flat()).toEqual(SATURDAYS[schema]);
 }
 
-test('a schema-1 database opens whole', async () => {
-  copyFileSync(fixture('schema-1.db'), databasePath());
-  await expectReleasedData();
+test.each([
+  [1, []],
+  [2, [{ heading: 'Launch priorities', excerpt: 'A first draft' }]],
+])('a schema-%i database opens whole', async (schema, versions) => {
+  copyFileSync(fixture(`schema-${schema}.db`), databasePath());
+  await expectDataOf(schema);
+  expect(await loadVersionRows('today')).toMatchObject(versions);
 });
 
 // The second is the first, zipped again by `zip -r -fz`.
-test.each(['schema-1.zip', 'schema-1-zip64.zip'])('%s restores whole', async (name) => {
+test.each([
+  ['schema-1.zip', 1],
+  ['schema-1-zip64.zip', 1],
+  ['schema-2.zip', 2],
+])('%s restores whole', async (name, schema) => {
   await restore(readFileSync(fixture(name)));
-  await expectReleasedData();
+  await expectDataOf(schema);
   expect(storedPhotos()).toEqual({
-    'board.jpg': (await entry('photos/board.jpg')).toString('hex'),
+    'board.jpg': (await entry(schema, 'photos/board.jpg')).toString('hex'),
   });
 });

@@ -1,6 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { eventRow } from '../../../test/data/rows';
-import { eventually, find, isAsking, launch, pickFromMenu, press } from '../../../test/launch';
+import {
+  eventually,
+  find,
+  findField,
+  isAsking,
+  launch,
+  pickFromMenu,
+  press,
+} from '../../../test/launch';
 import { settle, storeRows, storedRows } from '../../../test/store';
 
 async function tapAt(timestamp, name) {
@@ -27,4 +35,18 @@ test('the screen takes no tap for a moment as a menu opens', async () => {
   expect(isShielded()).toBe(true);
   await eventually(() => expect(isShielded()).toBe(false));
   await pickFromMenu('Cancel');
+});
+
+test('a double tap on Edit does not turn the switch that comes to lie under it', async () => {
+  await storeRows({ events: [eventRow('Call', '2027-01-07T08:00')] });
+  launch('/events/Call');
+  await tapAt(5000, 'Edit');
+  async function turnOnAt(timestamp) {
+    const control = await findField('All day');
+    const nativeEvent = { pageX: 200, pageY: 500, timestamp };
+    fireEvent(control, 'startShouldSetResponderCapture', { currentTarget: 'switch', nativeEvent });
+    fireEvent(control, 'valueChange', true);
+    return screen.queryByLabelText(/^Start time/) === null;
+  }
+  expect([await turnOnAt(5120), await turnOnAt(6000)]).toEqual([false, true]);
 });

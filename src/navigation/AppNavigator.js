@@ -31,12 +31,7 @@ const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
 
 const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] };
 
-const renderTabBar = (props) => (
-  <>
-    <FloatingTabs {...props} />
-    <Preload />
-  </>
-);
+const renderTabBar = (props) => <FloatingTabs {...props} />;
 const idOf = ({ params }) => params?.id;
 
 function TabScreens() {
@@ -89,6 +84,7 @@ export default function AppNavigator() {
         <Stack.Screen name="WeekStart" getComponent={SCREENS.WeekStart} />
         <Stack.Screen name="About" getComponent={SCREENS.About} />
       </Stack.Navigator>
+      {isReady && <Preload />}
     </NavigationContainer>
   );
 }

@@ -1,11 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Header from '../components/ui/Header';
-import IconButton from '../components/ui/IconButton';
 import Page from '../components/ui/Page';
-import TextField from '../components/ui/TextField';
+import SearchField from '../components/ui/SearchField';
 import EventMatches from '../features/eventSearch/ui/EventMatches';
 import { useOpen } from '../hooks/useOpen';
 
@@ -19,30 +18,15 @@ export default function EventSearchScreen({ navigation, route: { params } }) {
     <Page className="bg-card">
       <Header title={t('eventSearch.title')} onBack={navigation.goBack} />
       <View className="px-4 pb-1 pt-3">
-        <TextField
-          icon="search"
+        <SearchField
           label={t('eventSearch.title')}
-          value={query}
+          firstText={firstQuery}
           autoFocus={firstQuery === ''}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          onChangeText={setQuery}
-          accessory={
-            query !== '' && (
-              <IconButton
-                icon="close-circle"
-                label={t('common.clearSearch')}
-                onPress={() => setQuery('')}
-                size={18}
-                color="mutedStrong"
-              />
-            )
-          }
+          onSearch={setQuery}
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <EventMatches query={useDeferredValue(query)} onPick={open.event} />
+        <EventMatches query={query} onPick={open.event} />
       </KeyboardAvoidingView>
     </Page>
   );

@@ -1,21 +1,21 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
 /** Keeps its own text, so typing never waits for the list that it filters. */
-export default function SearchField({ label, onSearch }) {
+export default function SearchField({ firstText = '', onSearch, ...props }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(firstText);
 
   function handleChange(next) {
     setText(next);
-    onSearch(next);
+    startTransition(() => onSearch(next));
   }
 
   return (
     <TextField
-      label={label}
+      {...props}
       icon="search"
       value={text}
       onChangeText={handleChange}

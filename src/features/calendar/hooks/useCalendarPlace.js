@@ -7,6 +7,9 @@ import { isDay } from '../../../utils/days';
 import { minuteAt } from '../../../utils/zones';
 import { VIEWS, dayOnPage, pageLimits, pageOf } from '../utils/pages';
 
+// Nothing waits for a minute to leave the address, so the redraw after a save goes first.
+const SPENT_MINUTE_MS = 500;
+
 // Paging is measured from `chosenDay`, so the 31st comes back after a shorter month. A `focus` is
 // a new object each time that a view is to open afresh: at its `minute`, or else at its events.
 const placeAt = (view, day, minute) => ({
@@ -65,16 +68,17 @@ export function useCalendarPlace(navigation, params, weekStart) {
   }
 
   const { view, day } = place;
-  const isInAddress =
-    params?.view === view && (params.day ?? today) === day && params.minute === undefined;
+  const isInAddress = params?.view === view && (params.day ?? today) === day;
+  const hasMinute = params?.minute !== undefined;
   useEffect(() => {
-    if (isInAddress) return undefined;
+    if (isInAddress && !hasMinute) return undefined;
+    const delay = isInAddress ? SPENT_MINUTE_MS : SETTLE_MS;
     const timer = setTimeout(() => {
       setKnownAddress(addressOf({ view, day }));
       navigation.setParams({ view, day, minute: undefined });
-    }, SETTLE_MS);
+    }, delay);
     return () => clearTimeout(timer);
-  }, [isInAddress, view, day, navigation]);
+  }, [isInAddress, hasMinute, view, day, navigation]);
 
   return [place, movesOf(setPlace, today, weekStart)];
 }

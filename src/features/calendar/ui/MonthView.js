@@ -12,6 +12,8 @@ export default function MonthView({ place, paging, today, weekStart, onPressDay 
   const gridHeight = Math.max(MIN_GRID_HEIGHT * Math.min(fontScale, 1.2), height * 0.38);
   // The grid is what a tap or a swipe waits for.
   const listed = useSettled(place);
+  // A list that is about to start afresh at another minute is not worth drawing.
+  const isListCurrent = listed === place || place.focus?.minute === undefined;
   return (
     <>
       <View style={{ height: gridHeight }}>
@@ -29,7 +31,7 @@ export default function MonthView({ place, paging, today, weekStart, onPressDay 
         />
       </View>
       <View className="flex-1 border-t border-border">
-        {listed && <Agenda day={listed.day} focus={listed.focus} />}
+        {listed && isListCurrent && <Agenda day={listed.day} focus={listed.focus} />}
       </View>
     </>
   );

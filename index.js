@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
+import { prefetchThisMonth } from './src/features/calendar/hooks/useMonthOccurrences';
 import { prefetchLabels } from './src/hooks/queries/labels';
 import { prefetchPreferences } from './src/hooks/queries/settings';
 import { listenToReminders } from './src/services/reminders';
 
 // First, so that the database opens while the first screen's code is loading.
-prefetchPreferences();
+prefetchPreferences().then(
+  (preferences) => preferences && prefetchThisMonth(preferences.weekStart),
+);
 prefetchLabels('event');
 listenToReminders();
 registerRootComponent(App);

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import AfterFirstReads from './components/ui/AfterFirstReads';
 import DialogHost from './components/ui/DialogHost';
 import ErrorBoundary from './components/ui/ErrorBoundary';
 import { loadIconFont } from './components/ui/Icon';
@@ -42,7 +43,9 @@ export default function App() {
                   <ActionSheetProvider>
                     <ErrorBoundary>
                       <WhenDatabaseIsOpen>
-                        <AppNavigator />
+                        <AfterFirstReads>
+                          <AppNavigator />
+                        </AfterFirstReads>
                       </WhenDatabaseIsOpen>
                       <UndoHost />
                     </ErrorBoundary>

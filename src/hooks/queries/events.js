@@ -1,30 +1,29 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as events from '../../services/events';
 import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurrences/load';
-import { searchOccurrences } from '../../services/occurrences/search';
+import { lastTick } from '../../store/clockStore';
 import { isDay } from '../../utils/days';
 import { useClock } from '../useClock';
-import { TOPICS, mutation } from './client';
+import { TOPICS, mutation, queryClient } from './client';
 
-export function useOccurrences(from, to, { withNotes = false } = {}) {
-  const { zone, is24Hour } = useClock();
-  return useQuery({
-    // A new clock format brings new objects, so whatever words their times is drawn again.
-    queryKey: [TOPICS.events, 'range', from, to, zone, is24Hour, withNotes],
-    queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
-    structuralSharing: false,
-  });
-}
+// Long enough for the screen that wants them to open.
+const KEEP_PREFETCHED_MS = 5000;
 
-export function useOccurrenceSearch(search) {
-  const clock = useClock();
-  return useQuery({
-    queryKey: [TOPICS.events, 'search', search, clock],
-    queryFn: () => searchOccurrences(search, clock),
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
+const occurrencesOf = (from, to, { withNotes = false } = {}, { zone, is24Hour }) => ({
+  // A new clock format brings new objects, so whatever words their times is drawn again.
+  queryKey: [TOPICS.events, 'range', from, to, zone, is24Hour, withNotes],
+  queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
+  structuralSharing: false,
+});
+
+export const useOccurrences = (from, to, options) =>
+  useQuery(occurrencesOf(from, to, options, useClock()));
+
+export const prefetchOccurrences = (from, to, options) =>
+  queryClient.prefetchQuery({
+    ...occurrencesOf(from, to, options, lastTick()),
+    gcTime: KEEP_PREFETCHED_MS,
   });
-}
 
 /** Takes an address's `{ id, day }`. */
 export function useEventDetail({ id, day }, topic = TOPICS.events) {

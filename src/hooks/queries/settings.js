@@ -4,7 +4,8 @@ import { TOPICS, mutation, queryClient } from './client';
 
 const PREFERENCES = { queryKey: [TOPICS.settings], queryFn: loadSettings, gcTime: Infinity };
 
-export const prefetchPreferences = () => queryClient.prefetchQuery(PREFERENCES);
+/** Resolves to them, or to null after a failure, which the first screen then shows. */
+export const prefetchPreferences = () => queryClient.fetchQuery(PREFERENCES).catch(() => null);
 
 export const usePreferencesQuery = () => useQuery(PREFERENCES);
 

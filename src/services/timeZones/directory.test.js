@@ -1,4 +1,3 @@
-import { forgetZones } from '../../utils/zones';
 import { findZones } from './directory';
 
 const zonesFor = (query, familiar = []) => findZones(query, familiar).map(({ zone }) => zone);
@@ -32,12 +31,16 @@ test('a familiar zone comes before the others that match', () => {
 
 test('a zone that this phone does not know is offered by its older name, or not at all', () => {
   const { DateTimeFormat } = Intl;
-  forgetZones();
   const olderIntl = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
     if (/Kyiv|Ciudad_Juarez/.test(options.timeZone)) throw new RangeError('Invalid time zone');
     return new DateTimeFormat(locale, options);
   });
-  const found = [zonesFor('kyiv'), zonesFor('ciudad juarez mountain')];
+  let found;
+  // Loaded afresh, since zones that were accepted once are remembered.
+  jest.isolateModules(() => {
+    const fresh = require('./directory');
+    found = ['kyiv', 'ciudad juarez mountain'].map((query) => fresh.findZones(query, []));
+  });
   olderIntl.mockRestore();
-  expect(found).toEqual([['Europe/Kiev'], []]);
+  expect(found).toMatchObject([[{ zone: 'Europe/Kiev' }], []]);
 });

@@ -104,8 +104,8 @@ export function driveApp(page) {
       await devtools.detach();
     },
 
-    async hold(target) {
-      await target.hover();
+    async hold(element) {
+      await element.hover();
       await page.mouse.down();
       await page.waitForTimeout(700);
     },

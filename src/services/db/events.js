@@ -34,7 +34,7 @@ export const eventTable = defineTable('events', {
 });
 
 /** The ids of the event ?1 and of the other parts of its meeting. */
-export const PART_IDS = `
+const PART_IDS = `
   SELECT id FROM events WHERE id = ?1
   UNION SELECT id FROM events WHERE meeting_id = (SELECT meeting_id FROM events WHERE id = ?1)`;
 

@@ -9,6 +9,3 @@ export const exceptionTable = defineTable('event_exceptions', {
     movedLastDay: overrides?.end?.slice(0, 10),
   }),
 });
-
-export const listExceptions = (db, eventId) =>
-  exceptionTable.list(db, 'WHERE event_id = ?', [eventId]);

@@ -19,14 +19,6 @@ export async function listEventTagIds(db, eventId) {
   return rows.map((row) => row.tagId);
 }
 
-export async function setEventTagIds(db, eventId, tagIds) {
-  await db.run('DELETE FROM event_tags WHERE event_id = ?', [eventId]);
-  await eventTagTable.put(
-    db,
-    tagIds.map((tagId) => ({ eventId, tagId })),
-  );
-}
-
 // A single date of a series can have tags of its own, which no foreign key covers.
 const DATE_TAGS = "json_each(overrides, '$.tagIds')";
 const DATE_HAS_TAG = `?1 IN (SELECT value FROM ${DATE_TAGS})`;

@@ -22,7 +22,7 @@ export function orLeaveOut(entry, task) {
   }
 }
 
-// The dates of one event while its RDATEs, EXDATEs and edits are applied. A slot is
+// The dates of one event while its RDATEs, EXDATEs and edits are applied. A date is
 // `{ day, start }`: a date's original day, and its original start as a number.
 function collectDates(entry, times) {
   const series = ruleParts(entry, times).map(({ event, edits }) => ({
@@ -34,7 +34,7 @@ function collectDates(entry, times) {
     series,
     seriesAt: ({ day, start }) =>
       start === usualStart(day) ? series.find(({ event }) => isSeriesDay(event, day)) : undefined,
-    slotOf(moment, zones) {
+    dateOf(moment, zones) {
       const day = dayIn(times, moment, zones);
       const isWholeDay = times.allDay || moment.isDate;
       return { day, start: isWholeDay ? usualStart(day) : instantOf(moment, times.timeZone) };
@@ -65,33 +65,33 @@ export function partsOf(entry, editEntries) {
   if (recurs.length + extraDates.length + excluded.length + editEntries.length === 0) {
     return [lonePart(details, times)];
   }
-  const { series, seriesAt, slotOf } = collectDates(entry, times);
+  const { series, seriesAt, dateOf } = collectDates(entry, times);
   const modify = (part, day, overrides) =>
     part.edits.set(day, { day, kind: 'modified', overrides });
 
   const extras = new Map(series.length === 0 ? [[Date.parse(times.start), times]] : []);
   for (const extra of extraDates) {
-    const slot = slotOf(extra.start, entry.zones);
-    const [part, own] = [seriesAt(slot), extraTimes(extra, times, entry.zones)];
-    if (!part) extras.set(slot.start, own);
-    else if (extra.end || extra.length) modify(part, slot.day, own);
+    const date = dateOf(extra.start, entry.zones);
+    const [part, own] = [seriesAt(date), extraTimes(extra, times, entry.zones)];
+    if (!part) extras.set(date.start, own);
+    else if (extra.end || extra.length) modify(part, date.day, own);
   }
 
   // For each start that is settled, why a further edit of it is left out.
   const settled = new Map();
-  function remove(slot, reason) {
-    seriesAt(slot)?.edits.set(slot.day, cancelledOn(slot.day));
-    extras.delete(slot.start);
-    settled.set(slot.start, reason);
+  function remove(date, reason) {
+    seriesAt(date)?.edits.set(date.day, cancelledOn(date.day));
+    extras.delete(date.start);
+    settled.set(date.start, reason);
   }
-  for (const moment of excluded) remove(slotOf(moment, entry.zones), 'cancelled');
+  for (const moment of excluded) remove(dateOf(moment, entry.zones), 'cancelled');
 
   const [edited, laterChanges] = [[], []];
   function applyEdit(edit) {
-    const slot = slotOf(edit.original, edit.zones);
-    const part = seriesAt(slot);
-    if (settled.has(slot.start)) throw new LeftOut(settled.get(slot.start));
-    if (edit.reason === 'cancelled') remove(slot, 'older');
+    const date = dateOf(edit.original, edit.zones);
+    const part = seriesAt(date);
+    if (settled.has(date.start)) throw new LeftOut(settled.get(date.start));
+    if (edit.reason === 'cancelled') remove(date, 'older');
     if (edit.reason) return;
     const { content } = edit;
     // Confluence keeps earlier versions of a series, marked as edits of dates that are gone.
@@ -99,11 +99,11 @@ export function partsOf(entry, editEntries) {
       throw new LeftOut('older');
     const own = timesOf(content.period, content.period.start.zone ?? zone);
     const alone = lonePart(content.details, own);
-    remove(slot, 'older');
-    if (part) modify(part, slot.day, { ...content.details, ...own });
+    remove(date, 'older');
+    if (part) modify(part, date.day, { ...content.details, ...own });
     else edited.push(alone);
     if (edit.reachesLater)
-      laterChanges.push({ day: slot.day, details: content.details, times: own });
+      laterChanges.push({ day: date.day, details: content.details, times: own });
   }
   for (const edit of editEntries) if (edit.original) orLeaveOut(edit, () => applyEdit(edit));
 

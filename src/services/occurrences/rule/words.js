@@ -51,7 +51,7 @@ const dateNames = (byMonthDay) =>
   );
 
 /** "the first Monday", "the 1st and the 15th", or undefined for a rule that names no days. */
-export function describeDays({ kind, byDay, byMonthDay, bySetPos }) {
+function describeDays({ kind, byDay, byMonthDay, bySetPos }) {
   const weekdays = weekdayNames(byDay);
   const dates = dateNames(byMonthDay);
   const days = weekdays && dates ? word('both', { weekdays, dates }) : (weekdays ?? dates);

@@ -42,6 +42,10 @@ test.each([
     '<a href="https://example.com">https://example.com</a> or <me@example.com>',
     'https://example.com or <me@example.com>',
   ],
+  [
+    '<a href="https://www.google.com/url?q=https://example.com/?a%3D1&amp;sa=D">Board</a>',
+    'Board (https://example.com/?a=1)',
+  ],
   ['<table><tr><td>PIN</td><td>12</td></tr></table><ul><li>Bring ID</ul>', 'PIN\n12\n• Bring ID'],
   [
     'Join<https://example.com>  if a < b &amp; <b>',

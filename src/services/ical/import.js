@@ -37,10 +37,30 @@ function wantsReminder(part, { today, zone }) {
 
 const countDated = (parts) => parts.flatMap(({ links }) => links).filter(({ day }) => day).length;
 
+// An import deletes no event, so the user must hear of a cancelled one that is here already.
+async function markCancelledHere(db, leftOut) {
+  const isCancelledWhole = ({ reason, isEdit }) => reason === 'cancelled' && !isEdit;
+  const known = await findMeetingIds(
+    db,
+    leftOut.filter(isCancelledWhole).map(({ uid }) => uid),
+  );
+  return leftOut.map((entry) =>
+    isCancelledWhole(entry) && known.has(entry.uid)
+      ? { ...entry, reason: 'cancelledButHere' }
+      : entry,
+  );
+}
+
+const byReason = (notices) =>
+  [...groupBy(notices, ({ reason }) => reason)].map(([reason, group]) => ({
+    reason,
+    titles: group.map(({ title }) => title),
+  }));
+
 /**
- * Reads a picked file and changes nothing. Resolves to what `readCalendarFile` gives, with the
- * `count` of events and their `span`, how many are `updates`, how many new upcoming ones are
- * `unreminded`, and how many notes would be `undated`.
+ * Reads a picked file and changes nothing. Resolves to its `arrivals`, the `count` of events and
+ * their `span`, how many are `updates`, how many new upcoming ones are `unreminded`, how many notes
+ * would be `undated`, and what is `leftOut` or `changed`, each a list of `{ reason, titles }`.
  */
 export async function previewImport(file, onProgress) {
   const clock = readClock();
@@ -56,7 +76,13 @@ export async function previewImport(file, onProgress) {
       counts.undated += countDated(old) - countDated(mergeMeeting(meetingId, old, arrivals));
     }
   });
-  return { ...calendar, ...counts, span: spanOfParts(partsIn(calendar.arrivals), clock.zone) };
+  return {
+    ...counts,
+    arrivals: calendar.arrivals,
+    span: spanOfParts(partsIn(calendar.arrivals), clock.zone),
+    leftOut: byReason(await read((db) => markCancelledHere(db, calendar.leftOut))),
+    changed: byReason(calendar.changed),
+  };
 }
 
 // Gives a part's tags their ids in place of their names, and adds the new ones to `tags`.

@@ -1,4 +1,10 @@
-import { exportText, importText, previewText, textOfFile } from '../../../test/calendarFile';
+import {
+  byReason,
+  exportText,
+  importText,
+  previewText,
+  textOfFile,
+} from '../../../test/calendarFile';
 import { valarm, vcalendar, vevent } from '../../../test/data/calendarText';
 import { noteRow } from '../../../test/data/rows';
 import { edit, remove, settled } from '../../../test/edit';
@@ -114,4 +120,23 @@ test('Undo takes back new events, updates, tags and alarms', async () => {
   expect(pending()).toHaveLength(1);
   await settled(undo());
   expect([await storedRows(), pending()]).toEqual([before, []]);
+});
+
+test('the preview says that an event cancelled since the last import stays', async () => {
+  const cancelled = vcalendar(sync('04T0900', 'STATUS:CANCELLED'));
+  const leftOut = async () => byReason((await previewText(cancelled)).leftOut);
+  expect(await leftOut()).toEqual({ cancelled: ['Sync'] });
+  await importText(MONDAYS);
+  expect(await leftOut()).toEqual({ cancelledButHere: ['Sync'] });
+});
+
+test('the preview names a changed series once, however many dates are edited', async () => {
+  const guest = 'ATTENDEE:mailto:me@example.com';
+  const { changed } = await previewText(
+    vcalendar(
+      sync('04T0900', 'RRULE:FREQ=WEEKLY', guest),
+      sync('12T0900', 'RECURRENCE-ID:20270111T090000', guest),
+    ),
+  );
+  expect(byReason(changed)).toEqual({ guests: ['Sync'] });
 });

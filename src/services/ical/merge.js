@@ -3,6 +3,7 @@ import { trimOverrides } from '../events/fields';
 import { keepSeriesLinks } from '../events/parts';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
 import { dayInUid, uidOf } from './format';
+import { partsBeyond } from './googleParts';
 
 // How what a file says meets what is stored of the same meeting. The file decides dates and text.
 // Notes stay, and so does what it is silent on: the category, and tags and reminders if it has none.
@@ -32,7 +33,7 @@ function mergeEdits(part, event, storedEdits) {
   return [...edits.values()];
 }
 
-// A part takes the place of its `twin`. One that has none still takes after the `kin` of its meeting.
+// A part takes the place of its `twin`. One that has none still takes after `kin`, its meeting's latest.
 function succeed(part, twin, kin, storedEdits) {
   const event = { ...twin?.event, ...part.event, ...unsaidOf((twin ?? kin).event, part.event) };
   if (twin && event.uid === twin.event.id) event.uid = twin.event.uid;
@@ -75,10 +76,14 @@ function placeLink({ day }, event, next, wasAlone) {
   return isAlone ? { part: heir, day: firstDayOf(heir.event) } : undefined;
 }
 
-function replaceParts(stored, parts, kin) {
+// The `kept` parts stay as they are, and take the notes of the dates that only they have now.
+function replaceParts(stored, parts, kin, kept = []) {
   const twins = pairUp(parts, stored);
   const storedEdits = stored.flatMap(({ edits }) => edits);
-  const next = parts.map((part) => succeed(part, twins.get(part), kin, storedEdits));
+  const next = [
+    ...parts.map((part) => succeed(part, twins.get(part), kin, storedEdits)),
+    ...kept.map((part) => ({ ...part, links: [...part.links] })),
+  ];
   const undated = [];
   for (const { event, links } of stored) {
     for (const link of links) {
@@ -97,7 +102,7 @@ function mergeOne(stored, { uid, parts, dayIn }) {
   const old = stored.find(({ event }) => uidOf(event) === uid) ?? (dayIn && stored.find(hasItsDay));
   const others = stored.filter((part) => part !== old);
   if (!old || !dayIn || !isSeries(old.event)) {
-    return [...others, ...replaceParts(old ? [old] : [], parts, stored[0])];
+    return [...others, ...replaceParts(old ? [old] : [], parts, stored.at(-1))];
   }
   const { uid: _, recurrence, recurrenceUntil, recurrenceRule, ...values } = parts[0].event;
   const day = dayIn(old.event);
@@ -107,17 +112,19 @@ function mergeOne(stored, { uid, parts, dayIn }) {
 
 /**
  * The parts of a stored meeting after its `arrivals`. Parts and edits that are new have no id yet.
- * A file that has the meeting itself replaces every part, however it was split here. One that has
- * only a part or a date of it leaves the rest.
+ * A file that has the meeting itself replaces every part, however it was split here, apart from
+ * those of `partsBeyond`. One that has only a part or a date of it leaves the rest.
  */
 export function mergeMeeting(meetingId, stored, arrivals) {
   const whole = arrivals.filter(({ dayIn }) => !dayIn);
   if (!whole.some((arrival) => arrival.meetingId === meetingId))
     return arrivals.reduce(mergeOne, stored);
+  const kept = partsBeyond(arrivals, stored);
   const parts = replaceParts(
-    stored,
+    stored.filter((part) => !kept.includes(part)),
     whole.flatMap((arrival) => arrival.parts),
-    stored[0],
+    stored.at(-1),
+    kept,
   );
   return arrivals.filter(({ dayIn }) => dayIn).reduce(mergeOne, parts);
 }

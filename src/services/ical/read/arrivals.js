@@ -1,5 +1,6 @@
 import { groupBy } from '../../../utils/groupBy';
 import { LeftOut, clockText, loneDateUid } from '../format';
+import { unsplitUid } from '../googleParts';
 import { dayIn } from './dates';
 import { lonePart, orLeaveOut, partsOf } from './meeting';
 import { instantOf, timesOf, wallIn } from './times';
@@ -23,7 +24,7 @@ function loneDates(edits) {
     if (reason) return null;
     const parts = [lonePart(content.details, timesOf(content.period, content.zone))];
     return {
-      ...toArrival(uid, meetingId || seriesUid, parts),
+      ...toArrival(uid, meetingId || unsplitUid(seriesUid), parts),
       dayIn: (series) => dayIn(series, original, zones),
     };
   }
@@ -33,7 +34,9 @@ function loneDates(edits) {
 const wholeEvent = (entry, uid, edits) =>
   entry.reason
     ? null
-    : orLeaveOut(entry, () => toArrival(uid, entry.meetingId || uid, partsOf(entry, edits)));
+    : orLeaveOut(entry, () =>
+        toArrival(uid, entry.meetingId || unsplitUid(uid), partsOf(entry, edits)),
+      );
 
 const nameByContent = ({ uid, writtenStart, title }) => `${uid}/${writtenStart}/${title}`;
 

@@ -9,6 +9,10 @@ const OWN_LAYOUT = /^<(!doctype|html|head|style|body|p|div|table)[\s>]/i;
 const BLOCKS = new Set('p div ul ol li dt dd td th h1 h2 h3 h4 h5 h6 hr pre blockquote'.split(' '));
 const UNSEEN = new Set(['script', 'style', 'title']);
 
+// Google sends each link through an address of its own.
+const destinationOf = (href) =>
+  (href.startsWith('https://www.google.com/url?') && new URL(href).searchParams.get('q')) || href;
+
 function htmlToLines(html) {
   const lines = [];
   const listCounts = [];
@@ -27,7 +31,7 @@ function htmlToLines(html) {
       if (name === 'br' || BLOCKS.has(name)) endLine({ evenIfEmpty: name === 'br' });
       isUnseen = UNSEEN.has(name);
       if (name === 'a' && /^(https?|mailto|tel):/i.test(href))
-        link = href.replace(/^(mailto|tel):/i, '');
+        link = destinationOf(href).replace(/^(mailto|tel):/i, '');
       else if (name === 'ul' || name === 'ol') listCounts.push(name === 'ol' ? 1 : 0);
       else if (name === 'li')
         marker = listCounts.at(-1) ? `${listCounts[listCounts.length - 1]++}. ` : '• ';

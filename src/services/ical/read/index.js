@@ -1,5 +1,4 @@
 import { t } from '../../../locales';
-import { groupBy } from '../../../utils/groupBy';
 import { UserError } from '../../../utils/UserError';
 import { PRODUCT_ID } from '../format';
 import { inSteps, shareOf } from '../steps';
@@ -26,15 +25,18 @@ function readersOf({ header, vevent, vtodo, vjournal, vtimezone }, clock) {
   ];
 }
 
-const byReason = (notices) =>
-  [...groupBy(notices, ({ reason }) => reason)].map(([reason, group]) => ({
-    reason,
-    titles: group.map(({ title }) => title),
-  }));
+// The edited dates of a series repeat its text and guests, and are not counted again.
+function changesOf(group) {
+  const changes = new Map();
+  for (const { title, content } of group.filter(({ reason }) => !reason)) {
+    for (const reason of content.changes) changes.set(reason + title, { reason, title });
+  }
+  return [...changes.values()];
+}
 
 /**
- * Reads a picked file, and touches no data. Resolves to its `arrivals`, and to what is `leftOut` and
- * what comes `changed`, each a list of `{ reason, titles }`.
+ * Reads a picked file, and touches no data. Resolves to its `arrivals`, the entries that are
+ * `leftOut`, and a `{ reason, title }` for whatever comes `changed`.
  */
 export async function readCalendarFile(file, clock, onProgress) {
   const texts = await readTexts(file, shareOf(onProgress, 0, 0.2));
@@ -43,19 +45,13 @@ export async function readCalendarFile(file, clock, onProgress) {
 
   const entries = [];
   await inSteps(readers, shareOf(onProgress, 0.2, 0.7), (read) => entries.push(read()));
-  const groups = [];
-  await inSteps(groupEntries(entries), shareOf(onProgress, 0.7, 1), (group) =>
-    groups.push(arrivalsOf(group)),
-  );
+  const groups = groupEntries(entries);
+  const arrivals = [];
+  await inSteps(groups, shareOf(onProgress, 0.7, 1), (group) => arrivals.push(arrivalsOf(group)));
 
-  const changes = entries
-    .filter(({ reason, content }) => !reason && content.changes.length > 0)
-    .flatMap(({ title, content }) =>
-      [...new Set(content.changes)].map((reason) => ({ reason, title })),
-    );
   return {
-    arrivals: groups.flat(),
-    leftOut: byReason(entries.filter(({ reason }) => reason)),
-    changed: byReason(changes),
+    arrivals: arrivals.flat(),
+    leftOut: entries.filter(({ reason }) => reason),
+    changed: groups.flatMap(changesOf),
   };
 }

@@ -26,12 +26,21 @@ export function lineAt(body, start) {
   return { start, end: textStart + text.length, next: textStart + withBreak.length, text, box };
 }
 
-export function firstLines(body, count) {
+export function firstLines(body, count, from = 0) {
   const lines = [];
-  for (let start = 0; start < body.length && lines.length < count; start = lines.at(-1).next) {
+  for (let start = from; start < body.length && lines.length < count; start = lines.at(-1).next) {
     lines.push(lineAt(body, start));
   }
   return lines;
+}
+
+/** Where each line begins, up to the one that holds `offset`. */
+export function lineStartsUpTo(body, offset) {
+  const starts = [];
+  for (let start = 0; start < body.length && start <= offset; start = lineAt(body, start).next) {
+    starts.push(start);
+  }
+  return starts;
 }
 
 export const hasBoxes = (body) => body.search(EVERY_BOX) >= 0;
@@ -57,6 +66,12 @@ export function withTick(body, { start, text }, isDone) {
   if (line.box.isDone === isDone) return body;
   const inside = line.box.textStart - 'x] '.length;
   return body.slice(0, inside) + (isDone ? 'x' : ' ') + body.slice(inside + 1);
+}
+
+/** Without the empty box that Return leaves after the last action. */
+export function withoutLastEmptyBox(body) {
+  const { start, next, text, box } = lineAt(body, body.lastIndexOf('\n') + 1);
+  return box && !text.trim() && next === body.length ? body.slice(0, start).trimEnd() : body;
 }
 
 /** For text that is read elsewhere: each box as one character. */

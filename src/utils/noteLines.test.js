@@ -67,8 +67,8 @@ test.each(['word '.repeat(3000), `x${'😀'.repeat(5000)}`, `${'a'.repeat(1999)}
   },
 );
 
-test('a list shows boxes, not their markup', () => {
-  expect(notePreview({ title: '', body: '- [ ] Milk\n- [x] Eggs' })).toEqual({
+test('a list shows boxes, but not their markup or the empty one that Return left', () => {
+  expect(notePreview({ title: '', body: '- [ ] Milk\n- [x] Eggs\n- [ ] ' })).toEqual({
     heading: 'Milk',
     excerpt: '☑ Eggs',
   });

@@ -1,4 +1,4 @@
-import { lineAt, withDrawnBoxes } from './noteLines';
+import { lineAt, withDrawnBoxes, withoutLastEmptyBox } from './noteLines';
 import { foldText, takeStart } from './text';
 
 const PREVIEW_LENGTH = 120;
@@ -16,8 +16,8 @@ const oneLine = (text) =>
 
 /** What a list shows of a note. One with no title shows its first line. */
 export function notePreview({ title, body }) {
-  if (title.trim()) return { heading: title.trim(), excerpt: oneLine(body) };
-  const text = body.trimStart();
+  const text = withoutLastEmptyBox(body).trimStart();
+  if (title.trim()) return { heading: title.trim(), excerpt: oneLine(text) };
   const firstLine = lineAt(text, 0);
   return { heading: oneLine(firstLine.text), excerpt: oneLine(text.slice(firstLine.next)) };
 }

@@ -17,8 +17,10 @@ import { keepVersion } from './versions';
 
 const TEXT_LIMITS = { title: MAX_TITLE_LENGTH, body: MAX_TEXT_LENGTH };
 
-// Words that were written and wiped in one visit are in no version yet.
-const isWipe = (before, after) => before.length >= 100 && after.length < before.length / 10;
+// Words that were written and wiped in one visit are in no version yet. A key over a selection is
+// mostly a slip, while a short text that is cleared was mostly a false start.
+const isWipe = (before, after) =>
+  before.length >= (after ? 20 : 100) && after.length < before.length / 10;
 
 async function createNote(db, note, seed) {
   const category = seed?.categoryId && (await categoryTable.get(db, seed.categoryId));

@@ -38,6 +38,13 @@ test('minutes that are written and wiped in one visit are kept too', async () =>
   expect(await versions()).toEqual(['Agreed. '.repeat(14).trim()]);
 });
 
+test('so are a few words that one key replaced, but a cleared false start leaves no note', async () => {
+  await visitWith(['Ask for the new contract', ''], { title: 'n' });
+  expect((await storedRows()).notes).toEqual([]);
+  await visitWith(['Ask for the new contract', 'x'], { title: 'n' });
+  expect(await versions()).toEqual(['Ask for the new contract']);
+});
+
 test('deleting a note removes its versions, and Undo brings them back in order', async () => {
   for (const body of ['a', 'b', 'c']) await visitWith([body]);
   const change = await deleteNote('n');

@@ -1,5 +1,5 @@
 import { t } from '../../locales';
-import { withDrawnBoxes } from '../../utils/noteLines';
+import { withDrawnBoxes, withoutLastEmptyBox } from '../../utils/noteLines';
 import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { listNotePhotos } from '../db/attachments';
@@ -22,6 +22,7 @@ async function loadWholeNote(id) {
     return (
       row && {
         ...row,
+        body: withoutLastEmptyBox(row.body),
         category: await categoryTable.get(db, row.categoryId),
         link: await describeNoteLink(db, id, readClock()),
         photos: await listNotePhotos(db, id),
@@ -34,13 +35,13 @@ async function loadWholeNote(id) {
   return note;
 }
 
-const noteAsText = ({ title, link, body }) =>
-  [
-    [title.trim(), link && `${link.title}, ${link.when}`].filter(Boolean).join('\n'),
-    withDrawnBoxes(body),
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+const joinFilled = (joint, texts) => texts.filter(Boolean).join(joint);
+
+function noteAsText({ title, link, body }) {
+  // Minutes are named after their meeting, which need not be said twice.
+  const event = link && joinFilled(', ', [link.title !== title.trim() && link.title, link.when]);
+  return joinFilled('\n\n', [joinFilled('\n', [title.trim(), event]), withDrawnBoxes(body)]);
+}
 
 async function buildPdf(note, onProgress) {
   const loaded = [];

@@ -40,6 +40,21 @@ test('shared text is the title, the event and its date, then the body', async ()
   });
 });
 
+test('minutes name their meeting once, and end with their last action', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await storeRows({
+    events: [eventRow('Sync', '2027-03-15T13:00')],
+    notes: [noteRow('n', { title: 'Sync', body: '- [ ] Pay\n- [ ] ' })],
+    noteEventLinks: [linkRow('n', 'Sync')],
+  });
+  await run(prepareNoteShare);
+  expect(share).toHaveBeenLastCalledWith({
+    message: 'Sync\nMon 15 Mar 2027, 13:00 – 14:00\n\n☐ Pay',
+  });
+  await run(prepareNotePdf);
+  expect(media.printed[0].html.match(/☐/g)).toHaveLength(1);
+});
+
 test('text too long for the share sheet goes whole, as a file that the next launch sweeps', async () => {
   const body = 'é'.repeat(600_000);
   await storeRows({ notes: [noteRow('n', { title: '', body })] });

@@ -19,7 +19,10 @@ import { describeInOtherZone, describeWhen } from '../../../services/wording';
 const LONG_TITLE = 80;
 // An invitation's small print must not push the notes out of sight.
 const FOLDED_LINES = 6;
-const isLong = (text) => text.length > 500 || text.split('\n').length > FOLDED_LINES + 2;
+const LINE_LENGTH = 40;
+const isLong = (text) =>
+  text.split('\n').reduce((lines, { length }) => lines + 1 + Math.floor(length / LINE_LENGTH), 0) >
+  FOLDED_LINES + 4;
 
 const FACT_TEXT = 'min-w-0 flex-1 text-[15px] leading-[21px]';
 

@@ -2,19 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/ui/Button';
-import { useTabBarClearance } from '../../../hooks/useLayout';
-import { useUndoStore } from '../../../store/undoStore';
+import { useUndoRoom } from '../../../hooks/useLayout';
 
 /** Grows to lie under the Undo bar, so that the bar covers none of the page's controls. */
 export default function EventToolbar({ onDuplicate, onDelete }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const clearance = useTabBarClearance();
-  const offersUndo = useUndoStore(({ offer }) => offer !== null);
+  const undoRoom = useUndoRoom();
   return (
     <View
       className="flex-row items-end border-t border-border bg-card px-2"
-      style={{ paddingBottom: bottom, minHeight: offersUndo ? clearance + 8 : 0 }}
+      style={{ paddingBottom: bottom, minHeight: undoRoom }}
     >
       <Button
         look="plain"

@@ -20,18 +20,21 @@ export default function LinkedNoteGroup({ label, notes, showsDates }) {
       {notes.map((note) => {
         const { id, heading, excerpt, day } = note;
         const title = heading || t('notes.untitled');
-        const detail = [showsDates && shortDate(day), describeProgress(note), excerpt]
-          .filter(Boolean)
-          .join(' · ');
+        const detail = [describeProgress(note), excerpt].filter(Boolean).join(' · ');
         return (
           <View
             key={id}
             className="mx-4 mb-2.5 flex-row items-center rounded-xl border border-border bg-card"
           >
             <Tap className="flex-1 py-3 pl-4" onPress={() => open.note({ id })}>
-              <Txt numberOfLines={1} className="font-medium">
-                {title}
-              </Txt>
+              <View className="flex-row flex-wrap items-baseline gap-x-2">
+                <Txt numberOfLines={1} className="shrink font-medium">
+                  {title}
+                </Txt>
+                {showsDates && (
+                  <Txt className="text-[13px] text-muted-strong">{shortDate(day)}</Txt>
+                )}
+              </View>
               {detail !== '' && (
                 <Txt numberOfLines={1} className="text-[13px] text-muted">
                   {detail}

@@ -40,6 +40,7 @@ export default function NoteBody({ ref, draft, typing, header, isHeaderTall }) {
         offsetInView={typing.leftAt}
         style={isReading ? styles.reader : styles.headerAlone}
         onTick={handleTick}
+        onShowStart={typing.finishAtTop}
         onPressLine={({ end }) => ref.current.typeAt(end)}
       />
       <Pressable

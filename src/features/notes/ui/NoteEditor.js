@@ -58,13 +58,16 @@ export default function NoteEditor({ id, storedText, seed, context }) {
           onChange={(picked) => session.withStored(() => setLink(id, picked))}
         />
       )}
-      {typing.showsAll && target && (
-        <OpenActions
-          key={`${target.eventId} ${target.day}`}
-          target={target}
-          firstCount={FEW_ACTIONS}
-          className="mt-2"
-        />
+      {/* Hidden and not removed, so that a tick can still be taken back after typing. */}
+      {target && (
+        <View style={!typing.showsAll && { display: 'none' }}>
+          <OpenActions
+            key={`${target.eventId} ${target.day}`}
+            target={target}
+            firstCount={FEW_ACTIONS}
+            className="mt-2"
+          />
+        </View>
       )}
     </View>
   );

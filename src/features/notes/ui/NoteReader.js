@@ -1,10 +1,13 @@
 /** @jsxImportSource react */
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
-import { firstLines } from '../../../utils/noteLines';
+import Button from '../../../components/ui/Button';
+import { t } from '../../../locales';
+import { firstLines, lineStartsUpTo } from '../../../utils/noteLines';
 import NoteLine from './NoteLine';
 
 const FIRST_LINES = 100;
+const LEAD_LINES = 50;
 // A screen holds about this many characters or lines, and the rest is drawn after it shows.
 const SCREEN_LENGTH = 1200;
 const SCREEN_LINES = 16;
@@ -13,23 +16,37 @@ const MAX_SCROLL_STEPS = 15;
 
 const keyOf = (_, index) => String(index);
 
+// The list draws its way to a line, which far down would take seconds, so it then starts near it.
+function startFor(body, offsetInView = 0) {
+  const starts = lineStartsUpTo(body, offsetInView);
+  return starts.length > FIRST_LINES ? starts.at(-LEAD_LINES) : 0;
+}
+
 /**
  * A body with boxes and links, under a `header` that scrolls with it. It reads only as far into a
- * long one as the user scrolls. A new `offsetInView` brings that place in the body on screen.
+ * long one as the user scrolls. A new `offsetInView` brings that place in the body on screen,
+ * and `onShowStart` asks for it to be dropped.
  */
-export default function NoteReader({ body, header, offsetInView, style, onTick, onPressLine }) {
+export default function NoteReader({
+  body,
+  header,
+  offsetInView,
+  style,
+  onTick,
+  onPressLine,
+  onShowStart,
+}) {
   const list = useRef(null);
   const isUnderWay = useRef(false);
   const [count, setCount] = useState(FIRST_LINES);
-  const lines = firstLines(body, count);
-  const onScreen = lines.slice(0, SCREEN_LINES).filter(({ start }) => start < SCREEN_LENGTH);
+  const from = startFor(body, offsetInView);
+  const lines = firstLines(body, count, from);
+  const onScreen = lines.slice(0, SCREEN_LINES).filter(({ start }) => start < from + SCREEN_LENGTH);
 
   const scrollToLine = useEffectEvent(() => {
     const index = lines.findLastIndex(({ start }) => start <= offsetInView);
-    // The list draws its way to a line, which past these would take seconds.
-    const isInReach = index > 0 && index < FIRST_LINES - 1;
     isUnderWay.current = false;
-    if (isInReach) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
+    if (index > 0) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
   });
 
   useEffect(() => {
@@ -55,7 +72,12 @@ export default function NoteReader({ body, header, offsetInView, style, onTick, 
       data={lines}
       keyExtractor={keyOf}
       renderItem={({ item }) => <NoteLine line={item} onTick={onTick} onPress={onPressLine} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {from > 0 && <Button look="plain" label={t('notes.showStart')} onPress={onShowStart} />}
+        </>
+      }
       initialNumToRender={onScreen.length}
       windowSize={5}
       // Android would take the focus from a title that has scrolled out of view.

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LabelChips from '../../../components/domain/LabelChips';
 import Chip from '../../../components/ui/Chip';
 import IconButton from '../../../components/ui/IconButton';
@@ -10,6 +11,7 @@ import { useMenu } from '../../../components/ui/useMenu';
 import { MAX_PHOTOS_PER_NOTE } from '../../../constants/limits';
 import { useLabels } from '../../../hooks/queries/labels';
 import { setCategory } from '../../../hooks/queries/notes';
+import { useUndoRoom } from '../../../hooks/useLayout';
 import { showToast } from '../../../store/toast';
 import { useDictation } from '../hooks/useDictation';
 import { addPhotosFrom } from '../flows/addPhotosFrom';
@@ -28,6 +30,8 @@ export default function NoteToolbar({
 }) {
   const { id, draft, withStored } = session;
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const undoRoom = useUndoRoom();
   const showMenu = useMenu();
   const dictation = useDictation(body);
   const category = useLabels('note').data?.find((each) => each.id === categoryId);
@@ -79,7 +83,10 @@ export default function NoteToolbar({
   }
 
   return (
-    <View className="border-t border-input">
+    <View
+      className="justify-end border-t border-input"
+      style={{ minHeight: Math.max(0, undoRoom - bottom) }}
+    >
       {isChoosing && (
         <ScrollView
           horizontal

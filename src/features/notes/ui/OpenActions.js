@@ -74,7 +74,7 @@ export default function OpenActions({ target, firstCount, className }) {
               onPress={() => open.note({ id: action.noteId })}
             >
               <Txt
-                numberOfLines={2}
+                numberOfLines={4}
                 className={cn('flex-1 text-[15px]', isDone && 'text-muted line-through')}
               >
                 {action.text}

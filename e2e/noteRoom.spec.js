@@ -1,0 +1,50 @@
+import { eventRow, linkRow, noteRow } from '../test/data/rows';
+import { expect, test } from './support/fixtures';
+
+const MINUTES = {
+  events: [eventRow('Sync', '2027-01-04T09:00', { recurrence: 'weekly' })],
+  notes: [noteRow('Minutes', { body: '- [ ] Call Bob' })],
+  noteEventLinks: [linkRow('Minutes', 'Sync', '2027-01-04T09:00:00+01:00')],
+};
+
+test("the Undo bar lies between a note's photos and its toolbar", async ({ page, app }) => {
+  await app.seed(MINUTES, '/notes/Minutes');
+  await app.addPhotos(['assets/icon.png']);
+  await app.press('Clear link');
+  const bar = await page.getByRole('status').filter({ hasText: 'Link removed' }).boundingBox();
+  const photo = await app.button('Photo 1 of 1').boundingBox();
+  expect(photo.y + photo.height).toBeLessThan(bar.y);
+  expect(bar.y + bar.height).toBeLessThan((await app.button('Action').boundingBox()).y);
+});
+
+test('a tick on an open action can be taken back after typing', async ({ page, app }) => {
+  await app.seed(MINUTES, '/events/Sync?day=2027-01-11');
+  await app.press('New linked note');
+  await app.button('Action').waitFor();
+  const box = app.control('checkbox', 'Call Bob');
+  await box.click();
+  await expect(box).toBeChecked();
+  await app.press('Action');
+  await page.setViewportSize({ width: 390, height: 461 });
+  await expect(box).toBeHidden();
+  await app.press('Done');
+  await expect(box).toBeChecked();
+});
+
+for (const length of [130, 3000]) {
+  test(`a note of ${length} lines stays where the typing ended`, async ({ page, app }) => {
+    const body = Array.from({ length }, (_, number) => `- [ ] Task ${number}`).join('\n');
+    await app.seed({ notes: [noteRow('Tasks', { body })] }, '/notes/Tasks');
+    for (const words of ['One more', 'The last one']) {
+      await app.press('Action');
+      await page.keyboard.insertText(words);
+      await app.press('Done');
+      const box = app.control('checkbox', words);
+      await expect(box).toBeInViewport();
+      await box.click();
+      await expect(box).toBeChecked();
+    }
+    await app.press('Show from the start');
+    await expect(app.control('checkbox', 'Task 0')).toBeInViewport();
+  });
+}

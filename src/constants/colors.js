@@ -9,6 +9,7 @@ exports.PALETTES = {
     muted: '#6B7280',
     // The secondary grey falls under 4.5:1 on inputs and tints, so text there is a step stronger.
     mutedStrong: '#4B5563',
+    hint: '#646B78',
     accent: '#2563EB',
     onAccent: '#FFFFFF',
     link: '#2563EB',
@@ -31,6 +32,7 @@ exports.PALETTES = {
     ink: '#F9FAFB',
     muted: '#9CA3AF',
     mutedStrong: '#D1D5DB',
+    hint: '#A8AFBB',
     accent: '#2563EB',
     onAccent: '#FFFFFF',
     link: '#60A5FA',

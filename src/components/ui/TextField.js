@@ -34,9 +34,9 @@ export default function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholder={keepsLabel ? undefined : label}
-          placeholderTextColor={colors.mutedStrong}
+          placeholderTextColor={colors.hint}
           className={cn(
-            'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none web:placeholder-shown:text-muted-strong',
+            'min-h-[46px] min-w-0 flex-1 pr-3.5 text-[16px] text-ink web:outline-none web:placeholder-shown:text-hint',
             className,
           )}
           {...props}

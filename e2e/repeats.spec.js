@@ -84,8 +84,14 @@ test('medication lasts ten days', async ({ page, app }) => {
   await expect(app.text('Repeat 1 to 99,999 times')).toBeInViewport();
   await app.field('Number of times').fill('10');
   await expect(app.text('Every day, 10 times')).toBeVisible();
+  await expect(app.text('Ends on Fri 15 Jan 2027')).toBeVisible();
   await save(app);
   await expectDates({ page, app }, '2027-01', [6, 7, 8, 9, 10, 11, 12, 13, 14, 15]);
+  await app
+    .button(/^Antibiotic/)
+    .first()
+    .click();
+  await expect(app.text('Ends on Fri 15 Jan 2027')).toBeVisible();
 });
 
 test('a meeting moves from next month on, and keeps its minutes', async ({ page, app }) => {

@@ -7,7 +7,7 @@ import { startingDraft } from '../features/events/utils/startingDraft';
 import { TOPICS } from '../hooks/queries/client';
 import { useEventDetail } from '../hooks/queries/events';
 import { usePreferences } from '../hooks/queries/settings';
-import { draftOf } from '../services/events/draft';
+import { copyOf, draftOf } from '../services/events/draft';
 
 function NewEvent({ params }) {
   const { defaultReminder } = usePreferences();
@@ -21,7 +21,7 @@ function StoredEvent({ params }) {
   if (!detail.data)
     return <Unavailable title={t('events.edit')} query={detail} goneMessage={t('events.gone')} />;
   const draft = draftOf(detail.data);
-  if (params.copy) return <EventForm initial={{ ...draft, stored: null }} />;
+  if (params.copy) return <EventForm initial={copyOf(draft)} />;
   return <EventForm initial={draft} occurrence={detail.data.occurrence} />;
 }
 

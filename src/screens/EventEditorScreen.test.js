@@ -102,6 +102,16 @@ describe('the warning that it is too late for a reminder', () => {
   });
 });
 
+test('the end date follows a night shift’s end time, until a date is picked', async () => {
+  launch(`/event-editor?day=2027-01-06&minute=${minuteOf('22:00')}`);
+  await pick('End time', '2000-01-01T06:00');
+  await find('End date, Thu 7 Jan 2027');
+  await pick('End date', '2027-01-08T12:00');
+  await pick('End time', '2000-01-01T07:00');
+  await find('End time, 07:00');
+  expect(await find('End date, Fri 8 Jan 2027')).toBeTruthy();
+});
+
 test('at 23:10, All day makes an event of one day', async () => {
   device.now = Date.parse('2027-01-06T23:10:00+01:00');
   launch('/event-editor');

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { eventRow, linkRow, noteRow } from '../../test/data/rows';
 import { edit, minuteOf, remove } from '../../test/edit';
 import { pick } from '../../test/editor';
+import { device } from '../../test/fakes/device';
 import { answer, eventually, find, findField, findText, launch, press } from '../../test/launch';
 import { storeRows, storedRows } from '../../test/store';
 import { january, storeSeries } from '../../test/weeklySync';
@@ -116,6 +117,28 @@ test('Duplicate copies every field, and leaves the notes with the first event', 
   expect(eventTags).toHaveLength(2);
   expect(reminders).toMatchObject([{ offsetMinutes: 30 }, { offsetMinutes: 30 }]);
   expect(noteEventLinks).toMatchObject([{ eventId: 'Pitch' }]);
+});
+
+test('an all-day event’s reminders say their time, on the phone’s clock', async () => {
+  device.is24Hour = false;
+  await storeRows({
+    events: [eventRow('Bins', '2027-01-12')],
+    reminders: [{ id: 'eve', eventId: 'Bins', offsetMinutes: 14 * 60 }],
+  });
+  launch('/events/Bins');
+  await findText('14 hours before (7:00 PM)');
+  await press('Edit');
+  await press('Reminders, 14 hours before');
+  expect(await findText('All-day reminders count back from 9:00 AM.')).toBeTruthy();
+});
+
+test('a new end time keeps the end date of an event of several days', async () => {
+  await storePitch({ end: '2027-01-09T17:00:00+01:00' });
+  launch('/events/Pitch');
+  await press('Edit');
+  await pick('End time', '2000-01-01T12:00');
+  await press('Save');
+  expect(await findText('Thu 7 Jan 2027, 09:00 – Sat 9 Jan 2027, 12:00')).toBeTruthy();
 });
 
 test('web links, phone numbers and mail addresses open, and no other scheme does', async () => {

@@ -1,16 +1,12 @@
-import { t } from '../../locales';
-import { UserError } from '../../utils/UserError';
 import { read } from '../db/connection';
-import { readEventRows } from '../db/eventRows';
-import { meetingIdOf } from '../db/events';
-import { findNearestOccurrence, findNeighbours, targetOf } from '../occurrences/find';
+import { findNearestOccurrence, findNeighbours } from '../occurrences/find';
 import { ruleOf } from '../occurrences/rule';
-import { readDetail } from './detail';
-import { draftOf } from './draft';
+import { readOpenDate } from './detail';
 import { scheduleOf } from './fields';
 import { listOutcomes } from './outcomes';
 import { meetingOf, toParts } from './parts';
 import { isRescheduled, planEdit } from './planEdit';
+import { rowsAround } from './rowsAround';
 
 const SHOWN_DATES = 3;
 
@@ -18,12 +14,9 @@ const newPart = (draft) => ({ event: { id: 'new', title: '', ...scheduleOf(draft
 
 // The `{ scope, part }` that Save would store under each answer of its question.
 async function readPlans(db, target, schedule, clock) {
-  const detail = await readDetail(db, target, clock);
-  if (!detail) throw new UserError(t('events.gone'));
-  const { occurrence } = detail;
-  const before = draftOf(detail);
-  const edit = { ...targetOf(occurrence), before, after: { ...before, ...schedule } };
-  const parts = toParts(await readEventRows(db, [meetingIdOf(occurrence.event)]));
+  const open = await readOpenDate(db, target);
+  const edit = { ...open, after: { ...open.before, ...schedule } };
+  const parts = toParts(await rowsAround(edit.eventId)(db));
   if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
   return listOutcomes(parts, edit, clock.zone).map(({ scope }) => ({
     scope,
@@ -45,16 +38,17 @@ function datesFrom(part, day, zone) {
 function comingDatesOf(part, { startDay, timeZone }, today) {
   const coming = datesFrom(part, startDay > today ? startDay : today, timeZone);
   const isOver = coming.length === 0;
-  return { isOver, dates: isOver ? datesFrom(part, startDay, timeZone) : coming };
+  const dates = isOver ? datesFrom(part, startDay, timeZone) : coming;
+  return { isOver, dates, lastDay: part.event.recurrenceUntil };
 }
 
-const daysOf = ({ dates }) => dates.map(({ firstDay }) => firstDay).join();
+const daysOf = ({ dates, lastDay }) => [...dates.map(({ firstDay }) => firstDay), lastDay].join();
 
 /**
- * What a repeating draft's times and rule, its `schedule`, would store: the `pattern`, and its next
- * `dates` on the draft's own clock. A series that `isOver` gives those from the draft's start.
- * `target` is the `{ eventId, day }` being edited, if any. Where the answers to Save's question
- * give different dates, these are the first answer's, and `scope` names it.
+ * What a repeating draft's times and rule, its `schedule`, would store: the `pattern`, its `lastDay`
+ * and its next `dates` on the draft's own clock. A series that `isOver` gives those from the
+ * draft's start. `target` is the `{ eventId, day }` being edited, if any. Where the answers to
+ * Save's question give different dates, these are the first answer's, and `scope` names it.
  */
 export async function loadComingDates(schedule, target, clock) {
   const plans = target

@@ -1,14 +1,18 @@
+import { t } from '../../locales';
+import { UserError } from '../../utils/UserError';
+import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { listReminderOffsets } from '../db/reminders';
 import { listEventTagIds } from '../db/tags';
 import { findNeighbours, targetOf } from '../occurrences/find';
 import { findInMeeting, readMeeting } from '../occurrences/load';
+import { draftOf } from './draft';
 
 /**
  * `{ occurrence, tagIds, reminderOffsets, previous, next }` for `{ eventId, day? }`, or null if it is
  * gone. `previous` and `next` are the series' neighbouring dates, each `{ eventId, day }` or null.
  */
-export async function readDetail(db, target, clock) {
+async function readDetail(db, target, clock) {
   const meeting = await readMeeting(db, target.eventId);
   const occurrence = findInMeeting(meeting, target, clock);
   if (!occurrence) return null;
@@ -26,3 +30,12 @@ export async function readDetail(db, target, clock) {
 }
 
 export const loadEventDetail = (target, clock) => read((db) => readDetail(db, target, clock));
+
+/** The `{ eventId, day }` that a change is made from, with its draft as `before`. Throws if it is gone. */
+export async function readOpenDate(db, target) {
+  const detail = await readDetail(db, target, readClock());
+  if (!detail) throw new UserError(t('events.gone'));
+  return { ...targetOf(detail.occurrence), before: draftOf(detail) };
+}
+
+export const loadOpenDate = (target) => read((db) => readOpenDate(db, target));

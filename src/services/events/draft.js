@@ -34,6 +34,8 @@ import { firstDayOf } from '../occurrences/series';
 // `stored` is the `{ rule, firstDay }` of the series that it was opened from, or null.
 
 const NEW_EVENT_MS = 60 * MINUTE_MS;
+// A slip between AM and PM always gives more than this, and so stays an error.
+const LONGEST_NIGHT_MS = DAY_MS / 2;
 const ALL_DAY_FALLBACK = { startMinute: 9 * 60, endMinute: 10 * 60 };
 
 function timesBetween(start, end, zone) {
@@ -121,9 +123,20 @@ const wallsOf = ({ startDay, startMinute, endDay, endMinute }) => [
 export function setDuration(draft, duration) {
   const [startWall] = wallsOf(draft);
   const endWall = instantToWall(draftInstants(draft).start + duration, draft.timeZone);
-  // Where the clocks go back in between, the true end would read earlier than the start.
-  const wall = endWall < startWall ? startWall + duration : endWall;
-  return { ...draft, endDay: dayOfWall(wall), endMinute: minuteOfWall(wall) };
+  const endingAt = (wall) => ({ ...draft, endDay: dayOfWall(wall), endMinute: minuteOfWall(wall) });
+  // In the hour that comes twice, the true end can read as before the start, or as an hour too soon.
+  const readsTrue = endWall >= startWall && draftDuration(endingAt(endWall)) === duration;
+  return endingAt(readsTrue ? endWall : startWall + duration);
+}
+
+export const outlastsNight = (draft) => draftDuration(draft) > LONGEST_NIGHT_MS;
+
+/** Sets the end's time, and the date that goes with it: 22:00 to 06:00 ends the next morning. */
+export function setEndTime(draft, endMinute) {
+  const sameDay = { ...draft, endDay: draft.startDay, endMinute };
+  const overnight = { ...sameDay, endDay: addDays(draft.startDay, 1) };
+  const [startWall, endWall] = wallsOf(overnight);
+  return endWall - startWall > LONGEST_NIGHT_MS ? sameDay : overnight;
 }
 
 /** Changes `startDay` or `startMinute`. The end moves with it, and so does a rule that is being built. */
@@ -204,4 +217,10 @@ export function validateDraft(draft, initial) {
   const problem = findRuleProblem(draft);
   if (problem) errors.rule = describeProblem(problem);
   return errors;
+}
+
+/** The draft of a duplicate. A repeat with no date left from the draft's start is left out. */
+export function copyOf(draft) {
+  const copy = { ...draft, stored: null };
+  return findRuleProblem(copy) ? { ...copy, rule: null } : copy;
 }

@@ -1,5 +1,13 @@
 import { draftAt, minuteOf } from '../../../test/edit';
-import { draftDuration, moveStart, setAllDay, validateDraft } from './draft';
+import {
+  copyOf,
+  draftDuration,
+  moveStart,
+  setAllDay,
+  setDuration,
+  setEndTime,
+  validateDraft,
+} from './draft';
 
 test.each([
   [{ title: '  ' }, { title: 'Enter a title' }],
@@ -73,4 +81,24 @@ test('on the night that the clocks go back, no times that read backwards are mad
 test('a rule that is being built follows the start', () => {
   const review = draftAt('2027-01-04T14:00', { rule: { kind: 'monthly', byDay: ['1MO'] } });
   expect(moveStart(review, { startDay: '2027-01-12' }).rule.byDay).toEqual(['2TU']);
+});
+
+test('90 minutes that end in the repeated hour do not shrink to 30', () => {
+  expect(setDuration(draftAt('2027-10-31T01:30'), 90 * 60_000).endMinute).toBe(minuteOf('03:00'));
+});
+
+test.each([
+  ['22:00', '06:00', '2027-01-07'],
+  ['20:00', '00:00', '2027-01-07'],
+  ['23:00', '23:30', '2027-01-06'],
+  ['14:00', '13:00', '2027-01-06'],
+  ['14:00', '02:30', '2027-01-06'],
+])('from %s on 6 January, an end at %s is on %s', (start, end, endDay) => {
+  expect(setEndTime(draftAt(`2027-01-06T${start}`), minuteOf(end)).endDay).toBe(endDay);
+});
+
+test('a duplicate keeps its repeat, unless its date was moved past the end of it', () => {
+  const rule = { kind: 'weekly', byDay: ['TU'], until: '2027-01-12' };
+  expect(copyOf(draftAt('2027-01-05T14:00', { rule })).rule).toMatchObject(rule);
+  expect(copyOf(draftAt('2027-01-13T14:00', { rule })).rule).toBeNull();
 });

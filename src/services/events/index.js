@@ -1,36 +1,25 @@
-import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { readClock, timestampNow } from '../clock';
 import { read } from '../db/connection';
-import { readEventRows } from '../db/eventRows';
-import { eventTable, meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { firstDayOf, isSeries } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
-import { readDetail } from './detail';
-import { changedFields, draftOf, validateDraft } from './draft';
+import { readOpenDate } from './detail';
+import { changedFields, validateDraft } from './draft';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
 import { toParts, toRows } from './parts';
 import { planDelete } from './planDelete';
 import { assertStorable, planEdit } from './planEdit';
+import { rowsAround } from './rowsAround';
 
-export { loadEventDetail } from './detail';
+export { loadEventDetail, loadOpenDate } from './detail';
 
 // Each change resolves as `applyPlan` does. A save adds the `eventId` and `day` of the date to show.
 
 function assertValid(draft, initial) {
   const [message] = Object.values(validateDraft(draft, initial));
   if (message) throw new UserError(message);
-}
-
-// The meeting is looked up once, since the change may delete the event that led to it.
-function rowsAround(eventId) {
-  let meetingId;
-  return async (db) => {
-    meetingId ??= meetingIdOf((await eventTable.get(db, eventId)) ?? { id: eventId });
-    return readEventRows(db, [meetingId]);
-  };
 }
 
 export async function createEvent(draft) {
@@ -54,13 +43,6 @@ export async function createEvent(draft) {
     readRows: rowsAround(event.id),
     plan: () => ({ rows: toRows([part]), ...saved }),
   });
-}
-
-async function readOpenDate(db, target) {
-  const detail = await readDetail(db, target, readClock());
-  if (!detail) throw new UserError(t('events.gone'));
-  const { event, day } = detail.occurrence;
-  return { eventId: event.id, day, before: draftOf(detail) };
 }
 
 async function readEdit(db, { draft, scope, ...target }) {

@@ -114,7 +114,7 @@ function divide(parts, edit) {
   // A change of time or rule alone has no need to split the other parts.
   const hasDetails = Object.keys(changedDetails(edit)).length > 0;
   const cut = cutMeeting(hasDetails ? parts : [own], edit);
-  // The form's count is of the whole series.
+  // A count that the series already had is of the whole series. A new one starts at this date.
   const recount = (draft) => ({ ...draft, rule: countFrom(draft.rule, cut.passed) });
   return {
     alone: [...cut.earlier, ...(hasDetails ? [] : rest)],

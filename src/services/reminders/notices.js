@@ -1,8 +1,9 @@
 import { t } from '../../locales';
-import { formatDay, formatMinute } from '../../utils/days';
+import { formatMinute } from '../../utils/days';
 import { dayAt } from '../../utils/zones';
 import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
+import { briefDate } from '../wording';
 
 // A notice is what ReminderScheduler takes: `{ id, title, subtitle, body, fireAt, hasActions,
 // covers }`. It covers one alarm or several, each as `{ key, eventId, meetingId, day, allDay,
@@ -34,7 +35,7 @@ export function noticeFor(alarm, zone) {
   return {
     id: newId(),
     title,
-    subtitle: firstDay === dayAt(alarm.fireAt, zone) ? null : formatDay(firstDay, 'ddd D MMM'),
+    subtitle: firstDay === dayAt(alarm.fireAt, zone) ? null : briefDate(firstDay),
     body: allDay
       ? t('events.allDay')
       : t('reminders.startsAt', { time: formatMinute(startMinute) }),

@@ -8,6 +8,8 @@ import { zoneCity } from '../wording';
 // Each zone that is offered costs an Intl formatter, which is slow to make on a phone.
 const MOST_OFFERED = 50;
 
+const COUNTRY_NAMES = t('events.zone.countryNames', { returnObjects: true });
+
 const UTC = {
   name: 'UTC',
   alternativeName: t('events.zone.universal'),
@@ -20,23 +22,24 @@ const UTC = {
 const toWords = (text) => ` ${foldText(text).replace(/[\s_/.,'-]+/g, ' ')} `;
 
 const ENTRIES = [...places, UTC].map((place) => {
-  const { name, group, mainCities, countryName, alternativeName } = place;
+  const { name, group, mainCities, countryCode, countryName, alternativeName } = place;
+  const placeNames = [...mainCities, countryName, COUNTRY_NAMES[countryCode]];
   const city = zoneCity(name);
   const otherCities = mainCities.filter((other) => !foldText(other).startsWith(foldText(city)));
   const everyTerm = [
     name,
     ...group.map(zoneCity),
-    ...mainCities,
-    countryName,
+    ...placeNames,
     alternativeName,
     place.abbreviation,
     place.dstAbbreviation,
   ];
   return {
     names: [name, ...group],
+    countryCode,
     detail: [countryName, alternativeName, otherCities.join(', ')].filter(Boolean).join(' · '),
     // The best kind of match first.
-    texts: [[city], [...mainCities, countryName], everyTerm].map((terms) =>
+    texts: [[city], placeNames, [alternativeName], everyTerm].map((terms) =>
       toWords(terms.join(' ')),
     ),
   };
@@ -67,8 +70,11 @@ export function findZones(query, familiar) {
     }));
   }
   const isFamiliar = ({ names }) => familiar.some((zone) => names.includes(zone));
+  // "Eastern" is the time of a dozen countries, and not all of them change their clocks.
+  const countries = ENTRIES.filter(isFamiliar).map(({ countryCode }) => countryCode);
+  const isNear = ({ countryCode }) => countries.includes(countryCode);
   return matching(words)
-    .sort((a, b) => isFamiliar(b) - isFamiliar(a) || a.rank - b.rank)
+    .sort((a, b) => isFamiliar(b) - isFamiliar(a) || a.rank - b.rank || isNear(b) - isNear(a))
     .slice(0, MOST_OFFERED)
     .map(toChoice)
     .filter(({ zone }) => zone);

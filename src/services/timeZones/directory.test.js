@@ -11,6 +11,7 @@ test.each([
   ['london', 'Europe/London'],
   ['india', 'Asia/Kolkata'],
   ['japan', 'Asia/Tokyo'],
+  ['UK', 'Europe/London'],
   ['utc', 'UTC'],
 ])('"%s" finds %s first', (query, zone) => {
   expect(zonesFor(query)[0]).toBe(zone);
@@ -20,6 +21,7 @@ test.each([
   ['eastern time', 'America/New_York'],
   ['CET', 'Europe/Paris'],
   ['united states', 'America/Chicago'],
+  ['usa', 'America/Chicago'],
   ['gmt', 'UTC'],
 ])('"%s" lists %s', (query, zone) => {
   expect(zonesFor(query)).toContain(zone);
@@ -27,6 +29,14 @@ test.each([
 
 test('a familiar zone comes before the others that match', () => {
   expect(zonesFor('central european', ['Europe/Zurich'])[0]).toBe('Europe/Zurich');
+});
+
+test.each([
+  ['eastern', 'America/New_York'],
+  ['EST', 'America/New_York'],
+  ['pacific time', 'America/Los_Angeles'],
+])('from Chicago, "%s" finds %s first', (query, zone) => {
+  expect(zonesFor(query, ['America/Chicago'])[0]).toBe(zone);
 });
 
 test('a zone that this phone does not know is offered by its older name, or not at all', () => {

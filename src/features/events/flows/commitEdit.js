@@ -5,6 +5,7 @@ import { readClock } from '../../../services/clock';
 import { previewEdit } from '../../../services/events';
 import { offerUndo } from '../../../store/undoStore';
 import { describeOutcome } from '../utils/describeOutcome';
+import { keepTimesWhole } from '../utils/keepTimesWhole';
 
 async function chooseScope(edit) {
   const outcomes = await previewEdit(edit);
@@ -14,7 +15,7 @@ async function chooseScope(edit) {
     title: t('changes.question'),
     choices: outcomes.map((outcome) => ({
       label: t(`changes.scope.${outcome.scope}`),
-      detail: describeOutcome(outcome, zone),
+      detail: keepTimesWhole(describeOutcome(outcome, zone)),
       value: outcome.scope,
     })),
   });

@@ -1,22 +1,18 @@
 import { attempt } from '../../../hooks/queries/client';
-import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
-import { loadEventDetail } from '../../../services/events';
-import { draftOf, moveStart, setDuration } from '../../../services/events/draft';
+import { loadOpenDate } from '../../../services/events';
+import { moveStart, setDuration } from '../../../services/events/draft';
 import { targetOf } from '../../../services/occurrences/find';
 import { DAY_MINUTES, addDays } from '../../../utils/days';
-import { UserError } from '../../../utils/UserError';
 import { dayAt, minuteAt, toWall, wallToInstant } from '../../../utils/zones';
 import { commitEdit } from './commitEdit';
 
 async function commitDrag(occurrence, done, change) {
-  const clock = readClock();
   const target = targetOf(occurrence);
-  const detail = await loadEventDetail(target, clock);
-  if (!detail) throw new UserError(t('events.gone'));
+  const { before } = await loadOpenDate(target);
   // The drag is on the device's clock, and the draft on the event's.
-  const instantAt = (day, minute) => wallToInstant(toWall(day, minute), clock.zone);
-  await commitEdit({ ...target, draft: change(draftOf(detail), instantAt) }, { done });
+  const instantAt = (day, minute) => wallToInstant(toWall(day, minute), readClock().zone);
+  await commitEdit({ ...target, draft: change(before, instantAt) }, { done });
 }
 
 /** Moves an occurrence by whole days and minutes, with the editor's own question. */

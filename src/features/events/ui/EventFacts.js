@@ -10,10 +10,11 @@ import { NO_CATEGORY_COLOR } from '../../../constants/colors';
 import { useLabels } from '../../../hooks/queries/labels';
 import { useClock } from '../../../hooks/useClock';
 import { useOpen } from '../../../hooks/useOpen';
-import { describeReminder } from '../../../services/events/describe';
-import { describeRepeat } from '../../../services/occurrences/rule';
+import { describeAllDayReminder, describeReminder } from '../../../services/events/describe';
+import { describeRepeat, ruleOf } from '../../../services/occurrences/rule';
 import { isSeries } from '../../../services/occurrences/series';
-import { describeInOtherZone, describeWhen } from '../../../services/wording';
+import { describeInOtherZone, describeWhen, shortDate } from '../../../services/wording';
+import { keepTimesWhole } from '../utils/keepTimesWhole';
 
 // Past this, a heading at full size would push the time off a small screen.
 const LONG_TITLE = 80;
@@ -37,10 +38,18 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
   const labels = category ? [category, ...tags] : tags;
   const description = event.description.trim();
   const ownZone = event.ownZone ?? event.timeZone;
-  const reminders = reminderOffsets.map(describeReminder).join(', ');
+  const reminders = reminderOffsets
+    .map(allDay ? describeAllDayReminder : describeReminder)
+    .join(allDay ? '\n' : ', ');
   const facts = [
     { icon: 'globe-outline', text: !allDay && describeInOtherZone(occurrence, ownZone, zone) },
     { icon: 'repeat', text: isSeries(event) && describeRepeat(event, zone) },
+    {
+      icon: 'flag-outline',
+      text:
+        ruleOf(event)?.count &&
+        t('repeat.summary.ends', { date: shortDate(event.recurrenceUntil) }),
+    },
     { icon: 'location-outline', text: event.location, hasLinks: true },
     { icon: 'notifications-outline', text: reminders || t('events.noReminder') },
     {
@@ -68,7 +77,7 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
             {title}
           </Txt>
           <Txt aria-live="polite" className="text-[15px] text-muted">
-            {describeWhen(occurrence)}
+            {keepTimesWhole(describeWhen(occurrence))}
           </Txt>
         </View>
       </View>

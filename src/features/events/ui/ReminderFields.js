@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import CustomOffsetSheet from '../../../components/domain/CustomOffsetSheet';
 import Chip from '../../../components/ui/Chip';
 import Txt from '../../../components/ui/Txt';
-import { describeOffset, describeReminder, offsetChoices } from '../../../services/events/describe';
+import {
+  allDayReminderHint,
+  describeOffset,
+  describeReminder,
+  offsetChoices,
+} from '../../../services/events/describe';
 import FoldRow from './FoldRow';
 import LateWarning from './LateWarning';
 
@@ -33,7 +38,7 @@ export default function ReminderFields({ draft, target, errors, rows, onToggle }
           ))}
           <Chip icon="add" label={t('events.custom.open')} onPress={() => setIsAdding(true)} />
           {draft.allDay && (
-            <Txt className="w-full text-[13px] text-muted">{t('events.allDayReminders')}</Txt>
+            <Txt className="w-full text-[13px] text-muted">{allDayReminderHint()}</Txt>
           )}
           {isAdding && (
             <CustomOffsetSheet

@@ -30,6 +30,7 @@ export default function RepeatSummary({ draft, target }) {
   const firstDay = stored ? startDay : firstRuleDay(rule, startDay);
   const lines = [
     data && listDates(data),
+    rule.count && data?.lastDay && t('repeat.summary.ends', { date: shortDate(data.lastDay) }),
     firstDay !== startDay && t('repeat.summary.startsLater', { date: shortDate(firstDay) }),
     data?.scope && t('repeat.summary.ifAnswered', { answer: t(`changes.scope.${data.scope}`) }),
   ].filter(Boolean);

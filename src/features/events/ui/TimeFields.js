@@ -1,11 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SwitchRow from '../../../components/ui/SwitchRow';
-import { moveStart, setAllDay } from '../../../services/events/draft';
+import { moveStart, outlastsNight, setAllDay, setEndTime } from '../../../services/events/draft';
 import WhenRow from './WhenRow';
 
 export default function TimeFields({ draft, errors, change, rows, onUnreadable }) {
   const { t } = useTranslation();
   const { allDay } = draft;
+  // The end's date follows its time, until the user picks a date.
+  const [keepsEndDay, setKeepsEndDay] = useState(() => outlastsNight(draft));
+
+  function moveEnd(current, end) {
+    if (end.endDay) setKeepsEndDay(true);
+    return end.endDay || keepsEndDay ? { ...current, ...end } : setEndTime(current, end.endMinute);
+  }
 
   const chipsFor = (edge, apply) =>
     [
@@ -32,7 +40,7 @@ export default function TimeFields({ draft, errors, change, rows, onUnreadable }
       <WhenRow label={t('events.starts')} chips={chipsFor('start', moveStart)} rows={rows} />
       <WhenRow
         label={t('events.ends')}
-        chips={chipsFor('end', (current, fields) => ({ ...current, ...fields }))}
+        chips={chipsFor('end', moveEnd)}
         error={errors.end}
         rows={rows}
       />

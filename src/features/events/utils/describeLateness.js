@@ -1,4 +1,5 @@
 import { t } from '../../../locales';
+import { allDayReminderHint } from '../../../services/events/describe';
 import { fireTimeOf } from '../../../services/reminders/plan';
 import { briefDate } from '../../../services/wording';
 import { MINUTE_MS } from '../../../utils/days';
@@ -15,5 +16,5 @@ export function describeLateness({ rule, reminderOffsets }, dates, { now, today,
   const warning = rule
     ? t('events.tooLate.series', { date: briefDate(next.firstDay) })
     : t('events.tooLate.single');
-  return `${warning} ${t(isPast(next, 0) ? 'events.allDayReminders' : 'events.tooLate.advice')}`;
+  return `${warning} ${isPast(next, 0) ? allDayReminderHint() : t('events.tooLate.advice')}`;
 }

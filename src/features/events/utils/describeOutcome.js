@@ -9,8 +9,7 @@ import { dayAt } from '../../../utils/zones';
 function describeSeries(event, deviceZone) {
   const { allDay, startMinute, duration, timeZone } = timingOf(event);
   const times = shownTimes({ allDay, startMinute, endMinute: startMinute + duration / MINUTE_MS });
-  // On a narrow card, the last "AM" would get a line to itself.
-  const when = `${describePattern(ruleOf(event))}, ${times.replace(/ (?=[AP]M)/g, '\u00a0')}`;
+  const when = `${describePattern(ruleOf(event))}, ${times}`;
   return allDay || timeZone === deviceZone
     ? when
     : t('events.inZone', { when, city: zoneCity(timeZone) });

@@ -48,3 +48,32 @@ for (const length of [130, 3000]) {
     await expect(app.control('checkbox', 'Task 0')).toBeInViewport();
   });
 }
+
+test('each correction in the middle of long minutes ends on its own line', async ({
+  page,
+  app,
+}) => {
+  const point = (_, number) => `Point ${number} ${'and some more words '.repeat((number % 7) * 2)}`;
+  const body = Array.from({ length: 400 }, point).join('\n');
+  await app.seed({ notes: [noteRow('Long', { body })] }, '/notes/Long');
+  await app.text(/^Point 1 /).click();
+  for (const number of [250, 90, 120, 251]) {
+    const place = (await app.field('Note text').inputValue()).indexOf(`Point ${number} `);
+    await app.field('Note text').evaluate((input, at) => input.setSelectionRange(at, at), place);
+    await page.keyboard.type('New ');
+    await app.press('Done');
+    const line = app.text(new RegExp(`^New Point ${number}`));
+    await expect(line).toBeInViewport({ ratio: 1 });
+    await line.click();
+  }
+});
+
+test("a Teams invitation's small print leaves the open actions in view", async ({ app }) => {
+  const rule = '_'.repeat(80);
+  const description = `${rule}\nJoin<https://example.com/${'a'.repeat(240)}>\nID: 1\nCode: 2\nPIN: 3\nHelp\n${rule}`;
+  const events = [{ ...MINUTES.events[0], description }];
+  await app.seed({ ...MINUTES, events }, '/events/Sync?day=2027-01-11');
+  await expect(app.text(/^Join</)).toBeVisible();
+  await expect(app.button('Read more')).toBeVisible();
+  await expect(app.control('checkbox', 'Call Bob')).toBeInViewport();
+});

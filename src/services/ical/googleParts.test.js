@@ -17,6 +17,7 @@ const part = (suffix, start, lastDay) =>
     'SUMMARY:Sync',
     `DTSTART:202701${start}00`,
     'DURATION:PT1H',
+    'ATTENDEE:mailto:me@example.com',
     `RRULE:FREQ=WEEKLY${lastDay ? `;UNTIL=202701${lastDay}` : ''}`,
   );
 const FIRST = part('', '04T0900', '10');
@@ -40,7 +41,12 @@ test.each([
   await importText(vcalendar(...before));
   await linkNote('minutes', await targetOn('2027-01-18'));
 
-  expect(await importText(vcalendar(...after))).toMatchObject({ count: 1, updates: 1, undated: 0 });
+  expect(await importText(vcalendar(...after))).toMatchObject({
+    count: 1,
+    updates: 1,
+    undated: 0,
+    changed: [{ reason: 'guests', titles: ['Sync'] }],
+  });
   const { actions } = await loadOpenActions(await targetOn('2027-01-25'), 5, readClock());
   expect(actions).toMatchObject([{ day: '2027-01-18', text: 'Call Bob' }]);
 });

@@ -23,7 +23,9 @@ const FOLDED_LINES = 6;
 const LINE_LENGTH = 40;
 const isLong = (text) =>
   text.split('\n').reduce((lines, { length }) => lines + 1 + Math.floor(length / LINE_LENGTH), 0) >
-  FOLDED_LINES + 4;
+  FOLDED_LINES + 2;
+// Teams and Meet draw rules with characters, each of which would fill three lines of a phone.
+const DRAWN_RULE = /^[-_:~]{40,}$/gm;
 
 const FACT_TEXT = 'min-w-0 flex-1 text-[15px] leading-[21px]';
 
@@ -36,7 +38,7 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
   const category = useLabels('event').data?.find(({ id }) => id === event.categoryId);
   const tags = useLabels('tag').data?.filter(({ id }) => tagIds.includes(id)) ?? [];
   const labels = category ? [category, ...tags] : tags;
-  const description = event.description.trim();
+  const description = event.description.replace(DRAWN_RULE, '').trim();
   const ownZone = event.ownZone ?? event.timeZone;
   const reminders = reminderOffsets
     .map(allDay ? describeAllDayReminder : describeReminder)

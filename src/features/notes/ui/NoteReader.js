@@ -12,7 +12,9 @@ const LEAD_LINES = 50;
 const SCREEN_LENGTH = 1200;
 const SCREEN_LINES = 16;
 const SCROLL_STEP_MS = 60;
-const MAX_SCROLL_STEPS = 15;
+const MAX_SCROLL_STEPS = 20;
+// The list may still hold a line's place from before the typing, until it has drawn that line again.
+const SETTLING_STEPS = 4;
 
 const keyOf = (_, index) => String(index);
 
@@ -37,7 +39,7 @@ export default function NoteReader({
   onShowStart,
 }) {
   const list = useRef(null);
-  const isUnderWay = useRef(false);
+  const stepsAtLine = useRef(0);
   const [count, setCount] = useState(FIRST_LINES);
   const from = startFor(body, offsetInView);
   const lines = firstLines(body, count, from);
@@ -45,24 +47,26 @@ export default function NoteReader({
 
   const scrollToLine = useEffectEvent(() => {
     const index = lines.findLastIndex(({ start }) => start <= offsetInView);
-    isUnderWay.current = false;
+    stepsAtLine.current += 1;
     if (index > 0) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
   });
 
   useEffect(() => {
     if (!offsetInView) return undefined;
     let steps = 0;
+    stepsAtLine.current = 0;
     const timer = setInterval(() => {
       scrollToLine();
       steps += 1;
-      if (!isUnderWay.current || steps === MAX_SCROLL_STEPS) clearInterval(timer);
+      if (stepsAtLine.current === SETTLING_STEPS || steps === MAX_SCROLL_STEPS)
+        clearInterval(timer);
     }, SCROLL_STEP_MS);
     return () => clearInterval(timer);
   }, [offsetInView]);
 
   // The list knows the place only of a line that it has drawn, so it gets there by estimates.
   function handleLineNotDrawn({ index, averageItemLength }) {
-    isUnderWay.current = true;
+    stepsAtLine.current = 0;
     list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
   }
 

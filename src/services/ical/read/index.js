@@ -1,6 +1,7 @@
 import { t } from '../../../locales';
 import { UserError } from '../../../utils/UserError';
 import { PRODUCT_ID } from '../format';
+import { unsplitUid } from '../googleParts';
 import { inSteps, shareOf } from '../steps';
 import { arrivalsOf, groupEntries } from './arrivals';
 import { cutCalendars, parseComponent, textOf } from './components';
@@ -25,11 +26,13 @@ function readersOf({ header, vevent, vtodo, vjournal, vtimezone }, clock) {
   ];
 }
 
-// The edited dates of a series repeat its text and guests, and are not counted again.
-function changesOf(group) {
+// The edited dates and later parts of a series repeat its text and guests, and are not counted again.
+function changesOf(entries) {
   const changes = new Map();
-  for (const { title, content } of group.filter(({ reason }) => !reason)) {
-    for (const reason of content.changes) changes.set(reason + title, { reason, title });
+  for (const { uid, writtenStart, title, content } of entries.filter(({ reason }) => !reason)) {
+    for (const reason of content.changes) {
+      changes.set(reason + title + (unsplitUid(uid) || writtenStart), { reason, title });
+    }
   }
   return [...changes.values()];
 }
@@ -45,13 +48,14 @@ export async function readCalendarFile(file, clock, onProgress) {
 
   const entries = [];
   await inSteps(readers, shareOf(onProgress, 0.2, 0.7), (read) => entries.push(read()));
-  const groups = groupEntries(entries);
   const arrivals = [];
-  await inSteps(groups, shareOf(onProgress, 0.7, 1), (group) => arrivals.push(arrivalsOf(group)));
+  await inSteps(groupEntries(entries), shareOf(onProgress, 0.7, 1), (group) =>
+    arrivals.push(arrivalsOf(group)),
+  );
 
   return {
     arrivals: arrivals.flat(),
     leftOut: entries.filter(({ reason }) => reason),
-    changed: groups.flatMap(changesOf),
+    changed: changesOf(entries),
   };
 }

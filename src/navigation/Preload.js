@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useOccurrences } from '../hooks/queries/events';
@@ -8,7 +9,7 @@ import { useHasIdled } from '../hooks/useHasIdled';
 import { SCREENS } from './screens';
 
 // A library's code is loaded when one of its exports is first read.
-const loadLibraries = () => [KeyboardAvoidingView, KeyboardAwareScrollView];
+const loadLibraries = () => [FlashList, KeyboardAvoidingView, KeyboardAwareScrollView];
 
 const LOADERS = [SCREENS.Event, SCREENS.EventEditor, SCREENS.NotesTab, SCREENS.Note, loadLibraries];
 

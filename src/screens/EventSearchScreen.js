@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -26,7 +26,7 @@ export default function EventSearchScreen({ navigation, route: { params } }) {
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <EventMatches query={query} onPick={open.event} />
+        <EventMatches query={useDeferredValue(query)} onPick={open.event} />
       </KeyboardAvoidingView>
     </Page>
   );

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { eventRow } from '../../test/data/rows';
 import { device } from '../../test/fakes/device';
 import { faults } from '../../test/fakes/faults';
-import { find, findText, launch, press, type } from '../../test/launch';
+import { holdStatements } from '../../test/fakes/sqlite';
+import { eventually, find, findText, launch, press, type } from '../../test/launch';
 import { takeLoggedErrors } from '../../test/loggedErrors';
 import { storeRows } from '../../test/store';
+import { queryClient } from '../hooks/queries/client';
 
 beforeEach(() =>
   storeRows({
@@ -36,4 +38,26 @@ test('a search that fails says so, and can be tried again', async () => {
   faults.reset();
   await press('Try again');
   await find(/^Physio, /);
+});
+
+test('typing goes on during a slow search, and its letters share the next one', async () => {
+  launch('/event-search?query=Health');
+  await find(/^Physio, /);
+  const searched = [];
+  const stop = queryClient.getQueryCache().subscribe((change) => {
+    const [, kind, words] = change.query.queryKey;
+    if (change.action?.type === 'fetch' && kind === 'search') searched.push(words);
+  });
+  const release = holdStatements(/search_backlog/);
+  try {
+    await type('Search events', 'd');
+    await eventually(() => expect(searched).toEqual(['d']));
+    for (const text of ['de', 'den', 'dent']) await type('Search events', text);
+    expect(screen.getByLabelText('Search events').props.value).toBe('dent');
+  } finally {
+    release();
+  }
+  await eventually(() => expect(searched).toEqual(['d', 'dent']));
+  await find(/^Dentist, /);
+  stop();
 });

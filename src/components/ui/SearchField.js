@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { whenReadsEnd } from '../../hooks/queries/client';
 import IconButton from './IconButton';
@@ -17,7 +17,7 @@ export default function SearchField({ firstText = '', onSearch, ...props }) {
   function handleChange(next) {
     setText(next);
     stopWaiting.current?.();
-    stopWaiting.current = whenReadsEnd(() => startTransition(() => onSearch(next)));
+    stopWaiting.current = whenReadsEnd(() => onSearch(next));
   }
 
   return (

@@ -1,6 +1,7 @@
-import JSZip from 'jszip';
-import crc32 from 'jszip/lib/crc32';
 import { joinZips, splitZip } from './zipParts';
+
+// Backups and calendar files both use this module, so the web build loads it at start-up.
+const loadLibrary = () => import('./zipLibrary');
 
 // jszip tells sizes and checksums only through `_data`, so package.json pins its version.
 // An empty file has no such record.
@@ -31,6 +32,7 @@ const streamEntry = (entry, onChunk) =>
 
 /** Unpacks an entry, and throws unless its checksum holds. */
 async function readEntry(entry) {
+  const { crc32 } = await loadLibrary();
   const bytes = new Uint8Array(sizeOf(entry));
   await streamEntry(entry, (chunk, offset) => bytes.set(chunk, offset));
   if (crc32(bytes) !== entry._data.crc32) throw new Error(`${entry.name} is damaged`);
@@ -39,6 +41,7 @@ async function readEntry(entry) {
 
 /** A map from the name of each file in a zip to its `{ size, read() }`. Nothing is unpacked yet. */
 export async function openArchive(file, onProgress) {
+  const { JSZip } = await loadLibrary();
   let latest = null;
   async function filesOf(part) {
     if (latest?.part !== part) latest = { part, zip: await JSZip.loadAsync(await part()) };
@@ -64,6 +67,7 @@ export async function openArchive(file, onProgress) {
 
 /** Writes `{ name, read(), compress }` entries as a zip, one at a time, through `write(bytes)`. */
 export async function writeArchive(entries, write, onProgress) {
+  const { JSZip } = await loadLibrary();
   const archive = joinZips(write);
   for (const [index, { name, read, compress }] of entries.entries()) {
     await onProgress(index / entries.length);

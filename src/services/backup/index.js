@@ -1,4 +1,4 @@
-// Import this module with `import()`: it brings jszip, which start-up does not need.
+// Import this module with `import()`: start-up does not need it.
 export { buildBackup } from './export';
 export { inspectBackup } from './inspect';
 export { restoreBackup } from './restore';

@@ -72,7 +72,7 @@ export function describeWhen(occurrence) {
 
 export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 
-/** The times on the clock of `zone`, or null when `shownZone` shows the same. */
+/** The times on the clock of `zone`, with their date if that differs too. Null if `shownZone` agrees. */
 export function describeInOtherZone({ start, end }, zone, shownZone) {
   const read = (inZone) => ({
     firstDay: dayAt(start, inZone),
@@ -80,8 +80,10 @@ export function describeInOtherZone({ start, end }, zone, shownZone) {
     startMinute: minuteAt(start, inZone),
     endMinute: minuteAt(end, inZone) || 1440,
   });
-  const when = describeWhen(read(zone));
-  if (when === describeWhen(read(shownZone))) return null;
+  const [other, shown] = [zone, shownZone].map(read);
+  if (describeWhen(other) === describeWhen(shown)) return null;
+  const isSameDate = [other.firstDay, other.lastDay].every((day) => day === shown.firstDay);
+  const when = isSameDate ? shownTimes(other) : describeWhen(other);
   return t('events.inZone', { when, city: zoneCity(zone) });
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Page from '../components/ui/Page';
@@ -41,7 +41,7 @@ export default function NotesTabScreen() {
     <Page>
       <PageTitle>{t('common.tabs.Notes')}</PageTitle>
       <NoteList
-        query={useDeferredValue(query)}
+        query={query}
         categoryId={categoryId}
         clearance={useTabBarClearance()}
         header={

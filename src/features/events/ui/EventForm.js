@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -25,6 +25,9 @@ export default function EventForm({ initial, occurrence }) {
   const { rows, scrollProps } = useOpenRow(scroller, bottom);
   // While the open picker holds text that is no time, it shows why and Save waits.
   const [isUnreadable, setIsUnreadable] = useState(false);
+
+  // The editor slides up from the bottom, and need not wait for the rows that come into view last.
+  const isWhole = useDeferredValue(true, false);
 
   function showFirstError({ description, rule, ...nearTheTop }) {
     if (Object.keys(nearTheTop).length > 0) {
@@ -77,33 +80,37 @@ export default function EventForm({ initial, occurrence }) {
           <TextField {...textProps('location')} />
         </View>
         <TimeFields {...form} onUnreadable={setIsUnreadable} />
-        {!draft.allDay && <LengthAndZone {...form} />}
-        <RepeatFields {...form} initial={initial} />
-        <ReminderFields {...form} onToggle={toggleIn('reminderOffsets')} />
-        <LabelRow
-          kind="event"
-          label={t('events.fields.categoryId')}
-          chosenIds={draft.categoryId ? [draft.categoryId] : []}
-          rows={rows}
-          onToggle={handleCategory}
-        />
-        <LabelRow
-          kind="tag"
-          label={t('events.fields.tagIds')}
-          chosenIds={draft.tagIds}
-          rows={rows}
-          onToggle={toggleIn('tagIds')}
-        />
-        <View className="ml-4 gap-2 border-t border-input py-2.5 pr-4">
-          {/* A fixed height: the keyboard-aware scroll view jumps when an input grows. */}
-          <TextField
-            {...textProps('description')}
-            multiline
-            textAlignVertical="top"
-            className={initial.description ? 'h-36 py-3' : 'h-16 py-2.5'}
-          />
-          {occurrence && <Button look="danger" label={t('common.delete')} onPress={remove} />}
-        </View>
+        {isWhole && (
+          <>
+            {!draft.allDay && <LengthAndZone {...form} />}
+            <RepeatFields {...form} initial={initial} />
+            <ReminderFields {...form} onToggle={toggleIn('reminderOffsets')} />
+            <LabelRow
+              kind="event"
+              label={t('events.fields.categoryId')}
+              chosenIds={draft.categoryId ? [draft.categoryId] : []}
+              rows={rows}
+              onToggle={handleCategory}
+            />
+            <LabelRow
+              kind="tag"
+              label={t('events.fields.tagIds')}
+              chosenIds={draft.tagIds}
+              rows={rows}
+              onToggle={toggleIn('tagIds')}
+            />
+            <View className="ml-4 gap-2 border-t border-input py-2.5 pr-4">
+              {/* A fixed height: the keyboard-aware scroll view jumps when an input grows. */}
+              <TextField
+                {...textProps('description')}
+                multiline
+                textAlignVertical="top"
+                className={initial.description ? 'h-36 py-3' : 'h-16 py-2.5'}
+              />
+              {occurrence && <Button look="danger" label={t('common.delete')} onPress={remove} />}
+            </View>
+          </>
+        )}
       </KeyboardAwareScrollView>
     </>
   );

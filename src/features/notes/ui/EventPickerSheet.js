@@ -34,7 +34,7 @@ export default function EventPickerSheet({ onPick, onClose }) {
       <View className="px-4 pt-3">
         <SearchField
           label={t('notes.link.searchEvents')}
-          onSearch={(query) => setSearch({ ...search, query })}
+          onSearch={(query) => setSearch((latest) => ({ ...latest, query }))}
         />
       </View>
       {found.isError && <ReadError query={found} />}

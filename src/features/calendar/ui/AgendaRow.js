@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import OccurrenceRow from '../../../components/domain/OccurrenceRow';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { useOpen } from '../../../hooks/useOpen';
+import { t } from '../../../locales';
 import { targetOf } from '../../../services/occurrences/find';
 import { useClockStore } from '../../../store/clockStore';
 import { formatDay } from '../../../utils/days';
@@ -11,7 +11,6 @@ import { formatDay } from '../../../utils/days';
 /** One of `agendaRows`. */
 export default function AgendaRow({ row, colorOf, onShowEarlier }) {
   const { kind, day, occurrence, count } = row;
-  const { t } = useTranslation();
   const open = useOpen();
   const today = useClockStore((clock) => clock.today);
   const isNow = useClockStore(({ now }) => occurrence?.start <= now && now < occurrence.end);

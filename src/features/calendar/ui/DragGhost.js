@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { t } from '../../../locales';
 import { fitText } from '../utils/fitText';
 import { blockFrame } from '../utils/timelineGeometry';
 
@@ -16,7 +16,6 @@ function hourFrame({ grip, dayIndex, top, bottom }, { days, minutes }, geometry)
 
 /** Where what is held would land: a bar if `barFrame(bar, days)` is given, and else a block. */
 export default function DragGhost({ drag, geometry, barFrame }) {
-  const { t } = useTranslation();
   const { held, shift, hasHandle } = useStore(drag.store);
   if (!held || (held.grip === 'bar') !== Boolean(barFrame)) return null;
   const frame = barFrame ? barFrame(held, shift.days) : hourFrame(held, shift, geometry);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Page from '../components/ui/Page';
@@ -11,7 +10,7 @@ import TodayCard from '../features/notes/ui/TodayCard';
 import { confirmNoteDelete } from '../features/notes/flows/confirmNoteDelete';
 import { shareNote } from '../features/sharing/flows/shareNote';
 import { attempt } from '../hooks/queries/client';
-import { removeNote, setPinned } from '../hooks/queries/notes';
+import { removeNote, setPinned, useNoteSearch } from '../hooks/queries/notes';
 import { useTabBarClearance } from '../hooks/useLayout';
 import { useOpen } from '../hooks/useOpen';
 import { useNoteFilterStore } from '../store/noteFilterStore';
@@ -21,7 +20,7 @@ export default function NotesTabScreen() {
   const open = useOpen();
   const showMenu = useMenu();
   const { categoryId } = useNoteFilterStore();
-  const [query, setQuery] = useState('');
+  const [query, search] = useNoteSearch(categoryId);
 
   const handleMenu = ({ id, heading, pinned }) =>
     showMenu(heading || t('notes.untitled'), [
@@ -50,7 +49,7 @@ export default function NotesTabScreen() {
             {query === '' && <TodayCard />}
             <CategoryFilter />
             <View className="px-4 pb-3 pt-1">
-              <SearchField label={t('notes.search')} onSearch={setQuery} />
+              <SearchField label={t('notes.search')} onSearch={search} />
             </View>
           </View>
         }

@@ -1,4 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { t } from '../../locales';
 import { readClock } from '../../services/clock';
 import * as notes from '../../services/notes';
@@ -9,18 +10,37 @@ import { occurrenceKey } from '../../services/occurrences/find';
 import * as photos from '../../services/photos';
 import { offerUndo } from '../../store/undoStore';
 import { useClock } from '../useClock';
-import { TOPICS, mutation } from './client';
+import { TOPICS, mutation, queryClient } from './client';
 
-export function useNotePages({ query, categoryId = null }) {
-  const { zone } = useClock();
-  return useInfiniteQuery({
-    queryKey: [TOPICS.notes, 'list', query.trim(), categoryId, zone],
-    queryFn: ({ pageParam }) => notes.loadNotePage({ query, categoryId, before: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
+// Long enough for a list to take over a search's result.
+const SEARCH_KEPT_MS = 1000;
+
+const notePages = ({ query, categoryId = null }, zone) => ({
+  queryKey: [TOPICS.notes, 'list', query.trim(), categoryId, zone],
+  queryFn: ({ pageParam }) => notes.loadNotePage({ query, categoryId, before: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+});
+
+export const useNotePages = (filter) =>
+  useInfiniteQuery({
+    ...notePages(filter, useClock().zone),
     select: joinPages,
     placeholderData: keepPreviousData,
   });
+
+/** `[query, search]`. The query changes once its notes are read, so a key draws the list only once. */
+export function useNoteSearch(categoryId) {
+  const { zone } = useClock();
+  const [query, setQuery] = useState('');
+  const latest = useRef('');
+  async function search(text) {
+    latest.current = text;
+    const options = notePages({ query: text, categoryId }, zone);
+    await queryClient.prefetchInfiniteQuery({ ...options, gcTime: SEARCH_KEPT_MS });
+    if (latest.current === text) setQuery(text);
+  }
+  return [query, search];
 }
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.rows);

@@ -1,15 +1,16 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import SearchField from '../../../components/ui/SearchField';
 import Sheet from '../../../components/ui/Sheet';
 import SwitchRow from '../../../components/ui/SwitchRow';
+import { useNoteSearch } from '../../../hooks/queries/notes';
 import NoteList from './NoteList';
 
 /** `onPick(noteId, isWholeSeries)`. */
 export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [query, search] = useNoteSearch();
   const [isWholeSeries, setIsWholeSeries] = useState(false);
 
   function handlePress(note) {
@@ -27,9 +28,9 @@ export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
         />
       )}
       <View className="px-4 py-3">
-        <SearchField label={t('notes.search')} onSearch={setQuery} />
+        <SearchField label={t('notes.search')} onSearch={search} />
       </View>
-      <NoteList query={useDeferredValue(query)} clearance={16} onPress={handlePress} />
+      <NoteList query={query} clearance={16} onPress={handlePress} />
     </Sheet>
   );
 }

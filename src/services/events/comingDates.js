@@ -5,7 +5,7 @@ import { readOpenDate } from './detail';
 import { scheduleOf } from './fields';
 import { listOutcomes } from './outcomes';
 import { meetingOf, toParts } from './parts';
-import { isRescheduled, planEdit } from './planEdit';
+import { isRescheduled } from './planEdit';
 import { rowsAround } from './rowsAround';
 
 const SHOWN_DATES = 3;
@@ -18,10 +18,7 @@ async function readPlans(db, target, schedule, clock) {
   const edit = { ...open, after: { ...open.before, ...schedule } };
   const parts = toParts(await rowsAround(edit.eventId)(db));
   if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
-  return listOutcomes(parts, edit, clock.zone).map(({ scope }) => ({
-    scope,
-    part: planEdit(parts, { ...edit, scope }).own,
-  }));
+  return listOutcomes(parts, edit, clock.zone);
 }
 
 function datesFrom(part, day, zone) {

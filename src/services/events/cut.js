@@ -4,7 +4,7 @@ import { newId } from '../device/ids';
 import { ruleFields } from '../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, seriesDays } from '../occurrences/series';
 import { cancelDate, editOn } from './exceptionStep';
-import { timesOn, timingOf } from './fields';
+import { eventOn } from './fields';
 import { hasDates } from './parts';
 import { splitPart } from './split';
 
@@ -29,9 +29,7 @@ function withoutStrays(part, strays) {
   const event = { ...part.event, meetingId: meetingIdOf(part.event) };
   const lone = strays.map((day) => {
     const own = {
-      ...event,
-      ...timesOn(day, timingOf(event)),
-      ...editOn(part, day)?.overrides,
+      ...eventOn(event, day, editOn(part, day)?.overrides),
       ...ruleFields(null),
       id: newId(),
       uid: null,

@@ -20,6 +20,14 @@ export function overrideDate(part, day, values) {
   return withEdit(part, day, Object.keys(overrides).length > 0 && 'modified', overrides);
 }
 
+/** The edits with only what differs from `event`. One with nothing left goes. */
+export const trimEdits = (event, edits, defaults) =>
+  edits.flatMap((edit) => {
+    if (edit.kind === 'cancelled') return edit;
+    const overrides = trimOverrides(event, edit.day, { ...defaults, ...edit.overrides });
+    return Object.keys(overrides).length > 0 ? { ...edit, overrides } : [];
+  });
+
 /**
  * The part's edits under its new `event`, where `follow(day)` says where each date went. `dropped`
  * counts the edited dates that cease to exist.
@@ -34,14 +42,7 @@ export function followEdits({ event: previous, edits }, event, follow, openDay) 
     if (day && !isTaken) followed.set(day, { ...edit, day });
     else if (edit.kind === 'modified') dropped += 1;
   }
-  const kept = [...followed.values()].flatMap((edit) => {
-    if (edit.kind === 'cancelled') return edit;
-    // A date with its own times keeps them in the zone that they were given in.
-    const overrides = trimOverrides(event, edit.day, {
-      timeZone: previous.timeZone,
-      ...edit.overrides,
-    });
-    return Object.keys(overrides).length > 0 ? { ...edit, overrides } : [];
-  });
+  // A date with its own times keeps them in the zone that they were given in.
+  const kept = trimEdits(event, [...followed.values()], { timeZone: previous.timeZone });
   return { edits: kept, dropped };
 }

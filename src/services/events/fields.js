@@ -35,6 +35,13 @@ export const timesOn = (startDay, timing) => ({
   timeZone: timing.timeZone,
 });
 
+/** A series' fields as its date `day` has them. */
+export const eventOn = (event, day, overrides) => ({
+  ...event,
+  ...timesOn(day, timingOf(event)),
+  ...overrides,
+});
+
 /** The times and the rule of an event that starts as the draft shows. */
 export function scheduleOf(draft) {
   const firstDay = draft.rule ? firstRuleDay(draft.rule, draft.startDay) : draft.startDay;

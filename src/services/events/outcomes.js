@@ -38,6 +38,7 @@ function outcomeOf(parts, edit, zone) {
   const isOwnAlone = isRescheduled(edit) || others.length === 0;
   return {
     scope: edit.scope,
+    part: own,
     changesNothing:
       JSON.stringify(own) === JSON.stringify(parts.find(({ event }) => event.id === edit.eventId)),
     event: isOwnAlone ? own.event : null,
@@ -52,9 +53,8 @@ function outcomeOf(parts, edit, zone) {
 
 /**
  * What each answer that can be given would store: the `event` whose rule and time then hold from the
- * occurrence `first` to `last` (null where several parts keep theirs), the open date as `own`,
- * and the counts of `planEdit`.
- * Throws if no answer can be given.
+ * occurrence `first` to `last` (null where several parts keep theirs), the open date as `own`, its
+ * `part`, and the counts of `planEdit`. Throws if no answer can be given.
  */
 export function listOutcomes(parts, edit, zone) {
   const isNewRule = changedFields(edit.before, edit.after).includes('rule');

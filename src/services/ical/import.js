@@ -8,6 +8,7 @@ import { tagTable } from '../db/tags';
 import { newId } from '../device/ids';
 import { applyPlan } from '../events/applyPlan';
 import { toParts, toRows } from '../events/parts';
+import { holdsReminders } from '../reminders';
 import { mergeMeeting } from './merge';
 import { readCalendarFile } from './read';
 import { spanOfParts } from './span';
@@ -133,10 +134,7 @@ async function planImport(rows, meetings, { categoryId, reminder = null }, onPro
     }
   });
   const next = { ...toRows(planned, rows), tags };
-  const hasReminders =
-    next.reminders.length > 0 ||
-    next.eventExceptions.some((row) => row.overrides?.reminderOffsets?.length);
-  return { rows: next, hasReminders };
+  return { rows: next, hasReminders: holdsReminders(next) };
 }
 
 /**

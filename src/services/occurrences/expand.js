@@ -126,7 +126,7 @@ function addTimedSeries(range, event) {
         endMinute - last * 1440,
       );
     } else if (number >= from && number <= to) {
-      // Nearly every occurrence comes this way. With no JIT, calling `add` would cost a fifth more.
+      // Nearly every occurrence comes this way. It skips `add`, since calls are slow with no JIT.
       found.push({
         event,
         day: name,

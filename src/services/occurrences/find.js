@@ -32,6 +32,9 @@ export function findOccurrence(event, exceptions, day, deviceZone) {
 
 // A meeting is `{ events, exceptions }`: an event, or the parts of a series that was split.
 
+export const exceptionsOf = ({ exceptions }, { id }) =>
+  exceptions.filter(({ eventId }) => eventId === id);
+
 // The day of a part's first date from `day` on, in a `direction` of 1 or -1, that has the series' times.
 function closestPlainDay(event, exceptions, day, direction) {
   const closest = direction > 0 ? nextSeriesDay : previousSeriesDay;
@@ -49,10 +52,10 @@ function closestPlainDay(event, exceptions, day, direction) {
 const NEARBY_DAYS = 4;
 
 // In order: those that were moved, those around `day`, and each part's closest on either side.
-function occurrencesAround({ events, exceptions }, day, deviceZone) {
+function occurrencesAround(meeting, day, deviceZone) {
   const [from, to] = [addDays(day, -NEARBY_DAYS), addDays(day, NEARBY_DAYS)];
-  const further = events.flatMap((event) => {
-    const own = exceptions.filter(({ eventId }) => eventId === event.id);
+  const further = meeting.events.flatMap((event) => {
+    const own = exceptionsOf(meeting, event);
     return [
       findOccurrence(event, own, closestPlainDay(event, own, from, -1), deviceZone),
       findOccurrence(event, own, closestPlainDay(event, own, to, 1), deviceZone),
@@ -63,7 +66,7 @@ function occurrencesAround({ events, exceptions }, day, deviceZone) {
         ),
     ];
   });
-  return [...expandEvents({ events, exceptions }, from, to, deviceZone), ...further]
+  return [...expandEvents(meeting, from, to, deviceZone), ...further]
     .filter(Boolean)
     .sort(compareOccurrences);
 }

@@ -5,7 +5,7 @@ import { listParts } from '../db/events';
 import { exceptionTable } from '../db/exceptions';
 import { listLinksInRange, readMeetingsWithSeriesNotes } from '../db/links';
 import { expandEvents } from './expand';
-import { findNearestOccurrence, findOccurrence } from './find';
+import { exceptionsOf, findNearestOccurrence, findOccurrence } from './find';
 import { firstDayOf, isSeries, originalDayOf } from './series';
 
 /** The occurrences that touch the days `from` to `to`, in no set order. */
@@ -54,10 +54,7 @@ export function findInMeeting(meeting, { eventId, day }, { today, zone }) {
   const named = meeting.events.find(({ id }) => id === eventId);
   if (!named) return null;
   if (!day && isSeries(named)) return findNearestOccurrence(meeting, today, zone);
-  function findIn(event) {
-    const exceptions = meeting.exceptions.filter((exception) => exception.eventId === event.id);
-    return findOccurrence(event, exceptions, day, zone);
-  }
+  const findIn = (event) => findOccurrence(event, exceptionsOf(meeting, event), day, zone);
   // A notification or an address from before a split names a date that another part now holds.
   const others = meeting.events.filter((event) => isSeries(event) || firstDayOf(event) === day);
   return findIn(named) ?? others.map(findIn).find(Boolean) ?? null;

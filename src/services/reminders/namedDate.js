@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '../../utils/days';
 import { findPartId } from '../db/events';
 import { expandEvents } from '../occurrences/expand';
-import { exceptionOn, findOccurrence } from '../occurrences/find';
+import { exceptionOn, exceptionsOf, findOccurrence } from '../occurrences/find';
 import { readMeeting } from '../occurrences/load';
 
 // A notification names its date as `{ eventId, meetingId, day }`. Since it was set, a split may have
@@ -11,8 +11,6 @@ const FURTHEST_MOVE_DAYS = 366;
 
 const readNamedMeeting = async (db, { eventId, meetingId = eventId }) =>
   readMeeting(db, await findPartId(db, eventId, meetingId));
-
-const exceptionsOf = ({ exceptions }, { id }) => exceptions.filter(({ eventId }) => eventId === id);
 
 const partsThatDeleted = (meeting, day) =>
   meeting.events.filter(

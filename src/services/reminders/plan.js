@@ -34,6 +34,10 @@ export function alarmFor(occurrence, offset, zone) {
   };
 }
 
+/** Whether any event or single date among these rows has a reminder. */
+export const holdsReminders = ({ reminders, eventExceptions }) =>
+  reminders.length > 0 || eventExceptions.some((row) => row.overrides?.reminderOffsets?.length);
+
 const midnightOf = (start) => Date.parse(start.slice(0, 10));
 
 /**

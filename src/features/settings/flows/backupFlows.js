@@ -5,7 +5,7 @@ import { readClock } from '../../../services/clock';
 import { pickIncomingFile } from '../../../services/device/inbox';
 import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
 import { describeInstant } from '../../../services/wording';
-import { restartReminders } from '../../../services/reminders';
+import { holdsReminders, restartReminders } from '../../../services/reminders';
 import { filterNotesBy } from '../../../store/noteFilterStore';
 import { withProgress } from '../../../store/progressStore';
 import { showToast } from '../../../store/toast';
@@ -70,9 +70,7 @@ async function restoreFrom(file) {
     inspectBackup(file, onProgress),
   );
   if (!(await confirmRestore(backup.manifest))) return;
-  const { reminders, eventExceptions } = backup.data;
-  const hasReminders =
-    reminders.length > 0 || eventExceptions.some((row) => row.overrides?.reminderOffsets?.length);
+  const hasReminders = holdsReminders(backup.data);
   await withProgress(t('backup.restoring'), (onProgress) =>
     replaceData(() => restoreBackup(backup, onProgress), { hasReminders }),
   );

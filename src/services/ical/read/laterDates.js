@@ -3,7 +3,7 @@ import { dayOfWall, isoToWall, minuteOfWall } from '../../../utils/zones';
 import { timesOn, timingOf } from '../../events/fields';
 import { splitPart } from '../../events/split';
 import { ruleFields, ruleOf, shiftRule } from '../../occurrences/rule';
-import { firstDayOf, isSeries } from '../../occurrences/series';
+import { firstDayOf } from '../../occurrences/series';
 import { LeftOut } from '../format';
 import { allDaysOf, toEvent } from './dates';
 
@@ -31,11 +31,6 @@ function movePart({ event, edits }, shift, details, timing) {
   };
 }
 
-function cutAt(part, day) {
-  if (isSeries(part.event)) return splitPart(part, day);
-  return firstDayOf(part.event) < day ? { head: part } : { tail: part };
-}
-
 /**
  * Applies the edits that say RANGE=THISANDFUTURE, each `{ day, details, times }`, as "This and
  * following" would. `firstTimes` are those of the series' first date.
@@ -45,7 +40,7 @@ export function changeLaterDates(parts, changes, firstTimes) {
   let later = [];
   for (const { day, details, times } of [...changes].sort((a, b) => daysBetween(a.day, b.day))) {
     const shift = startWallOf(times) - startWallOf(timesOn(day, timingOf(firstTimes)));
-    const halves = earlier.map((part) => cutAt(part, day));
+    const halves = earlier.map((part) => splitPart(part, day));
     const tails = halves.flatMap(({ tail }) => tail ?? []);
     earlier = halves.flatMap(({ head }) => head ?? []);
     later = [...tails.map((part) => movePart(part, shift, details, timingOf(times))), ...later];

@@ -1,4 +1,4 @@
-import { trimOverrides } from '../../events/fields';
+import { trimEdits } from '../../events/exceptionStep';
 import { hasDates } from '../../events/parts';
 import { firstDayOf, isSeriesDay, originalStartOf } from '../../occurrences/series';
 import { LeftOut } from '../format';
@@ -40,15 +40,6 @@ function collectDates(entry, times) {
       return { day, start: isWholeDay ? usualStart(day) : instantOf(moment, times.timeZone) };
     },
   };
-}
-
-function withTrimmedEdits(part) {
-  const edits = part.edits.flatMap((edit) => {
-    if (edit.kind === 'cancelled') return edit;
-    const overrides = trimOverrides(part.event, edit.day, edit.overrides);
-    return Object.keys(overrides).length > 0 ? { ...edit, overrides } : [];
-  });
-  return { ...part, edits };
 }
 
 const keepsADate = (part) =>
@@ -112,7 +103,7 @@ export function partsOf(entry, editEntries) {
     ...[...extras.values()].map((own) => lonePart(details, own)),
   ];
   const parts = [...changeLaterDates(usual, laterChanges, times), ...edited]
-    .map(withTrimmedEdits)
+    .map((part) => ({ ...part, edits: trimEdits(part.event, part.edits) }))
     .filter(keepsADate);
   if (parts.length === 0) throw new LeftOut('noDates');
   return parts;

@@ -9,7 +9,7 @@ import {
 } from '../../../utils/zones';
 import { meetingIdOf } from '../../db/events';
 import { editOn } from '../../events/exceptionStep';
-import { timesOn, timingOf } from '../../events/fields';
+import { eventOn } from '../../events/fields';
 import { firstRuleDay, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
 import {
@@ -95,12 +95,6 @@ function toVevent(event, further, { tagNames, now }) {
     event.reminderOffsets.map((offset) => toValarm(event, offset)),
   ];
 }
-
-const eventOn = (event, day, overrides) => ({
-  ...event,
-  ...timesOn(day, timingOf(event)),
-  ...overrides,
-});
 
 /** A part as jCal VEVENTs: itself, and each edited date. `context` is `{ tagNames, now }`. */
 export function partToVevents({ event, edits }, context) {

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
-import { prefetchThisMonth } from './src/features/calendar/hooks/useMonthOccurrences';
+import { prefetchThisMonth } from './src/features/calendar/month/useMonthOccurrences';
 import { prefetchLabels } from './src/hooks/queries/labels';
 import { prefetchPreferences } from './src/hooks/queries/settings';
 import { listenToReminders } from './src/services/reminders';

@@ -3,7 +3,11 @@ import { DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import PagerView from 'react-native-pager-view';
 import { MAX_APP_WIDTH } from '../src/constants/layout';
-import { columnLeft, measureTimeline, yOf } from '../src/features/calendar/utils/timelineGeometry';
+import {
+  columnLeft,
+  measureTimeline,
+  yOf,
+} from '../src/features/calendar/timeline/utils/timelineGeometry';
 import { minuteOf } from './edit';
 
 // Drives the calendar's pager, scroll views and gestures with the events that a phone sends.

@@ -9,7 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRecoveredPhotos } from '../features/notes/hooks/useRecoveredPhotos';
+import { useRecoveredPhotos } from '../features/notes/photos/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useColors, useScheme } from '../hooks/useColors';

@@ -3,7 +3,7 @@ import { geometryOf, scrollHoursTo, scrolledTo, swipe } from '../../test/calenda
 import { eventRow } from '../../test/data/rows';
 import { eventually, find, launch, press, type } from '../../test/launch';
 import { storeRows } from '../../test/store';
-import { minuteOf } from '../features/calendar/utils/timelineGeometry';
+import { minuteOf } from '../features/calendar/timeline/utils/timelineGeometry';
 
 const HIDDEN = { includeHiddenElements: true };
 const topMinute = () => Math.round(minuteOf(scrolledTo(), geometryOf(7)));

@@ -8,7 +8,7 @@ import { device } from '../../test/fakes/device';
 import { system } from '../../test/fakes/notifeeNative';
 import { answer, eventually, find, findText, launch, press, quit } from '../../test/launch';
 import { settle, storeRows } from '../../test/store';
-import { minuteOf, yOf } from '../features/calendar/utils/timelineGeometry';
+import { minuteOf, yOf } from '../features/calendar/timeline/utils/timelineGeometry';
 
 const { begin, geometryOf, gesturesAround, hold, pointAt, scrolledTo, scrollHoursTo } = calendar;
 const WEEK = geometryOf(7);

@@ -6,11 +6,11 @@ import ScrollBody from '../components/ui/ScrollBody';
 import Unavailable from '../components/ui/Unavailable';
 import { ShareEventButton } from '../features/calendarFiles';
 import { confirmDelete } from '../features/events/flows/confirmDelete';
-import { useShownEvent } from '../features/events/hooks/useShownEvent';
-import EventFacts from '../features/events/ui/EventFacts';
-import EventToolbar from '../features/events/ui/EventToolbar';
-import SeriesSteps from '../features/events/ui/SeriesSteps';
-import EventNotes from '../features/notes/ui/EventNotes';
+import { useShownEvent } from '../features/events/detail/useShownEvent';
+import EventFacts from '../features/events/detail/EventFacts';
+import EventToolbar from '../features/events/detail/EventToolbar';
+import SeriesSteps from '../features/events/detail/SeriesSteps';
+import EventNotes from '../features/notes/meeting/EventNotes';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { useOpen } from '../hooks/useOpen';
 

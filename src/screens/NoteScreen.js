@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Page from '../components/ui/Page';
 import Unavailable from '../components/ui/Unavailable';
-import NoteEditor from '../features/notes/ui/NoteEditor';
+import NoteEditor from '../features/notes/editor/NoteEditor';
 import { useNoteContext, useNoteText } from '../hooks/queries/notes';
 import { isDay } from '../utils/days';
 

@@ -4,10 +4,10 @@ import { useHourHeight } from '../../../hooks/queries/hourHeight';
 import { useClock } from '../../../hooks/useClock';
 import { useHasIdled } from '../../../hooks/useHasIdled';
 import { VIEWS, pageLimits, pageOf } from '../utils/pages';
-import { gutterWidth } from '../utils/timelineGeometry';
+import { gutterWidth } from '../timeline/utils/timelineGeometry';
 import KeptView from './KeptView';
-import MonthView from './MonthView';
-import TimelineView from './TimelineView';
+import MonthView from '../month/MonthView';
+import TimelineView from '../timeline/TimelineView';
 
 export default function CalendarBody({ place, weekStart, go }) {
   const { today } = useClock();

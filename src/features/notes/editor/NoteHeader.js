@@ -1,0 +1,77 @@
+/** @jsxImportSource react */
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Header from '../../../components/ui/Header';
+import IconButton from '../../../components/ui/IconButton';
+import { useMenu } from '../../../components/ui/useMenu';
+import { setPinned } from '../../../hooks/queries/notes';
+import { showError } from '../../../store/toast';
+import { exportNotePdf, shareNote } from '../../sharing';
+import { confirmNoteDelete } from '../flows/confirmNoteDelete';
+import { keepFocus } from './keepFocus';
+import VersionsSheet from './VersionsSheet';
+
+export default function NoteHeader({ session, pinned, typing }) {
+  const { id, withStored, remove } = session;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showMenu = useMenu();
+  const [showsVersions, setShowsVersions] = useState(false);
+
+  async function handleDelete() {
+    if (await confirmNoteDelete()) remove().then(() => navigation.goBack(), showError);
+  }
+
+  function handleShare() {
+    typing.finish();
+    withStored(() => shareNote(id));
+  }
+
+  async function handleVersions() {
+    // The text from before this visit becomes a version only with the first save.
+    await session.autosave.flush();
+    setShowsVersions(true);
+  }
+
+  function handleMenu() {
+    typing.finish();
+    showMenu(undefined, [
+      {
+        label: t(pinned ? 'notes.unpin' : 'notes.pin'),
+        onPress: () => withStored(() => setPinned(id, !pinned)),
+      },
+      { label: t('sharing.exportPdf'), onPress: () => withStored(() => exportNotePdf(id)) },
+      { label: t('sharing.share'), onPress: handleShare },
+      { label: t('notes.versions.title'), onPress: handleVersions },
+      { label: t('common.delete'), onPress: handleDelete, isDestructive: true },
+    ]);
+  }
+
+  return (
+    <>
+      <View onMouseDown={keepFocus}>
+        <Header title={t(pinned ? 'notes.pinnedNote' : 'notes.note')} onBack={navigation.goBack}>
+          {typing.field && (
+            <IconButton
+              icon="checkmark-circle"
+              size={30}
+              color="link"
+              label={t('notes.doneTyping')}
+              onPress={typing.finish}
+            />
+          )}
+          <IconButton
+            icon="share-outline"
+            size={22}
+            label={t('notes.share')}
+            onPress={handleShare}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('notes.menu')} onPress={handleMenu} />
+        </Header>
+      </View>
+      {showsVersions && <VersionsSheet session={session} onClose={() => setShowsVersions(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import SearchField from '../../../components/ui/SearchField';
+import Sheet from '../../../components/ui/Sheet';
+import SwitchRow from '../../../components/ui/SwitchRow';
+import { useNoteSearch } from '../../../hooks/queries/notes';
+import NoteList from '../list/NoteList';
+
+/** `onPick(noteId, isWholeSeries)`. */
+export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
+  const { t } = useTranslation();
+  const [query, search] = useNoteSearch();
+  const [isWholeSeries, setIsWholeSeries] = useState(false);
+
+  function handlePress(note) {
+    onClose();
+    onPick(note.id, isWholeSeries);
+  }
+
+  return (
+    <Sheet isTall title={t('notes.link.existing')} onClose={onClose}>
+      {offersSeries && (
+        <SwitchRow
+          label={t('notes.link.wholeSeries')}
+          value={isWholeSeries}
+          onChange={setIsWholeSeries}
+        />
+      )}
+      <View className="px-4 py-3">
+        <SearchField label={t('notes.search')} onSearch={search} />
+      </View>
+      <NoteList query={query} clearance={16} onPress={handlePress} />
+    </Sheet>
+  );
+}

@@ -37,6 +37,8 @@ export function destinationsOf(navigation) {
       ),
     event: ({ eventId, day }) => stackUp(navigation, 'Event', { id: eventId, day }),
     eventEditor: (params) => navigation.navigate('EventEditor', params),
+    actions: () => navigation.navigate('Actions'),
+    minutes: ({ eventId }) => stackUp(navigation, 'Minutes', { id: eventId }),
     eventSearch: (query) => navigation.navigate('EventSearch', { query }),
     // Merged, so the calendar keeps its view unless one is named.
     calendar: (params) =>

@@ -8,6 +8,10 @@ import { SETTINGS_TABLES } from './001/settings';
 import { CALENDAR_CHANGES } from './002/calendar';
 import { NOTE_CHANGES } from './002/notes';
 import { SEARCH_TABLES } from './002/search';
+import { ACTION_TABLES } from './003/actions';
+import { IMPORT_MEMORY } from './003/imports';
+import { SEARCH_COLUMNS } from './003/search';
+import { VERSION_CHANGES } from './003/versions';
 
 async function createTables(db) {
   await db.exec(SETTINGS_TABLES + CALENDAR_TABLES + REMINDER_TABLES + NOTE_TABLES);
@@ -15,7 +19,11 @@ async function createTables(db) {
 }
 
 /** Migration N takes a database from version N - 1 to N. A released one never changes. */
-const MIGRATIONS = [createTables, (db) => db.exec(CALENDAR_CHANGES + NOTE_CHANGES + SEARCH_TABLES)];
+const MIGRATIONS = [
+  createTables,
+  (db) => db.exec(CALENDAR_CHANGES + NOTE_CHANGES + SEARCH_TABLES),
+  (db) => db.exec(SEARCH_COLUMNS + IMPORT_MEMORY + VERSION_CHANGES + ACTION_TABLES),
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -17,7 +17,6 @@ import { restores } from '../services/restoreCount';
 import { detachHiddenScreens } from './detachHiddenScreens';
 import FloatingTabs from './FloatingTabs';
 import { LINKING } from './linking';
-import Preload from './Preload';
 import { SCREENS } from './screens';
 
 detachHiddenScreens();
@@ -84,7 +83,6 @@ export default function AppNavigator() {
         <Stack.Screen name="WeekStart" getComponent={SCREENS.WeekStart} />
         <Stack.Screen name="About" getComponent={SCREENS.About} />
       </Stack.Navigator>
-      {isReady && <Preload />}
     </NavigationContainer>
   );
 }

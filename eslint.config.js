@@ -34,6 +34,10 @@ function layerRule(folder, above, { patterns = [], paths = [NO_PLATFORM] } = {})
 }
 
 const TRAPS = [
+  [
+    'CallExpression[callee.name=/^(formatTime|formatHour|shownTimes|describeWhen|spokenOccurrence)$/][arguments.length<2]',
+    "Pass the clock's is24Hour, or the time reads AM and PM on every phone.",
+  ],
   ["CallExpression[callee.property.name='tz']", 'dayjs .tz() is wrong on Hermes: use utils/zones.'],
   ["CallExpression[callee.name='dayjs']", 'Local time goes stale after travel: use dayjs.utc.'],
   [

@@ -52,4 +52,4 @@ export const remove = (eventId, day, scope) => settled(deleteEvent({ eventId, da
 export const shown = async (from, to) =>
   (await loadOccurrences(from, to, device.zone))
     .sort(compareOccurrences)
-    .map((each) => `${each.firstDay} ${shownTimes(each)} ${each.title}`);
+    .map((each) => `${each.firstDay} ${shownTimes(each, true)} ${each.title}`);

@@ -18,7 +18,7 @@ async function startOn(day, ...choices) {
 
 /** The form names these days, and Save stores them as the first ones. */
 async function expectFirstDays(days) {
-  const word = days.at(-1) < '2028' ? briefDate : shortDate;
+  const word = (day) => (days.at(-1) < '2028' ? briefDate(day) : shortDate(day));
   await findText(`Next: ${days.map(word).join(', ')}`);
   await press('Save');
   await find('New event');

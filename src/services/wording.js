@@ -1,15 +1,11 @@
 import { t } from '../locales';
 import { daysBetween, formatDay, formatMinute } from '../utils/days';
 import { dayAt, minuteAt } from '../utils/zones';
-import { readClock } from './clock';
 
 // Dates and times as the user reads them.
 
-// Kept from the last tick of the clock, since a week words hundreds of times.
-let usesFullClock;
-
 /** "14:30" or "2:30 PM", as the phone's clock is set. */
-export function formatTime(minute, is24Hour = (usesFullClock ??= readClock().is24Hour)) {
+export function formatTime(minute, is24Hour) {
   if (is24Hour) return formatMinute(minute);
   const hour = Math.floor(minute / 60) % 24;
   return `${hour % 12 || 12}${formatMinute(minute).slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
@@ -18,13 +14,12 @@ export function formatTime(minute, is24Hour = (usesFullClock ??= readClock().is2
 /** "14:00" or "2 PM". */
 export const formatHour = (hour, is24Hour) => formatTime(hour * 60, is24Hour).replace(':00 ', ' ');
 
-export function followClockFormat({ is24Hour }) {
-  usesFullClock = is24Hour;
-}
-
 export const fullDate = (day) => formatDay(day, 'dddd D MMMM YYYY');
 export const shortDate = (day) => formatDay(day, 'ddd D MMM YYYY');
-export const briefDate = (day) => formatDay(day, 'ddd D MMM');
+
+/** "Mon 4 Jan", with the year where it is not that of `nearDay`. */
+export const briefDate = (day, nearDay = day) =>
+  day.slice(0, 4) === nearDay.slice(0, 4) ? formatDay(day, 'ddd D MMM') : shortDate(day);
 
 // Looked up once: a week names hundreds of blocks.
 const SPOKEN = t('events.spoken', { returnObjects: true });
@@ -41,15 +36,18 @@ const spokenDays = ({ firstDay, lastDay }) =>
 export const spokenOccurrence = (occurrence, is24Hour) =>
   `${occurrence.title}, ${spokenTimes(occurrence, is24Hour)}${spokenDays(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
 
-const timeOrMidnight = (minute) => (minute === 1440 ? t('common.midnight') : formatTime(minute));
+const timeOrMidnight = (minute, is24Hour) =>
+  minute === 1440 ? t('common.midnight') : formatTime(minute, is24Hour);
 
-export const shownTimes = ({ allDay, startMinute, endMinute }) =>
-  allDay ? t('events.allDay') : `${formatTime(startMinute)} – ${formatTime(endMinute)}`;
+export const shownTimes = ({ allDay, startMinute, endMinute }, is24Hour) =>
+  allDay
+    ? t('events.allDay')
+    : `${formatTime(startMinute, is24Hour)} – ${formatTime(endMinute, is24Hour)}`;
 
 /** "Tue 22:00 – Wed 06:00", with dates in place of the weekdays when it lasts a week or more. */
-export function timesAcrossDays({ firstDay, lastDay, startMinute, endMinute }) {
+export function timesAcrossDays({ firstDay, lastDay, startMinute, endMinute }, is24Hour) {
   const pattern = daysBetween(firstDay, lastDay) < 7 ? 'ddd' : 'D MMM';
-  const at = (day, minute) => `${formatDay(day, pattern)} ${timeOrMidnight(minute)}`;
+  const at = (day, minute) => `${formatDay(day, pattern)} ${timeOrMidnight(minute, is24Hour)}`;
   return `${at(firstDay, startMinute)} – ${at(lastDay, endMinute)}`;
 }
 
@@ -62,18 +60,18 @@ export function describeReach({ firstDay, lastDay }, day) {
 }
 
 /** "Mon 15 Mar 2027, 13:00 – 14:00", with both dates when it runs over several days. */
-export function describeWhen(occurrence) {
+export function describeWhen(occurrence, is24Hour) {
   const { allDay, firstDay, lastDay, startMinute, endMinute } = occurrence;
-  if (firstDay === lastDay) return `${shortDate(firstDay)}, ${shownTimes(occurrence)}`;
+  if (firstDay === lastDay) return `${shortDate(firstDay)}, ${shownTimes(occurrence, is24Hour)}`;
   const at = (day, minute) =>
-    allDay ? shortDate(day) : `${shortDate(day)}, ${timeOrMidnight(minute)}`;
+    allDay ? shortDate(day) : `${shortDate(day)}, ${timeOrMidnight(minute, is24Hour)}`;
   return `${at(firstDay, startMinute)} – ${at(lastDay, endMinute)}`;
 }
 
 export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 
 /** The times on the clock of `zone`, with their date if that differs too. Null if `shownZone` agrees. */
-export function describeInOtherZone({ start, end }, zone, shownZone) {
+export function describeInOtherZone({ start, end }, zone, shownZone, is24Hour) {
   const read = (inZone) => ({
     firstDay: dayAt(start, inZone),
     lastDay: dayAt(end - 1, inZone),
@@ -81,12 +79,12 @@ export function describeInOtherZone({ start, end }, zone, shownZone) {
     endMinute: minuteAt(end, inZone) || 1440,
   });
   const [other, shown] = [zone, shownZone].map(read);
-  if (describeWhen(other) === describeWhen(shown)) return null;
+  if (describeWhen(other, is24Hour) === describeWhen(shown, is24Hour)) return null;
   const isSameDate = [other.firstDay, other.lastDay].every((day) => day === shown.firstDay);
-  const when = isSameDate ? shownTimes(other) : describeWhen(other);
+  const when = isSameDate ? shownTimes(other, is24Hour) : describeWhen(other, is24Hour);
   return t('events.inZone', { when, city: zoneCity(zone) });
 }
 
 /** "Tue 5 Jan 2027, 19:30". */
-export const describeInstant = (instant, zone) =>
-  `${shortDate(dayAt(instant, zone))}, ${formatTime(minuteAt(instant, zone))}`;
+export const describeInstant = (instant, { zone, is24Hour }) =>
+  `${shortDate(dayAt(instant, zone))}, ${formatTime(minuteAt(instant, zone), is24Hour)}`;

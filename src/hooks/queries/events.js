@@ -9,9 +9,8 @@ import { TOPICS, mutation, queryClient } from './client';
 // Long enough for the screen that wants them to open.
 const KEEP_PREFETCHED_MS = 5000;
 
-const occurrencesOf = (from, to, { withNotes = false } = {}, { zone, is24Hour }) => ({
-  // A new clock format brings new objects, so whatever words their times is drawn again.
-  queryKey: [TOPICS.events, 'range', from, to, zone, is24Hour, withNotes],
+const occurrencesOf = (from, to, { withNotes = false } = {}, { zone }) => ({
+  queryKey: [TOPICS.events, 'range', from, to, zone, withNotes],
   queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
   structuralSharing: false,
 });

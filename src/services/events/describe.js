@@ -16,16 +16,17 @@ export const describeReminder = (minutes) =>
     : t('events.offset.before', { offset: describeOffset(minutes) });
 
 /** "14 hours before (19:00)", since an all-day event shows no time to count back from. */
-export const describeAllDayReminder = (minutes) =>
+export const describeAllDayReminder = (minutes, is24Hour) =>
   t('events.offset.withTime', {
     reminder: describeReminder(minutes),
     time: formatTime(
       (ALL_DAY_REMINDER_MINUTE + DAY_MINUTES - (minutes % DAY_MINUTES)) % DAY_MINUTES,
+      is24Hour,
     ),
   });
 
-export const allDayReminderHint = () =>
-  t('events.allDayReminders', { time: formatTime(ALL_DAY_REMINDER_MINUTE) });
+export const allDayReminderHint = (is24Hour) =>
+  t('events.allDayReminders', { time: formatTime(ALL_DAY_REMINDER_MINUTE, is24Hour) });
 
 /** The usual offsets, with any custom ones in their place among them. */
 export const offsetChoices = (chosen) =>

@@ -71,7 +71,7 @@ function describeIn(meeting, target, clock) {
     isSeries: meeting.events.some(isSeries),
     isWholeSeries: !exact,
     title: exact ? occurrence.title : series.title,
-    when: exact ? describeWhen(occurrence) : describeRepeat(series),
+    when: exact ? describeWhen(occurrence, clock.is24Hour) : describeRepeat(series),
   };
 }
 

@@ -32,7 +32,7 @@ function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPres
   };
   return (
     <GridButton
-      name={spokenOccurrence(occurrence)}
+      name={spokenOccurrence(occurrence, geometry.is24Hour)}
       style={[
         styles.block,
         tints[scheme],

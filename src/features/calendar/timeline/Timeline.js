@@ -2,6 +2,7 @@
 import { memo, useMemo, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useClock } from '../../../hooks/useClock';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useAppWidth, useTabBarClearance } from '../../../hooks/useLayout';
 import { listDays } from '../../../utils/days';
@@ -54,9 +55,10 @@ function Timeline({
   const [pinchedHeight, pinchOver] = usePinch(hourHeight, actions.keepHourHeight);
   const width = useAppWidth();
   // The React Compiler does not keep these, and new ones would redraw every block.
+  const { is24Hour } = useClock();
   const geometry = useMemo(
-    () => measureTimeline(width, dayCount, fontScale, pinchedHeight),
-    [width, dayCount, fontScale, pinchedHeight],
+    () => ({ ...measureTimeline(width, dayCount, fontScale, pinchedHeight), is24Hour }),
+    [width, dayCount, fontScale, pinchedHeight, is24Hour],
   );
   const days = useMemo(() => listDays(firstDay, dayCount), [firstDay, dayCount]);
   const { bars, blocksByDay } = useMemo(

@@ -31,7 +31,7 @@ const FACT_TEXT = 'min-w-0 flex-1 text-[15px] leading-[21px]';
 
 export default function EventFacts({ detail: { occurrence, tagIds, reminderOffsets } }) {
   const { t } = useTranslation();
-  const { zone } = useClock();
+  const { zone, is24Hour } = useClock();
   const open = useOpen();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const { event, title, allDay } = occurrence;
@@ -41,10 +41,13 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
   const description = event.description.replace(DRAWN_RULE, '').trim();
   const ownZone = event.ownZone ?? event.timeZone;
   const reminders = reminderOffsets
-    .map(allDay ? describeAllDayReminder : describeReminder)
+    .map((offset) => (allDay ? describeAllDayReminder(offset, is24Hour) : describeReminder(offset)))
     .join(allDay ? '\n' : ', ');
   const facts = [
-    { icon: 'globe-outline', text: !allDay && describeInOtherZone(occurrence, ownZone, zone) },
+    {
+      icon: 'globe-outline',
+      text: !allDay && describeInOtherZone(occurrence, ownZone, zone, is24Hour),
+    },
     { icon: 'repeat', text: isSeries(event) && describeRepeat(event, zone) },
     {
       icon: 'flag-outline',
@@ -79,7 +82,7 @@ export default function EventFacts({ detail: { occurrence, tagIds, reminderOffse
             {title}
           </Txt>
           <Txt aria-live="polite" className="text-[15px] text-muted">
-            {keepTimesWhole(describeWhen(occurrence))}
+            {keepTimesWhole(describeWhen(occurrence, is24Hour))}
           </Txt>
         </View>
       </View>

@@ -13,11 +13,13 @@ const USUAL_MINUTES = [15, 30, 45, 60, 90];
 /** What only a timed event has. */
 export default function LengthAndZone({ draft, errors, change, rows }) {
   const { t } = useTranslation();
-  const { zone } = useClock();
+  const { zone, is24Hour } = useClock();
   const { timeZone } = draft;
   const zoneLabel = t('events.fields.timeZone');
   const localTimes =
-    timeZone !== zone && !errors.end && describeInOtherZone(draftInstants(draft), zone, timeZone);
+    timeZone !== zone &&
+    !errors.end &&
+    describeInOtherZone(draftInstants(draft), zone, timeZone, is24Hour);
 
   function handleDuration(minutes) {
     rows.open(null);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import CustomOffsetSheet from '../../../components/domain/CustomOffsetSheet';
 import Chip from '../../../components/ui/Chip';
 import Txt from '../../../components/ui/Txt';
+import { useClock } from '../../../hooks/useClock';
 import {
   allDayReminderHint,
   describeOffset,
@@ -14,6 +15,7 @@ import LateWarning from './LateWarning';
 
 export default function ReminderFields({ draft, target, errors, rows, onToggle }) {
   const { t } = useTranslation();
+  const { is24Hour } = useClock();
   const [isAdding, setIsAdding] = useState(false);
   const offsets = [...draft.reminderOffsets].sort((a, b) => a - b);
   const value = offsets.map(offsets.length > 1 ? describeOffset : describeReminder).join(', ');
@@ -38,7 +40,7 @@ export default function ReminderFields({ draft, target, errors, rows, onToggle }
           ))}
           <Chip icon="add" label={t('events.custom.open')} onPress={() => setIsAdding(true)} />
           {draft.allDay && (
-            <Txt className="w-full text-[13px] text-muted">{allDayReminderHint()}</Txt>
+            <Txt className="w-full text-[13px] text-muted">{allDayReminderHint(is24Hour)}</Txt>
           )}
           {isAdding && (
             <CustomOffsetSheet

@@ -10,12 +10,12 @@ import { keepTimesWhole } from '../utils/keepTimesWhole';
 async function chooseScope(edit) {
   const outcomes = await previewEdit(edit);
   if (!outcomes) return 'all';
-  const { zone } = readClock();
+  const clock = readClock();
   return ask({
     title: t('changes.question'),
     choices: outcomes.map((outcome) => ({
       label: t(`changes.scope.${outcome.scope}`),
-      detail: keepTimesWhole(describeOutcome(outcome, zone)),
+      detail: keepTimesWhole(describeOutcome(outcome, clock)),
       value: outcome.scope,
     })),
   });

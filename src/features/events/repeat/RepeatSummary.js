@@ -23,7 +23,7 @@ export default function RepeatSummary({ draft, target }) {
     const days = dates.map(({ firstDay }) => firstDay);
     const isThisYear = days.every((day) => day.startsWith(today.slice(0, 4)));
     return t(isOver ? 'repeat.summary.over' : 'repeat.summary.next', {
-      dates: days.map(isThisYear ? briefDate : shortDate).join(', '),
+      dates: days.map((day) => (isThisYear ? briefDate(day) : shortDate(day))).join(', '),
     });
   }
 

@@ -6,11 +6,14 @@ import { describeWhen, shortDate, shownTimes, zoneCity } from '../../../services
 import { MINUTE_MS } from '../../../utils/days';
 import { dayAt } from '../../../utils/zones';
 
-function describeSeries(event, deviceZone) {
+function describeSeries(event, { zone, is24Hour }) {
   const { allDay, startMinute, duration, timeZone } = timingOf(event);
-  const times = shownTimes({ allDay, startMinute, endMinute: startMinute + duration / MINUTE_MS });
+  const times = shownTimes(
+    { allDay, startMinute, endMinute: startMinute + duration / MINUTE_MS },
+    is24Hour,
+  );
   const when = `${describePattern(ruleOf(event))}, ${times}`;
-  return allDay || timeZone === deviceZone
+  return allDay || timeZone === zone
     ? when
     : t('events.inZone', { when, city: zoneCity(timeZone) });
 }
@@ -18,9 +21,9 @@ function describeSeries(event, deviceZone) {
 /** What one answer to the series question will store, in a few lines. It takes one of `listOutcomes`. */
 export function describeOutcome(
   { scope, event, first, last, own, changesNothing, sparesOthers, ...counts },
-  deviceZone,
+  clock,
 ) {
-  if (scope === 'one') return t('changes.outcome.one', { when: describeWhen(own) });
+  if (scope === 'one') return t('changes.outcome.one', { when: describeWhen(own, clock.is24Hour) });
   if (changesNothing) return t('changes.outcome.nothing');
   // Beside a rule, dates are on its clock too: a Friday in New York may be a Saturday here.
   const dateOf = ({ allDay, start, firstDay }) =>
@@ -31,8 +34,8 @@ export function describeOutcome(
   });
   const series =
     event && !isSeries(event)
-      ? [t(`changes.outcome.stops.${scope}`, { when: describeWhen(first) })]
-      : [event && describeSeries(event, deviceZone), span];
+      ? [t(`changes.outcome.stops.${scope}`, { when: describeWhen(first, clock.is24Hour) })]
+      : [event && describeSeries(event, clock), span];
   return [
     ...series,
     sparesOthers && t('changes.outcome.sparesOthers'),

@@ -13,7 +13,7 @@ import { useOpen } from '../../../hooks/useOpen';
 import { cn } from '../../../utils/cn';
 import { compareText } from '../../../utils/text';
 import { tickOpenAction } from './tickOpenAction';
-import { briefDate } from '../utils/describeRow';
+import { briefDate } from '../../../services/wording';
 import ActionBox from './ActionBox';
 
 const MORE_COUNT = 20;

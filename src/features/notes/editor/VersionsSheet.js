@@ -41,10 +41,10 @@ function VersionPage({ id, when, onBack, onBringBack }) {
 
 export default function VersionsSheet({ session, onClose }) {
   const { t } = useTranslation();
-  const { zone } = useClock();
+  const clock = useClock();
   const versions = useVersionRows(session.id);
   const [chosen, setChosen] = useState(null);
-  const whenOf = ({ savedAt }) => describeInstant(Date.parse(savedAt), zone);
+  const whenOf = ({ savedAt }) => describeInstant(Date.parse(savedAt), clock);
 
   async function handleBringBack(version) {
     onClose();

@@ -6,6 +6,7 @@ import ReadError from '../../../components/ui/ReadError';
 import Row from '../../../components/ui/Row';
 import Sheet from '../../../components/ui/Sheet';
 import { useMeetingDates } from '../../../hooks/queries/notes';
+import { useClock } from '../../../hooks/useClock';
 import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { describeWhen } from '../../../services/wording';
 
@@ -15,6 +16,7 @@ const MORE_COUNT = 10;
 /** The dates of one meeting, starting with those around the instant `near`. */
 export default function MeetingDateSheet({ eventId, near, onPick, onClose }) {
   const { t } = useTranslation();
+  const { is24Hour } = useClock();
   const [counts, setCounts] = useState(FIRST_COUNTS);
   const found = useMeetingDates({ eventId, near, ...counts });
   const widen = (side) => setCounts({ ...counts, [side]: counts[side] + MORE_COUNT });
@@ -38,7 +40,7 @@ export default function MeetingDateSheet({ eventId, near, onPick, onClose }) {
         {found.data?.dates.map((occurrence) => (
           <Row
             key={occurrenceKey(occurrence)}
-            label={describeWhen(occurrence)}
+            label={describeWhen(occurrence, is24Hour)}
             onPress={() => handlePick(occurrence)}
           />
         ))}

@@ -1,10 +1,5 @@
 import { t } from '../../../locales';
 import { shortDate } from '../../../services/wording';
-import { formatDay } from '../../../utils/days';
-
-/** "Mon 4 Jan", with the year where it is not that of `nearDay`. */
-export const briefDate = (day, nearDay) =>
-  day.slice(0, 4) === nearDay.slice(0, 4) ? formatDay(day, 'ddd D MMM') : shortDate(day);
 
 /** "2 of 5 done", or null for a note with no actions. */
 export const describeProgress = ({ actionCount, openCount }) =>

@@ -38,8 +38,8 @@ export function useNotificationPresses(navigation) {
   useEffect(() => {
     if (!navigation || !snoozedUntil) return;
     reminderState.setState({ snoozedUntil: null });
-    const { now, zone } = readClock();
-    const time = formatTime(minuteAt(snoozedUntil, zone));
+    const { now, zone, is24Hour } = readClock();
+    const time = formatTime(minuteAt(snoozedUntil, zone), is24Hour);
     if (snoozedUntil > now) showToast('success', t('reminders.snoozed', { time }));
   }, [navigation, snoozedUntil]);
 }

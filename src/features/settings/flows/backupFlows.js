@@ -40,7 +40,7 @@ function confirmRestore({ exportedAt, counts }) {
   return ask({
     title: t('backup.confirm.title'),
     message: t('backup.confirm.message', {
-      when: describeInstant(Date.parse(exportedAt), readClock().zone),
+      when: describeInstant(Date.parse(exportedAt), readClock()),
       events: t('calendar.eventCount', { count: counts.events }),
       notes: t('backup.noteCount', { count: counts.notes }),
       photos: t('backup.photoCount', { count: counts.attachments }),

@@ -7,16 +7,16 @@ export const DETAIL_SCALE = 0.92;
 const NOTES_MARK_WIDTH = 14;
 
 // The ways to say when a block is, from the fullest to the shortest.
-function timesOf({ occurrence, isContinued }, isRoomy) {
+function timesOf({ occurrence, isContinued }, isRoomy, is24Hour) {
   const { allDay, firstDay, lastDay, startMinute, endMinute } = occurrence;
   if (allDay) return [];
-  const edge = formatTime(isContinued ? endMinute : startMinute);
+  const edge = formatTime(isContinued ? endMinute : startMinute, is24Hour);
   // The hours beside the block tell morning from afternoon.
   const edges = [edge, edge.split(' ')[0]];
-  if (firstDay === lastDay) return isRoomy ? [shownTimes(occurrence), ...edges] : edges;
+  if (firstDay === lastDay) return isRoomy ? [shownTimes(occurrence, is24Hour), ...edges] : edges;
   const arrowed = edges.map((time) => (isContinued ? `→${time}` : `${time}→`));
-  const both = `${formatTime(startMinute)} → ${formatTime(endMinute)}`;
-  return [timesAcrossDays(occurrence), both, ...arrowed];
+  const both = `${formatTime(startMinute, is24Hour)} → ${formatTime(endMinute, is24Hour)}`;
+  return [timesAcrossDays(occurrence, is24Hour), both, ...arrowed];
 }
 
 function onOneLine(title, times, width, isRoomy) {
@@ -33,12 +33,12 @@ function onOneLine(title, times, width, isRoomy) {
  * detail follows the title directly. In the day view the time always has its place. In a week it
  * gets the lines that the title leaves.
  */
-export function blockText(block, width, lineCount, { type, scale }) {
+export function blockText(block, width, lineCount, { type, scale, is24Hour }) {
   const { title, hasNotes, event, firstDay, lastDay } = block.occurrence;
   const { em, inset } = TYPES[type];
   const isRoomy = type === 'roomy';
   const ems = (width - inset - (hasNotes && isRoomy ? NOTES_MARK_WIDTH : 0)) / (em * scale);
-  const times = timesOf(block, isRoomy);
+  const times = timesOf(block, isRoomy, is24Hour);
   // Two lines fill a half hour to its edges, so it takes one when that says everything.
   const isBrief =
     isRoomy && lineCount === 2 && !event.location && textWidth(`${title}  ${times[0]}`) <= ems;

@@ -11,7 +11,10 @@ function textOf(title, dayCount, width, lineCount, fields) {
     '2027-01-06',
     'Europe/Berlin',
   );
-  const text = blockText({ occurrence }, width, lineCount, measureTimeline(390, dayCount, 1, 60));
+  const text = blockText({ occurrence }, width, lineCount, {
+    ...measureTimeline(390, dayCount, 1, 60),
+    is24Hour: true,
+  });
   return text.title + text.detail;
 }
 

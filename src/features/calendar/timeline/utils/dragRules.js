@@ -65,7 +65,12 @@ export function dragShift({ grip, dayIndex, top, bottom, isContinued }, { x, y }
 }
 
 /** "Wed 13 Jan, 10:30 – 11:30": where what is held would land. */
-export function describeLanding({ grip, occurrence, dayIndex, top, bottom }, shift, days) {
+export function describeLanding(
+  { grip, occurrence, dayIndex, top, bottom },
+  shift,
+  days,
+  is24Hour,
+) {
   const { firstDay, startMinute, endMinute, allDay } = occurrence ?? {
     firstDay: days[dayIndex],
     startMinute: top,
@@ -73,6 +78,6 @@ export function describeLanding({ grip, occurrence, dayIndex, top, bottom }, shi
   };
   const start = startMinute + (grip === 'end' ? 0 : shift.minutes);
   const date = briefDate(addDays(firstDay, shift.days + Math.floor(start / DAY_MINUTES)));
-  const time = (minute) => formatTime(minute + DAY_MINUTES);
+  const time = (minute) => formatTime(minute + DAY_MINUTES, is24Hour);
   return allDay ? date : `${date}, ${time(start)} – ${time(endMinute + shift.minutes)}`;
 }

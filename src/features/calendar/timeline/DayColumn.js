@@ -12,17 +12,8 @@ import MoreBlock from './MoreBlock';
 
 const ADD_ON = t('calendar.addOn');
 
-/** A day's slots, as one button, and the blocks that lie on them, or `only` those in a stretch. */
-export default function DayColumn({
-  day,
-  dayIndex,
-  blocks,
-  only,
-  geometry,
-  colorOf,
-  scheme,
-  presses,
-}) {
+/** A day's slots, as one button, and the blocks that lie on them. */
+export default function DayColumn({ day, dayIndex, blocks, geometry, colorOf, scheme, presses }) {
   const { minuteHeight, dayWidth } = geometry;
 
   // A screen reader or a keyboard presses no place, and gets the editor's usual time.
@@ -54,9 +45,6 @@ export default function DayColumn({
       />
     );
 
-  const isWanted = ({ top, bottom }) =>
-    !only || (yOf(bottom, geometry) > only.top && yOf(top, geometry) < only.top + only.height);
-
   const frame = {
     top: yOf(0, geometry),
     height: DAY_MINUTES * minuteHeight,
@@ -72,7 +60,7 @@ export default function DayColumn({
           onPress={handlePressSlots}
         />
       )}
-      {blocks.filter(isWanted).map(renderBlock)}
+      {blocks.map(renderBlock)}
     </>
   );
 }

@@ -33,21 +33,8 @@ function layoutPage(occurrences, days, geometry) {
   };
 }
 
-/**
- * The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without.
- * Until it `isWhole`, it draws only the blocks that it opens on.
- */
-function Timeline({
-  firstDay,
-  dayCount,
-  occurrences,
-  colorOf,
-  today,
-  hourHeight,
-  focus,
-  isWhole,
-  actions,
-}) {
+/** The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without. */
+function Timeline({ firstDay, dayCount, occurrences, colorOf, today, hourHeight, focus, actions }) {
   const scheme = useScheme();
   const styles = SHEETS[scheme];
   const clearance = useTabBarClearance();
@@ -66,7 +53,7 @@ function Timeline({
     [occurrences, days, geometry],
   );
   const isLoaded = occurrences !== undefined;
-  const { viewport, scrollProps, opening } = useViewport({
+  const { viewport, scrollProps } = useViewport({
     days,
     blocksByDay,
     isLoaded,
@@ -108,7 +95,6 @@ function Timeline({
                   day={day}
                   dayIndex={dayIndex}
                   blocks={blocksByDay[dayIndex]}
-                  only={isWhole ? null : opening}
                   presses={presses}
                   {...look}
                 />

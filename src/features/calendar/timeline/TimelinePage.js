@@ -1,9 +1,7 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import ReadError from '../../../components/ui/ReadError';
 import { useEventColors } from '../../../hooks/queries/labels';
-import { useIsShown } from '../../../hooks/useIsShown';
-import { useSettled } from '../../../hooks/useSettled';
 import { addDays, toMonthNumber } from '../../../utils/days';
 import { weekRow } from '../../../utils/monthWeeks';
 import { useMonthOccurrences } from '../month/useMonthOccurrences';
@@ -27,12 +25,8 @@ function TimelinePage({
 }) {
   const { fontScale } = useWindowDimensions();
   const colorOf = useEventColors();
-  const isInSight = useIsShown() && selectedDay !== null;
   const month = toMonthNumber(addDays(firstDay, Math.floor(dayCount / 2)));
-  const occurrences = useMonthOccurrences(month, weekStart, isInSight);
-  const lateHourHeight = useDeferredValue(hourHeight);
-  const [isWhole, setIsWhole] = useState(false);
-  if (useSettled(isInSight) && !isWhole) setIsWhole(true);
+  const occurrences = useMonthOccurrences(month, weekStart, selectedDay !== null);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return (
     <>
@@ -51,9 +45,8 @@ function TimelinePage({
         occurrences={occurrences.data}
         colorOf={colorOf}
         today={today}
-        hourHeight={isInSight ? hourHeight : lateHourHeight}
+        hourHeight={hourHeight}
         focus={focus}
-        isWhole={isWhole}
         actions={actions}
       />
     </>

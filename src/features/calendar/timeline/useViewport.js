@@ -14,7 +14,7 @@ const HEADER_HEIGHT = 170;
 const FOCUS_SHARE = 0.3;
 
 /**
- * The `viewport` and `scrollProps` of a timeline's ScrollView, and the stretch that is its `opening`.
+ * The `viewport` and `scrollProps` of a timeline's ScrollView.
  * It scrolls to each new `focus`, and else once to the first `blocksByDay` that `isLoaded`, so that
  * a later edit never moves the page.
  */
@@ -49,5 +49,5 @@ export function useViewport({ days, blocksByDay, isLoaded, focus, geometry }) {
     onLayout: ({ nativeEvent }) =>
       viewport.store.setState({ height: nativeEvent.layout.height - covered }),
   };
-  return { viewport, scrollProps, opening: { top: aim.offset.y, height: height + covered } };
+  return { viewport, scrollProps };
 }

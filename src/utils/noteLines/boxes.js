@@ -59,15 +59,6 @@ export const firstOpenActions = (body, count) =>
     .slice(0, count)
     .map(({ index }) => lineAt(body, index));
 
-/** The body with one box ticked or unticked, or null if that action is no longer in its place. */
-export function withTick(body, { start, text }, isDone) {
-  const line = start < body.length && lineAt(body, start);
-  if (!line?.box || line.text !== text) return null;
-  if (line.box.isDone === isDone) return body;
-  const inside = line.box.textStart - 'x] '.length;
-  return body.slice(0, inside) + (isDone ? 'x' : ' ') + body.slice(inside + 1);
-}
-
 /** Without the empty box that Return leaves after the last action. */
 export function withoutLastEmptyBox(body) {
   const { start, next, text, box } = lineAt(body, body.lastIndexOf('\n') + 1);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { countActions, firstLines, firstOpenActions, withTick } from './noteLines';
-import { excerptOfMatches, notePreview } from './notePreview';
+import { countActions, firstLines, firstOpenActions, listActions, withDue, withTick } from '.';
+import { excerptOfMatches, notePreview } from '../notePreview';
 
 const SEEDED = { seed: 14, numRuns: 300 };
 
@@ -77,4 +77,19 @@ test('a list shows boxes, but not their markup or the empty one that Return left
 test('an excerpt reaches a match in text with no spaces', () => {
   const passage = `${'今天'.repeat(40)}开会讨论`;
   expect(excerptOfMatches([{ word: '开会', passage }])).toBe(`…${'今天'.repeat(6)}开会讨论`);
+});
+
+test.each([
+  ['Pay **Bob** due:2027-01-15', 'Pay Bob', '2027-01-15'],
+  ['DUE: 2027-01-15 Pay', 'Pay', '2027-01-15'],
+  ['Pay (due:2027-01-15) today', 'Pay today', '2027-01-15'],
+  ['Pay due:2027-02-30', 'Pay due:2027-02-30', null],
+  ['Pay overdue:2027-01-15', 'Pay overdue:2027-01-15', null],
+])('the action %j reads %j and is due on %s', (text, words, due) => {
+  const body = `# A\r\n- [ ] ${text}\r\nb`;
+  const [action] = listActions(body);
+  expect(action).toEqual({ start: 5, text, words, isDone: false, due });
+  for (const day of ['2028-02-29', null]) {
+    expect(listActions(withDue(body, action, day))).toMatchObject([{ words, due: day }]);
+  }
 });

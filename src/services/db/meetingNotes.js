@@ -10,22 +10,22 @@ export const LINKED_EXCEPTION = `
 export const LINKED_START = `
   iif(e.recurrence = 'none', e.start, coalesce(x.overrides ->> 'start', l.occurrence_start))`;
 
-const DATES = `
+export const DATES = `
   dates AS MATERIALIZED (
     SELECT key AS place, value ->> 'eventId' AS event_id, value ->> 'meetingId' AS meeting_id,
       value ->> 'linkDay' AS link_day, (value ->> 'linkDay') || 'T24' AS link_day_end,
       julianday(value ->> 'start') AS start
     FROM json_each(?1))`;
 
-const IS_PART = '(e.id = d.event_id OR e.meeting_id = d.meeting_id)';
+export const IS_PART = '(e.id = d.event_id OR e.meeting_id = d.meeting_id)';
 
 // CROSS JOIN fixes the order, so that the cost follows the meeting and not all notes.
-const LINKED_NOTES = `note_event_links l CROSS JOIN notes n ON n.id = l.note_id ${LINKED_EXCEPTION}`;
+export const LINKED_NOTES = `note_event_links l CROSS JOIN notes n ON n.id = l.note_id ${LINKED_EXCEPTION}`;
 const NOTES_OF_DATES = `
   dates d CROSS JOIN events e ON ${IS_PART} CROSS JOIN ${LINKED_NOTES} WHERE l.event_id = e.id`;
 
 const IS_SERIES = `(e.recurrence <> 'none' AND l.occurrence_start IS NULL)`;
-const IS_OWN = `(e.id = d.event_id AND
+export const IS_OWN = `(e.id = d.event_id AND
   (e.recurrence = 'none' OR l.occurrence_start BETWEEN d.link_day AND d.link_day_end))`;
 const HAS_EARLIER_OPEN_ACTIONS = `
   n.open_count > 0 AND NOT ${IS_OWN} AND julianday(${LINKED_START}) < d.start`;

@@ -13,7 +13,7 @@ function Missing({ query }) {
 const isMissing = ({ data, isPending }) => !data && !isPending;
 
 // Apart, so that the text is read afresh when Undo brings a deleted note back.
-function NoteWithText({ id, seed, screenKey, context }) {
+function NoteWithText({ id, seed, screenKey, context, at }) {
   const text = useNoteText(id, seed, screenKey);
   if (isMissing(text)) return <Missing query={text} />;
   if (!text.data || !context) return null;
@@ -23,12 +23,13 @@ function NoteWithText({ id, seed, screenKey, context }) {
       storedText={text.data}
       seed={text.data.isStored ? null : seed}
       context={context}
+      at={at}
     />
   );
 }
 
 export default function NoteScreen({ route: { key, params } }) {
-  const { id, fresh, eventId, day, categoryId } = params;
+  const { id, fresh, eventId, day, categoryId, at } = params;
   const seed = fresh ? { eventId, day: isDay(day) ? day : undefined, categoryId } : null;
   const context = useNoteContext(id, seed);
   return (
@@ -36,7 +37,13 @@ export default function NoteScreen({ route: { key, params } }) {
       {isMissing(context) ? (
         <Missing query={context} />
       ) : (
-        <NoteWithText id={id} seed={seed} screenKey={key} context={context.data} />
+        <NoteWithText
+          id={id}
+          seed={seed}
+          screenKey={key}
+          context={context.data}
+          at={Number(at) || undefined}
+        />
       )}
     </Page>
   );

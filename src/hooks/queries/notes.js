@@ -5,6 +5,7 @@ import { readClock } from '../../services/clock';
 import * as notes from '../../services/notes';
 import { linkNote, loadEventNotes, loadMeetingDates } from '../../services/notes/links';
 import { loadOpenActionCounts, loadOpenActions } from '../../services/notes/openActions';
+import { changeBody } from '../../services/notes/session';
 import { loadVersion, loadVersionRows } from '../../services/notes/versions';
 import { occurrenceKey } from '../../services/occurrences/find';
 import * as photos from '../../services/photos';
@@ -95,6 +96,7 @@ export const useVersion = (id) => useNoteQuery(['version', id], () => loadVersio
 /** Event blocks show whether they have notes. */
 export const NOTE_TOPICS = [TOPICS.notes, TOPICS.events];
 
+export const changeNoteBody = mutation(changeBody, [TOPICS.notes]);
 export const setPinned = mutation(notes.pinNote, [TOPICS.notes]);
 export const setCategory = mutation(notes.setNoteCategory, [TOPICS.notes]);
 export const attachPhotos = mutation(photos.addPhotos, [TOPICS.notes]);

@@ -19,11 +19,11 @@ const FEW_ACTIONS = 3;
 const TOOLBAR_HEIGHT = 45;
 
 /** `storedText` is read once. `context` is what lies around it: pin, category, link and photos. */
-export default function NoteEditor({ id, storedText, seed, context }) {
+export default function NoteEditor({ id, storedText, seed, context, at }) {
   const { pinned, categoryId, createdAt, link, photos } = context;
   const { bottom } = useSafeAreaInsets();
   const session = useNoteSession(id, storedText, seed);
-  const typing = useTyping(seed ? 'body' : null);
+  const typing = useTyping(seed ? 'body' : null, at);
   const open = useOpen();
   const body = useRef(null);
   // The toolbar is a third of the screen's components, so the text does not wait for it.

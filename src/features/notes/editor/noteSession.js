@@ -3,13 +3,10 @@ import { TOPICS, attempt, refresh } from '../../../hooks/queries/client';
 import { NOTE_TOPICS, removeNote } from '../../../hooks/queries/notes';
 import { t } from '../../../locales';
 import { createAutosave } from '../../../services/notes/autosave';
+import { findSession, sessions } from '../../../services/notes/session';
 import { beginVisit } from '../../../services/notes/visit';
 import { messageOf, showError } from '../../../store/toast';
 import { createDraft } from './draft';
-
-// A note has one session however many screens show it, so none can overwrite another's words.
-// One whose last words could not be stored outlives its screen, which opens on them again.
-const sessions = new Map();
 
 const confirmLoss = (error) =>
   ask({
@@ -95,10 +92,7 @@ function createSession(id, text, seed) {
   return session;
 }
 
-export function findNoteSession(id) {
-  const session = sessions.get(id);
-  return session?.isOutdated() ? undefined : session;
-}
+export const findNoteSession = findSession;
 
 /** One visit to a note. A `seed` marks a new note, which is stored only once it has something. */
 export const openNoteSession = (id, text, seed) =>

@@ -14,10 +14,14 @@ const ALL_ROWS = 7;
  * meanwhile. `leftAt` is where in the body typing ended. `onLayout` goes on the view that the
  * keyboard makes shorter.
  */
-export function useTyping(firstField) {
+export function useTyping(firstField, at) {
   const { fontScale } = useWindowDimensions();
   // A field hears that it lost the focus only after `finish`, so `last` remembers which it was.
-  const [{ field, leftAt }, setFocus] = useState({ field: firstField, last: firstField });
+  const [{ field, leftAt }, setFocus] = useState({
+    field: firstField,
+    last: firstField,
+    leftAt: at,
+  });
   const [spareRows, setSpareRows] = useState(ALL_ROWS);
 
   useEffect(() => {

@@ -3,6 +3,9 @@ import { remember } from './remember';
 
 // An instant is milliseconds since 1970. A wall is a zone's clock reading, counted as if it were UTC.
 
+/** Two zones can be 26 hours apart, so a day on one's clock is within this many of it on another's. */
+export const ZONE_SLACK_DAYS = 2;
+
 // No zone changes its clocks twice within six days, so a block holds at most one change.
 const BLOCK_MS = 6 * DAY_MS;
 

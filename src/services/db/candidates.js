@@ -1,10 +1,11 @@
 import { addDays } from '../../utils/days';
+import { ZONE_SLACK_DAYS } from '../../utils/zones';
 import { EVENT_SUMMARY_FIELDS, eventTable } from './events';
 import { exceptionTable } from './exceptions';
 
-// Stored days are in each event's own zone, and two zones can be 26 hours apart. One more day
-// covers a clock change and lets a datetime compare as text against a day.
-const MARGIN_DAYS = 3;
+// Stored days are in each event's own zone. One more day covers a clock change and lets a datetime
+// compare as text against a day.
+const MARGIN_DAYS = ZONE_SLACK_DAYS + 1;
 
 export const widenRange = (from, to) => [addDays(from, -MARGIN_DAYS), addDays(to, MARGIN_DAYS)];
 

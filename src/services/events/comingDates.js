@@ -10,7 +10,10 @@ import { rowsAround } from './rowsAround';
 
 const SHOWN_DATES = 3;
 
-const newPart = (draft) => ({ event: { id: 'new', title: '', ...scheduleOf(draft) }, edits: [] });
+const newPart = (draft) => ({
+  event: { id: 'new', title: '', ...scheduleOf(draft) },
+  exceptions: [],
+});
 
 // The `{ scope, part }` that Save would store under each answer of its question.
 async function readPlans(db, target, schedule, clock) {

@@ -3,7 +3,7 @@ import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { ruleFields } from '../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, seriesDays } from '../occurrences/series';
-import { cancelDate, editOn } from './exceptionStep';
+import { cancelDate, exceptionOf } from './exceptionStep';
 import { eventOn } from './fields';
 import { hasDates } from './parts';
 import { splitPart } from './split';
@@ -11,15 +11,15 @@ import { splitPart } from './split';
 // "This and following" goes by the dates that the user sees, while a rule can be split only by its
 // own days. A stray is a date that a move has put on the other side, and it leaves its rule first.
 
-const shownDayOf = (part, day) => editOn(part, day)?.overrides?.start?.slice(0, 10) ?? day;
+const shownDayOf = (part, day) => exceptionOf(part, day)?.overrides?.start?.slice(0, 10) ?? day;
 
 function listStrays(part, ruleDay, shownDay) {
   const [low, high] = [ruleDay, shownDay].sort().map(toDayNumber);
   const passed = seriesDays(part.event, low, high).map(fromDayNumber);
-  return [...new Set([...passed, ...part.edits.map(({ day }) => day)])].filter(
+  return [...new Set([...passed, ...part.exceptions.map(({ day }) => day)])].filter(
     (day) =>
       (day < ruleDay ? shownDayOf(part, day) > shownDay : shownDayOf(part, day) < shownDay) &&
-      editOn(part, day)?.kind !== 'cancelled' &&
+      exceptionOf(part, day)?.kind !== 'cancelled' &&
       isSeriesDay(part.event, day),
   );
 }
@@ -29,7 +29,7 @@ function withoutStrays(part, strays) {
   const event = { ...part.event, meetingId: meetingIdOf(part.event) };
   const lone = strays.map((day) => {
     const own = {
-      ...eventOn(event, day, editOn(part, day)?.overrides),
+      ...eventOn(event, day, exceptionOf(part, day)?.overrides),
       ...ruleFields(null),
       id: newId(),
       uid: null,
@@ -37,7 +37,7 @@ function withoutStrays(part, strays) {
     const links = part.links.filter((link) => link.day === day);
     return {
       event: own,
-      edits: [],
+      exceptions: [],
       links: links.map((link) => ({ ...link, day: firstDayOf(own) })),
     };
   });

@@ -2,47 +2,51 @@ import { newId } from '../device/ids';
 import { isSeriesDay } from '../occurrences/series';
 import { trimOverrides } from './fields';
 
-export const editOn = ({ edits }, day) => edits.find((edit) => edit.day === day);
+export const exceptionOf = ({ exceptions }, day) =>
+  exceptions.find((exception) => exception.day === day);
 
-const withEdit = (part, day, kind, overrides) => ({
+const withException = (part, day, kind, overrides) => ({
   ...part,
-  edits: [
-    ...part.edits.filter((edit) => edit.day !== day),
-    ...(kind ? [{ id: editOn(part, day)?.id ?? newId(), day, kind, overrides }] : []),
+  exceptions: [
+    ...part.exceptions.filter((exception) => exception.day !== day),
+    ...(kind ? [{ id: exceptionOf(part, day)?.id ?? newId(), day, kind, overrides }] : []),
   ],
 });
 
-export const cancelDate = (part, day) => withEdit(part, day, 'cancelled', null);
+export const cancelDate = (part, day) => withException(part, day, 'cancelled', null);
 
 /** Gives one date these values. Those that the series has too, and a null `start`, rejoin it. */
 export function overrideDate(part, day, values) {
-  const overrides = trimOverrides(part.event, day, { ...editOn(part, day)?.overrides, ...values });
-  return withEdit(part, day, Object.keys(overrides).length > 0 && 'modified', overrides);
+  const overrides = trimOverrides(part.event, day, {
+    ...exceptionOf(part, day)?.overrides,
+    ...values,
+  });
+  return withException(part, day, Object.keys(overrides).length > 0 && 'modified', overrides);
 }
 
-/** The edits with only what differs from `event`. One with nothing left goes. */
-export const trimEdits = (event, edits, defaults) =>
-  edits.flatMap((edit) => {
-    if (edit.kind === 'cancelled') return edit;
-    const overrides = trimOverrides(event, edit.day, { ...defaults, ...edit.overrides });
-    return Object.keys(overrides).length > 0 ? { ...edit, overrides } : [];
+/** The exceptions with only what differs from `event`. One with nothing left goes. */
+export const trimExceptions = (event, exceptions, defaults) =>
+  exceptions.flatMap((exception) => {
+    if (exception.kind === 'cancelled') return exception;
+    const overrides = trimOverrides(event, exception.day, { ...defaults, ...exception.overrides });
+    return Object.keys(overrides).length > 0 ? { ...exception, overrides } : [];
   });
 
 /**
- * The part's edits under its new `event`, where `follow(day)` says where each date went. `dropped`
+ * The part's exceptions under its new `event`, where `follow(day)` says where each date went. `dropped`
  * counts the edited dates that cease to exist.
  */
-export function followEdits({ event: previous, edits }, event, follow, openDay) {
+export function followExceptions({ event: previous, exceptions }, event, follow, openDay) {
   const followed = new Map();
   let dropped = 0;
-  for (const edit of edits.filter(({ day }) => isSeriesDay(previous, day))) {
-    const day = follow(edit.day);
+  for (const exception of exceptions.filter(({ day }) => isSeriesDay(previous, day))) {
+    const day = follow(exception.day);
     // The date that is open wins its new day, whatever else went there.
-    const isTaken = followed.has(day) || (edit.day !== openDay && day === follow(openDay));
-    if (day && !isTaken) followed.set(day, { ...edit, day });
-    else if (edit.kind === 'modified') dropped += 1;
+    const isTaken = followed.has(day) || (exception.day !== openDay && day === follow(openDay));
+    if (day && !isTaken) followed.set(day, { ...exception, day });
+    else if (exception.kind === 'modified') dropped += 1;
   }
   // A date with its own times keeps them in the zone that they were given in.
-  const kept = trimEdits(event, [...followed.values()], { timeZone: previous.timeZone });
-  return { edits: kept, dropped };
+  const kept = trimExceptions(event, [...followed.values()], { timeZone: previous.timeZone });
+  return { exceptions: kept, dropped };
 }

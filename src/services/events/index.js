@@ -32,7 +32,7 @@ export async function createEvent(draft) {
     createdAt,
     updatedAt: createdAt,
   };
-  const part = { event, edits: [], links: [] };
+  const part = { event, exceptions: [], links: [] };
   assertStorable(part);
   const saved = {
     eventId: event.id,

@@ -1,9 +1,11 @@
 /**
- * Links follow their dates. One whose date no longer exists among the new `edits` becomes a link to
+ * Links follow their dates. One whose date no longer exists among the new `exceptions` becomes a link to
  * the series, and `undated` counts those.
  */
-export function followLinks(links, edits, follow) {
-  const cancelled = new Set(edits.filter(({ kind }) => kind === 'cancelled').map(({ day }) => day));
+export function followLinks(links, exceptions, follow) {
+  const cancelled = new Set(
+    exceptions.filter(({ kind }) => kind === 'cancelled').map(({ day }) => day),
+  );
   const followed = links.map((link) => {
     const day = link.day && follow(link.day);
     return { ...link, day: day && !cancelled.has(day) ? day : null };

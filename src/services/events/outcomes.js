@@ -25,7 +25,7 @@ function countKept(parts, edit, day) {
   const changed = changedFields(edit.before, edit.after);
   const fields = isRescheduled(edit) ? [...changed, 'start'] : changed;
   return parts
-    .flatMap(({ edits }) => edits)
+    .flatMap(({ exceptions }) => exceptions)
     .filter((each) => each.day !== day && fields.some((field) => field in (each.overrides ?? {})))
     .length;
 }

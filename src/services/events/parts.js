@@ -5,7 +5,7 @@ import { findFirstOccurrence, linkStartOf } from '../occurrences/find';
 import { firstDayOf, isSeries, originalDayOf, originalStartOf } from '../occurrences/series';
 
 // Plans work on parts, which know their dates by original day and not by start time. A part is
-// `{ event, edits, links }`. Its event has `tagIds` and `reminderOffsets`, an edit is
+// `{ event, exceptions, links }`. Its event has `tagIds` and `reminderOffsets`, an exception is
 // `{ id, day, kind, overrides }`, and a link is `{ id, noteId, day }`, with no day for the whole series.
 
 /** The parts in rows from `readEventRows`, the earliest first. */
@@ -26,7 +26,7 @@ export function toParts(rows) {
         tagIds: own(tags).map(({ tagId }) => tagId),
         reminderOffsets: own(reminders).map(({ offsetMinutes }) => offsetMinutes),
       },
-      edits: own(exceptions).map(({ id, originalStart, kind, overrides }) => ({
+      exceptions: own(exceptions).map(({ id, originalStart, kind, overrides }) => ({
         id,
         day: originalDayOf(event, originalStart),
         kind,
@@ -45,9 +45,9 @@ export function toParts(rows) {
 /** The `{ events, exceptions }` that occurrences are found in. */
 export const meetingOf = (parts) => ({
   events: parts.map(({ event }) => event),
-  exceptions: parts.flatMap(({ event, edits }) =>
-    edits.map(({ day, ...edit }) => ({
-      ...edit,
+  exceptions: parts.flatMap(({ event, exceptions }) =>
+    exceptions.map(({ day, ...exception }) => ({
+      ...exception,
       eventId: event.id,
       originalStart: originalStartOf(event, day),
     })),

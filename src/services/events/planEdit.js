@@ -7,7 +7,7 @@ import { firstDayOf, isSeries, isSeriesDay, previousSeriesDay } from '../occurre
 import { shortDate } from '../wording';
 import { cutMeeting } from './cut';
 import { changedFields, isRetimed } from './draft';
-import { editOn, followEdits, overrideDate } from './exceptionStep';
+import { exceptionOf, followExceptions, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf, timesOn, timingOfDraft } from './fields';
 import { followLinks } from './linkStep';
 import { hasDates, keepSeriesLinks } from './parts';
@@ -39,10 +39,10 @@ function takeForm(part, edit) {
   };
   const day = firstDayOf(event);
   const { links } = followLinks(part.links, [], (old) => (old === edit.day ? day : null));
-  const dropped = part.edits.filter(
+  const dropped = part.exceptions.filter(
     ({ kind, day: old }) => kind === 'modified' && old !== edit.day,
   ).length;
-  return { part: { event, edits: [], links }, day, dropped };
+  return { part: { event, exceptions: [], links }, day, dropped };
 }
 
 function editSeries(part, edit) {
@@ -52,18 +52,18 @@ function editSeries(part, edit) {
     { ...part.event, ...changedDetails(edit) },
     { ...edit, isFirst },
   );
-  const { edits, dropped } = followEdits(part, event, follow, day);
-  const { links, undated } = followLinks(part.links, edits, follow);
-  const next = { event, edits, links };
+  const { exceptions, dropped } = followExceptions(part, event, follow, day);
+  const { links, undated } = followLinks(part.links, exceptions, follow);
+  const next = { event, exceptions, links };
   const ownDay = follow(day);
   if (!ownDay) return { part: next, dropped, undated };
 
   // The open date ends up as the form shows it, with its own times where the series cannot give them.
   const isNewDay = to !== day || !isSamePattern(before.rule, after.rule);
-  const isFree = to === ownDay || (isSeriesDay(event, to) && !editOn(next, to));
+  const isFree = to === ownDay || (isSeriesDay(event, to) && !exceptionOf(next, to));
   const joinsSeries = isNewDay && (isFree || event.recurrence === 'yearly');
   const startDay = joinsSeries ? ownDay : after.startDay;
-  const hasOwnTimes = editOn(part, day)?.overrides?.start || startDay !== ownDay;
+  const hasOwnTimes = exceptionOf(part, day)?.overrides?.start || startDay !== ownDay;
   const times = isRescheduled(edit) && hasOwnTimes && timesOn(startDay, timingOfDraft(after));
   const shownDay = joinsSeries && event.recurrence !== 'yearly' ? to : ownDay;
   return {

@@ -15,7 +15,7 @@ export const countFrom = (rule, passed) =>
  * and the other is then the part itself. `passed` counts the days of the rule that the head took.
  */
 export function splitPart(part, day) {
-  const { event, edits, links } = part;
+  const { event, exceptions, links } = part;
   const lastBefore = previousSeriesDay(event, addDays(day, -1));
   const firstAfter = nextSeriesDay(event, day);
   if (!lastBefore) return { tail: part, passed: 0 };
@@ -35,7 +35,7 @@ export function splitPart(part, day) {
       meetingId,
       ...ruleFields({ ...rule, until: lastBefore, count: null }, firstDay),
     },
-    edits: edits.filter(isEarlier),
+    exceptions: exceptions.filter(isEarlier),
     links: links.filter(isEarlier),
   };
   const tail = {
@@ -47,7 +47,7 @@ export function splitPart(part, day) {
       ...timesOn(firstAfter, timingOf(event)),
       ...ruleFields(countFrom(rule, passed), firstAfter),
     },
-    edits: edits.filter(isLater),
+    exceptions: exceptions.filter(isLater),
     links: links.filter(isLater),
   };
   if (!hasDates(head)) return { tail: part, passed: 0 };

@@ -99,9 +99,9 @@ function tagger(tags) {
   }
   const withIds = (fields) =>
     fields?.tagIds?.length ? { ...fields, tagIds: [...new Set(fields.tagIds.map(idOf))] } : fields;
-  return ({ event, edits, links }) => ({
+  return ({ event, exceptions, links }) => ({
     event: withIds(event),
-    edits: edits.map((edit) => ({ ...edit, overrides: withIds(edit.overrides) })),
+    exceptions: exceptions.map((each) => ({ ...each, overrides: withIds(each.overrides) })),
     links,
   });
 }
@@ -129,8 +129,8 @@ async function planImport(rows, meetings, { categoryId, reminder = null }, onPro
         event.reminderOffsets = [reminder];
       const before = storedEvents.get(event.id);
       if (!before || !isSameRow(before, event)) event.updatedAt = now;
-      const edits = part.edits.map((edit) => ({ ...edit, id: edit.id ?? newId() }));
-      planned.push({ event, edits, links: part.links });
+      const exceptions = part.exceptions.map((each) => ({ ...each, id: each.id ?? newId() }));
+      planned.push({ event, exceptions, links: part.links });
     }
   });
   const next = { ...toRows(planned, rows), tags };

@@ -1,4 +1,4 @@
-import { editOn, overrideDate } from '../events/exceptionStep';
+import { exceptionOf, overrideDate } from '../events/exceptionStep';
 import { trimOverrides } from '../events/fields';
 import { keepSeriesLinks } from '../events/parts';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
@@ -9,7 +9,7 @@ import { partsBeyond } from './googleParts';
 // Notes stay, and so does what it is silent on: the category, and tags and reminders if it has none.
 
 const holds = (part, day) =>
-  isSeriesDay(part.event, day) && editOn(part, day)?.kind !== 'cancelled';
+  isSeriesDay(part.event, day) && exceptionOf(part, day)?.kind !== 'cancelled';
 
 function unsaidOf(stored, event) {
   const fields = ['categoryId', 'tagIds', 'reminderOffsets'].filter(
@@ -19,18 +19,18 @@ function unsaidOf(stored, event) {
 }
 
 function mergeEdits(part, event, storedEdits) {
-  const edits = new Map(part.edits.map((edit) => [edit.day, edit]));
+  const exceptions = new Map(part.exceptions.map((edit) => [edit.day, edit]));
   for (const { day, overrides } of isSeries(event) ? storedEdits : []) {
-    const edit = edits.get(day);
+    const edit = exceptions.get(day);
     if (!overrides || edit?.kind === 'cancelled' || !isSeriesDay(event, day)) continue;
     const merged = trimOverrides(event, day, {
       ...unsaidOf(overrides, part.event),
       ...edit?.overrides,
     });
     if (Object.keys(merged).length > 0)
-      edits.set(day, { day, kind: 'modified', overrides: merged });
+      exceptions.set(day, { day, kind: 'modified', overrides: merged });
   }
-  return [...edits.values()];
+  return [...exceptions.values()];
 }
 
 // A part takes the place of its `twin`. One that has none still takes after `kin`, its meeting's latest.
@@ -38,12 +38,12 @@ function succeed(part, twin, kin, storedEdits) {
   const event = { ...twin?.event, ...part.event, ...unsaidOf((twin ?? kin).event, part.event) };
   if (twin && event.uid === twin.event.id) event.uid = twin.event.uid;
   if (twin?.event.allDay && event.allDay) event.timeZone = twin.event.timeZone;
-  const editIds = new Map(twin?.edits.map(({ day, id }) => [day, id]));
-  const edits = mergeEdits(part, event, storedEdits).map((edit) => ({
+  const editIds = new Map(twin?.exceptions.map(({ day, id }) => [day, id]));
+  const exceptions = mergeEdits(part, event, storedEdits).map((edit) => ({
     ...edit,
     id: editIds.get(edit.day),
   }));
-  return { event: { ...event, id: twin?.event.id }, edits, links: [] };
+  return { event: { ...event, id: twin?.event.id }, exceptions, links: [] };
 }
 
 // The stored part that each new one continues: that of its name, else of its start or day.
@@ -79,7 +79,7 @@ function placeLink({ day }, event, next, wasAlone) {
 // The `kept` parts stay as they are, and take the notes of the dates that only they have now.
 function replaceParts(stored, parts, kin, kept = []) {
   const twins = pairUp(parts, stored);
-  const storedEdits = stored.flatMap(({ edits }) => edits);
+  const storedEdits = stored.flatMap(({ exceptions }) => exceptions);
   const next = [
     ...parts.map((part) => succeed(part, twins.get(part), kin, storedEdits)),
     ...kept.map((part) => ({ ...part, links: [...part.links] })),
@@ -106,12 +106,12 @@ function mergeOne(stored, { uid, parts, dayIn }) {
   }
   const { uid: _, recurrence, recurrenceUntil, recurrenceRule, ...values } = parts[0].event;
   const day = dayIn(old.event);
-  const unsaid = unsaidOf({ ...old.event, ...editOn(old, day)?.overrides }, values);
+  const unsaid = unsaidOf({ ...old.event, ...exceptionOf(old, day)?.overrides }, values);
   return [...others, overrideDate(old, day, { ...values, ...unsaid })];
 }
 
 /**
- * The parts of a stored meeting after its `arrivals`. Parts and edits that are new have no id yet.
+ * The parts of a stored meeting after its `arrivals`. Parts and exceptions that are new have no id yet.
  * A file that has the meeting itself replaces every part, however it was split here, apart from
  * those of `partsBeyond`. One that has only a part or a date of it leaves the rest.
  */

@@ -12,9 +12,9 @@ export function spanOfParts(parts, zone) {
     if (from < firstDay) firstDay = from;
     if (to > lastDay) lastDay = to;
   }
-  for (const { event, edits } of parts) {
+  for (const { event, exceptions } of parts) {
     reach(event);
-    for (const { overrides } of edits) if (overrides?.start) reach({ ...event, ...overrides });
+    for (const { overrides } of exceptions) if (overrides?.start) reach({ ...event, ...overrides });
     if (event.recurrenceUntil) {
       reach(timesOn(previousSeriesDay(event, event.recurrenceUntil), timingOf(event)));
     } else if (isSeries(event)) isEndless = true;

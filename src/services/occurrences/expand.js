@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, fromDayNumber, toDayNumber } from '../../utils/days'
 import { groupBy } from '../../utils/groupBy';
 import { remember } from '../../utils/remember';
 import {
+  ZONE_SLACK_DAYS,
   clockOfIso,
   instantToWall,
   isoToInstant,
@@ -16,9 +17,6 @@ import { firstDayOf, isSeries, isSeriesDay, originalDayOf, seriesDays } from './
 // and `end` are instants, or null when all-day. The rest is in the device zone: it runs from
 // `startMinute` on `firstDay` to `endMinute` (up to 1440) on `lastDay`.
 // A range has the day numbers `from` and `to`, and gathers the occurrences that touch them in `found`.
-
-// Two zones can be 26 hours apart, so a series in another is expanded a little beyond the range.
-const ZONE_MARGIN_DAYS = 2;
 
 // Text and offsets are worked out once per day, not once per occurrence.
 const nameOf = remember(fromDayNumber);
@@ -87,7 +85,7 @@ function addTimedSeries(range, event) {
   const { from, to, deviceZone, found } = range;
   const { title, timeZone } = event;
   const duration = Date.parse(event.end) - Date.parse(event.start);
-  const margin = timeZone === deviceZone ? 0 : ZONE_MARGIN_DAYS;
+  const margin = timeZone === deviceZone ? 0 : ZONE_SLACK_DAYS;
   // A clock change can carry an end into one more day.
   const numbers = seriesDays(
     event,

@@ -58,7 +58,7 @@ function buildScenario({
   recurrence,
   allDay,
   until,
-  edits,
+  exceptionSpecs,
 }) {
   const newYear = Temporal.ZonedDateTime.from({ year, month: 1, day: 1, timeZone: zone });
   const spring = newYear.getTimeZoneTransition('next') ?? newYear.add({ months: 2 });
@@ -85,9 +85,9 @@ function buildScenario({
   for (let offset = -12; offset <= length + 12; offset += 1) {
     const day = from.add({ days: offset });
     if (!isOn(day)) continue;
-    const ownEdit = recurrence !== 'none' && edits.find((each) => each.offset === offset);
-    const moved = ownEdit?.moveBy && timesOn(day.add({ days: ownEdit.moveBy }), 600);
-    if (ownEdit) {
+    const own = recurrence !== 'none' && exceptionSpecs.find((each) => each.offset === offset);
+    const moved = own?.moveBy && timesOn(day.add({ days: own.moveBy }), 600);
+    if (own) {
       const kind = moved ? 'modified' : 'cancelled';
       exceptions.push({
         id: `${day}`,
@@ -136,7 +136,7 @@ const scenarios = fc.record({
   recurrence: fc.constantFrom('daily', 'daily', ...RECURRENCES),
   allDay: fc.constantFrom(false, false, false, true),
   until: fc.option(fc.nat(12), { freq: 2 }),
-  edits: fc.array(
+  exceptionSpecs: fc.array(
     fc.record({
       offset: fc.integer({ min: -12, max: 12 }),
       moveBy: fc.integer({ min: -9, max: 9 }),

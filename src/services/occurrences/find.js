@@ -1,6 +1,7 @@
 import { FIRST_DAY, LAST_DAY } from '../../constants/limits';
 import { addDays } from '../../utils/days';
 import { compareText } from '../../utils/text';
+import { ZONE_SLACK_DAYS } from '../../utils/zones';
 import { expandEvents } from './expand';
 import { leavesItsTime } from './overrides';
 import {
@@ -23,8 +24,8 @@ export function findOccurrence(event, exceptions, day, deviceZone) {
   const startDay = exception?.overrides?.start?.slice(0, 10) ?? originalDay;
   const nearby = expandEvents(
     { events: [event], exceptions: exception ? [exception] : [] },
-    addDays(startDay, -2),
-    addDays(startDay, 2),
+    addDays(startDay, -ZONE_SLACK_DAYS),
+    addDays(startDay, ZONE_SLACK_DAYS),
     deviceZone,
   );
   return nearby.find((occurrence) => occurrence.day === originalDay) ?? null;
@@ -48,8 +49,8 @@ function closestPlainDay(event, exceptions, day, direction) {
   return found;
 }
 
-// An occurrence shows within this many days of its original one, unless it was moved.
-const NEARBY_DAYS = 4;
+// Two parts in different zones can each show their dates a slack away from the original days.
+const NEARBY_DAYS = 2 * ZONE_SLACK_DAYS;
 
 // In order: those that were moved, those around `day`, and each part's closest on either side.
 function occurrencesAround(meeting, day, deviceZone) {
@@ -61,8 +62,13 @@ function occurrencesAround(meeting, day, deviceZone) {
       findOccurrence(event, own, closestPlainDay(event, own, to, 1), deviceZone),
       ...own
         .filter(({ overrides }) => overrides?.start)
-        .map((edit) =>
-          findOccurrence(event, [edit], originalDayOf(event, edit.originalStart), deviceZone),
+        .map((exception) =>
+          findOccurrence(
+            event,
+            [exception],
+            originalDayOf(event, exception.originalStart),
+            deviceZone,
+          ),
         ),
     ];
   });

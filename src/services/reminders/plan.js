@@ -3,7 +3,7 @@ import { LAST_DAY } from '../../constants/limits';
 import { DAY_MS, MINUTE_MS, addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { compareText } from '../../utils/text';
-import { dayAt, toWall, wallToInstant } from '../../utils/zones';
+import { ZONE_SLACK_DAYS, dayAt, toWall, wallToInstant } from '../../utils/zones';
 import { meetingIdOf } from '../db/events';
 import { expandEvents } from '../occurrences/expand';
 import { isSeries } from '../occurrences/series';
@@ -13,7 +13,7 @@ const WINDOW_MS = 30 * DAY_MS;
 const FIRST_STEP_MS = 4 * DAY_MS;
 const LONGEST_STEP_MS = 366 * DAY_MS;
 // In any zone, an occurrence starts within this much of its stored day's midnight in UTC.
-const MARGIN_MS = 2 * DAY_MS;
+const MARGIN_MS = ZONE_SLACK_DAYS * DAY_MS;
 
 export const fireTimeOf = ({ allDay, start, firstDay }, offset, zone) =>
   allDay

@@ -72,7 +72,7 @@ export function ruleParts(entry, times) {
     const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
     const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];
     if (shared.length > MAX_SHARED_DAYS) throw new LeftOut('rule');
-    return { event, edits: shared.map((day) => cancelledOn(fromDayNumber(day))), links: [] };
+    return { event, exceptions: shared.map((day) => cancelledOn(fromDayNumber(day))), links: [] };
   });
 }
 

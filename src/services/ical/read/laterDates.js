@@ -9,7 +9,7 @@ import { allDaysOf, toEvent } from './dates';
 
 const startWallOf = ({ allDay, start }) => (allDay ? Date.parse(start) : isoToWall(start));
 
-function movePart({ event, edits }, shift, details, timing) {
+function movePart({ event, exceptions }, shift, details, timing) {
   const wall = startWallOf(event) + shift;
   const [from, to] = [firstDayOf(event), dayOfWall(wall)];
   const days = daysBetween(from, to);
@@ -26,7 +26,7 @@ function movePart({ event, edits }, shift, details, timing) {
   }
   return {
     event: moved,
-    edits: edits.map((edit) => ({ ...edit, day: addDays(edit.day, days) })),
+    exceptions: exceptions.map((each) => ({ ...each, day: addDays(each.day, days) })),
     links: [],
   };
 }

@@ -1,4 +1,4 @@
-import { trimEdits } from '../../events/exceptionStep';
+import { trimExceptions } from '../../events/exceptionStep';
 import { hasDates } from '../../events/parts';
 import { firstDayOf, isSeriesDay, originalStartOf } from '../../occurrences/series';
 import { LeftOut } from '../format';
@@ -8,7 +8,7 @@ import { instantOf, timesOf } from './times';
 
 export const lonePart = (details, times) => ({
   event: toEvent(details, times),
-  edits: [],
+  exceptions: [],
   links: [],
 });
 
@@ -25,9 +25,9 @@ export function orLeaveOut(entry, task) {
 // The dates of one event while its RDATEs, EXDATEs and edits are applied. A date is
 // `{ day, start }`: a date's original day, and its original start as a number.
 function collectDates(entry, times) {
-  const series = ruleParts(entry, times).map(({ event, edits }) => ({
+  const series = ruleParts(entry, times).map(({ event, exceptions }) => ({
     event,
-    edits: new Map(edits.map((edit) => [edit.day, edit])),
+    exceptions: new Map(exceptions.map((each) => [each.day, each])),
   }));
   const usualStart = (day) => Date.parse(originalStartOf(times, day));
   return {
@@ -43,8 +43,9 @@ function collectDates(entry, times) {
 }
 
 const keepsADate = (part) =>
-  !part.edits.some(({ day, kind }) => kind === 'cancelled' && day === firstDayOf(part.event)) ||
-  hasDates(part);
+  !part.exceptions.some(
+    ({ day, kind }) => kind === 'cancelled' && day === firstDayOf(part.event),
+  ) || hasDates(part);
 
 /**
  * The parts of an entry and of the `editEntries` of its dates, which come with the highest SEQUENCE
@@ -58,7 +59,7 @@ export function partsOf(entry, editEntries) {
   }
   const { series, seriesAt, dateOf } = collectDates(entry, times);
   const modify = (part, day, overrides) =>
-    part.edits.set(day, { day, kind: 'modified', overrides });
+    part.exceptions.set(day, { day, kind: 'modified', overrides });
 
   const extras = new Map(series.length === 0 ? [[Date.parse(times.start), times]] : []);
   for (const extra of extraDates) {
@@ -71,7 +72,7 @@ export function partsOf(entry, editEntries) {
   // For each start that is settled, why a further edit of it is left out.
   const settled = new Map();
   function remove(date, reason) {
-    seriesAt(date)?.edits.set(date.day, cancelledOn(date.day));
+    seriesAt(date)?.exceptions.set(date.day, cancelledOn(date.day));
     extras.delete(date.start);
     settled.set(date.start, reason);
   }
@@ -85,7 +86,7 @@ export function partsOf(entry, editEntries) {
     if (edit.reason === 'cancelled') remove(date, 'older');
     if (edit.reason) return;
     const { content } = edit;
-    // Confluence keeps earlier versions of a series, marked as edits of dates that are gone.
+    // Confluence keeps earlier versions of a series, marked as exceptions of dates that are gone.
     if (!part && content.recurs.length > 0 && edit.sequence < entry.sequence)
       throw new LeftOut('older');
     const own = timesOf(content.period, content.period.start.zone ?? zone);
@@ -99,11 +100,15 @@ export function partsOf(entry, editEntries) {
   for (const edit of editEntries) if (edit.original) orLeaveOut(edit, () => applyEdit(edit));
 
   const usual = [
-    ...series.map(({ event, edits }) => ({ event, edits: [...edits.values()], links: [] })),
+    ...series.map(({ event, exceptions }) => ({
+      event,
+      exceptions: [...exceptions.values()],
+      links: [],
+    })),
     ...[...extras.values()].map((own) => lonePart(details, own)),
   ];
   const parts = [...changeLaterDates(usual, laterChanges, times), ...edited]
-    .map((part) => ({ ...part, edits: trimEdits(part.event, part.edits) }))
+    .map((part) => ({ ...part, exceptions: trimExceptions(part.event, part.exceptions) }))
     .filter(keepsADate);
   if (parts.length === 0) throw new LeftOut('noDates');
   return parts;

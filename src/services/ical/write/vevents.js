@@ -8,7 +8,7 @@ import {
   wallToInstant,
 } from '../../../utils/zones';
 import { meetingIdOf } from '../../db/events';
-import { editOn } from '../../events/exceptionStep';
+import { exceptionOf } from '../../events/exceptionStep';
 import { eventOn } from '../../events/fields';
 import { firstRuleDay, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
@@ -97,13 +97,13 @@ function toVevent(event, further, { tagNames, now }) {
 }
 
 /** A part as jCal VEVENTs: itself, and each edited date. `context` is `{ tagNames, now }`. */
-export function partToVevents({ event, edits }, context) {
+export function partToVevents({ event, exceptions }, context) {
   if (!isSeries(event)) {
     const day = dayInUid(event.uid);
     return [toVevent(event, [day && toDate(DAY_PROPERTY, day)], context)];
   }
   const ofKind = (kind) =>
-    edits.filter((edit) => edit.kind === kind && isSeriesDay(event, edit.day));
+    exceptions.filter((each) => each.kind === kind && isSeriesDay(event, each.day));
   const exdates = ofKind('cancelled').map(({ day }) => toOriginal('exdate', event, day));
   return [
     toVevent(eventOn(event, firstDayOf(event)), [toRrule(event), ...exdates], context),
@@ -117,7 +117,10 @@ export function partToVevents({ event, edits }, context) {
 export function dateToVevent(part, day, context) {
   const { event } = part;
   const shown = isSeries(event)
-    ? { ...eventOn(event, day, editOn(part, day)?.overrides), uid: loneDateUid(uidOf(event), day) }
+    ? {
+        ...eventOn(event, day, exceptionOf(part, day)?.overrides),
+        uid: loneDateUid(uidOf(event), day),
+      }
     : event;
   return toVevent(shown, [toDate(DAY_PROPERTY, dayInUid(shown.uid) ?? day)], context);
 }

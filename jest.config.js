@@ -23,7 +23,11 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_COMPILE.join('|')})`],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/fakes/stylesheet.js' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/fakes/stylesheet.js',
+    // Jest misreads the package's "./*/*" export.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/installFakes.js'],
   setupFilesAfterEnv: ['<rootDir>/test/resetPhone.js'],

@@ -1,7 +1,7 @@
 import { MAX_REMINDER_MINUTES } from '../constants/limits';
 
 // Arabic, Persian and Devanagari keypads type their own digits. NFKC covers full-width ones.
-const toPlainDigits = (text) =>
+export const toPlainDigits = (text) =>
   text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)

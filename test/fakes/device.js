@@ -6,6 +6,7 @@ export const device = {
     this.now = Date.parse('2027-01-06T12:00:00+01:00');
     this.zone = 'Europe/Berlin';
     this.is24Hour = true;
+    this.region = 'GB';
   },
 };
 
@@ -13,5 +14,5 @@ export const localization = {
   getCalendars: () => [
     { timeZone: device.zone, firstWeekday: 2, uses24hourClock: device.is24Hour },
   ],
-  getLocales: () => [{ languageCode: 'en', languageRegionCode: 'GB', regionCode: 'GB' }],
+  getLocales: () => [{ languageCode: 'en', languageRegionCode: 'GB', regionCode: device.region }],
 };

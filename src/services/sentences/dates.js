@@ -1,0 +1,154 @@
+import { Chrono, casual } from 'chrono-node/en';
+import {
+  MINUTE_MS,
+  addDays,
+  dayInMonth,
+  dayOfMonth,
+  isDay,
+  startOfWeek,
+  toMonthNumber,
+  weekdayOf,
+} from '../../utils/days';
+import { toWall } from '../../utils/zones';
+import { writesDayFirst } from '../device/regionDates';
+
+// What chrono finds, as spans. A day's span also has:
+// - `from(day)`, the first such day on or after that one, or undefined for an impossible date;
+// - `period`, about how many days apart such days are, which says how exact the words are;
+// - `isVague`, if the words alone are as likely to mean something else.
+
+export const PERIODS = { week: 7, month: 28, year: 365, once: Infinity };
+
+// Its refiners stay out: they join "May" to "on Friday", and read "EAT" after a time as a zone.
+const chrono = new Chrono({ parsers: casual.parsers, refiners: [] });
+
+// chrono counts on the machine's own clock, which no zone changes at noon, or near QUIET_DAY.
+const noonOf = (day) => toWall(day, 12 * 60);
+const QUIET_DAY = '2023-01-10';
+const parse = (text, day) => chrono.parse(text, { instant: new Date(noonOf(day)), timezone: 0 });
+
+function dayAtDate(month, date) {
+  const day = dayInMonth(month, date);
+  return dayOfMonth(day) === date && isDay(day) ? day : undefined;
+}
+
+function dayOfParts(parts) {
+  const [year, month, date] = ['year', 'month', 'day'].map((name) => parts.get(name));
+  return year <= 9999 ? dayAtDate(year * 12 + month - 1, date) : undefined;
+}
+
+/** The first wanted day with that date of the month. Four years reach a 29 February. */
+export function nextWithDate(day, date, isWanted) {
+  for (let ahead = 0; ahead <= 48; ahead += 1) {
+    const found = dayAtDate(toMonthNumber(day) + ahead, date);
+    if (found >= day && isWanted(found)) return found;
+  }
+  return undefined;
+}
+
+const fixed = (day) => ({ period: PERIODS.once, from: () => day });
+const nextWeekday = (day, weekday) => addDays(day, (weekday - weekdayOf(day) + 7) % 7);
+
+function readWeekday({ words, parts, before, start }, { today, weekStart }) {
+  if (/week(end|day)|[lp]ast/.test(words)) return null;
+  const weekday = parts.get('weekday');
+  const [weekBefore = ''] = /\bnext week,? +(on +)?$/.exec(before) ?? [];
+  if (weekBefore || words.includes('next')) {
+    const day = nextWeekday(addDays(startOfWeek(today, weekStart), 7), weekday);
+    return { ...fixed(day), weekday, start: start - weekBefore.length };
+  }
+  const from = (day) => nextWeekday(day, weekday);
+  return { period: PERIODS.week, from, weekday, isVague: !/day|this/.test(words) };
+}
+
+function calendarDate(year, month, date) {
+  if (year) return fixed(month <= 12 ? dayAtDate(year * 12 + month - 1, date) : undefined);
+  const isInMonth = (day) => toMonthNumber(day) % 12 === month - 1;
+  return { period: PERIODS.year, from: (day) => nextWithDate(day, date, isInMonth) };
+}
+
+const NO_DATE = /^(24\/7(?!\/)|[13]\/[24] (day|hour|price|term|marathon|of+)\b|[a-z]+,)/;
+
+function readDate({ words, parts, lastParts, after, end }, { today }) {
+  if (/month$/.test(words)) return { ...fixed(dayOfParts(parts)), isVague: true };
+  if (NO_DATE.test(words + after) || !/\d| of /.test(words)) return null;
+  const [month, date] = [parts.get('month'), parts.get('day')];
+  const typedYear = parts.isCertain('year') && parts.get('year');
+  const [, firstNumber] = /^(\d\d?)[/.-][\d/.-]+$/.exec(words) ?? [];
+  if (firstNumber) {
+    const isSwapped = writesDayFirst() && Number(firstNumber) === month && date <= 12;
+    return isSwapped ? calendarDate(typedYear, date, month) : calendarDate(typedYear, month, date);
+  }
+  // The last number of "15 Jan 10-12" or "15 Jan 1430" is no year.
+  const isNear = [0, 1].includes(typedYear - today.slice(0, 4));
+  const year = (isNear || /\b(19|2[01])\d\d\b/.test(words)) && typedYear;
+  return {
+    ...calendarDate(year, month, date),
+    lastFrom: lastParts && ((first) => dayAtDate(toMonthNumber(first), lastParts.get('day'))),
+    end: typedYear && !year ? end - /[ ,/-]*\d+\D*$/.exec(words)[0].length : end,
+  };
+}
+
+const FROM_TODAY =
+  /(today|tonight|morrow|tmrw?|yesterday)$|^in (?!the).*(day|week|month|year)s?$|(day|week|month|year)s? from now$/;
+
+function readDay(found, clock) {
+  const { words, parts } = found;
+  if (FROM_TODAY.test(words)) return { ...fixed(dayOfParts(parts)), isFromToday: true };
+  if (parts.tags().has('result/relativeDate') || parts.isCertain('hour')) return null;
+  if (parts.isCertain('day')) return readDate(found, clock);
+  return parts.isCertain('weekday') ? readWeekday(found, clock) : null;
+}
+
+const countFrom = (day, words) => parse(words, day).find(({ text }) => text === words).start;
+
+function readMinutes({ words, after, start, end }) {
+  const parts = countFrom(QUIET_DAY, words);
+  const [half = ''] = /^ and a half\b/.exec(after) ?? [];
+  const minutes = Math.round((parts.date() - noonOf(QUIET_DAY)) / MINUTE_MS) + (half ? 30 : 0);
+  return dayOfParts(parts) && { start, end: end + half.length, minutes };
+}
+
+/** "for 3 days" gives the `lastFrom` of a range. */
+function readStay({ words, start, end }) {
+  function lastFrom(first) {
+    const dayAfter = dayOfParts(countFrom(first, words));
+    return dayAfter && addDays(dayAfter, -1);
+  }
+  return { start, end, lastFrom };
+}
+
+// chrono takes in the marks around a weekday, and sees words inside "Friday's", "#5/3" and links.
+function locate(text, { index, text: found, start: parts, end: lastParts }) {
+  const [, lead, words] = /^([ ,(]*(?:on +)?)(.*?)[ ,)]*$/.exec(found);
+  const start = index + lead.length;
+  const end = start + words.length;
+  const [before, after] = [text.slice(0, start), text.slice(end)];
+  const isInWord = /[\wÀ-ɏ/.#$£€]$/.test(before) || /^([\wÀ-ɏ/%]|['’.]\w)/.test(after);
+  return isInWord ? [] : { start, end, words, before, after, parts, lastParts };
+}
+
+const IN_MINUTES = '(?!the).*[\\d ](m|mins?|minutes?|h|hrs?|hours?)$';
+const LENGTH = new RegExp(`^for ${IN_MINUTES}`);
+const DELAY = new RegExp(`^in ${IN_MINUTES}`);
+
+/**
+ * The `days` that a plain text may name. Also a `length` ("for 2 hours") and a `delay` ("in 20
+ * minutes") with their `minutes`, and a `stay` ("for 3 days").
+ */
+export function findDates(text, clock) {
+  const all = parse(text, clock.today).flatMap((result) => locate(text, result));
+  function first(pattern, read) {
+    const found = all.find(({ words }) => pattern.test(words));
+    return found && read(found);
+  }
+  return {
+    days: all.flatMap((found) => {
+      const day = readDay(found, clock);
+      return day ? { start: found.start, end: found.end, ...day } : [];
+    }),
+    length: first(LENGTH, readMinutes),
+    delay: first(DELAY, readMinutes),
+    stay: first(/^for (?!the|half).*(day|week|month|year)s?$/, readStay),
+  };
+}

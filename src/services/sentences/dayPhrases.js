@@ -1,0 +1,112 @@
+import { addDays, weekdayOf } from '../../utils/days';
+import { writesDayFirst } from '../device/regionDates';
+import { PERIODS, nextWithDate } from './dates';
+import {
+  NUMBER_WORD,
+  UP_TO,
+  WEEKDAY,
+  between,
+  endsPhrase,
+  numberOf,
+  spanOf,
+  spansOverlap,
+} from './spans';
+
+// Joins the days of `findDates` into what people say: "from Fri 15th to the 20th of January".
+// A phrase is a day's span with its `lead`, such as "on". A range adds `lastFrom(firstDay)`.
+
+const DATE_ALONE = new RegExp(
+  `\\b([12]?\\d|3[01])(?:(?:st|nd|rd|th)\\b|(?=${UP_TO}${WEEKDAY} \\d))`,
+  'g',
+);
+
+const dateAlone = (date, isWanted = () => true) => ({
+  date,
+  period: PERIODS.month,
+  from: (day) => nextWithDate(day, date, isWanted),
+});
+
+const findDatesAlone = (text) =>
+  [...text.matchAll(DATE_ALONE)]
+    .map((match) => ({ ...spanOf(match), ...dateAlone(Number(match[1])), isVague: true }))
+    .filter((span) => endsPhrase(text, span));
+
+// "Sprint 12 March 5" holds two dates, and the one in the region's order is meant.
+function withoutOverlaps(text, days) {
+  const holds = (a, b) => a.start <= b.start && a.end >= b.end;
+  const isRegional = ({ start }) => /\d/.test(text[start]) === writesDayFirst();
+  return joinPairs(
+    [...days].sort((a, b) => a.start - b.start || b.end - a.end),
+    (a, b) => spansOverlap(a, b) && (holds(a, b) || isRegional(a) ? a : b),
+  );
+}
+
+function joinPairs(spans, join) {
+  const joined = [];
+  for (const span of spans) {
+    const pair = joined.length > 0 && join(joined.at(-1), span);
+    if (pair) joined.pop();
+    joined.push(pair || span);
+  }
+  return joined;
+}
+
+function withWeekday(text, first, second) {
+  const isDate = second.weekday === undefined && !second.isFromToday;
+  if (
+    first.weekday === undefined ||
+    !isDate ||
+    !/^,? +(the +)?$/.test(between(text, first, second))
+  )
+    return null;
+  const onWeekday =
+    second.date && dateAlone(second.date, (day) => weekdayOf(day) === first.weekday);
+  return { ...second, ...onWeekday, start: first.start, isVague: false };
+}
+
+/** The range from one phrase to another. The more exact one says which year or month is meant. */
+export function rangeOf(first, last) {
+  function from(day) {
+    const lastDay = first.period > PERIODS.week && last.period > first.period && last.from(day);
+    return first.from(lastDay ? addDays(lastDay, 1 - first.period) : day);
+  }
+  return { ...first, end: last.end, from, lastFrom: last.from, isVague: false };
+}
+
+const RANGE_JOINT = new RegExp(`^${UP_TO}(the +)?$`);
+
+function asRange(text, first, last) {
+  const joint = between(text, first, last);
+  const isBetween = joint === ' and ' && /\bbetween $/.test(text.slice(0, first.start));
+  return !first.lastFrom && (isBetween || RANGE_JOINT.test(joint)) && rangeOf(first, last);
+}
+
+const WEEKS_AHEAD = new RegExp(`\\b(a|\\d\\d?|${NUMBER_WORD}) weeks? (?:from|on) $`);
+
+function withWeeksAhead(text, phrase, today) {
+  const match = WEEKS_AHEAD.exec(text.slice(0, phrase.start));
+  const base = match && !text.slice(0, match.index).endsWith('for ') && phrase.from(today);
+  if (!base || !(phrase.isFromToday || phrase.period === PERIODS.week)) return phrase;
+  const day = addDays(base, 7 * (numberOf(match[1]) || 1));
+  return { start: match.index, end: phrase.end, period: PERIODS.once, from: () => day };
+}
+
+const LEAD =
+  /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from)?) +)?(\bthe +)?$/;
+
+function withLead(text, phrase) {
+  const { 0: words, 1: lead, 2: article } = LEAD.exec(text.slice(0, phrase.start));
+  // "The" belongs to a date, but not to the weekday of "the Friday club".
+  if (article && phrase.period === PERIODS.week) return phrase;
+  const isVague = phrase.isVague && !(phrase.date && article) && (!lead || lead === 'for');
+  return { ...phrase, start: phrase.start - words.length, lead, isVague };
+}
+
+/** The phrases that the `days` of a plain text make, in their order. */
+export function phrasesOf(text, days, today) {
+  const single = withoutOverlaps(text, [...days, ...findDatesAlone(text)]);
+  const whole = joinPairs(single, (a, b) => withWeekday(text, a, b));
+  return joinPairs(whole, (a, b) => asRange(text, a, b)).map((phrase) =>
+    withLead(text, withWeeksAhead(text, phrase, today)),
+  );
+}

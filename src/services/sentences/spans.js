@@ -1,0 +1,60 @@
+import { toPlainDigits } from '../../utils/parseTyped';
+
+// A span is the `{ start, end }` of some words in a text. Words that were read are blanked with
+// TAKEN, which keeps every other word's place.
+
+export const TAKEN = '\uffff';
+
+export const WEEKDAY =
+  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
+export const UP_TO = '(?:\\s*-+\\s*|\\s+(?:to|until|till?|through|thru)\\s+)';
+
+const NUMBERS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const NUMBER_WORD = `(?:${NUMBERS.join('|')})`;
+export const numberOf = (word) => NUMBERS.indexOf(word) + 1 || parseInt(word, 10);
+
+/** The text in lower case, with plain digits, spaces and dashes, and of the same length. */
+export const plainly = (text) =>
+  text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff01-\uff5e]/g, toPlainDigits)
+    .replace(/[A-Z]+/g, (letters) => letters.toLowerCase())
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s/g, ' ');
+
+export const spanOf = (match) => ({ start: match.index, end: match.index + match[0].length });
+
+export const spansOverlap = (a, b) => a.start < b.end && b.start < a.end;
+
+/** What stands between two spans, in either order. */
+export const between = (text, a, b) =>
+  text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start));
+
+export const areNeighbours = (text, a, b) => /^[ ,]*$/.test(between(text, a, b));
+
+/** False where a noun follows, as in "5th floor" or "midnight mass". */
+export const endsPhrase = (text, { end }) =>
+  !/^[ -]?(?!(?:at|in|on|for|from|with|and|to|until|till?|through)\b)[a-z]/.test(text.slice(end));
+
+export const blank = (text, spans) =>
+  spans
+    .filter(Boolean)
+    .reduce(
+      (rest, { start, end }) => rest.slice(0, start) + TAKEN.repeat(end - start) + rest.slice(end),
+      text,
+    );
+
+const GLUE = '[\\s,;:–—-]*';
+const RUN = new RegExp(`${TAKEN}(?:${GLUE}${TAKEN})*`, 'g');
+const WITH_OWN_MARKS = new RegExp(`[([]\\s*${TAKEN}\\s*[)\\]]|^\\s*${TAKEN}\\.`, 'g');
+const GAP = new RegExp(`(${GLUE})${TAKEN}(${GLUE})`, 'g');
+
+/** The text without the spans, or the commas and brackets that only held them. */
+export const cutOut = (text, spans) =>
+  blank(text, spans)
+    .replace(RUN, TAKEN)
+    .replace(WITH_OWN_MARKS, TAKEN)
+    .replace(GAP, (gap, before, after, index, whole) => {
+      const isInside = before && after && index > 0 && index + gap.length < whole.length;
+      return !isInside ? '' : after.trim() ? after : before;
+    })
+    .trim();

@@ -13,7 +13,7 @@ export default function OpenCount({ count, className }) {
         className,
       )}
     >
-      {t('notes.actions.short', { count })}
+      {t('actions.short', { count })}
     </Txt>
   );
 }

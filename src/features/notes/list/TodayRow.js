@@ -10,7 +10,7 @@ export default function TodayRow({ occurrence, openCount, open, ...props }) {
   return (
     <OccurrenceRow
       occurrence={occurrence}
-      suffix={openCount > 0 && t('notes.actions.count', { count: openCount })}
+      suffix={openCount > 0 && t('actions.count', { count: openCount })}
       onPress={() => open.event(target)}
       {...props}
     >

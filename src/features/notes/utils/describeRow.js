@@ -1,10 +1,10 @@
 import { t } from '../../../locales';
-import { shortDate } from '../../../services/wording';
+import { briefDate, shortDate } from '../../../services/wording';
 
 /** "2 of 5 done", or null for a note with no actions. */
 export const describeProgress = ({ actionCount, openCount }) =>
   actionCount > 0
-    ? t('notes.actions.progress', { done: actionCount - openCount, count: actionCount })
+    ? t('actions.progress', { done: actionCount - openCount, count: actionCount })
     : null;
 
 /** The date of a note's event, and its name where the note has another. Null with no link. */
@@ -12,4 +12,12 @@ export function describeLink({ heading, linkedTitle, day }) {
   if (linkedTitle === null) return null;
   const when = day ? shortDate(day) : t('notes.link.wholeSeriesShort');
   return linkedTitle === heading ? when : `${when} · ${linkedTitle}`;
+}
+
+/** The note or meeting that an action stands in: "From Vendor sync, Mon 4 Jan". */
+export function describeSource({ source, words, day }, today) {
+  const name = source === words ? t('notes.untitled') : source;
+  return day
+    ? t('actions.datedSource', { name, date: briefDate(day, today) })
+    : t('actions.source', { name });
 }

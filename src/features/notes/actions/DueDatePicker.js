@@ -1,0 +1,5 @@
+import { WallPicker } from '../../events';
+
+export default function DueDatePicker({ firstDay, onPick, onCancel }) {
+  return <WallPicker mode="date" value={firstDay} onChange={onPick} onClose={onCancel} />;
+}

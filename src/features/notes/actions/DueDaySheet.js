@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/ui/Button';
+import Icon from '../../../components/ui/Icon';
+import Row from '../../../components/ui/Row';
+import ScrollBody from '../../../components/ui/ScrollBody';
+import Sheet from '../../../components/ui/Sheet';
+import Txt from '../../../components/ui/Txt';
+import { useDayInWords, useNextMeetingDay } from '../../../hooks/queries/actions';
+import { useClock } from '../../../hooks/useClock';
+import { briefDate } from '../../../services/wording';
+import { addDays } from '../../../utils/days';
+import DueDatePicker from './DueDatePicker';
+
+/** Chooses the day of the action with this `text`, in a note of that event. `onPick(dayOrNull)`. */
+export default function DueDaySheet({ text, due, eventId, onPick, onClose }) {
+  const { t } = useTranslation();
+  const { today } = useClock();
+  const [isPicking, setIsPicking] = useState(false);
+  // The sheet grows upwards, so the two that are read first lie on top, and move no other row.
+  const choices = [
+    { label: t('actions.due.inWords'), icon: 'sparkles-outline', day: useDayInWords(text) },
+    { label: t('actions.due.nextMeeting'), icon: 'repeat', day: useNextMeetingDay(eventId) },
+    { label: t('actions.today'), icon: 'today-outline', day: today },
+    { label: t('actions.tomorrow'), icon: 'sunny-outline', day: addDays(today, 1) },
+  ].filter(({ day }) => day);
+
+  function pick(day) {
+    onClose();
+    onPick(day);
+  }
+
+  return (
+    <Sheet title={t('actions.due.title')} onClose={onClose}>
+      <ScrollBody clearance={8}>
+        <Txt numberOfLines={2} className="mx-4 my-3 text-sm text-muted">
+          {text}
+        </Txt>
+        {isPicking ? (
+          <DueDatePicker
+            firstDay={due ?? today}
+            onPick={pick}
+            onCancel={() => setIsPicking(false)}
+          />
+        ) : (
+          <>
+            {choices.map(({ label, icon, day }) => (
+              <Row
+                key={label}
+                aria-label={`${label}, ${briefDate(day, today)}`}
+                label={label}
+                leading={<Icon name={icon} color="link" />}
+                onPress={() => pick(day)}
+              >
+                {day === due && <Icon name="checkmark" color="link" />}
+                <Txt className="text-muted">{briefDate(day, today)}</Txt>
+              </Row>
+            ))}
+            <Row
+              aria-label={t('actions.due.pick')}
+              label={t('actions.due.pick')}
+              leading={<Icon name="calendar-outline" color="link" />}
+              onPress={() => setIsPicking(true)}
+            />
+            {due && (
+              <Button look="danger" label={t('actions.due.clear')} onPress={() => pick(null)} />
+            )}
+          </>
+        )}
+      </ScrollBody>
+    </Sheet>
+  );
+}

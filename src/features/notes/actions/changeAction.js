@@ -1,0 +1,14 @@
+import { keepInLists } from '../../../hooks/queries/actions';
+import { changeNoteBody } from '../../../hooks/queries/notes';
+import { lineOfAction } from '../../../services/actions';
+import { withDue, withTick } from '../../../utils/noteLines';
+
+export function tickAction(action, isDone) {
+  keepInLists(action);
+  return changeNoteBody(action.noteId, (body) =>
+    withTick(body, lineOfAction(body, action), isDone),
+  );
+}
+
+export const setActionDay = (action, day) =>
+  changeNoteBody(action.noteId, (body) => withDue(body, lineOfAction(body, action), day));

@@ -39,10 +39,11 @@ test.describe('with a finger', () => {
     test(`halfway through a ${view} swipe, the coming page is filled`, async ({ page, app }) => {
       await app.seed({ events: [WALK] }, `/calendar/${view}/2027-01-12`);
       const coming = page.locator(`[aria-hidden=true] [aria-label*="${content}"]`);
-      await coming.first().waitFor({ state: 'attached' });
+      await app.button(new RegExp(content)).first().waitFor();
       const finger = await useFinger(page);
       await finger.down(340, 300);
       await finger.moveBy(-250, 0);
+      await coming.first().waitFor();
       const lefts = await coming
         .filter({ visible: true })
         .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().left));

@@ -1,4 +1,4 @@
-import { act, isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import PagerView from 'react-native-pager-view';
@@ -12,8 +12,7 @@ import { minuteOf } from './edit';
 
 // Drives the calendar's pager, scroll views and gestures with the events that a phone sends.
 
-const pager = () =>
-  screen.UNSAFE_getAllByType(PagerView).find((each) => !isHiddenFromAccessibility(each));
+const pager = () => screen.UNSAFE_getByType(PagerView);
 
 export const pages = () =>
   pager().findAll(
@@ -24,19 +23,17 @@ const currentPosition = () => pages().findIndex(({ props }) => !props['aria-hidd
 export const currentPage = () => pages()[currentPosition()];
 
 /** Turns the page, and gives the names that the coming one showed during the swipe. */
-export function swipe(step, whileSettling) {
+export function swipe(step) {
   const { props: swiped } = pager();
   const position = currentPosition() + step;
-  const report = (pageScrollState) =>
-    act(() => swiped.onPageScrollStateChanged({ nativeEvent: { pageScrollState } }));
-  report('dragging');
+  const slideTo = (at) =>
+    act(() => swiped.onPageScroll({ nativeEvent: { position: Math.floor(at), offset: at % 1 } }));
+  slideTo(position - step * 0.99);
   const coming = pages()[position];
   const labels = within(coming).queryAllByLabelText(/./, { includeHiddenElements: true });
   const names = labels.map(({ props }) => props['aria-label']);
-  report('settling');
-  whileSettling?.();
   act(() => swiped.onPageSelected({ nativeEvent: { position } }));
-  report('idle');
+  slideTo(position);
   return names;
 }
 

@@ -15,6 +15,7 @@ import QuestionCard from '../src/components/ui/QuestionCard';
 import { queryClient } from '../src/hooks/queries/client';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
+import { showInCalendar } from '../src/store/calendarStore';
 import { tickClock } from '../src/store/clockStore';
 import { withdrawUndo } from '../src/store/undoStore';
 import { media } from './fakes/media';
@@ -43,6 +44,7 @@ export async function quit() {
 export function launch(path) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`calendarnotes:/${path}`);
   tickClock();
+  showInCalendar({ view: 'month' });
   render(<App />);
 }
 

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { newId } from '../services/device/ids';
 import { findLatestNoteId } from '../services/notes/links';
+import { showInCalendar, useCalendarStore } from '../store/calendarStore';
 import { showError } from '../store/toast';
 
 // Such a note is not stored until it has content.
@@ -37,12 +38,14 @@ export function destinationsOf(navigation) {
       ),
     event: ({ eventId, day }) => stackUp(navigation, 'Event', { id: eventId, day }),
     eventEditor: (params) => navigation.navigate('EventEditor', params),
+    newEvent: () => navigation.navigate('EventEditor', { day: useCalendarStore.getState().day }),
     actions: () => navigation.navigate('Actions'),
     minutes: ({ eventId }) => stackUp(navigation, 'Minutes', { id: eventId }),
     eventSearch: (query) => navigation.navigate('EventSearch', { query }),
-    // Merged, so the calendar keeps its view unless one is named.
-    calendar: (params) =>
-      navigation.navigate('Tabs', { screen: 'Calendar', params, merge: true }, { pop: true }),
+    calendar(place) {
+      showInCalendar(place);
+      navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true });
+    },
   };
 }
 

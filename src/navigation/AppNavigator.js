@@ -36,11 +36,7 @@ const idOf = ({ params }) => params?.id;
 function TabScreens() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER}>
-      <Tab.Screen
-        name="Calendar"
-        getComponent={SCREENS.CalendarTab}
-        initialParams={{ view: 'month' }}
-      />
+      <Tab.Screen name="Calendar" getComponent={SCREENS.CalendarTab} />
       <Tab.Screen name="Notes" getComponent={SCREENS.NotesTab} />
       <Tab.Screen name="Settings" getComponent={SCREENS.SettingsTab} />
     </Tab.Navigator>

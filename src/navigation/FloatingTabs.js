@@ -31,7 +31,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
     const open = destinationsOf(navigation);
     if (isOnNotes)
       open.newNote({ categoryId: useNoteFilterStore.getState().categoryId ?? undefined });
-    else open.eventEditor({ day: routes.find(({ name }) => name === 'Calendar').params?.day });
+    else open.newEvent();
   }
 
   return (

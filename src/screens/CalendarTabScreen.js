@@ -1,37 +1,37 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from '../components/ui/IconButton';
 import Page from '../components/ui/Page';
-import { useCalendarPlace } from '../features/calendar/hooks/useCalendarPlace';
+import { goToView } from '../features/calendar/moves';
 import CalendarBody from '../features/calendar/ui/CalendarBody';
 import CalendarToolbar from '../features/calendar/ui/CalendarToolbar';
 import ViewSwitcher from '../features/calendar/ui/ViewSwitcher';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { usePreferences } from '../hooks/queries/settings';
 import { useOpen } from '../hooks/useOpen';
+import { showAddress } from '../services/device/addressBar';
 import { captureBackButton } from '../services/device/backButton';
+import { addressOfPlace, useCalendarStore } from '../store/calendarStore';
 
-export default function CalendarTabScreen({ navigation, route }) {
+const followInAddressBar = () =>
+  useCalendarStore.subscribe((place) => showAddress(addressOfPlace(place)));
+
+export default function CalendarTabScreen() {
   const { t } = useTranslation();
   const open = useOpen();
   const { weekStart } = usePreferences();
-  const [place, go] = useCalendarPlace(navigation, route.params, weekStart);
-  const { view, day } = place;
+  const isMonth = useCalendarStore(({ view }) => view === 'month');
 
-  const goesBackToMonth = useIsFocused() && view !== 'month';
-  useEffect(() => {
-    if (!goesBackToMonth) return undefined;
-    return captureBackButton(() => go.toView('month'));
-  }, [goesBackToMonth, go]);
+  useFocusEffect(followInAddressBar);
+  useFocusEffect(() => (isMonth ? undefined : captureBackButton(() => goToView('month'))));
 
   return (
     <Page className="bg-card">
       <RemindersOffBanner />
-      <CalendarToolbar view={view} day={day} weekStart={weekStart} go={go} />
+      <CalendarToolbar weekStart={weekStart} />
       <View className="flex-row gap-1 pl-4 pr-1">
-        <ViewSwitcher view={view} onChange={go.toView} />
+        <ViewSwitcher />
         <IconButton
           icon="search"
           size={20}
@@ -39,7 +39,7 @@ export default function CalendarTabScreen({ navigation, route }) {
           onPress={() => open.eventSearch()}
         />
       </View>
-      <CalendarBody place={place} weekStart={weekStart} go={go} />
+      <CalendarBody weekStart={weekStart} />
     </Page>
   );
 }

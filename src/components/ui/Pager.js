@@ -1,14 +1,16 @@
 /** @jsxImportSource react */
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
-import { useDrawnPages } from '../../hooks/useDrawnPages';
 
 // pager-view flickers when pages are added or re-centred. So it gets a fixed run of mostly empty
 // pages, and starts afresh around any page that lies outside the run or at its edge.
-const REACH = 20;
+const REACH = 12;
 
-/** Swipes through the pages `min` to `max`. `renderPage(index)` draws one. */
+/**
+ * Swipes through the pages `min` to `max`. `renderPage(page)` draws the one at `index`, and a
+ * neighbour from the moment that a swipe uncovers it.
+ */
 export default function Pager(props) {
   const [centre, setCentre] = useState(props.index);
   if (Math.abs(props.index - centre) >= REACH) setCentre(props.index);
@@ -20,8 +22,9 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
   const last = Math.min(max, centre + REACH);
   const pager = useRef(null);
   const shown = useRef(centre);
-  const [isSwiping, setIsSwiping] = useState(false);
-  const { drawn } = useDrawnPages({ index, min, max }, isSwiping);
+  // Where the native pager is: on a page, or at a half between two. It reaches a new `index` a
+  // frame late, so the page that it leaves stays drawn until then.
+  const [slide, setSlide] = useState(centre);
 
   useEffect(() => {
     if (shown.current === index) return;
@@ -34,28 +37,29 @@ function PageRun({ centre, index, min, max, onIndexChange, renderPage }) {
     // Android also reports the first page as it mounts, and every page that code selects.
     if (selected === shown.current) return;
     shown.current = selected;
-    setIsSwiping(false);
     onIndexChange(selected);
   }
 
-  function handleScrollState({ nativeEvent: { pageScrollState } }) {
-    if (pageScrollState !== 'settling') setIsSwiping(pageScrollState === 'dragging');
+  function handlePageScroll({ nativeEvent: { position, offset } }) {
+    setSlide(first + position + Math.sign(offset) / 2);
   }
 
   return (
     <PagerView
       ref={pager}
-      style={{ flex: 1 }}
+      style={styles.pager}
       initialPage={centre - first}
       offscreenPageLimit={1}
-      onPageScrollStateChanged={handleScrollState}
+      onPageScroll={handlePageScroll}
       onPageSelected={handlePageSelected}
     >
       {Array.from({ length: last - first + 1 }, (_, offset) => first + offset).map((page) => (
         <View key={page} collapsable={false} aria-hidden={page !== index}>
-          {drawn.includes(page) && renderPage(page)}
+          {(page === index || Math.abs(page - slide) < 1) && renderPage(page)}
         </View>
       ))}
     </PagerView>
   );
 }
+
+const styles = StyleSheet.create({ pager: { flex: 1 } });

@@ -1,9 +1,7 @@
 /** @jsxImportSource react */
 import { useLayoutEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useDrawnPages } from '../../hooks/useDrawnPages';
 import { useAppWidth } from '../../hooks/useLayout';
 import { clamp } from '../../utils/clamp';
 
@@ -17,31 +15,48 @@ function swallowClick() {
   setTimeout(() => document.removeEventListener('click', swallow, true));
 }
 
-/** pager-view has no web build. This one slides the current page and its two neighbours. */
+/** The element that carries the pages. As on a phone, it moves with no help from React. */
+function createTrack() {
+  let element;
+  let glide;
+  return {
+    attach(node) {
+      element = node;
+    },
+    moveTo(x) {
+      element.style.translate = `${x}px`;
+    },
+    glideTo(x, onArrive) {
+      const duration = matchMedia('(prefers-reduced-motion)').matches ? 0 : SLIDE_MS;
+      const translate = [element.style.translate, `${x}px`];
+      glide = element.animate({ translate }, { duration, easing: 'ease-out' });
+      glide.onfinish = onArrive;
+      this.moveTo(x);
+    },
+    arrive: () => glide?.finish(),
+  };
+}
+
+/** pager-view has no web build. This one slides the current page and the one that is coming. */
 export default function Pager({ index, min, max, onIndexChange, renderPage }) {
   const width = useAppWidth();
-  const slideMs = useReducedMotion() ? 0 : SLIDE_MS;
-  const [shift] = useState(() => new Animated.Value(0));
+  const [track] = useState(createTrack);
   const [coming, setComing] = useState(null);
-  const { drawn, settled } = useDrawnPages({ index, min, max }, coming !== null);
-  // Putting a page away restyles all of it, so the one that was left waits until the turn is over.
-  const isAway = (page) => ![index, coming, settled].includes(page);
+  const pageBy = (step) => clamp(index + step, min, max);
 
-  useLayoutEffect(() => shift.setValue(0), [index, shift]);
+  useLayoutEffect(() => track.moveTo(0), [index, track]);
 
   function handleMove({ translationX }) {
-    setComing(index - Math.sign(translationX));
-    shift.setValue(translationX);
+    setComing(pageBy(-Math.sign(translationX)));
+    track.moveTo(translationX);
   }
 
   function handleRelease({ translationX, velocityX }) {
     swallowClick();
     // On a busy page the velocity is erratic, even in sign, so it decides only short swipes.
     const thrown = translationX + (Math.abs(translationX) > width / 2 ? 0 : velocityX * 0.15);
-    const step = Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown);
-    const next = clamp(index + step, min, max);
-    const toValue = (index - next) * width;
-    Animated.timing(shift, { toValue, duration: slideMs, useNativeDriver: false }).start(() => {
+    const next = pageBy(Math.abs(thrown) < width / 4 ? 0 : -Math.sign(thrown));
+    track.glideTo((index - next) * width, () => {
       setComing(null);
       if (next !== index) onIndexChange(next);
     });
@@ -52,28 +67,24 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
     .maxPointers(1)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
+    .onBegin(track.arrive)
     .onUpdate(handleMove)
     .onEnd(handleRelease);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View style={styles.window}>
-        <Animated.View style={{ flex: 1, transform: [{ translateX: shift }] }}>
-          {drawn.map((page) => (
+        <View ref={(node) => track.attach(node)} style={styles.track}>
+          {[...new Set([index, coming ?? index])].map((page) => (
             <View
               key={page}
               aria-hidden={page !== index}
-              inert={isAway(page)}
-              style={[
-                styles.page,
-                { transform: [{ translateX: (page - index) * width }] },
-                isAway(page) && styles.away,
-              ]}
+              style={[styles.page, { left: (page - index) * width }]}
             >
               {renderPage(page)}
             </View>
           ))}
-        </Animated.View>
+        </View>
       </View>
     </GestureDetector>
   );
@@ -81,6 +92,6 @@ export default function Pager({ index, min, max, onIndexChange, renderPage }) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
+  track: { flex: 1, willChange: 'translate' },
   page: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
-  away: { visibility: 'hidden' },
 });

@@ -2,12 +2,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as events from '../../services/events';
 import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurrences/load';
 import { lastTick } from '../../store/clockStore';
-import { isDay } from '../../utils/days';
+import { MINUTE_MS, isDay } from '../../utils/days';
 import { useClock } from '../useClock';
 import { TOPICS, mutation, queryClient } from './client';
 
-// Long enough for the screen that wants them to open.
-const KEEP_PREFETCHED_MS = 5000;
+// Long enough for the next swipe.
+const KEEP_PREFETCHED_MS = 10 * MINUTE_MS;
 
 const occurrencesOf = (from, to, { withNotes = false } = {}, { zone }) => ({
   queryKey: [TOPICS.events, 'range', from, to, zone, withNotes],

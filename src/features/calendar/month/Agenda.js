@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import ReadError from '../../../components/ui/ReadError';
@@ -22,7 +22,7 @@ function startingMinute(day, focus) {
 /** What is coming up, from `day` on. It starts at what is on now or next, or at `focus`. */
 export default function Agenda({ day, focus }) {
   const agenda = useAgenda(day);
-  const pages = useDeferredValue(agenda.data?.pages);
+  const pages = agenda.data?.pages;
   if (agenda.isError) return <ReadError query={agenda} />;
   if (!pages) return null;
   const [{ from }] = pages;

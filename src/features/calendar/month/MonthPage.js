@@ -9,7 +9,7 @@ import DayGrid from './DayGrid';
 function MonthPage({ month, weekStart, today, selectedDay, onPressDay }) {
   // Colours are asked for first, so that the dots are drawn once.
   const colorOf = useEventColors();
-  const occurrences = useMonthOccurrences(month, weekStart, selectedDay !== null);
+  const occurrences = useMonthOccurrences(month, weekStart);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return (
     <DayGrid

@@ -1,6 +1,5 @@
 import { View, useWindowDimensions } from 'react-native';
 import Pager from '../../../components/ui/Pager';
-import { useSettled } from '../../../hooks/useSettled';
 import Agenda from './Agenda';
 import MonthPage from './MonthPage';
 
@@ -10,10 +9,6 @@ const MIN_GRID_HEIGHT = 270;
 export default function MonthView({ place, paging, today, weekStart, onPressDay }) {
   const { height, fontScale } = useWindowDimensions();
   const gridHeight = Math.max(MIN_GRID_HEIGHT * Math.min(fontScale, 1.2), height * 0.38);
-  // The grid is what a tap or a swipe waits for.
-  const listed = useSettled(place);
-  // A list that is about to start afresh at another minute is not worth drawing.
-  const isListCurrent = listed === place || place.focus?.minute === undefined;
   return (
     <>
       <View style={{ height: gridHeight }}>
@@ -31,7 +26,7 @@ export default function MonthView({ place, paging, today, weekStart, onPressDay 
         />
       </View>
       <View className="flex-1 border-t border-border">
-        {listed && isListCurrent && <Agenda day={listed.day} focus={listed.focus} />}
+        <Agenda day={place.day} focus={place.focus} />
       </View>
     </>
   );

@@ -1,5 +1,5 @@
+import { useEffect } from 'react';
 import { prefetchOccurrences, useOccurrences } from '../../../hooks/queries/events';
-import { useSettled } from '../../../hooks/useSettled';
 import { lastTick } from '../../../store/clockStore';
 import { addDays, dayInMonth, startOfWeek, toMonthNumber } from '../../../utils/days';
 
@@ -10,16 +10,22 @@ const rangeOf = (month, weekStart) => [
   addDays(startOfWeek(dayInMonth(month, 31), weekStart), 6),
 ];
 
+const prefetchMonth = (month, weekStart) =>
+  prefetchOccurrences(...rangeOf(month, weekStart), WITH_NOTES);
+
 export const prefetchThisMonth = (weekStart) =>
-  prefetchOccurrences(...rangeOf(toMonthNumber(lastTick().today), weekStart), WITH_NOTES);
+  prefetchMonth(toMonthNumber(lastTick().today), weekStart);
+
+/** Reads the months on either side, so that a swipe uncovers a filled page. */
+export function usePrefetchAround(month, weekStart) {
+  useEffect(() => {
+    for (const step of [1, -1]) prefetchMonth(month + step, weekStart);
+  }, [month, weekStart]);
+}
 
 /**
  * The occurrences of every week that touches a month. All three views draw from this one read, so
- * most taps need no other. After a change, a page that is out of sight gets them late.
+ * most taps need no other.
  */
-export function useMonthOccurrences(month, weekStart, isInSight) {
-  const [from, to] = rangeOf(month, weekStart);
-  const { data, isError, error, refetch } = useOccurrences(from, to, WITH_NOTES);
-  const lateData = useSettled(data) ?? data;
-  return { data: isInSight ? data : lateData, isError, error, refetch };
-}
+export const useMonthOccurrences = (month, weekStart) =>
+  useOccurrences(...rangeOf(month, weekStart), WITH_NOTES);

@@ -8,15 +8,18 @@ import Sheet from '../../../components/ui/Sheet';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { useCalendarStore } from '../../../store/calendarStore';
 import { toMonthNumber } from '../../../utils/days';
+import { goByPages, goToNow, goToPage } from '../moves';
 import { pageTitle } from '../utils/pages';
 
 const NARROW_WIDTH = 375;
 // Only the week over New Year has a longer one.
 const LONG_TITLE = 14;
 
-export default function CalendarToolbar({ view, day, weekStart, go }) {
+export default function CalendarToolbar({ weekStart }) {
   const { t } = useTranslation();
+  const { view, day } = useCalendarStore();
   const { width, fontScale } = useWindowDimensions();
   const [isJumping, setIsJumping] = useState(false);
   const isNarrow = width / fontScale < NARROW_WIDTH;
@@ -25,7 +28,7 @@ export default function CalendarToolbar({ view, day, weekStart, go }) {
 
   function handlePick(month) {
     setIsJumping(false);
-    go.toPage('month', month);
+    goToPage('month', month, weekStart);
   }
 
   return (
@@ -37,7 +40,7 @@ export default function CalendarToolbar({ view, day, weekStart, go }) {
           onPress={() => setIsJumping(true)}
         />
       </View>
-      <Tap className="px-1" onPress={go.toNow}>
+      <Tap className="px-1" onPress={goToNow}>
         <View className="rounded-full bg-accent-tint px-3 py-1.5">
           <Txt
             maxFontSizeMultiplier={DENSE_FONT_SCALE}
@@ -51,13 +54,13 @@ export default function CalendarToolbar({ view, day, weekStart, go }) {
         icon="chevron-back"
         size={22}
         label={t(`calendar.previous.${view}`)}
-        onPress={() => go.byPages(-1)}
+        onPress={() => goByPages(-1, weekStart)}
       />
       <IconButton
         icon="chevron-forward"
         size={22}
         label={t(`calendar.next.${view}`)}
-        onPress={() => go.byPages(1)}
+        onPress={() => goByPages(1, weekStart)}
       />
       {isJumping && (
         <Sheet title={t('calendar.jump')} onClose={() => setIsJumping(false)}>

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
+import { VIEWS, useCalendarStore } from '../../../store/calendarStore';
 import { cn } from '../../../utils/cn';
-import { VIEWS } from '../utils/pages';
+import { goToView } from '../moves';
 
-export default function ViewSwitcher({ view, onChange }) {
+export default function ViewSwitcher() {
   const { t } = useTranslation();
+  const view = useCalendarStore((place) => place.view);
   return (
     <View className="flex-1">
       <View className="absolute inset-x-0 inset-y-1 rounded-[10px] bg-input" />
@@ -18,7 +20,7 @@ export default function ViewSwitcher({ view, onChange }) {
             role="tab"
             aria-selected={name === view}
             className="flex-1 px-0.5 py-1.5"
-            onPress={() => onChange(name)}
+            onPress={() => goToView(name)}
           >
             <View
               className={cn(

@@ -11,8 +11,6 @@ import {
   toMonthNumber,
 } from '../../../utils/days';
 
-export const VIEWS = ['month', 'week', 'day'];
-
 // Day 0 was a Thursday, so this many days before it a week began.
 const weekLead = (weekStart) => 4 - weekStart;
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { loadDueActions, loadNextMeetingDay, loadOpenActions } from '../../services/actions';
-import { readClock } from '../../services/clock';
 import { useClock } from '../useClock';
 import { TOPICS, queryClient } from './client';
+import { usePreferences } from './settings';
 
 const LISTS = [TOPICS.notes, 'actions'];
 
@@ -64,14 +64,15 @@ export function useNextMeetingDay(eventId) {
   }).data;
 }
 
-const findDayIn = async (words) =>
-  (await import('../../services/sentences/dueDay')).findDueDay(words, readClock());
+const findDayIn = async (words, calendar) =>
+  (await import('../../services/sentences/dueDay')).findDueDay(words, calendar);
 
 /** The day that words such as "by Friday" name, or null. */
 export function useDayInWords(words) {
+  const calendar = { today: useClock().today, weekStart: usePreferences().weekStart };
   const { data } = useQuery({
-    queryKey: [TOPICS.readOnce, 'dayInWords', words, useClock().today],
-    queryFn: () => findDayIn(words),
+    queryKey: [TOPICS.readOnce, 'dayInWords', words, calendar],
+    queryFn: () => findDayIn(words, calendar),
     enabled: Boolean(words),
     // An offer must not blink at each key.
     placeholderData: (last) => (words ? last : undefined),

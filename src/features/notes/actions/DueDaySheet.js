@@ -6,24 +6,25 @@ import Row from '../../../components/ui/Row';
 import ScrollBody from '../../../components/ui/ScrollBody';
 import Sheet from '../../../components/ui/Sheet';
 import Txt from '../../../components/ui/Txt';
-import { useDayInWords, useNextMeetingDay } from '../../../hooks/queries/actions';
 import { useClock } from '../../../hooks/useClock';
 import { briefDate } from '../../../services/wording';
-import { addDays } from '../../../utils/days';
 import DueDatePicker from './DueDatePicker';
+import { useDueChoices } from './useDueChoices';
 
 /** Chooses the day of the action with this `text`, in a note of that event. `onPick(dayOrNull)`. */
-export default function DueDaySheet({ text, due, eventId, onPick, onClose }) {
+export default function DueDaySheet({
+  text,
+  due,
+  eventId,
+  startsOnDates = false,
+  onPick,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { today } = useClock();
-  const [isPicking, setIsPicking] = useState(false);
-  // The sheet grows upwards, so the two that are read first lie on top, and move no other row.
-  const choices = [
-    { label: t('actions.due.inWords'), icon: 'sparkles-outline', day: useDayInWords(text) },
-    { label: t('actions.due.nextMeeting'), icon: 'repeat', day: useNextMeetingDay(eventId) },
-    { label: t('actions.today'), icon: 'today-outline', day: today },
-    { label: t('actions.tomorrow'), icon: 'sunny-outline', day: addDays(today, 1) },
-  ].filter(({ day }) => day);
+  const [isPicking, setIsPicking] = useState(startsOnDates);
+  // The sheet grows upwards, so the choices that arrive late lie on top and move no other.
+  const choices = useDueChoices(text, eventId);
 
   function pick(day) {
     onClose();
@@ -40,7 +41,7 @@ export default function DueDaySheet({ text, due, eventId, onPick, onClose }) {
           <DueDatePicker
             firstDay={due ?? today}
             onPick={pick}
-            onCancel={() => setIsPicking(false)}
+            onCancel={startsOnDates ? onClose : () => setIsPicking(false)}
           />
         ) : (
           <>

@@ -1,7 +1,7 @@
 import { t } from '../locales';
 import { UserError } from '../utils/UserError';
-import { rehearse, write } from './db/connection';
-import { areSameRows, replaceRows } from './db/rowChanges';
+import { read, write } from './db/connection';
+import { areSameRows, countWritesNear, hasParents, replaceRows } from './db/rowChanges';
 
 /**
  * One transaction that can be taken back. `readRows(db)` gives every row that the change may touch,
@@ -14,19 +14,25 @@ export const changeRows = ({ readRows, plan, onProgress }) =>
     const { rows, ...result } = await plan(before, db);
     await replaceRows(db, before, rows, onProgress);
     const after = await readRows(db);
+    let checked = { writes: countWritesNear(after), canUndo: true };
 
-    async function takeBack(later) {
-      if (!areSameRows(await readRows(later), after)) throw new UserError(t('common.undoTooLate'));
-      await replaceRows(later, after, before);
-    }
+    const isUntouched = async (later) =>
+      areSameRows(await readRows(later), after) && hasParents(later, before);
+
     return {
       ...result,
-      undo: () => write(takeBack),
-      // Tried for real, since a row that it refers to may have gone too.
-      canUndo: () =>
-        rehearse(takeBack).then(
-          () => true,
-          () => false,
-        ),
+      undo: () =>
+        write(async (later) => {
+          if (!(await isUntouched(later))) throw new UserError(t('common.undoTooLate'));
+          await replaceRows(later, after, before);
+        }),
+      // Asked after every write, so it reads only after one that can have reached these rows.
+      async canUndo() {
+        const writes = countWritesNear(after);
+        if (writes !== checked.writes) {
+          checked = { writes, canUndo: read(isUntouched).catch(() => false) };
+        }
+        return checked.canUndo;
+      },
     };
   });

@@ -18,11 +18,11 @@ let current = generation(0);
 /** The names of the open database's file and photo folders. */
 export const currentGeneration = () => current;
 
-async function transact(db, task, ending = 'COMMIT') {
+async function transact(db, task) {
   await db.exec('BEGIN IMMEDIATE');
   try {
     const result = await task(db);
-    await db.exec(ending);
+    await db.exec('COMMIT');
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and the first error is the one that matters.
@@ -105,9 +105,6 @@ export const read = (task) =>
 
 /** As `read`, inside one transaction. */
 export const write = (task) => read((db) => transact(db, task));
-
-/** As `write`, but keeps nothing: it tells whether the write would succeed. */
-export const rehearse = (task) => read((db) => transact(db, task, 'ROLLBACK'));
 
 /** The next `read` or `write` opens the database again. */
 export const disconnect = () => enqueue(close);

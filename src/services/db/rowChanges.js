@@ -4,8 +4,13 @@ import { TABLES } from './tables';
 // `rows` here is an array of rows for each of some of these names, parents first.
 const CHANGEABLE = Object.entries({ ...TABLES, noteVersions: noteVersionTable });
 
-// Deleting one of these would take its children along, so a changed one is updated in place.
-const PARENTS = ['categories', 'tags', 'events', 'notes'];
+// The tables that other rows refer to, each with the ids that a row may hold of it.
+const PARENTS = {
+  categories: ({ categoryId, overrides }) => [categoryId, overrides?.categoryId],
+  tags: ({ tagId, overrides }) => overrides?.tagIds ?? [tagId],
+  events: ({ eventId }) => [eventId],
+  notes: ({ noteId }) => [noteId],
+};
 
 const valuesOf = (row, fields) => JSON.stringify(fields.map((field) => row[field] ?? null));
 
@@ -20,13 +25,38 @@ const differences = (before, after) =>
     const [old, next] = [before[name] ?? [], after[name] ?? []];
     return {
       table,
-      // Other changed rows leave first, so that two of them can swap a unique value.
-      leaving: lacking(old, next, PARENTS.includes(name) ? table.key : table.fields),
+      // A changed parent is updated in place, since deleting it would take its children along. Other
+      // changed rows leave first, so that two of them can swap a unique value.
+      leaving: lacking(old, next, name in PARENTS ? table.key : table.fields),
       coming: lacking(next, old, table.fields),
     };
   }).filter(({ leaving, coming }) => leaving.length + coming.length > 0);
 
 export const areSameRows = (a, b) => differences(a, b).length === 0;
+
+/** The rows of the table `name` that only one of `a` and `b` has. */
+export function listDifferingRows(name, a, b) {
+  const { fields } = TABLES[name];
+  return [...lacking(a[name], b[name], fields), ...lacking(b[name], a[name], fields)];
+}
+
+/** Rises with each write to a table of `rows`, and with each removal of what a row can refer to. */
+export const countWritesNear = (rows) =>
+  CHANGEABLE.reduce((sum, [name, { writes }]) => {
+    if (name in rows) return sum + writes.puts + writes.removals;
+    return name in PARENTS ? sum + writes.removals : sum;
+  }, 0);
+
+/** Whether all that `rows` refer to is among them or stored. No foreign key looks into `overrides`. */
+export async function hasParents(db, rows) {
+  const children = Object.values(rows).flat();
+  for (const [name, idsIn] of Object.entries(PARENTS)) {
+    const own = new Set(rows[name]?.map(({ id }) => id));
+    const ids = [...new Set(children.flatMap(idsIn))].filter((id) => id && !own.has(id));
+    if ((await TABLES[name].listIn(db, 'id', ids)).length < ids.length) return false;
+  }
+  return true;
+}
 
 const ROWS_PER_STEP = 500;
 

@@ -40,14 +40,23 @@ export function defineTable(name, options) {
     return (await db.all(`SELECT ${select(names)} FROM ${name} ${clause}`, params)).map(parse);
   }
 
+  // Tells an offer to undo whether it must look at its rows again.
+  const writes = { puts: 0, removals: 0 };
+
+  function removeWhere(db, clause, params) {
+    writes.removals += 1;
+    return db.run(`DELETE FROM ${name} ${clause}`, params);
+  }
+
   return {
     fields,
     key,
+    writes,
     select,
     parse,
     list,
     get: async (db, id) => (await list(db, 'WHERE id = ?', [id]))[0] ?? null,
-    remove: (db, id) => db.run(`DELETE FROM ${name} WHERE id = ?`, [id]),
+    remove: (db, id) => removeWhere(db, 'WHERE id = ?', [id]),
     /** The rows whose `field` holds one of `values`. */
     listIn: async (db, field, values) =>
       values.length === 0
@@ -56,8 +65,9 @@ export function defineTable(name, options) {
             JSON.stringify(values),
           ]),
     removeRows: (db, rows) =>
-      db.run(
-        `DELETE FROM ${name} WHERE (${key.map(toColumn)}) IN
+      removeWhere(
+        db,
+        `WHERE (${key.map(toColumn)}) IN
            (SELECT ${key.map((_, index) => `value ->> ${index}`)} FROM json_each(?))`,
         [JSON.stringify(rows.map((row) => key.map((field) => row[field])))],
       ),
@@ -69,8 +79,9 @@ export function defineTable(name, options) {
         if (rows.length < ROWS_PER_READ) return;
       }
     },
-    clear: (db) => db.run(`DELETE FROM ${name}`),
+    clear: (db) => removeWhere(db, ''),
     async put(db, rows) {
+      writes.puts += 1;
       for (let start = 0; start < rows.length; start += rowsPerStatement) {
         const batch = rows.slice(start, start + rowsPerStatement);
         await db.run(

@@ -1,1 +1,2 @@
 export { moveOccurrence, resizeOccurrence } from './flows/moveOccurrence';
+export { default as WallPicker } from './pickers/WallPicker';

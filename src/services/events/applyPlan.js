@@ -1,5 +1,33 @@
+import { timestampNow } from '../clock';
+import { listDifferingRows } from '../db/rowChanges';
 import { refreshReminders, startReminding } from '../reminders';
 import { changeRows } from '../undoable';
+
+// Besides its own row, these say what an event is. A link is the note's.
+const EVENT_CHILDREN = ['eventExceptions', 'eventTags', 'reminders'];
+
+// A calendar file's SEQUENCE counts the seconds of `updatedAt`, and must rise with every change.
+const LEAST_STEP_MS = 1000;
+
+/** The planned rows, with timestamps on each event that is new or changed. */
+function stampEvents(before, planned) {
+  const changedIds = new Set([
+    ...listDifferingRows('events', before, planned).map(({ id }) => id),
+    ...EVENT_CHILDREN.flatMap((name) => listDifferingRows(name, before, planned)).map(
+      ({ eventId }) => eventId,
+    ),
+  ]);
+  const now = timestampNow();
+  const stored = new Map(before.events.map(({ id, updatedAt }) => [id, Date.parse(updatedAt)]));
+  function stamp(event) {
+    const updated = Math.max(Date.parse(now), (stored.get(event.id) ?? 0) + LEAST_STEP_MS);
+    return { createdAt: now, ...event, updatedAt: new Date(updated).toISOString() };
+  }
+  return {
+    ...planned,
+    events: planned.events.map((event) => (changedIds.has(event.id) ? stamp(event) : event)),
+  };
+}
 
 /**
  * The one way in which events change: it stores a plan as `changeRows` does, and rebuilds the alarms
@@ -7,8 +35,14 @@ import { changeRows } from '../undoable';
  * `eventId` whose reminder of a minute ago should fire at once. No screen waits for the alarms, so
  * `alarmsSet` tells when they are set.
  */
-export async function applyPlan(options) {
-  const change = await changeRows(options);
+export async function applyPlan({ plan, ...options }) {
+  const change = await changeRows({
+    ...options,
+    async plan(before, db) {
+      const planned = await plan(before, db);
+      return { ...planned, rows: stampEvents(before, planned.rows) };
+    },
+  });
   return {
     ...change,
     alarmsSet: change.hasReminders ? startReminding(change.eventId) : refreshReminders(),

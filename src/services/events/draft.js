@@ -119,8 +119,9 @@ const wallsOf = ({ startDay, startMinute, endDay, endMinute }) => [
   toWall(endDay, endMinute),
 ];
 
-/** Sets the end of a timed draft, so that it lasts `duration` milliseconds. */
+/** Sets the end of a draft, so that it lasts `duration` milliseconds. */
 export function setDuration(draft, duration) {
+  if (draft.allDay) return { ...draft, endDay: addDays(draft.startDay, duration / DAY_MS) };
   const [startWall] = wallsOf(draft);
   const endWall = instantToWall(draftInstants(draft).start + duration, draft.timeZone);
   const endingAt = (wall) => ({ ...draft, endDay: dayOfWall(wall), endMinute: minuteOfWall(wall) });
@@ -147,9 +148,8 @@ export function moveStart(draft, change) {
     moved.rule = shiftRule(draft.rule, draft.startDay, moved.startDay);
   }
   const duration = draftDuration(draft);
-  return draft.allDay
-    ? { ...moved, endDay: addDays(moved.startDay, Math.max(0, duration / DAY_MS)) }
-    : setDuration(moved, duration > 0 ? duration : NEW_EVENT_MS);
+  const fallback = draft.allDay ? 0 : NEW_EVENT_MS;
+  return setDuration(moved, duration > 0 ? duration : fallback);
 }
 
 export function setAllDay(draft, allDay) {
@@ -182,6 +182,19 @@ export function changedFields(before, after) {
 
 export const isRetimed = (before, after) =>
   changedFields(before, after).some((field) => TIME_FIELDS.includes(field));
+
+/** The draft `current`, with the changes that turned `opened` into `draft`. */
+export function redoChanges(opened, draft, current) {
+  const take = (fields) => Object.fromEntries(fields.map((field) => [field, draft[field]]));
+  const merged = { ...current, ...take(changedFields(opened, draft)) };
+  if (!isRetimed(opened, draft)) return merged;
+  if (!isRetimed(opened, current) || draft.allDay !== current.allDay) {
+    return { ...merged, ...take(TIME_FIELDS) };
+  }
+  // Both have new times, and the end of one does not go with the start of the other.
+  const hasNewLength = draftDuration(draft) !== draftDuration(opened);
+  return setDuration(merged, draftDuration(hasNewLength ? draft : current));
+}
 
 const TEXT_LIMITS = {
   title: MAX_TITLE_LENGTH,

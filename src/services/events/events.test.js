@@ -239,3 +239,26 @@ test('saving an untouched form changes nothing, and a rename keeps a second-pass
   await edit('night', '2027-10-31', 'all', { title: 'Renamed' });
   expect(await storedRows()).toMatchObject({ events: [times], reminders: before.reminders });
 });
+
+describe('a form that was open while another was saved', () => {
+  const [later, longer] = [{ startMinute: minuteOf('09:30') }, { endMinute: minuteOf('11:00') }];
+  test.each([
+    [{ title: 'Mine' }, { location: 'Room B' }, '2027-01-06 09:00 – 10:00 Mine', 'Room B'],
+    [
+      { location: 'Room C' },
+      { ...later, location: 'B' },
+      '2027-01-06 09:30 – 10:30 call',
+      'Room C',
+    ],
+    [later, { startDay: '2027-01-07' }, '2027-01-07 09:30 – 10:30 call', 'Room A'],
+    [longer, { startMinute: minuteOf('14:00') }, '2027-01-06 14:00 – 16:00 call', 'Room A'],
+    [later, { allDay: true }, '2027-01-06 09:30 – 10:30 call', 'Room A'],
+  ])('stores its own %j, and not what it opened with over %j', async (mine, other, line, room) => {
+    await storeRows({ events: [eventRow('call', '2027-01-06T09:00', { location: 'Room A' })] });
+    const opened = await openDraft('call', '2027-01-06');
+    const first = await editOf('call', '2027-01-06', 'all', mine);
+    await edit('call', '2027-01-06', 'all', other);
+    await settled(updateEvent({ ...first, opened }));
+    expect([await january(), (await openDraft('call')).location]).toEqual([[line], room]);
+  });
+});

@@ -1,11 +1,11 @@
 import { UserError } from '../../utils/UserError';
-import { readClock, timestampNow } from '../clock';
+import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { newId } from '../device/ids';
 import { firstDayOf, isSeries } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
 import { readOpenDate } from './detail';
-import { changedFields, validateDraft } from './draft';
+import { changedFields, redoChanges, validateDraft } from './draft';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
 import { toParts, toRows } from './parts';
@@ -24,14 +24,7 @@ function assertValid(draft, initial) {
 
 export async function createEvent(draft) {
   assertValid(draft);
-  const createdAt = timestampNow();
-  const event = {
-    id: newId(),
-    ...detailsOf(draft),
-    ...scheduleOf(draft),
-    createdAt,
-    updatedAt: createdAt,
-  };
+  const event = { id: newId(), ...detailsOf(draft), ...scheduleOf(draft) };
   const part = { event, exceptions: [], links: [] };
   assertStorable(part);
   const saved = {
@@ -45,10 +38,11 @@ export async function createEvent(draft) {
   });
 }
 
-async function readEdit(db, { draft, scope, ...target }) {
+async function readEdit(db, { draft, opened, scope, ...target }) {
   const open = await readOpenDate(db, target);
-  assertValid(draft, open.before);
-  return { ...open, after: draft, scope };
+  const after = opened ? redoChanges(opened, draft, open.before) : draft;
+  assertValid(after, open.before);
+  return { ...open, after, scope };
 }
 
 const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);
@@ -61,7 +55,10 @@ export const previewEdit = (request) =>
     return isLone(parts) ? null : listOutcomes(parts, edit, readClock().zone);
   });
 
-/** Takes `{ eventId, day, draft, scope }`, where `scope` is 'one', 'following' or 'all'. */
+/**
+ * Takes `{ eventId, day, draft, scope }`, where `scope` is 'one', 'following' or 'all'. A form adds the
+ * draft that it `opened` with, since another form may have been saved meanwhile.
+ */
 export const updateEvent = (request) =>
   applyPlan({
     readRows: rowsAround(request.eventId),
@@ -70,14 +67,8 @@ export const updateEvent = (request) =>
       const { eventId, day, before, after } = edit;
       if (changedFields(before, after).length === 0) return { rows, eventId, day };
       const plan = planEdit(toParts(rows), edit);
-      const next = toRows(plan.parts, rows);
-      const changedIds = [plan.own, ...plan.others].map(({ event }) => event.id);
-      const updatedAt = timestampNow();
-      next.events = next.events.map((event) =>
-        changedIds.includes(event.id) ? { ...event, updatedAt } : event,
-      );
       return {
-        rows: next,
+        rows: toRows(plan.parts, rows),
         eventId: plan.own.event.id,
         day: plan.day,
         hasReminders: after.reminderOffsets.length > 0,

@@ -21,6 +21,7 @@ export const reminderScheduler = {
   },
 
   capacity: 64,
+  trayCapacity: Infinity,
   async scheduleAll(notices) {
     await this.cancel(notices.map(({ id }) => id));
     this.pending = [...this.pending, ...notices];

@@ -7,6 +7,9 @@ const EVENT = 'app.notifee.notification-event';
 const TYPES = { press: 1, actionPress: 2, delivered: 3, triggerCreated: 7 };
 const EXACT_ALARM_TYPES = [2, 3, 4];
 const IOS_PENDING_LIMIT = 64;
+const IOS_LAUNCH_PRESS_DELAY_MS = 2000;
+// Reported: 25 on some Android phones, of which the group's heading takes one, and 100 on iOS.
+const TRAY_LIMITS = { android: 24, ios: 100 };
 const INEXACT_DELAY_MS = 4 * 60_000;
 const isAndroid = () => Platform.OS === 'android';
 
@@ -31,6 +34,7 @@ export const system = {
       // Everything that made a sound, with the time that it did.
       alerts: [],
       initial: null,
+      latePress: null,
       openedPages: [],
       rejects: () => false,
       // Runs in place of each native call, as `intercept(name, run)`.
@@ -42,6 +46,12 @@ export const system = {
 
   /** Lets time pass, firing each armed trigger at its moment. `settle` lets the app catch up. */
   async advanceTo(instant, settle) {
+    if (this.latePress?.at <= instant) {
+      const { at, notification, id } = this.latePress;
+      [this.latePress, device.now] = [null, at];
+      await this.press(notification, id);
+      await settle?.();
+    }
     for (;;) {
       const armed = [...this.triggers.values()].filter((row) => this.isPoweredOn && row.isArmed);
       const next = Math.min(...armed.map(dueAt));
@@ -66,6 +76,13 @@ export const system = {
     if (isAndroid()) this.triggers.forEach((row) => row.trigger.alarmManager && arm(row));
   },
 
+  /** A new Android cannot read the stored triggers, so it can neither arm nor list them. */
+  upgrade() {
+    this.powerOff();
+    this.triggers.forEach((row) => (row.isUnreadable = true));
+    this.powerOn();
+  },
+
   /** Android cancels the alarms, and Notifee still lists their rows. */
   forceStop() {
     this.tray.clear();
@@ -78,14 +95,22 @@ export const system = {
     this.triggers.forEach(arm);
   },
 
-  /** A press that starts the app is reported as an event, and again as the initial notification. */
+  /** A press on a closed app. With scenes, iOS has no initial notification, and reports it late. */
+  launchWith(notification, id = 'default') {
+    this.isForeground = true;
+    this.tray.delete(notification.id);
+    if (isAndroid()) this.initial = { notification, pressAction: { id } };
+    else this.latePress = { at: device.now + IOS_LAUNCH_PRESS_DELAY_MS, notification, id };
+  },
+
+  /** Android reports a press as an event, and again as the initial notification. */
   press(notification, id = 'default') {
     const detail = { notification, pressAction: { id } };
     this.tray.delete(notification.id);
     // With scenes, iOS starts no JavaScript for an action that does not open the app.
     const action = this.categories.flatMap(({ actions }) => actions).find((each) => each.id === id);
     if (!isAndroid() && !this.isForeground && action && !action.foreground) return undefined;
-    this.initial = detail;
+    if (isAndroid()) this.initial = detail;
     return emit(id === 'default' ? TYPES.press : TYPES.actionPress, detail);
   },
 };
@@ -93,7 +118,7 @@ export const system = {
 const isExact = ({ trigger }) => EXACT_ALARM_TYPES.includes(trigger.alarmManager?.type);
 
 function arm(row) {
-  row.isArmed = !isAndroid() || system.allowsExact || !isExact(row);
+  row.isArmed = !row.isUnreadable && (!isAndroid() || system.allowsExact || !isExact(row));
 }
 
 const dueAt = (row) =>
@@ -111,7 +136,13 @@ function display(notification) {
   const channel = system.channels.get(notification.android?.channelId);
   const isBlocked = isAndroid() && (!channel || system.isChannelBlocked);
   if (system.permission !== 'granted' || isBlocked) return;
-  const isSilentUpdate = system.tray.has(notification.id) && notification.android?.onlyAlertOnce;
+  const isUpdate = system.tray.has(notification.id);
+  if (!isUpdate && system.tray.size >= TRAY_LIMITS[Platform.OS]) {
+    // Android drops the new one without a word. iOS lets the oldest go.
+    if (isAndroid()) return;
+    system.tray.delete(system.tray.keys().next().value);
+  }
+  const isSilentUpdate = isUpdate && notification.android?.onlyAlertOnce;
   system.tray.set(notification.id, notification);
   if (!isSilentUpdate) system.alerts.push({ ...notification, at: device.now });
 }
@@ -132,6 +163,10 @@ function settings() {
   return { authorizationStatus, ios: {}, android: { alarm: Number(system.allowsExact) } };
 }
 
+function refuseUnlessAllowed() {
+  if (!isAndroid() && system.permission !== 'granted') throw new Error('Source is not authorized');
+}
+
 const forget = (map) => async (ids) => [ids].flat().forEach((id) => system[map].delete(id));
 const openPage = (page) => async () => system.openedPages.push(page);
 
@@ -150,6 +185,7 @@ const CALLS = {
     system.categories = categories;
   },
   async createTriggerNotification(notification, trigger) {
+    refuseUnlessAllowed();
     if (system.rejects(notification)) throw new Error('The trigger was refused');
     if (system.losesRows) return;
     const row = { notification, trigger };
@@ -162,14 +198,18 @@ const CALLS = {
     emit(TYPES.triggerCreated, { notification });
   },
   async displayNotification(notification) {
+    refuseUnlessAllowed();
     // On iOS it is a request like any other, and replaces the pending one of its id.
     if (!isAndroid()) system.triggers.delete(notification.id);
     display(notification);
     emit(TYPES.delivered, { notification });
   },
   getTriggerNotificationIds: async () => [...system.triggers.keys()],
-  getTriggerNotifications: async () =>
-    [...system.triggers.values()].map(({ notification, trigger }) => ({ notification, trigger })),
+  async getTriggerNotifications() {
+    const rows = [...system.triggers.values()];
+    if (rows.some(({ isUnreadable }) => isUnreadable)) throw new Error('BadParcelableException');
+    return rows.map(({ notification, trigger }) => ({ notification, trigger }));
+  },
   getDisplayedNotifications: async () =>
     [...system.tray].map(([id, notification]) => ({ id, notification })),
   cancelTriggerNotificationsWithIds: forget('triggers'),

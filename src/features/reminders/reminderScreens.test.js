@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { system } from '../../../test/fakes/notifeeNative';
 import { find, findText, launch, press } from '../../../test/launch';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
-import { doses, open, snoozeLatest, storeAndOpen, waitUntil } from '../../../test/reminding';
+import { doses, open, save, snoozeLatest, storeAndOpen, waitUntil } from '../../../test/reminding';
 
 test('after a failed rebuild, Settings claims no date until another has worked', async () => {
   await storeAndOpen(doses());
@@ -24,4 +24,16 @@ test('an open app says until when a reminder is snoozed', async () => {
   await find('New event');
   await act(snoozeLatest);
   await findText('Snoozed until 14:11');
+});
+
+test('with notifications denied, Settings offers the way to allow them, and no retry', async () => {
+  system.answer = 'denied';
+  await save('2027-01-06T14:00');
+  launch('/settings');
+  await findText('Tap to allow them, so that reminders reach you');
+  await act(open);
+  expect(screen.queryByText('Try again')).toBeNull();
+  system.permission = 'granted';
+  await act(open);
+  await findText('Scheduled through Wed 6 Jan 2027');
 });

@@ -101,7 +101,11 @@ async function show(notice) {
   }
 }
 
-async function arm(notice, type) {
+async function arm(notice, { isExact }) {
+  // Where exact alarms are not allowed, an exact trigger resolves and arms nothing.
+  const type = isExact
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   try {
     await call('createTriggerNotification', toNotification(notice), {
       type: TriggerType.TIMESTAMP,
@@ -124,21 +128,6 @@ async function cancel(ids) {
   if (ids.length > 0) await call('cancelTriggerNotifications', ids);
 }
 
-/** One refusal leaves the other notices alone. */
-async function tryEach(notices, task) {
-  const failedIds = [];
-  await Promise.all(
-    notices.map((notice) =>
-      task(notice).catch((error) => {
-        if (error instanceof TimeLimitError) throw error;
-        console.error('A reminder could not be set', error);
-        failedIds.push(notice.id);
-      }),
-    ),
-  );
-  return failedIds;
-}
-
 async function readSettings() {
   const { authorizationStatus, android } = await call('getNotificationSettings');
   const isAllowed = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -151,24 +140,44 @@ async function readSettings() {
   };
 }
 
-async function prepareToArm() {
+/** Runs `task(notice, settings)` for each. One refusal leaves the other notices alone. */
+async function tryEach(notices, task) {
+  const failedIds = [];
+  if (notices.length === 0) return { failedIds };
   await register();
-  const { status, isExact } = await readSettings();
-  // Where exact alarms are not allowed, an exact trigger resolves and arms nothing.
-  const type = isExact
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  return { status, type };
+  const settings = await readSettings();
+  await Promise.all(
+    notices.map((notice) =>
+      task(notice, settings).catch((error) => {
+        if (error instanceof TimeLimitError) throw error;
+        // iOS refuses them all while notifications are off.
+        if (settings.isAllowed) console.error('A reminder could not be set', error);
+        failedIds.push(notice.id);
+      }),
+    ),
+  );
+  return { status: settings.status, failedIds };
+}
+
+// After an upgrade, Android may be unable to read what it stored. The ids can still be listed and
+// cancelled, so a rebuild replaces these triggers as it does any that it has no use for.
+async function listTriggers() {
+  try {
+    return toNotices(await call('getTriggerNotifications'));
+  } catch (error) {
+    if (error instanceof TimeLimitError || Platform.OS === 'ios') throw error;
+    const ids = await call('getTriggerNotificationIds');
+    return ids.map((id) => ({ id, fireAt: 0, covers: [], isUnreadable: true }));
+  }
 }
 
 /** ReminderScheduler on Notifee. docs/reminders.md describes the interface. */
 export const reminderScheduler = {
   capacity: Platform.OS === 'ios' ? 64 : Infinity,
+  // Some Android phones show 25 of an app, and the heading of their group is one.
+  trayCapacity: Platform.OS === 'android' ? 24 : Infinity,
 
-  async scheduleAll(notices) {
-    const { status, type } = await prepareToArm();
-    return { status, failedIds: await tryEach(notices, (notice) => arm(notice, type)) };
-  },
+  scheduleAll: (notices) => tryEach(notices, arm),
 
   cancel,
 
@@ -183,17 +192,14 @@ export const reminderScheduler = {
   },
 
   async listPending() {
-    const notices = toNotices(await call('getTriggerNotifications'));
+    const notices = await listTriggers();
     leavingIds = new Set(notices.map(({ id }) => id).filter((id) => leavingIds.has(id)));
     return notices.map((notice) => ({ ...notice, isLeaving: leavingIds.has(notice.id) }));
   },
 
   listShown,
 
-  async showAll(notices) {
-    if (notices.length > 0) await register();
-    return { failedIds: await tryEach(notices, show) };
-  },
+  showAll: (notices) => tryEach(notices, show),
 
   dismiss: (id) => call('cancelDisplayedNotification', id),
 

@@ -45,6 +45,7 @@ function deliverDue() {
 /** ReminderScheduler on the browser's notifications. It works while the tab is open. */
 export const reminderScheduler = {
   capacity: Infinity,
+  trayCapacity: Infinity,
 
   async scheduleAll(notices) {
     // One that was delivered during the rebuild keeps its tag, which replaces instead of doubling.

@@ -3,6 +3,7 @@ import { meetingIdOf } from '../db/events';
 import { keysOf, missedNotice, noticeFor } from './notices';
 import { alarmsBetween } from './plan';
 import { readCoveredAlarm } from './source';
+import { trayRoom } from './tray';
 
 // An all-day alarm follows the device zone, so after travel one set this far ahead may be due.
 const TRAVEL_MS = 26 * 60 * MINUTE_MS;
@@ -28,7 +29,7 @@ export const findJustMissed = (runs, saves, { now, zone }) =>
     return alarmsBetween(own, savedAt - MINUTE_MS, now, zone);
   });
 
-/** What to show now: each alarm that was not given, and one count of those whose event is over. */
+/** What to show now: each alarm that was not given, and one count of those that are over or too many. */
 export function noticesDueNow(alarms, { pending, given }, { now, today, zone }) {
   const owed = [...new Map(alarms.map((alarm) => [alarm.key, alarm])).values()].filter(
     ({ key }) => !given.has(key),
@@ -37,12 +38,12 @@ export function noticesDueNow(alarms, { pending, given }, { now, today, zone }) 
     allDay ? lastDay < today : end <= now;
   // Under its trigger's id, a late delivery by the system replaces it instead of doubling it.
   const triggerIds = new Map(pending.map((notice) => [keysOf(notice)[0], notice.id]));
-  const notices = owed
-    .filter((alarm) => !isOver(alarm))
-    .map((alarm) => {
-      const notice = noticeFor({ ...alarm, fireAt: now }, zone);
-      return { ...notice, id: triggerIds.get(alarm.key) ?? notice.id };
-    });
-  const missed = owed.filter(isOver);
+  // One place is the count's, and one the next alarm's.
+  const current = owed.filter((alarm) => !isOver(alarm)).slice(0, trayRoom() - 2);
+  const notices = current.map((alarm) => {
+    const notice = noticeFor({ ...alarm, fireAt: now }, zone);
+    return { ...notice, id: triggerIds.get(alarm.key) ?? notice.id };
+  });
+  const missed = owed.filter((alarm) => !current.includes(alarm));
   return missed.length > 0 ? [missedNotice(missed, now), ...notices] : notices;
 }

@@ -4,6 +4,8 @@ import { reminderScheduler } from '../device/reminderScheduler';
 
 const ASKED = 'askedForNotifications';
 
+export const isAllowed = (permission) => ['granted', 'exact-alarms-off'].includes(permission);
+
 /** Android says "denied" before it has asked, so the app remembers whether it did. */
 export async function readPermission() {
   const status = await reminderScheduler.getPermissionStatus();

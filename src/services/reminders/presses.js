@@ -7,7 +7,7 @@ import { reminderScheduler } from '../device/reminderScheduler';
 import { targetOf } from '../occurrences/find';
 import { readNamedDate, readSnoozedDate } from './namedDate';
 import { keysOf, snoozeFailedNotice } from './notices';
-import { refreshReminders } from './refresh';
+import { updateReminders } from './refresh';
 import { snoozeKey } from './source';
 import { reminderState } from './state';
 
@@ -43,7 +43,7 @@ async function snooze(id, covered) {
   const key = snoozeKey(id);
   // The row outlives a stop. Once the system has answered, its list is the record.
   await write((db) => snoozeTable.put(db, [{ ...target, id, fireAt }])).catch(logFailure);
-  await refreshReminders({ snooze: { fireAt, covers: [{ ...covered, key, offset: null }] } });
+  await updateReminders({ snooze: { fireAt, covers: [{ ...covered, key, offset: null }] } });
   const pending = await reminderScheduler.listPending().catch(() => []);
   if (pending.flatMap(keysOf).includes(key)) reminderState.setState({ snoozedUntil: fireAt });
   else await reminderScheduler.showAll([snoozeFailedNotice(covered, Date.now())]);
@@ -63,7 +63,7 @@ async function handlePress({ id, covers: [covered] }, action) {
 /** Called once as the bundle loads, because Android runs it with no screen after a delivery. */
 export const listenToReminders = () =>
   reminderScheduler.listen({
-    onDelivered: (notice) => refreshReminders({ delivered: notice }),
+    onDelivered: (notice) => updateReminders({ delivered: notice }),
     onPress: (notice, action) => handlePress(notice, action).catch(console.error),
   });
 

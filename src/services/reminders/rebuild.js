@@ -5,15 +5,9 @@ import { deleteSnoozesUpTo } from '../db/snoozes';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { originalStartOf } from '../occurrences/series';
 import { findUnwanted, readWanted } from './wanted';
-import { noteCancelled, noteGiven, noteSet, writeLedger } from './ledger';
+import { hasChanged, noteCancelled, noteGiven, noteSet, writeLedger } from './ledger';
 import { findUnchangedIds, startSwap } from './swap';
-
-// A force stop or the loss of exact alarms disarms a trigger and leaves it listed, so an open app
-// sets them all again. A rebuild in the background must be short, and sets only the next again.
-function worthSetting(held, pending) {
-  const unchangedIds = findUnchangedIds(held, pending);
-  return held.filter(({ id, fireAt }) => !unchangedIds.has(id) || fireAt === held[0].fireAt);
-}
+import { makeRoomInTray } from './tray';
 
 const toRecord = ({ key, occurrence, offset, fireAt }, notice) => ({
   id: key,
@@ -28,7 +22,9 @@ const toRecord = ({ key, occurrence, offset, fireAt }, notice) => ({
  * Brings the pending notifications in line with the stored events. It may be stopped at any step:
  * nothing is cancelled before what replaces it is set. `saves` are the events just saved, `reported`
  * the notices just delivered, and `snoozed` the `{ fireAt, covers }` of the snoozes just asked for.
- * `isAfterDelivery` says that deliveries alone have asked for it.
+ *
+ * A force stop or the loss of exact alarms disarms a trigger and leaves it listed. So a rebuild that
+ * `isThorough` sets every alarm again, where another sets only the next and those that have changed.
  */
 export async function rebuildAlarms(request = {}) {
   const clock = readClock();
@@ -47,11 +43,15 @@ export async function rebuildAlarms(request = {}) {
 
   // The hand-over leads, so that whatever must make room is covered. A new snooze follows at once.
   const first = [...(handOver ? [handOver] : []), ...snoozes];
+  const coming = [...first, ...list];
+  const unchangedIds = findUnchangedIds(coming, wanted.pending);
+  const isChanged = ({ id }) => !unchangedIds.has(id);
   const hasNewSnooze = !snoozes.every(swap.isHeld);
   await swap.set(first);
   noteSet(ledger, first.filter(swap.isSet));
   if (hasNewSnooze) await record();
 
+  await makeRoomInTray(wanted.shown, dueNow, coming);
   const { failedIds: unshownIds } = await reminderScheduler.showAll(dueNow);
   const isShown = ({ id }) => !unshownIds.includes(id);
   noteGiven(ledger, dueNow.filter(isShown), now);
@@ -61,21 +61,25 @@ export async function rebuildAlarms(request = {}) {
   // What has no older trigger behind it comes first.
   const [held, fresh] = [list.filter(swap.isHeld), list.filter((notice) => !swap.isHeld(notice))];
   await swap.set(fresh);
-  await swap.set(request.isAfterDelivery ? worthSetting(held, wanted.pending) : held);
+  await swap.set(
+    held.filter((each) => request.isThorough || isChanged(each) || each.fireAt === held[0].fireAt),
+  );
   await swap.cancel(handOver && !swap.isSet(handOver) ? wrong : [...beyond, ...wrong]);
   // Last, since a cancelled notice may have covered one of these alarms too.
-  noteSet(ledger, [...first, ...list].filter(swap.isSet));
+  noteSet(ledger, coming.filter(swap.isSet));
 
-  await record(async (db) => {
-    const records = alarms.flatMap((alarm, index) =>
-      swap.isSet(list[index]) ? toRecord(alarm, list[index]) : [],
-    );
-    await replaceScheduledAlarms(db, records);
-    if (unshownIds.length === 0) await deleteSnoozesUpTo(db, now);
-  });
+  if (hasChanged(ledger) || list.filter(swap.isSet).some(isChanged)) {
+    await record(async (db) => {
+      const records = alarms.flatMap((alarm, index) =>
+        swap.isSet(list[index]) ? toRecord(alarm, list[index]) : [],
+      );
+      await replaceScheduledAlarms(db, records);
+      if (unshownIds.length === 0) await deleteSnoozesUpTo(db, now);
+    });
+  }
   return {
     hasReminders: wanted.hasReminders,
-    hasFailed: unshownIds.length > 0 || ![...first, ...list].every(swap.isSet),
+    hasFailed: unshownIds.length > 0 || !coming.every(swap.isSet),
     scheduledThrough: (handOver ?? list.at(-1))?.fireAt ?? null,
   };
 }

@@ -1,37 +1,50 @@
+import { dayAt } from '../../utils/zones';
 import { read } from '../db/connection';
 import { hasAnyReminder } from '../db/reminders';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { findJustMissed, noticesDueNow, readOverdue } from './due';
 import { readLedger } from './ledger';
 import { handOverNotice, keysOf, noticeFor } from './notices';
-import { MAX_ALARMS, planAlarms } from './plan';
+import { MAX_ALARMS, alarmsBetween, planAlarms } from './plan';
 import { readRuns, readSnoozeAlarms } from './source';
 import { inheritIdsFrom } from './swap';
 
 // iOS keeps 64 pending notifications, and one of them is the hand-over.
 const MAX_PENDING = 63;
 
-/** What to show now, and the snoozes, list and hand-over that the system should hold. */
-export async function readWanted({ saves = [], reported = [], snoozed = [] }, clock) {
+/** Everything that a rebuild takes from the database. `late` holds the alarms whose time has come. */
+async function readSources(db, held, { saves = [], snoozed = [] }, clock) {
   const { now, zone } = clock;
-  const pending = await reminderScheduler.listPending();
-  const delivered = [...reported, ...(await reminderScheduler.listShown())];
-  const { ledger, runs, allSnoozes, overdue, hasReminders } = await read(async (db) => {
-    const stored = await readLedger(db, { pending, delivered }, now);
-    return {
-      ledger: stored,
-      runs: await readRuns(db, clock.today),
-      allSnoozes: await readSnoozeAlarms(db, [...stored.withdrawn, ...pending, ...snoozed], clock),
-      overdue: await readOverdue(db, [...pending, ...stored.withdrawn], clock),
-      hasReminders: await hasAnyReminder(db),
-    };
-  });
-
+  const ledger = await readLedger(db, held, now);
+  const { withdrawn, dropped } = ledger;
+  const wasDropped = ({ key }) => dropped.has(key);
+  const since = Math.min(now, ...dropped.values());
+  const runs = await readRuns(db, dayAt(since, zone));
+  const refused = held.reported.filter(({ covers }) => covers.some(wasDropped));
+  const allSnoozes = await readSnoozeAlarms(
+    db,
+    [...refused, ...withdrawn, ...held.pending, ...snoozed],
+    clock,
+  );
   const late = [
-    ...overdue,
+    ...(await readOverdue(db, [...held.pending, ...withdrawn], clock)),
+    ...(dropped.size > 0 ? alarmsBetween(runs, since - 1, now, zone).filter(wasDropped) : []),
     ...allSnoozes.filter(({ fireAt }) => fireAt <= now),
     ...findJustMissed(runs, saves, clock),
   ];
+  const hasReminders = runs.length > 0 || (await hasAnyReminder(db));
+  return { ledger, runs, allSnoozes, late, hasReminders };
+}
+
+/** What to show now, and the snoozes, list and hand-over that the system should hold. */
+export async function readWanted({ reported = [], ...request }, clock) {
+  const { now, zone } = clock;
+  const pending = await reminderScheduler.listPending();
+  const shown = await reminderScheduler.listShown();
+  const { ledger, runs, allSnoozes, late, hasReminders } = await read((db) =>
+    readSources(db, { pending, shown, reported }, request, clock),
+  );
+
   const { given } = ledger;
   const snoozes = allSnoozes
     .filter(({ key, fireAt }) => fireAt > now && !given.has(key))
@@ -45,13 +58,14 @@ export async function readWanted({ saves = [], reported = [], snoozed = [] }, cl
   const toNotice = (alarm) => inheritId(noticeFor(alarm, zone));
   return {
     pending,
+    shown,
     ledger,
     dueNow,
     alarms,
     handOver: handOver.length > 0 ? inheritId(handOverNotice(handOver, zone)) : null,
     snoozes: snoozes.map(toNotice),
     list: alarms.map(toNotice),
-    hasReminders: hasReminders || runs.length > 0,
+    hasReminders,
   };
 }
 

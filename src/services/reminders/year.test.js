@@ -95,7 +95,7 @@ async function remindersAround(from, to) {
   );
 }
 
-test('over a year, every due reminder comes exactly once and no other does', async () => {
+test('over a year in which nobody clears the tray, every due reminder comes exactly once and no other does', async () => {
   // Each key that fell due, and whether the user was owed it.
   const owed = new Map();
   const counts = { handOvers: 0, gaps: 0, isOwn: 0, isSplit: 0, hasRule: 0 };
@@ -127,7 +127,6 @@ test('over a year, every due reminder comes exactly once and no other does', asy
       counts.handOvers += 1;
     }
     markDue(due);
-    system.tray.clear();
     return heard;
   }
 
@@ -179,6 +178,11 @@ test('over a year, every due reminder comes exactly once and no other does', asy
       await pass(random.int(0, 40));
       system.powerOn();
       await pass(1);
+    },
+    async upgrade() {
+      await open();
+      if (isAndroid) system.upgrade();
+      await open();
     },
     async travel() {
       await open();

@@ -7,7 +7,7 @@ import { attempt } from '../../../hooks/queries/client';
 import { useClock } from '../../../hooks/useClock';
 import { useReminderState } from '../../../hooks/useReminderState';
 import { shortDate } from '../../../services/wording';
-import { enableReminders, refreshReminders } from '../../../services/reminders';
+import { enableReminders, isAllowed, refreshReminders } from '../../../services/reminders';
 import { dayAt } from '../../../utils/zones';
 
 function Warning({ message, action, onAction }) {
@@ -23,7 +23,7 @@ export default function ReminderStatusRows() {
   const { t } = useTranslation();
   const { zone } = useClock();
   const { permission, scheduledThrough, hasFailed } = useReminderState((state) => state);
-  const isOn = permission === 'granted' || permission === 'exact-alarms-off';
+  const isOn = isAllowed(permission);
   const reach = scheduledThrough
     ? t('reminders.through', { date: shortDate(dayAt(scheduledThrough, zone)) })
     : t('reminders.noneAhead');

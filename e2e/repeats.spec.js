@@ -57,8 +57,9 @@ test('a weekday stand-up takes three taps more than a single event', async ({ pa
 
 test('bins go out every second Tuesday', async ({ page, app }) => {
   await startEvent({ page, app }, 'Bins');
-  await app.setRepeat('Weekly', 'Tuesday', 'Wednesday');
+  await app.setRepeat('Weekly');
   await app.press('Less often');
+  await app.chip('Tuesday').click();
   await expect(app.text('Every 2 weeks on Tuesday')).toBeVisible();
   await expect(app.text('Next: Tue 12 Jan, Tue 26 Jan, Tue 9 Feb')).toBeVisible();
   await save(app);

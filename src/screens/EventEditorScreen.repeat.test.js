@@ -28,8 +28,14 @@ async function expectFirstDays(days) {
 test.each([
   ['Every weekday', ['Weekly', 'Monday to Friday'], '2027-01-11 2027-01-12 2027-01-13'],
   ['Every Saturday', ['Weekly', 'Saturday'], '2027-01-09 2027-01-16 2027-01-23'],
-  ['Every month on the 1st and the 9th', ['Monthly', '1'], '2027-01-09 2027-02-01 2027-02-09'],
-  ['Every month on the last day', ['Monthly', 'Last day', '9'], '2027-01-31 2027-02-28 2027-03-31'],
+  ['Every Tuesday', ['Weekly', 'Tuesday'], '2027-01-12 2027-01-19 2027-01-26'],
+  [
+    'Every Tuesday, Wednesday, Thursday and Friday',
+    ['Weekly', 'Monday to Friday', 'Monday'],
+    '2027-01-12 2027-01-13 2027-01-14',
+  ],
+  ['Every month on the 1st and the 9th', ['Monthly', '1', '9'], '2027-01-09 2027-02-01 2027-02-09'],
+  ['Every month on the last day', ['Monthly', 'Last day'], '2027-01-31 2027-02-28 2027-03-31'],
   [
     'Every month on the last Friday',
     ['Monthly', 'By weekday', 'Last', 'Friday'],
@@ -51,7 +57,7 @@ test.each([
   [1, ['2027-01-10', '2027-01-18', '2027-01-24']],
 ])('every second week counts weeks from the chosen first day, %i', async (weekStart, days) => {
   await saveSettings({ weekStart });
-  await startOn('2027-01-10', 'Weekly', 'Monday');
+  await startOn('2027-01-10', 'Weekly', 'Sunday', 'Monday');
   await press('Less often');
   await expectFirstDays(days);
 });
@@ -155,6 +161,16 @@ describe('the question', () => {
     expect(screen.queryByText('This event only')).toBeNull();
     expect(await answer('Cancel')).toMatch(/From Mon 18 Jan 2027.*\n1 note loses its date/);
     expect(await storedRows()).toEqual(before);
+  });
+
+  test('says that ending the repeat gives past minutes another date', async () => {
+    await storeSeries();
+    launch('/event-editor?id=sync&day=2027-01-18');
+    await setRepeat('None');
+    await press('Save');
+    expect(await answer('Cancel')).toMatch(
+      /1 note loses its date, and links to the one that stays.$/,
+    );
   });
 
   test('gives the dates of a rule in another zone on that clock', async () => {

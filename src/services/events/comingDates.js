@@ -1,7 +1,7 @@
 import { read } from '../db/connection';
 import { findNearestOccurrence, findNeighbours } from '../occurrences/find';
 import { ruleOf } from '../occurrences/rule';
-import { readOpenDate } from './detail';
+import { readEditOf, readOpenDate } from './detail';
 import { scheduleOf } from './fields';
 import { listOutcomes } from './outcomes';
 import { meetingOf, toParts } from './parts';
@@ -18,7 +18,7 @@ const newPart = (draft) => ({
 // The `{ scope, part }` that Save would store under each answer of its question.
 async function readPlans(db, target, schedule, clock) {
   const open = await readOpenDate(db, target);
-  const edit = { ...open, after: { ...open.before, ...schedule } };
+  const edit = await readEditOf(db, open, { ...open.before, ...schedule });
   const parts = toParts(await rowsAround(edit.eventId)(db));
   if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
   return listOutcomes(parts, edit, clock.zone);

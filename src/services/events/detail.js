@@ -3,14 +3,16 @@ import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { listReminderOffsets } from '../db/reminders';
+import { readSettings } from '../db/settings';
 import { listEventTagIds } from '../db/tags';
 import { findNeighbours, targetOf } from '../occurrences/find';
 import { findInMeeting, readMeeting } from '../occurrences/load';
+import { WEEKDAY_CODES } from '../occurrences/rule';
 import { draftOf } from './draft';
 
 /**
- * `{ occurrence, tagIds, reminderOffsets, previous, next }` for `{ eventId, day? }`, or null if it is
- * gone. `previous` and `next` are the series' neighbouring dates, each `{ eventId, day }` or null.
+ * `{ occurrence, tagIds, reminderOffsets, deviceZone, previous, next }` for `{ eventId, day? }`, or
+ * null if it is gone. `previous` and `next` are the series' neighbouring dates, each a target or null.
  */
 async function readDetail(db, target, clock) {
   const meeting = await readMeeting(db, target.eventId);
@@ -24,6 +26,7 @@ async function readDetail(db, target, clock) {
     reminderOffsets: reminderOffsets
       ? [...reminderOffsets].sort((a, b) => a - b)
       : await listReminderOffsets(db, id),
+    deviceZone: clock.zone,
     previous: previous && targetOf(previous),
     next: next && targetOf(next),
   };
@@ -39,3 +42,9 @@ export async function readOpenDate(db, target) {
 }
 
 export const loadOpenDate = (target) => read((db) => readOpenDate(db, target));
+
+/** The edit that gives an `open` date the draft `after`. */
+export async function readEditOf(db, open, after) {
+  const weekStart = after.rule && WEEKDAY_CODES[(await readSettings(db)).weekStart];
+  return { ...open, after, weekStart };
+}

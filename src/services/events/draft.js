@@ -64,10 +64,11 @@ export function newDraft({ day, minute, timeZone, defaultReminder }) {
   };
 }
 
-export function draftOf({ occurrence, tagIds, reminderOffsets }) {
+export function draftOf({ occurrence, tagIds, reminderOffsets, deviceZone }) {
   const { event, title, allDay, start, end, firstDay, lastDay } = occurrence;
   const { categoryId, location, description } = event;
-  const timeZone = event.ownZone ?? event.timeZone;
+  // All-day dates have no zone, so any times that they are given are meant where the user is now.
+  const timeZone = allDay && event.allDay ? deviceZone : (event.ownZone ?? event.timeZone);
   const rule = ruleOf(event);
   // The times that turning "All day" off will show.
   const usual = event.allDay
@@ -119,6 +120,12 @@ const wallsOf = ({ startDay, startMinute, endDay, endMinute }) => [
   toWall(endDay, endMinute),
 ];
 
+/** Milliseconds between the clock readings of a timed draft, whatever the clocks do meanwhile. */
+export function clockDuration(draft) {
+  const [startWall, endWall] = wallsOf(draft);
+  return endWall - startWall;
+}
+
 /** Sets the end of a draft, so that it lasts `duration` milliseconds. */
 export function setDuration(draft, duration) {
   if (draft.allDay) return { ...draft, endDay: addDays(draft.startDay, duration / DAY_MS) };
@@ -136,8 +143,7 @@ export const outlastsNight = (draft) => draftDuration(draft) > LONGEST_NIGHT_MS;
 export function setEndTime(draft, endMinute) {
   const sameDay = { ...draft, endDay: draft.startDay, endMinute };
   const overnight = { ...sameDay, endDay: addDays(draft.startDay, 1) };
-  const [startWall, endWall] = wallsOf(overnight);
-  return endWall - startWall > LONGEST_NIGHT_MS ? sameDay : overnight;
+  return clockDuration(overnight) > LONGEST_NIGHT_MS ? sameDay : overnight;
 }
 
 /** Changes `startDay` or `startMinute`. The end moves with it, and so does a rule that is being built. */
@@ -146,6 +152,12 @@ export function moveStart(draft, change) {
   // What a new date means for a stored rule depends on the answer to "This event only".
   if (!isSamePattern(draft.rule, draft.stored?.rule)) {
     moved.rule = shiftRule(draft.rule, draft.startDay, moved.startDay);
+  }
+  // Times stay as they were typed on a day when the clocks change. A stored series keeps its length.
+  if (!draft.stored && moved.startMinute === draft.startMinute) {
+    const endDay = addDays(draft.endDay, daysBetween(draft.startDay, moved.startDay));
+    const asTyped = { ...moved, endDay };
+    if (!findEndError(asTyped)) return asTyped;
   }
   const duration = draftDuration(draft);
   const fallback = draft.allDay ? 0 : NEW_EVENT_MS;
@@ -203,11 +215,10 @@ const TEXT_LIMITS = {
 };
 
 function findEndError(draft, initial) {
-  const [startWall, endWall] = wallsOf(draft);
   if (draft.endDay > LAST_DAY) return 'range';
   if (draft.allDay) return draft.endDay < draft.startDay && 'endDay';
   // One date of a series can come to read backwards on the night that the clocks go back.
-  const readsBackwards = endWall < startWall && (!initial || isRetimed(initial, draft));
+  const readsBackwards = clockDuration(draft) < 0 && (!initial || isRetimed(initial, draft));
   return (readsBackwards || draftDuration(draft) <= 0) && 'end';
 }
 

@@ -2,7 +2,7 @@ import { isDay } from '../../utils/days';
 import { isoToWall, minuteOfWall } from '../../utils/zones';
 import { DETAIL_FIELDS } from '../occurrences/overrides';
 import { firstRuleDay, ruleFields } from '../occurrences/rule';
-import { draftDuration, isSameValue, storedTimes } from './draft';
+import { clockDuration, draftDuration, isSameValue, storedTimes } from './draft';
 
 // The one way from a draft to an event's fields. A timing is `{ allDay, startMinute, timeZone, duration }`.
 
@@ -20,6 +20,12 @@ export const detailsOf = (draft, fields = DETAIL_FIELDS) =>
 export function timingOfDraft(draft) {
   const { allDay, startMinute, timeZone } = draft;
   return { allDay, startMinute, timeZone, duration: draftDuration(draft) };
+}
+
+/** The timing of a series that shows the draft's times on the nights when no clock changes. */
+export function seriesTimingOf(draft) {
+  const [timing, duration] = [timingOfDraft(draft), clockDuration(draft)];
+  return draft.allDay || duration <= 0 ? timing : { ...timing, duration };
 }
 
 export const timingOf = ({ allDay, start, end, timeZone }) => ({
@@ -45,7 +51,8 @@ export const eventOn = (event, day, overrides) => ({
 /** The times and the rule of an event that starts as the draft shows. */
 export function scheduleOf(draft) {
   const firstDay = draft.rule ? firstRuleDay(draft.rule, draft.startDay) : draft.startDay;
-  return { ...timesOn(firstDay, timingOfDraft(draft)), ...ruleFields(draft.rule, firstDay) };
+  const timing = draft.rule ? seriesTimingOf(draft) : timingOfDraft(draft);
+  return { ...timesOn(firstDay, timing), ...ruleFields(draft.rule, firstDay) };
 }
 
 /** Only what differs from the series is kept, so that later changes to the series show through. */

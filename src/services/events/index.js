@@ -4,13 +4,13 @@ import { read } from '../db/connection';
 import { newId } from '../device/ids';
 import { firstDayOf, isSeries } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
-import { readOpenDate } from './detail';
+import { readEditOf, readOpenDate } from './detail';
 import { changedFields, redoChanges, validateDraft } from './draft';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
 import { toParts, toRows } from './parts';
 import { planDelete } from './planDelete';
-import { assertStorable, planEdit } from './planEdit';
+import { assertStorable, planEdit, startPart } from './planEdit';
 import { rowsAround } from './rowsAround';
 
 export { loadEventDetail, loadOpenDate } from './detail';
@@ -25,7 +25,7 @@ function assertValid(draft, initial) {
 export async function createEvent(draft) {
   assertValid(draft);
   const event = { id: newId(), ...detailsOf(draft), ...scheduleOf(draft) };
-  const part = { event, exceptions: [], links: [] };
+  const part = startPart(event, draft);
   assertStorable(part);
   const saved = {
     eventId: event.id,
@@ -42,7 +42,7 @@ async function readEdit(db, { draft, opened, scope, ...target }) {
   const open = await readOpenDate(db, target);
   const after = opened ? redoChanges(opened, draft, open.before) : draft;
   assertValid(after, open.before);
-  return { ...open, after, scope };
+  return { ...(await readEditOf(db, open, after)), scope };
 }
 
 const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);

@@ -34,7 +34,7 @@ const hasOthersInScope = (parts, edit) =>
   edit.scope === 'following' ? cutMeeting(parts, edit).later.length > 0 : parts.length > 1;
 
 function outcomeOf(parts, edit, zone) {
-  const { own, others, day, dropped, undated } = planEdit(parts, edit);
+  const { parts: planned, own, others, day, dropped, undated } = planEdit(parts, edit);
   const isOwnAlone = isRescheduled(edit) || others.length === 0;
   return {
     scope: edit.scope,
@@ -45,6 +45,7 @@ function outcomeOf(parts, edit, zone) {
     ...spanOf(isOwnAlone ? [own] : [own, ...others], zone),
     own: findOccurrence(own.event, meetingOf([own]).exceptions, day, zone),
     sparesOthers: isRescheduled(edit) && hasOthersInScope(parts, edit),
+    stillRepeats: planned.some(({ event }) => isSeries(event)),
     kept: countKept([own, ...others], edit, day),
     dropped,
     undated,

@@ -1,6 +1,6 @@
 import { LAST_DAY } from '../../constants/limits';
 import { t } from '../../locales';
-import { isDay } from '../../utils/days';
+import { addDays, isDay } from '../../utils/days';
 import { UserError } from '../../utils/UserError';
 import { describeProblem, isSamePattern, ruleOf, ruleProblem } from '../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, previousSeriesDay } from '../occurrences/series';
@@ -14,8 +14,8 @@ import { hasDates, keepSeriesLinks } from './parts';
 import { reschedule } from './seriesStep';
 import { countFrom, splitPart } from './split';
 
-// An edit is `{ eventId, day, before, after, scope }`: the date that is open, its draft as it opened
-// and as it stands, and 'one', 'following' or 'all'.
+// An edit is `{ eventId, day, before, after, scope, weekStart }`: the date that is open, its draft as
+// it is stored and as it should be, 'one', 'following' or 'all', and the code of the week's first day.
 
 const changedDetails = ({ before, after }) => detailsOf(after, changedFields(before, after));
 
@@ -30,6 +30,15 @@ function editOneDate(part, edit) {
   return { part: overrideDate(part, day, { ...changedDetails(edit), ...times }), day };
 }
 
+/** The part of an event that starts afresh from a draft. */
+export function startPart(event, draft) {
+  const part = { event, exceptions: [], links: [] };
+  const day = draft.startDay;
+  if (!isSeries(event) || firstDayOf(event) !== day) return part;
+  // On a night when the clocks change, the series' length would not give the end that was typed.
+  return overrideDate(part, day, timesOn(day, timingOfDraft(draft)));
+}
+
 // An event that does not repeat, begins to or ceases to is the form as it stands.
 function takeForm(part, edit) {
   const event = {
@@ -38,17 +47,25 @@ function takeForm(part, edit) {
     ...(isRescheduled(edit) && scheduleOf(edit.after)),
   };
   const day = firstDayOf(event);
-  const { links } = followLinks(part.links, [], (old) => (old === edit.day ? day : null));
+  const { links, undated } = followLinks(part.links, [], (old) => (old === edit.day ? day : null));
   const dropped = part.exceptions.filter(
     ({ kind, day: old }) => kind === 'modified' && old !== edit.day,
   ).length;
-  return { part: { event, exceptions: [], links }, day, dropped };
+  return { part: { ...startPart(event, edit.after), links }, day, dropped, undated };
+}
+
+// Whether the open date goes where the new rule puts it, and not to the day that the form shows.
+function joinsSeries(part, { ownDay, pickedDay }, { day, before, after }) {
+  if (after.startDay === before.startDay) return before.startDay === day;
+  if (!pickedDay) return !isSamePattern(before.rule, after.rule);
+  const isFree = isSeriesDay(part.event, pickedDay) && !exceptionOf(part, pickedDay);
+  return pickedDay === ownDay || isFree || part.event.recurrence === 'yearly';
 }
 
 function editSeries(part, edit) {
-  const { day, before, after } = edit;
+  const { day, after } = edit;
   const isFirst = !splitPart(part, day).head;
-  const { event, follow, to } = reschedule(
+  const { event, follow, pickedDay } = reschedule(
     { ...part.event, ...changedDetails(edit) },
     { ...edit, isFirst },
   );
@@ -59,24 +76,32 @@ function editSeries(part, edit) {
   if (!ownDay) return { part: next, dropped, undated };
 
   // The open date ends up as the form shows it, with its own times where the series cannot give them.
-  const isNewDay = to !== day || !isSamePattern(before.rule, after.rule);
-  const isFree = to === ownDay || (isSeriesDay(event, to) && !exceptionOf(next, to));
-  const joinsSeries = isNewDay && (isFree || event.recurrence === 'yearly');
-  const startDay = joinsSeries ? ownDay : after.startDay;
-  const hasOwnTimes = exceptionOf(part, day)?.overrides?.start || startDay !== ownDay;
-  const times = isRescheduled(edit) && hasOwnTimes && timesOn(startDay, timingOfDraft(after));
-  const shownDay = joinsSeries && event.recurrence !== 'yearly' ? to : ownDay;
+  const joins = joinsSeries(next, { ownDay, pickedDay }, edit);
+  const startDay = joins ? ownDay : after.startDay;
+  const takesTimes = startDay === after.startDay || exceptionOf(part, day)?.overrides?.start;
+  const times = isRescheduled(edit) && takesTimes && timesOn(startDay, timingOfDraft(after));
   return {
     part: overrideDate(next, ownDay, { ...changedDetails(edit), ...times }),
-    day: shownDay,
+    day: (joins && event.recurrence !== 'yearly' && pickedDay) || ownDay,
     dropped,
     undated,
   };
 }
 
-function editPart(part, edit) {
+// The day after the last one of the series that end before a part starts, if there are any.
+function findFreeDay(own, parts) {
+  const ends = parts.map(({ event }) => event.recurrenceUntil).filter(Boolean);
+  const last = ends
+    .filter((day) => day < firstDayOf(own.event))
+    .sort()
+    .at(-1);
+  return last && addDays(last, 1);
+}
+
+function editPart(part, edit, otherParts) {
   if (!isSeries(part.event) || !edit.after.rule) return takeForm(part, edit);
-  return edit.scope === 'one' ? editOneDate(part, edit) : editSeries(part, edit);
+  if (edit.scope === 'one') return editOneDate(part, edit);
+  return editSeries(part, { ...edit, freeFrom: findFreeDay(part, otherParts) });
 }
 
 export function assertStorable(part) {
@@ -132,7 +157,7 @@ function divide(parts, edit) {
 export function planEdit(parts, wanted) {
   const { alone, own, others, edit } = divide(parts, wanted);
   if ((edit.after.rule?.count ?? 1) < 1) throw new UserError(describeProblem('until'));
-  const { part, day, dropped = 0, undated = 0 } = editPart(own, edit);
+  const { part, day, dropped = 0, undated = 0 } = editPart(own, edit, [...alone, ...others]);
   assertStorable(part);
   assertApart(own, part, [...alone, ...others]);
   const reached = others.map((other) => withDetails(other, changedDetails(edit)));

@@ -1,4 +1,4 @@
-import { toMonthNumber } from '../../utils/days';
+import { fromDayNumber, toDayNumber, toMonthNumber } from '../../utils/days';
 import {
   createDayMover,
   firstRuleDay,
@@ -10,82 +10,110 @@ import {
   ruleFields,
   shiftRule,
 } from '../occurrences/rule';
-import { firstDayOf, isSeriesDay, previousSeriesDay } from '../occurrences/series';
+import { firstDayOf, isSeriesDay, previousSeriesDay, seriesDays } from '../occurrences/series';
 import { isRetimed } from './draft';
-import { timesOn, timingOf, timingOfDraft } from './fields';
+import { seriesTimingOf, timesOn, timingOf, timingOfDraft } from './fields';
 
 /** The series' timing, with the value that the user chose for each part of it that they changed. */
 function retime(event, before, after) {
-  const [usual, shown, chosen] = [timingOf(event), timingOfDraft(before), timingOfDraft(after)];
+  const [usual, chosen] = [timingOf(event), seriesTimingOf(after)];
   if (before.allDay !== after.allDay) return chosen;
   // The times of a date that alone is all-day, or alone is timed, say nothing of the rest.
   if (after.allDay !== usual.allDay) return usual;
-  const take = (part) => (shown[part] === chosen[part] ? usual : chosen)[part];
+  const isChanged = (part) => timingOfDraft(before)[part] !== timingOfDraft(after)[part];
+  const take = (part) => (isChanged(part) ? chosen : usual)[part];
   // A clock time means nothing without the zone that it was typed in.
-  const timeZone = shown.startMinute === chosen.startMinute ? take('timeZone') : chosen.timeZone;
+  const timeZone = isChanged('startMinute') ? chosen.timeZone : take('timeZone');
   return { ...usual, startMinute: take('startMinute'), duration: take('duration'), timeZone };
 }
 
-/** The new pattern, and the day of it that the open date goes to. */
-function choosePattern(day, before, after) {
-  if (!isSamePattern(before.rule, after.rule)) {
-    return { pattern: after.rule, to: firstRuleDay(after.rule, after.startDay) };
+const isNewKind = ({ before, after }) => before.rule.kind !== after.rule.kind;
+const staysYearly = (edit) => !isNewKind(edit) && edit.after.rule.kind === 'yearly';
+
+/**
+ * The new `pattern`, and the day that is its `anchor`. That is also `pickedDay` where the form put
+ * the open date on a day of the pattern, and did not leave it to move with the others.
+ */
+function chooseSchedule(edit) {
+  const { day, before, after } = edit;
+  if (isNewKind(edit)) {
+    const pickedDay = firstRuleDay(after.rule, after.startDay);
+    return { pattern: after.rule, anchor: pickedDay, pickedDay };
   }
-  const to = after.startDay;
-  const pattern = to !== before.startDay && shiftRule(after.rule, day, to);
+  if ([before.startDay, day].includes(after.startDay)) return { pattern: after.rule, anchor: day };
+  const anchor = after.startDay;
+  const isKept = isSamePattern(before.rule, after.rule);
+  const pattern = isKept ? shiftRule(after.rule, day, anchor) : after.rule;
+  if (isPatternDay(pattern, anchor, anchor)) return { pattern, anchor, pickedDay: anchor };
   // A rule such as "the last weekday" cannot be moved to just any date.
-  return pattern && isPatternDay(pattern, to, to)
-    ? { pattern, to }
-    : { pattern: after.rule, to: day };
+  return { pattern: after.rule, anchor: isKept ? day : anchor };
 }
 
 // Nobody moves every birthday back by years: such a date is meant as the first one.
-const isBirthDate = (before, { rule }, to) =>
-  before.rule.kind === 'yearly' &&
-  rule.kind === 'yearly' &&
-  toMonthNumber(before.startDay) - toMonthNumber(to) > 12;
+const isBirthDate = (edit) =>
+  staysYearly(edit) &&
+  toMonthNumber(edit.before.startDay) - toMonthNumber(edit.after.startDay) > 12;
+
+/** Returns `move(day)`, by which each date stays in its own week or month. */
+function moveDays(event, schedule, edit) {
+  const { day, isFirst, before, weekStart } = edit;
+  const { pattern, anchor } = schedule;
+  // Weeks say nothing of months, so under another kind of repeat a date only stays or goes.
+  if (isNewKind(edit)) return (old) => (isPatternDay(pattern, anchor, old) ? old : undefined);
+  // Moving the first date of a course postpones all of it.
+  const isPostponed =
+    isFirst && !staysYearly(edit) && [before.rule, pattern].every(hasOneDayPerPeriod);
+  const old = { pattern: before.rule, anchor: firstDayOf(event) };
+  const from = isBirthDate(edit) ? anchor : day;
+  return createDayMover(old, schedule, { from, isPostponed, weekStart });
+}
+
+// A start that the user did not pick never puts the open date in the place of another.
+function takesPickedDay(event, { pickedDay }, edit) {
+  if (isNewKind(edit)) return pickedDay === edit.after.startDay || !isSeriesDay(event, pickedDay);
+  return Boolean(pickedDay) && edit.isFirst && !isBirthDate(edit);
+}
+
+const LONGEST_MONTH = 31;
+
+function findFirstDay(event, { pattern, anchor, pickedDay }, match, edit) {
+  if (pickedDay && (edit.isFirst || isBirthDate(edit))) return pickedDay;
+  const first = edit.isFirst ? edit.day : firstDayOf(event);
+  // Another date of the first week or month may have gone ahead of the first.
+  const opening = seriesDays(event, toDayNumber(first), toDayNumber(first) + LONGEST_MONTH);
+  // A yearly series keeps its first year, which may be someone's year of birth.
+  const [earliest] = staysYearly(edit)
+    ? [`${first.slice(0, 4)}-01-01`]
+    : [match(first) ?? first, ...opening.map(fromDayNumber).map(match)].sort();
+  const from = edit.freeFrom > earliest ? edit.freeFrom : earliest;
+  const [next = anchor] = nextPatternDays(pattern, anchor, from, 1);
+  return pickedDay < next ? pickedDay : next;
+}
 
 /** The series' new `firstDay`, and `match(day)`: the day of the pattern that an old date becomes. */
-function matchDays(event, { pattern, to }, { day, isFirst, before, after }) {
-  const first = firstDayOf(event);
-  const isNewPattern = !isSamePattern(before.rule, after.rule);
-  if (to === day && !isNewPattern) return { firstDay: first, match: (old) => old };
-
-  const isYearly = pattern.kind === 'yearly';
-  const startsAtBirth = isBirthDate(before, after, to);
-  // Moving the first date postpones the whole run. From a later one, each date goes to its nearest.
-  const movesAll = isFirst && !isNewPattern && !isYearly && hasOneDayPerPeriod(pattern);
-  const from = startsAtBirth ? to.slice(0, 4) + day.slice(4) : day;
-  const move = createDayMover(pattern, from, to, !movesAll);
-  function matchOther(old) {
-    if (movesAll) return move(old)[0];
-    if (isPatternDay(pattern, to, old)) return old;
-    if (pattern.kind !== before.rule.kind) return undefined;
-    return move(old).find((moved) => !isSeriesDay(event, moved));
+function matchDays(event, schedule, edit) {
+  const { day, before, after } = edit;
+  if (schedule.anchor === day && isSamePattern(before.rule, after.rule)) {
+    return { firstDay: firstDayOf(event), match: (old) => old };
   }
-  const takesOpenDate = (isFirst || isNewPattern) && !startsAtBirth;
-  const match = (old) => (old === day && takesOpenDate ? to : matchOther(old));
-
-  // A yearly series keeps its first year, which may be someone's year of birth.
-  const earliest =
-    isYearly && before.rule.kind === 'yearly'
-      ? `${first.slice(0, 4)}-01-01`
-      : (matchOther(first) ?? first);
-  const [next = to] = nextPatternDays(pattern, to, earliest, 1);
-  return { firstDay: isFirst || startsAtBirth || to < next ? to : next, match };
+  const move = moveDays(event, schedule, edit);
+  const openDay = takesPickedDay(event, schedule, edit) ? schedule.pickedDay : move(day);
+  const match = (old) => (old === day ? openDay : move(old));
+  return { firstDay: findFirstDay(event, schedule, match, edit), match };
 }
 
 /**
- * What a series becomes when its date `day` is edited from the draft `before` to `after`, which both
- * repeat. `follow(day)` gives where each of its dates went, or null.
+ * What a series becomes by an edit whose drafts both repeat. The edit also says whether its date
+ * `isFirst`, and `freeFrom` which day no earlier part runs. `follow(day)` gives where each date went,
+ * or null.
  */
 export function reschedule(event, edit) {
-  const { day, before, after } = edit;
-  const chosen = choosePattern(day, before, after);
-  const { firstDay, match } = matchDays(event, chosen, edit);
+  const { before, after } = edit;
+  const schedule = chooseSchedule(edit);
+  const { firstDay, match } = matchDays(event, schedule, edit);
 
   // An end that the user left alone moves only to keep the last date.
-  const rule = { ...chosen.pattern };
+  const rule = { ...schedule.pattern };
   if (rule.until && isSameEnd(before.rule, after.rule)) {
     const last = match(previousSeriesDay(event, rule.until));
     if (last > rule.until) rule.until = last;
@@ -103,5 +131,5 @@ export function reschedule(event, edit) {
     const matched = match(old);
     return matched && isSeriesDay(next, matched) ? matched : null;
   }
-  return { event: next, follow, to: chosen.to };
+  return { event: next, follow, pickedDay: schedule.pickedDay };
 }

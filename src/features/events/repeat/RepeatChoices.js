@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chip from '../../../components/ui/Chip';
@@ -36,6 +37,19 @@ export default function RepeatChoices({
   const choices = [...new Set([...RECURRENCES, choiceOf(openedRule)])];
   const change = (parts) => onChange(withParts(rule, parts, form));
   const isWorkingWeek = rule?.byDay.join() === WORKING_DAYS;
+  // A newly chosen kind guesses its day from the start, and the first tap on a day replaces that.
+  const [isDayGuessed, setIsDayGuessed] = useState(false);
+
+  function handleChoice(picked) {
+    if (picked !== choice) setIsDayGuessed(picked !== choiceOf(openedRule));
+    onChange(withChoice(rule, picked, form));
+  }
+
+  const pickIn = (part) => (day) => {
+    const replaces = isDayGuessed && rule[part].length === 1;
+    setIsDayGuessed(false);
+    change({ [part]: replaces ? [day] : toggledButOne(rule[part], day) });
+  };
 
   return (
     <>
@@ -43,7 +57,7 @@ export default function RepeatChoices({
         label={t('repeat.form.kind')}
         choices={choices.map((value) => ({ value, text: t(`events.repeat.${value}`) }))}
         chosen={[choice]}
-        onPick={(picked) => onChange(withChoice(rule, picked, form))}
+        onPick={handleChoice}
       />
       {choice === rule?.kind && (
         <CountRow
@@ -58,11 +72,7 @@ export default function RepeatChoices({
       <FieldError message={intervalError} className="px-4 pt-0" />
       {choice === 'weekly' && (
         <>
-          <WeekdayCircles
-            isMultiple
-            chosen={rule.byDay}
-            onPick={(weekday) => change({ byDay: toggledButOne(rule.byDay, weekday) })}
-          />
+          <WeekdayCircles isMultiple chosen={rule.byDay} onPick={pickIn('byDay')} />
           <View className="flex-row px-4">
             <Chip
               role="checkbox"
@@ -78,7 +88,12 @@ export default function RepeatChoices({
         </>
       )}
       {(choice === 'monthly' || choice === 'yearly') && (
-        <RepeatInMonth rule={rule} startDay={startDay} onChange={change} />
+        <RepeatInMonth
+          rule={rule}
+          startDay={startDay}
+          onChange={change}
+          onPickDate={pickIn('byMonthDay')}
+        />
       )}
       {rule && (
         <RepeatEnd rule={rule} startDay={startDay} onChange={change} onOpenPicker={onOpenPicker} />

@@ -8,7 +8,6 @@ import {
   withBasis,
 } from '../../../services/occurrences/rule';
 import { dayInMonth, formatDay } from '../../../utils/days';
-import { toggledButOne } from '../utils/toggled';
 import ChoiceGrid from '../pickers/ChoiceGrid';
 import WeekdayCircles from './WeekdayCircles';
 
@@ -22,7 +21,7 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => {
 });
 
 /** Where in its month a monthly or yearly rule falls. A yearly date is that of the start. */
-export default function RepeatInMonth({ rule, startDay, onChange }) {
+export default function RepeatInMonth({ rule, startDay, onChange, onPickDate }) {
   const { t } = useTranslation();
   const basis = basisOf(rule);
   const isYearly = rule.kind === 'yearly';
@@ -46,7 +45,7 @@ export default function RepeatInMonth({ rule, startDay, onChange }) {
           columns={7}
           choices={[...DATES, { value: -1, text: t('repeat.form.lastDay'), span: 4 }]}
           chosen={rule.byMonthDay}
-          onPick={(date) => onChange({ byMonthDay: toggledButOne(rule.byMonthDay, date) })}
+          onPick={onPickDate}
         />
       )}
       {basis === 'weekday' && (

@@ -18,9 +18,11 @@ function describeSeries(event, { zone, is24Hour }) {
     : t('events.inZone', { when, city: zoneCity(timeZone) });
 }
 
+const counted = (name, count) => count > 0 && t(`changes.outcome.${name}`, { count });
+
 /** What one answer to the series question will store, in a few lines. It takes one of `listOutcomes`. */
 export function describeOutcome(
-  { scope, event, first, last, own, changesNothing, sparesOthers, ...counts },
+  { scope, event, first, last, own, changesNothing, sparesOthers, stillRepeats, ...counts },
   clock,
 ) {
   if (scope === 'one') return t('changes.outcome.one', { when: describeWhen(own, clock.is24Hour) });
@@ -39,9 +41,9 @@ export function describeOutcome(
   return [
     ...series,
     sparesOthers && t('changes.outcome.sparesOthers'),
-    ...['kept', 'dropped', 'undated'].map(
-      (name) => counts[name] > 0 && t(`changes.outcome.${name}`, { count: counts[name] }),
-    ),
+    counted('kept', counts.kept),
+    counted('dropped', counts.dropped),
+    counted(stillRepeats ? 'undated' : 'redated', counts.undated),
   ]
     .filter(Boolean)
     .join('\n');

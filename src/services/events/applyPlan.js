@@ -1,6 +1,6 @@
 import { timestampNow } from '../clock';
 import { listDifferingRows } from '../db/rowChanges';
-import { refreshReminders, startReminding } from '../reminders';
+import { startReminding, updateReminders } from '../reminders';
 import { changeRows } from '../undoable';
 
 // Besides its own row, these say what an event is. A link is the note's.
@@ -45,10 +45,10 @@ export async function applyPlan({ plan, ...options }) {
   });
   return {
     ...change,
-    alarmsSet: change.hasReminders ? startReminding(change.eventId) : refreshReminders(),
+    alarmsSet: change.hasReminders ? startReminding(change.eventId) : updateReminders(),
     async undo() {
       await change.undo();
-      return { alarmsSet: refreshReminders() };
+      return { alarmsSet: updateReminders() };
     },
   };
 }

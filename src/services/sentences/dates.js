@@ -19,8 +19,12 @@ import { writesDayFirst } from '../device/regionDates';
 
 export const PERIODS = { week: 7, month: 28, year: 365, once: Infinity };
 
-// Its refiners stay out: they join "May" to "on Friday", and read "EAT" after a time as a zone.
-const chrono = new Chrono({ parsers: casual.parsers, refiners: [] });
+// Only the parsers that read one of these are kept: two of the others take 0.1 s each to compile.
+// The refiners stay out too. They join "May" to "to Friday", and read "EAT" after a date as a zone.
+const FORMS =
+  'in 2 hours; tomorrow; this evening; friday; end of month; 5/3; 2027/01/15; 15 jan; jan 15';
+const chronoOf = (parsers) => new Chrono({ parsers, refiners: [] });
+const chrono = chronoOf(casual.parsers.filter((one) => chronoOf([one]).parse(FORMS).length > 0));
 
 // chrono counts on the machine's own clock, which no zone changes at noon, or near QUIET_DAY.
 const noonOf = (day) => toWall(day, 12 * 60);
@@ -52,7 +56,7 @@ const nextWeekday = (day, weekday) => addDays(day, (weekday - weekdayOf(day) + 7
 function readWeekday({ words, parts, before, start }, { today, weekStart }) {
   if (/week(end|day)|[lp]ast/.test(words)) return null;
   const weekday = parts.get('weekday');
-  const [weekBefore = ''] = /\bnext week,? +(on +)?$/.exec(before) ?? [];
+  const [weekBefore = ''] = /\bnext week,? (on )?$/.exec(before) ?? [];
   if (weekBefore || words.includes('next')) {
     const day = nextWeekday(addDays(startOfWeek(today, weekStart), 7), weekday);
     return { ...fixed(day), weekday, start: start - weekBefore.length };
@@ -90,11 +94,12 @@ function readDate({ words, parts, lastParts, after, end }, { today }) {
 }
 
 const FROM_TODAY =
-  /(today|tonight|morrow|tmrw?|yesterday)$|^in (?!the).*(day|week|month|year)s?$|(day|week|month|year)s? from now$/;
+  /(today|tonight|morrow|tmrw?|yesterday)$|^this (morning|afternoon|evening)|^in (?!the).*(day|week|month|year)s?$/;
 
 function readDay(found, clock) {
-  const { words, parts } = found;
-  if (FROM_TODAY.test(words)) return { ...fixed(dayOfParts(parts)), isFromToday: true };
+  const { words, parts, before } = found;
+  const isFromToday = words === 'now' ? /(day|week)s? from $/.test(before) : FROM_TODAY.test(words);
+  if (isFromToday) return { ...fixed(dayOfParts(parts)), isFromToday };
   if (parts.tags().has('result/relativeDate') || parts.isCertain('hour')) return null;
   if (parts.isCertain('day')) return readDate(found, clock);
   return parts.isCertain('weekday') ? readWeekday(found, clock) : null;
@@ -120,7 +125,7 @@ function readStay({ words, start, end }) {
 
 // chrono takes in the marks around a weekday, and sees words inside "Friday's", "#5/3" and links.
 function locate(text, { index, text: found, start: parts, end: lastParts }) {
-  const [, lead, words] = /^([ ,(]*(?:on +)?)(.*?)[ ,)]*$/.exec(found);
+  const [, lead, words] = /^([ ,(]*(?:on )?)(.*?)[ ,)]*$/.exec(found);
   const start = index + lead.length;
   const end = start + words.length;
   const [before, after] = [text.slice(0, start), text.slice(end)];
@@ -137,7 +142,9 @@ const DELAY = new RegExp(`^in ${IN_MINUTES}`);
  * minutes") with their `minutes`, and a `stay` ("for 3 days").
  */
 export function findDates(text, clock) {
-  const all = parse(text, clock.today).flatMap((result) => locate(text, result));
+  // chrono would take the 27 of "13/2-27/2" for a year.
+  const spaced = text.replace(/(\/\d+)-(?=\d+\/)/g, '$1 ');
+  const all = parse(spaced, clock.today).flatMap((result) => locate(text, result));
   function first(pattern, read) {
     const found = all.find(({ words }) => pattern.test(words));
     return found && read(found);

@@ -53,11 +53,7 @@ function joinPairs(spans, join) {
 
 function withWeekday(text, first, second) {
   const isDate = second.weekday === undefined && !second.isFromToday;
-  if (
-    first.weekday === undefined ||
-    !isDate ||
-    !/^,? +(the +)?$/.test(between(text, first, second))
-  )
+  if (first.weekday === undefined || !isDate || !/^,? (the )?$/.test(between(text, first, second)))
     return null;
   const onWeekday =
     second.date && dateAlone(second.date, (day) => weekdayOf(day) === first.weekday);
@@ -73,7 +69,7 @@ export function rangeOf(first, last) {
   return { ...first, end: last.end, from, lastFrom: last.from, isVague: false };
 }
 
-const RANGE_JOINT = new RegExp(`^${UP_TO}(the +)?$`);
+const RANGE_JOINT = new RegExp(`^${UP_TO}(the )?$`);
 
 function asRange(text, first, last) {
   const joint = between(text, first, last);
@@ -81,18 +77,19 @@ function asRange(text, first, last) {
   return !first.lastFrom && (isBetween || RANGE_JOINT.test(joint)) && rangeOf(first, last);
 }
 
-const WEEKS_AHEAD = new RegExp(`\\b(a|\\d\\d?|${NUMBER_WORD}) weeks? (?:from|on) $`);
+const LEAP = new RegExp(`\\b(a|\\d\\d?|${NUMBER_WORD}) (days? from|weeks? (?:from|on)) $`);
 
-function withWeeksAhead(text, phrase, today) {
-  const match = WEEKS_AHEAD.exec(text.slice(0, phrase.start));
+// "A week on Friday", "10 days from today".
+function withLeap(text, phrase, today) {
+  const match = LEAP.exec(text.slice(0, phrase.start));
   const base = match && !text.slice(0, match.index).endsWith('for ') && phrase.from(today);
   if (!base || !(phrase.isFromToday || phrase.period === PERIODS.week)) return phrase;
-  const day = addDays(base, 7 * (numberOf(match[1]) || 1));
+  const day = addDays(base, (numberOf(match[1]) || 1) * (match[2].startsWith('week') ? 7 : 1));
   return { start: match.index, end: phrase.end, period: PERIODS.once, from: () => day };
 }
 
 const LEAD =
-  /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from)?) +)?(\bthe +)?$/;
+  /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from)?) )?(\bthe )?$/;
 
 function withLead(text, phrase) {
   const { 0: words, 1: lead, 2: article } = LEAD.exec(text.slice(0, phrase.start));
@@ -107,6 +104,6 @@ export function phrasesOf(text, days, today) {
   const single = withoutOverlaps(text, [...days, ...findDatesAlone(text)]);
   const whole = joinPairs(single, (a, b) => withWeekday(text, a, b));
   return joinPairs(whole, (a, b) => asRange(text, a, b)).map((phrase) =>
-    withLead(text, withWeeksAhead(text, phrase, today)),
+    withLead(text, withLeap(text, phrase, today)),
   );
 }

@@ -2,7 +2,7 @@ import { isDay } from '../../utils/days';
 import { regionalWeekStart } from '../device/region';
 import { findDates } from './dates';
 import { phrasesOf } from './dayPhrases';
-import { plainly } from './spans';
+import { asTyped, plainly } from './spans';
 
 // A longer line is a pasted paragraph, and reading it at each key would slow typing.
 const LONGEST_LINE = 1000;
@@ -17,13 +17,13 @@ export function findDueDay(line, { today, weekStart = regionalWeekStart() }) {
   const { days } = findDates(text, { today, weekStart });
   const found = phrasesOf(text, days, today).flatMap((phrase) => {
     const { start, end, lead, isFromToday, lastFrom } = phrase;
-    const [due = ''] = /\b(due|before|deadline)(: *| +)$/.exec(text.slice(0, start)) ?? [];
+    const [due = ''] = /\b(due|before|deadline)(: ?| )$/.exec(text.slice(0, start)) ?? [];
     const isSet = /^due: ?\d{4}-\d\d-\d\d$/.test(text.slice(start - due.length, end));
     const isDeadline = Boolean(due) || lead === 'by';
     const isMeant = isDeadline || lead === 'on' || (isFromToday && lead !== 'from');
     const day = phrase.from(today);
     return isMeant && !isSet && !lastFrom && isDay(day)
-      ? { isDeadline, words: { day, start: start - due.length, end } }
+      ? { isDeadline, words: { day, ...asTyped(line, [{ start: start - due.length, end }])[0] } }
       : [];
   });
   return (found.find(({ isDeadline }) => isDeadline) ?? found[0])?.words ?? null;

@@ -7,19 +7,27 @@ export const TAKEN = '\uffff';
 
 export const WEEKDAY =
   '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
-export const UP_TO = '(?:\\s*-+\\s*|\\s+(?:to|until|till?|through|thru)\\s+)';
+export const MONTH =
+  '(?:(?:jan|febr?)(?:uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|oct(?:ober)?|(?:sept?|nov|dec)(?:ember)?)';
+export const UP_TO = '(?: ?-+ ?| (?:to|until|till?|through|thru) )';
 
 const NUMBERS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 export const NUMBER_WORD = `(?:${NUMBERS.join('|')})`;
 export const numberOf = (word) => NUMBERS.indexOf(word) + 1 || parseInt(word, 10);
 
-/** The text in lower case, with plain digits, spaces and dashes, and of the same length. */
+/** The text in lower case, with plain digits and dashes, and single spaces. */
 export const plainly = (text) =>
   text
     .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff01-\uff5e]/g, toPlainDigits)
     .replace(/[A-Z]+/g, (letters) => letters.toLowerCase())
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/\s/g, ' ');
+    .replace(/\s+/g, ' ');
+
+/** Where some spans of `plainly(text)` lie in the text itself. */
+export function asTyped(text, spans) {
+  const places = [...text.matchAll(/\s+|\S|$/g)].map(({ index }) => index);
+  return spans.map(({ start, end }) => ({ start: places[start], end: places[end] }));
+}
 
 export const spanOf = (match) => ({ start: match.index, end: match.index + match[0].length });
 
@@ -48,9 +56,9 @@ const RUN = new RegExp(`${TAKEN}(?:${GLUE}${TAKEN})*`, 'g');
 const WITH_OWN_MARKS = new RegExp(`[([]\\s*${TAKEN}\\s*[)\\]]|^\\s*${TAKEN}\\.`, 'g');
 const GAP = new RegExp(`(${GLUE})${TAKEN}(${GLUE})`, 'g');
 
-/** The text without the spans, or the commas and brackets that only held them. */
+/** The text without those spans of its plain form, or the commas and brackets that only held them. */
 export const cutOut = (text, spans) =>
-  blank(text, spans)
+  blank(text, asTyped(text, spans))
     .replace(RUN, TAKEN)
     .replace(WITH_OWN_MARKS, TAKEN)
     .replace(GAP, (gap, before, after, index, whole) => {

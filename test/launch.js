@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   act,
   cleanup,
@@ -12,6 +11,7 @@ import { ActionSheetIOS, Linking, Platform } from 'react-native';
 import App from '../src/App';
 import { cancelQuestion } from '../src/components/ui/dialog';
 import QuestionCard from '../src/components/ui/QuestionCard';
+import NoteCard from '../src/features/notes/list/NoteCard';
 import { queryClient } from '../src/hooks/queries/client';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
@@ -108,6 +108,4 @@ export async function addFromGallery(images) {
 
 /** The headings of the note list's cards, from the top. */
 export const listedNotes = () =>
-  screen
-    .UNSAFE_queryAllByType(FlashList)
-    .flatMap((list) => list.props.data.map(({ heading }) => heading));
+  screen.UNSAFE_queryAllByType(NoteCard.type).map(({ props }) => props.note.heading);

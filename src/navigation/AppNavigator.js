@@ -74,6 +74,7 @@ export default function AppNavigator() {
         <Stack.Screen name="EventEditor" getComponent={SCREENS.EventEditor} options={SLIDE_UP} />
         <Stack.Screen name="EventSearch" getComponent={SCREENS.EventSearch} />
         <Stack.Screen name="Note" getComponent={SCREENS.Note} getId={idOf} />
+        <Stack.Screen name="Actions" getComponent={SCREENS.Actions} />
         <Stack.Screen name="Labels" getComponent={SCREENS.Labels} />
         <Stack.Screen name="DefaultReminder" getComponent={SCREENS.DefaultReminder} />
         <Stack.Screen name="WeekStart" getComponent={SCREENS.WeekStart} />

@@ -36,6 +36,7 @@ export const LINKING = {
       EventEditor: 'event-editor',
       EventSearch: 'event-search',
       Note: 'notes/:id',
+      Actions: 'actions',
       Labels: 'settings/labels/:kind',
       DefaultReminder: 'settings/default-reminder',
       WeekStart: 'settings/first-day',

@@ -1,6 +1,7 @@
 /** Each loads a screen's code. An import would load them all at start-up, with their components. */
 export const SCREENS = {
   About: () => require('../screens/AboutScreen').default,
+  Actions: () => require('../screens/ActionsScreen').default,
   CalendarTab: () => require('../screens/CalendarTabScreen').default,
   DefaultReminder: () => require('../screens/DefaultReminderScreen').default,
   EventEditor: () => require('../screens/EventEditorScreen').default,

@@ -1,26 +1,31 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Page from '../components/ui/Page';
 import PageTitle from '../components/ui/PageTitle';
 import SearchField from '../components/ui/SearchField';
 import { useMenu } from '../components/ui/useMenu';
+import ActionsButton from '../features/notes/actions/ActionsButton';
 import CategoryFilter from '../features/notes/list/CategoryFilter';
 import NoteList from '../features/notes/list/NoteList';
 import TodayCard from '../features/notes/list/TodayCard';
 import { confirmNoteDelete } from '../features/notes/flows/confirmNoteDelete';
 import { shareNote } from '../features/sharing/flows/shareNote';
+import { useToday } from '../hooks/queries/actions';
 import { attempt } from '../hooks/queries/client';
-import { removeNote, setPinned, useNoteSearch } from '../hooks/queries/notes';
+import { useLabels } from '../hooks/queries/labels';
+import { useNoteSearch } from '../hooks/queries/noteList';
+import { removeNote, setPinned } from '../hooks/queries/notes';
 import { useTabBarClearance } from '../hooks/useLayout';
 import { useOpen } from '../hooks/useOpen';
+import { t } from '../locales';
 import { useNoteFilterStore } from '../store/noteFilterStore';
 
 export default function NotesTabScreen() {
-  const { t } = useTranslation();
   const open = useOpen();
   const showMenu = useMenu();
   const { categoryId } = useNoteFilterStore();
   const [query, search] = useNoteSearch(categoryId);
+  const categories = useLabels('note').data;
+  const schedule = useToday();
 
   const handleMenu = ({ id, heading, pinned }) =>
     showMenu(heading || t('notes.untitled'), [
@@ -38,7 +43,10 @@ export default function NotesTabScreen() {
 
   return (
     <Page>
-      <PageTitle>{t('common.tabs.Notes')}</PageTitle>
+      <View className="flex-row items-center justify-between">
+        <PageTitle>{t('common.tabs.Notes')}</PageTitle>
+        <ActionsButton count={schedule.data?.count} onPress={open.actions} />
+      </View>
       <NoteList
         query={query}
         categoryId={categoryId}
@@ -46,9 +54,9 @@ export default function NotesTabScreen() {
         header={
           <View>
             {/* A full day would push the matches under the keyboard. */}
-            {query === '' && <TodayCard />}
-            <CategoryFilter />
-            <View className="px-4 pb-3 pt-1">
+            {query === '' && <TodayCard schedule={schedule} />}
+            {categories?.length > 0 && <CategoryFilter categories={categories} />}
+            <View className="px-4 pb-1 pt-3">
               <SearchField label={t('notes.search')} onSearch={search} />
             </View>
           </View>

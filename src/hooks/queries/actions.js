@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { loadDueActions, loadNextMeetingDay, loadOpenActions } from '../../services/actions';
+import { loadOverview } from '../../services/actions/overview';
+import { loadToday } from '../../services/actions/today';
 import { useClock } from '../useClock';
 import { TOPICS, queryClient } from './client';
 import { usePreferences } from './settings';
@@ -20,40 +22,73 @@ function dropTicked() {
 
 const dropTickedOnLeaving = () => dropTicked;
 
-function withTicked(list, shown) {
-  const actions = [...list.actions];
-  shown?.actions.forEach((action, place) => {
-    if (justTicked.has(action.key) && !actions.some(({ key }) => key === action.key)) {
-      actions.splice(place, 0, { ...action, isDone: true });
-    }
+/** `rows`, with those of `shown` that `stays` picks and that it lacks, each back in its place. */
+function putBack(rows, shown, { key, stays, as }) {
+  const all = [...rows];
+  shown?.forEach((row, place) => {
+    if (stays(row) && !all.some((each) => each[key] === row[key]))
+      all.splice(place, 0, { ...row, ...as });
   });
-  return { ...list, actions };
+  return all;
 }
 
-/** `load(clock)` gives `{ actions }`, and whatever else the list needs. */
-function useActionList(key, load, options) {
+function withTicked(list, shown) {
+  const actions = putBack(list.actions, shown?.actions, {
+    key: 'key',
+    stays: ({ key }) => justTicked.has(key),
+    as: { isDone: true },
+  });
+  const notes = putBack(list.notes ?? [], shown?.notes, {
+    key: 'noteId',
+    stays: (note) =>
+      actions.some(({ noteId, due, isDone }) => isDone && !due && noteId === note.noteId),
+    as: { count: 0 },
+  });
+  return { ...list, actions, notes };
+}
+
+/** `load(clock)` gives `{ actions }` and more. `name` says which list it is, and `extent` how much of it. */
+function useActionList({ name, extent, load, ...options }) {
   const clock = useClock();
-  const queryKey = [...LISTS, ...key, clock];
+  const listKey = [...LISTS, ...name, clock];
   useFocusEffect(dropTickedOnLeaving);
   return useQuery({
-    queryKey,
-    queryFn: async () => withTicked(await load(clock), queryClient.getQueryData(queryKey)),
+    queryKey: [...listKey, extent],
+    async queryFn() {
+      const shown = queryClient.getQueriesData({ queryKey: listKey }).findLast(([, data]) => data);
+      return withTicked(await load(clock), shown?.[1]);
+    },
     ...options,
   });
 }
 
-const ONLY_ACTIONS = { select: ({ actions }) => actions };
+const onlyActions = ({ actions }) => actions;
 
 export const useDueActions = (from, to) =>
-  useActionList(['due', from, to], (clock) => loadDueActions(from, to, clock), ONLY_ACTIONS);
+  useActionList({
+    name: ['due', from, to],
+    load: (clock) => loadDueActions(from, to, clock),
+    select: onlyActions,
+  });
+
+export const useToday = () => useActionList({ name: ['today'], load: loadToday });
+
+export const useOverview = ({ query, ...extent }) =>
+  useActionList({
+    name: ['overview', query.trim()],
+    extent,
+    load: (clock) => loadOverview({ query, ...extent }, clock),
+    placeholderData: keepPreviousData,
+  });
 
 /** With no `target` there is no data. */
 export const useOpenActions = (target, limit) =>
-  useActionList(
-    ['earlier', target, limit],
-    (clock) => loadOpenActions(target, limit, clock),
-    target ? { placeholderData: keepPreviousData } : { enabled: false },
-  );
+  useActionList({
+    name: ['earlier', target],
+    extent: limit,
+    load: (clock) => loadOpenActions(target, limit, clock),
+    ...(target ? { placeholderData: keepPreviousData } : { enabled: false }),
+  });
 
 export function useNextMeetingDay(eventId) {
   const clock = useClock();

@@ -6,25 +6,13 @@ import { listDueActions } from '../db/actionLists';
 import { read } from '../db/connection';
 import { countEarlierActions, listEarlierActions } from '../db/meetingActions';
 import { noteTable } from '../db/notes';
-import { dateOf, withLinkedDay } from '../notes/links';
+import { dateOf } from '../notes/links';
 import { findNearestOccurrence, findNeighbours } from '../occurrences/find';
 import { readMeeting, readOccurrence } from '../occurrences/load';
-
-// A listed action is `{ key, noteId, place, words, due, isDone }`, with the `source` that names its
-// note, and the `eventId` and `day` that the note is linked to.
-
-// SQLite takes no infinite limit.
-const MOST_ROWS = 2 ** 31 - 1;
-
-const toActions = (rows, zone) =>
-  rows.map(({ count, ...row }) => ({
-    ...withLinkedDay(row, zone),
-    key: `${row.place} ${row.noteId}`,
-    isDone: false,
-  }));
+import { MOST_ROWS, toCounted, toListed } from './listed';
 
 export const loadDueActions = async (from, to, { zone }) => ({
-  actions: toActions(await read((db) => listDueActions(db, from, to)), zone),
+  actions: toListed(await read((db) => listDueActions(db, from, to)), zone),
 });
 
 /**
@@ -37,7 +25,7 @@ export const loadOpenActions = (target, limit, clock) =>
     const rows = occurrence
       ? await listEarlierActions(db, dateOf(occurrence), Math.min(limit, MOST_ROWS))
       : [];
-    return { count: rows[0]?.count ?? 0, actions: toActions(rows, clock.zone) };
+    return toCounted(rows, clock.zone);
   });
 
 /** That count for each occurrence, in their order. */

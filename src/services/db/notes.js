@@ -57,13 +57,21 @@ export const setNoteCategoryId = (db, id, categoryId) =>
 export const touchNote = (db, id, updatedAt) =>
   db.run('UPDATE notes SET updated_at = ? WHERE id = ?', [updatedAt, id]);
 
-const ROW_FIELDS = ['id', 'heading', 'excerpt', 'actionCount', 'openCount', 'categoryId', 'pinned'];
+const ROW_FIELDS = ['id', 'heading', 'excerpt', 'actionCount', 'openCount', 'pinned', 'updatedAt'];
+
+// A link to the whole series belongs to each part `p` of the meeting, and goes by the last one's name.
+const SERIES_PARTS = `events p WHERE l.occurrence_start IS NULL AND e.recurrence <> 'none'
+  AND p.meeting_id = e.meeting_id AND p.recurrence <> 'none'`;
+const SERIES_TITLE = `(SELECT p.title FROM ${SERIES_PARTS} ORDER BY p.first_day DESC LIMIT 1)`;
+
 const ROW_COLUMNS = `${noteTable.select([...ROW_FIELDS, 'sortKey'])},
-  coalesce(x.overrides ->> 'title', e.title) AS linkedTitle, ${LINKED_START} AS linkedStart,
+  coalesce(x.overrides ->> 'title', ${SERIES_TITLE}, e.title) AS linkedTitle,
+  ${LINKED_START} AS linkedStart, (SELECT color FROM categories WHERE id = notes.category_id) AS color,
   (SELECT file_name FROM attachments WHERE note_id = notes.id
    ORDER BY created_at, id LIMIT 1) AS firstPhoto`;
 
 const HOLDS_WORD = `(instr(folded_text, ?) > 0 OR instr(e.folded_title, ?) > 0
+  OR EXISTS (SELECT 1 FROM ${SERIES_PARTS} AND instr(p.folded_title, ?) > 0)
   OR notes.id IN (SELECT value FROM json_each(?)))`;
 
 /** The notes that are linked to a date with a title of its own, and that title. */
@@ -79,7 +87,7 @@ async function wordFilters(db, words) {
   const ownTitles = words.length > 0 ? await listOwnTitles(db) : [];
   const folded = ownTitles.map(({ id, title }) => ({ id, title: foldText(title) }));
   const idsWith = (word) => folded.filter(({ title }) => title.includes(word)).map(({ id }) => id);
-  return words.map((word) => [HOLDS_WORD, word, word, JSON.stringify(idsWith(word))]);
+  return words.map((word) => [HOLDS_WORD, word, word, word, JSON.stringify(idsWith(word))]);
 }
 
 /** One page of the list, after the row whose `sortKey` is `before`. `words` are already folded. */

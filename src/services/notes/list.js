@@ -3,12 +3,15 @@ import { groupBy } from '../../utils/groupBy';
 import { excerptOfMatches, isInView } from '../../utils/notePreview';
 import { searchWords } from '../../utils/text';
 import { UserError } from '../../utils/UserError';
+import { dayAt } from '../../utils/zones';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { listNoteRows, listPassages } from '../db/notes';
 import { withLinkedDay } from './links';
 
-const PAGE_SIZE = 30;
+/** A little more than a tall phone shows. */
+export const FIRST_PAGE_SIZE = 12;
+const PAGE_SIZE = 40;
 // SQLite limits how deep a condition may nest, and a pasted page is not a search.
 const MAX_QUERY_WORDS = 100;
 // A row has room for no more.
@@ -35,14 +38,18 @@ async function showMatches(db, rows, words) {
 export async function loadNotePage({ query = '', categoryId = null, before = null }) {
   const words = searchWords(query);
   if (words.length > MAX_QUERY_WORDS) {
-    throw new UserError(t('notes.queryTooLong', { limit: MAX_QUERY_WORDS }));
+    throw new UserError(t('noteList.queryTooLong', { limit: MAX_QUERY_WORDS }));
   }
+  const limit = before ? PAGE_SIZE : FIRST_PAGE_SIZE;
   const rows = await read(async (db) =>
-    showMatches(db, await listNoteRows(db, { words, categoryId, before, limit: PAGE_SIZE }), words),
+    showMatches(db, await listNoteRows(db, { words, categoryId, before, limit }), words),
   );
   const { zone } = readClock();
   return {
-    rows: rows.map((row) => withLinkedDay(row, zone)),
-    next: rows.length === PAGE_SIZE ? rows.at(-1).sortKey : null,
+    rows: rows.map(({ updatedAt, ...row }) => ({
+      ...withLinkedDay(row, zone),
+      editedDay: dayAt(Date.parse(updatedAt), zone),
+    })),
+    next: rows.length === limit ? rows.at(-1).sortKey : null,
   };
 }

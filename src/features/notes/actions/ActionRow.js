@@ -7,8 +7,8 @@ import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useOpen } from '../../../hooks/useOpen';
 import { t } from '../../../locales';
 import { loadActionStart } from '../../../services/actions';
+import { describeSource } from '../../../services/actions/listed';
 import { lastTick } from '../../../store/clockStore';
-import { describeSource } from '../utils/describeRow';
 import ActionBox from './ActionBox';
 import { setActionDay, tickAction } from './changeAction';
 import DueChip from './DueChip';
@@ -20,7 +20,7 @@ function ActionRow({ action, lines = 2 }) {
   const open = useOpen();
   const [isChoosing, setIsChoosing] = useState(false);
   const { noteId, eventId, words, due, isDone } = action;
-  const source = describeSource(action, lastTick().today);
+  const source = t('actions.source', { name: describeSource(action, lastTick().today) });
 
   const handleOpen = async () => open.note({ id: noteId, at: await loadActionStart(action) });
 
@@ -43,12 +43,7 @@ function ActionRow({ action, lines = 2 }) {
           {source}
         </Text>
       </Tap>
-      <DueChip
-        isBrief
-        due={due}
-        text={words}
-        onPress={isDone ? undefined : () => setIsChoosing(true)}
-      />
+      <DueChip isBrief due={due} text={words} isDone={isDone} onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <DueDaySheet
           text={words}

@@ -9,10 +9,11 @@ import { t } from '../../../locales';
 import { briefDate } from '../../../services/wording';
 
 /** The due day of the action with this `text`. With no day it is an icon, if it can be pressed. */
-export default function DueChip({ due, text, isBrief = false, onPress }) {
+export default function DueChip({ due, text, isDone = false, isBrief = false, onPress }) {
   const styles = SHEETS[useScheme()];
   const { today } = useClock();
-  if (!due && !onPress) return null;
+  const isFixed = isDone || !onPress;
+  if (!due && isFixed) return null;
   if (!due) {
     return (
       <Tap aria-label={t('actions.due.set', { words: text })} style={styles.bare} onPress={onPress}>
@@ -21,14 +22,14 @@ export default function DueChip({ due, text, isBrief = false, onPress }) {
     );
   }
 
-  const isLate = due < today;
+  const isLate = !isDone && due < today;
   const date = briefDate(due, today);
   const label = t('actions.due.on', { date });
   const state = isLate ? t('actions.due.late', { due: label }) : label;
   return (
     <Tap
-      aria-label={t('actions.due.change', { state, words: text })}
-      disabled={!onPress}
+      aria-label={isFixed ? state : t('actions.due.change', { state, words: text })}
+      disabled={isFixed}
       onPress={onPress}
     >
       <View style={[styles.chip, isLate && styles.lateChip]}>

@@ -1,19 +1,28 @@
-import { useTranslation } from 'react-i18next';
-import Txt from '../../../components/ui/Txt';
-import { cn } from '../../../utils/cn';
+/** @jsxImportSource react */
+import { Text } from 'react-native';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { t } from '../../../locales';
 
 /** "3 open". The control that it belongs to says so to screen readers. */
-export default function OpenCount({ count, className }) {
-  const { t } = useTranslation();
+export default function OpenCount({ count }) {
   return (
-    <Txt
-      aria-hidden
-      className={cn(
-        'overflow-hidden rounded-full bg-warning-tint font-bold text-warning',
-        className,
-      )}
-    >
+    <Text aria-hidden style={SHEETS[useScheme()].count}>
       {t('actions.short', { count })}
-    </Txt>
+    </Text>
   );
 }
+
+const SHEETS = themedSheets((colors) => ({
+  count: {
+    overflow: 'hidden',
+    marginLeft: 6,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 11,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '700',
+    color: colors.warning,
+    backgroundColor: colors.warningTint,
+  },
+}));

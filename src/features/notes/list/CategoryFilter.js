@@ -1,21 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Chip from '../../../components/ui/Chip';
-import { useLabels } from '../../../hooks/queries/labels';
+import { t } from '../../../locales';
 import { filterNotesBy, useNoteFilterStore } from '../../../store/noteFilterStore';
 
-export default function CategoryFilter() {
-  const { t } = useTranslation();
+export default function CategoryFilter({ categories }) {
   const { categoryId } = useNoteFilterStore();
-  const categories = useLabels('note').data ?? [];
   return (
     <ScrollView
       horizontal
+      className="-mb-2 mt-1"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
     >
-      <View role="radiogroup" aria-label={t('notes.filter')} className="flex-row gap-2 px-4 pt-2">
-        {[{ id: null, name: t('notes.all') }, ...categories].map(({ id, name, color }) => (
+      <View role="radiogroup" aria-label={t('noteList.filter')} className="flex-row gap-2 px-4">
+        {[{ id: null, name: t('noteList.all') }, ...categories].map(({ id, name, color }) => (
           <Chip
             key={id}
             role="radio"

@@ -2,7 +2,6 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import Thumbnail from '../../../components/domain/Thumbnail';
-import Badge from '../../../components/ui/Badge';
 import Dot from '../../../components/ui/Dot';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
@@ -10,17 +9,31 @@ import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import { describeLink, describeProgress } from '../utils/describeRow';
 
-function NoteCard({ note, color, onPress, onMenu }) {
+const LINES = { heading: 24, excerpt: 20, foot: 20 };
+const PHOTO = 44;
+const PADDING = 12;
+const BORDER = 1;
+const GAP = 10;
+
+/** No line of a card wraps, so the list knows its height and has nothing to measure. */
+export function heightOfCard({ excerpt, linkedTitle, actionCount, firstPhoto }, fontScale) {
+  const hasFoot = linkedTitle !== null || actionCount > 0;
+  const words = LINES.heading + (excerpt ? LINES.excerpt : 0) + (hasFoot ? LINES.foot : 0);
+  const inside = Math.max(Math.ceil(words * fontScale), firstPhoto ? PHOTO : 0);
+  return inside + 2 * (PADDING + BORDER) + GAP;
+}
+
+function NoteCard({ note, onPress, onMenu }) {
   const styles = SHEETS[useScheme()];
-  const { excerpt, pinned, firstPhoto } = note;
+  const { excerpt, pinned, firstPhoto, color } = note;
   const link = describeLink(note);
   const progress = describeProgress(note);
   const heading = note.heading || t('notes.untitled');
   const marks = [
-    pinned && t('notes.pinned'),
-    link && `${t('notes.linked')}, ${link}`,
+    pinned && t('noteList.pinned'),
+    link && `${t('noteList.linked')}, ${link}`,
     progress,
-    firstPhoto && t('notes.hasPhotos'),
+    firstPhoto && t('noteList.hasPhotos'),
   ];
   return (
     <Tap
@@ -30,12 +43,11 @@ function NoteCard({ note, color, onPress, onMenu }) {
       onLongPress={onMenu && (() => onMenu(note))}
     >
       <View style={styles.words}>
-        <View style={styles.top}>
+        <View style={styles.line}>
           {color && <Dot color={color} size={8} />}
           <Text numberOfLines={1} style={styles.heading}>
             {heading}
           </Text>
-          {pinned && <Badge label={t('notes.pinned')} />}
         </View>
         {excerpt !== '' && (
           <Text numberOfLines={1} style={styles.excerpt}>
@@ -43,7 +55,7 @@ function NoteCard({ note, color, onPress, onMenu }) {
           </Text>
         )}
         {(link || progress) && (
-          <View style={styles.foot}>
+          <View style={styles.line}>
             {link && <Icon name="link" size={14} />}
             {link && (
               <Text numberOfLines={1} style={styles.link}>
@@ -54,12 +66,14 @@ function NoteCard({ note, color, onPress, onMenu }) {
           </View>
         )}
       </View>
-      {firstPhoto && <Thumbnail fileName={firstPhoto} size={44} />}
+      {firstPhoto && <Thumbnail fileName={firstPhoto} size={PHOTO} />}
     </Tap>
   );
 }
 
 export default memo(NoteCard);
+
+const FOOT = { fontSize: 12, lineHeight: LINES.foot };
 
 const SHEETS = themedSheets((colors) => ({
   card: {
@@ -67,18 +81,24 @@ const SHEETS = themedSheets((colors) => ({
     alignItems: 'center',
     gap: 12,
     marginHorizontal: 16,
-    marginBottom: 10,
-    padding: 16,
-    borderWidth: 1,
+    marginBottom: GAP,
+    paddingHorizontal: 16,
+    paddingVertical: PADDING,
+    borderWidth: BORDER,
     borderRadius: 12,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  words: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  heading: { flexShrink: 1, fontSize: 16, lineHeight: 24, fontWeight: '500', color: colors.ink },
-  excerpt: { fontSize: 13, lineHeight: 18, color: colors.muted },
-  foot: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 2 },
-  link: { flexShrink: 1, paddingRight: 8, fontSize: 12, lineHeight: 16, color: colors.muted },
-  progress: { flexShrink: 0, fontSize: 12, lineHeight: 16, fontWeight: '600', color: colors.link },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: {
+    flexShrink: 1,
+    fontSize: 16,
+    lineHeight: LINES.heading,
+    fontWeight: '500',
+    color: colors.ink,
+  },
+  excerpt: { fontSize: 13, lineHeight: LINES.excerpt, color: colors.muted },
+  link: { ...FOOT, flexShrink: 1, paddingRight: 4, color: colors.muted },
+  progress: { ...FOOT, flexShrink: 0, fontWeight: '600', color: colors.link },
 }));

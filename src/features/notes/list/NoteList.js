@@ -1,27 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import EmptyState from '../../../components/ui/EmptyState';
-import ReadError from '../../../components/ui/ReadError';
-import { useLabels } from '../../../hooks/queries/labels';
-import { useNotePages } from '../../../hooks/queries/notes';
+/** @jsxImportSource react */
+import { useRef } from 'react';
+import { FlatList, View, useWindowDimensions } from 'react-native';
+import { useNotePages } from '../../../hooks/queries/noteList';
+import { usePreferences } from '../../../hooks/queries/settings';
+import { useClock } from '../../../hooks/useClock';
+import { FIRST_PAGE_SIZE } from '../../../services/notes/list';
+import GroupLabel from './GroupLabel';
+import { layOutNotes } from './layOutNotes';
+import NoNotes from './NoNotes';
 import NoteCard from './NoteCard';
 
 const NO_NOTES = [];
-// A pinned or edited note moves to the top, and must not arrive above the visible rows.
-const FROM_THE_TOP = { disabled: true };
-const keyOf = (note) => note.id;
-
-/**
- * FlashList sizes new rows by a running average of their type. Rows of a hidden screen measure 0,
- * and rounding then takes that average below 0, at which an empty list never draws a row again.
- * So each refill is a new type, with a new average.
- */
-function useFreshRowType(isEmpty) {
-  const [fill, setFill] = useState({ isEmpty, number: 0 });
-  if (fill.isEmpty !== isEmpty) setFill({ isEmpty, number: fill.number + 1 });
-  return fill.number;
-}
+// A card holds no state, so a search refills the cards on screen instead of building others.
+const keyOf = ({ index }) => String(index);
 
 /** The paged, searchable list, for the Notes tab and for the picker. */
 export default function NoteList({
@@ -33,46 +24,46 @@ export default function NoteList({
   onPress,
   onMenu,
 }) {
-  const { t } = useTranslation();
   const notes = useNotePages({ query, categoryId });
-  const categories = useLabels('note').data;
-  const rows = notes.isError ? NO_NOTES : (notes.data ?? NO_NOTES);
-  const rowType = useFreshRowType(rows.length === 0);
+  const { today } = useClock();
+  const { weekStart } = usePreferences();
+  const { fontScale } = useWindowDimensions();
+  const headerHeight = useRef(0);
+  const loaded = notes.isError ? NO_NOTES : (notes.data ?? NO_NOTES);
 
-  function renderEmpty() {
-    if (notes.isError) return <ReadError query={notes} />;
-    if (!notes.data || notes.isPlaceholderData) return null;
-    if (query.trim() || categoryId)
-      return <EmptyState icon="search-outline" message={t('notes.noMatches')} />;
-    return (
-      <EmptyState
-        icon="document-text-outline"
-        message={t('notes.empty')}
-        action={onCreate && t('notes.create')}
-        onAction={onCreate}
-      />
-    );
+  function handleHeaderLayout({ nativeEvent }) {
+    headerHeight.current = nativeEvent.layout.height;
   }
 
   return (
-    <FlashList
-      data={rows}
-      getItemType={() => rowType}
+    <FlatList
+      data={layOutNotes(loaded, { today, weekStart, fontScale })}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <NoteCard
-          note={item}
-          color={categories?.find(({ id }) => id === item.categoryId)?.color}
-          onPress={onPress}
-          onMenu={onMenu}
-        />
-      )}
-      onEndReached={() => notes.hasNextPage && !notes.isFetching && notes.fetchNextPage()}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={FROM_THE_TOP}
+      getItemLayout={(rows, index) => ({
+        ...rows[index],
+        offset: headerHeight.current + rows[index].offset,
+      })}
+      renderItem={({ item: { note, label } }) =>
+        note ? (
+          <NoteCard note={note} onPress={onPress} onMenu={onMenu} />
+        ) : (
+          <GroupLabel text={label} />
+        )
+      }
+      initialNumToRender={2 * FIRST_PAGE_SIZE}
+      windowSize={7}
+      onEndReached={() => notes.hasNextPage && notes.fetchNextPage({ cancelRefetch: false })}
+      // The second page waits for a scroll, and later ones are read well ahead.
+      onEndReachedThreshold={loaded.length > FIRST_PAGE_SIZE ? 2 : 0.2}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
-      ListEmptyComponent={renderEmpty()}
+      ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
+      ListEmptyComponent={
+        <NoNotes
+          notes={notes}
+          isFiltered={Boolean(query.trim() || categoryId)}
+          onCreate={onCreate}
+        />
+      }
       contentContainerStyle={{ paddingBottom: clearance }}
     />
   );

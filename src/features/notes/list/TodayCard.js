@@ -1,94 +1,115 @@
+/** @jsxImportSource react */
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Button from '../../../components/ui/Button';
 import Icon from '../../../components/ui/Icon';
 import ReadError from '../../../components/ui/ReadError';
 import Tap from '../../../components/ui/Tap';
-import Txt from '../../../components/ui/Txt';
-import { useOccurrences } from '../../../hooks/queries/events';
 import { useEventColors } from '../../../hooks/queries/labels';
-import { useOpenActionCounts } from '../../../hooks/queries/notes';
 import { useClock, useNow } from '../../../hooks/useClock';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useOpen } from '../../../hooks/useOpen';
-import { compareOnDay, occurrenceKey } from '../../../services/occurrences/find';
-import { formatDay } from '../../../utils/days';
-import { foldSchedule } from './foldSchedule';
+import { t } from '../../../locales';
+import { occurrenceKey } from '../../../services/occurrences/find';
+import { briefDate } from '../../../services/wording';
+import ActionRow from '../actions/ActionRow';
+import { foldToday } from './foldToday';
 import TodayRow from './TodayRow';
+import { useTodayRoom } from './useTodayRoom';
 
-export default function TodayCard() {
-  const { t } = useTranslation();
+const NOTHING = { occurrences: [], actions: [], count: 0 };
+
+/** Today's events and due actions, from the query `schedule`. */
+export default function TodayCard({ schedule }) {
+  const styles = SHEETS[useScheme()];
   const open = useOpen();
   const { today } = useClock();
   const now = useNow();
   const colorOf = useEventColors();
-  const schedule = useOccurrences(today, today, { withNotes: true });
-  const occurrences = [...(schedule.data ?? [])].sort(compareOnDay);
-  const openCounts = useOpenActionCounts(occurrences).data;
-  const { finished, shown, later } = foldSchedule(occurrences, now);
-  const [showsFinished, setShowsFinished] = useState(false);
-  const [showsLater, setShowsLater] = useState(false);
-
-  const renderRow = (occurrence) => (
-    <TodayRow
-      key={occurrenceKey(occurrence)}
-      occurrence={occurrence}
-      day={today}
-      color={colorOf(occurrence.event.categoryId)}
-      isNow={!occurrence.allDay && occurrence.start <= now && now < occurrence.end}
-      openCount={openCounts?.[occurrenceKey(occurrence)] ?? 0}
-      open={open}
-    />
-  );
-
-  function handleShowAll() {
-    setShowsFinished(!showsLater);
-    setShowsLater(!showsLater);
-  }
+  const [showsAll, setShowsAll] = useState(false);
+  const all = schedule.data ?? NOTHING;
+  const { events, actions, finished, isCut } = foldToday(all, now, useTodayRoom());
+  const toggle = { 'aria-expanded': showsAll, onPress: () => setShowsAll(!showsAll) };
 
   return (
-    <View
-      role="region"
-      aria-label={t('calendar.today')}
-      className="mx-4 rounded-xl border border-border bg-card py-3 pl-4 pr-1"
-    >
-      <View className="flex-row items-baseline justify-between gap-2 pb-1 pr-3">
-        <Txt role="heading" aria-level={2} className="font-bold">
-          {t('calendar.today')}
-        </Txt>
-        <Txt className="shrink text-[13px] text-muted">{formatDay(today, 'dddd D MMMM')}</Txt>
+    <View role="region" aria-label={t('noteList.today')} style={styles.card}>
+      <View style={styles.line}>
+        <Text role="heading" aria-level={2} style={styles.title}>
+          {t('noteList.today')}
+        </Text>
+        <Text numberOfLines={1} style={styles.quiet}>
+          {briefDate(today)}
+        </Text>
+        {isCut && (
+          <Tap {...toggle}>
+            <Text style={styles.link}>
+              {showsAll
+                ? t('common.showFewer')
+                : t('common.showAll', { count: all.occurrences.length + all.actions.length })}
+            </Text>
+          </Tap>
+        )}
       </View>
       {schedule.isError && <ReadError query={schedule} />}
-      {schedule.data?.length === 0 && (
-        <Txt className="text-sm text-muted">{t('notes.nothingToday')}</Txt>
+      {schedule.data?.occurrences.length === 0 && (
+        <Text style={styles.nothing}>{t('noteList.nothingToday')}</Text>
       )}
-      {shown.filter(({ allDay }) => allDay).map(renderRow)}
       {finished.length > 0 && (
-        <Tap
-          aria-expanded={showsFinished}
-          className="flex-row items-center justify-between pr-3"
-          onPress={() => setShowsFinished(!showsFinished)}
-        >
-          <Txt className="text-sm text-muted">
-            {t('notes.finished', { count: finished.length })}
-          </Txt>
-          <Icon name={showsFinished ? 'chevron-up' : 'chevron-down'} size={18} />
+        <Tap style={styles.line} {...toggle}>
+          <Text style={styles.quiet}>{t('noteList.finished', { count: finished.length })}</Text>
+          <Icon name={showsAll ? 'chevron-up' : 'chevron-down'} size={18} />
         </Tap>
       )}
-      {showsFinished && finished.map(renderRow)}
-      {shown.filter(({ allDay }) => !allDay).map(renderRow)}
-      {showsLater && later.map(renderRow)}
-      {later.length > 0 && (
+      <View style={styles.events}>
+        {(showsAll ? all.occurrences : events).map((occurrence) => (
+          <TodayRow
+            key={occurrenceKey(occurrence)}
+            occurrence={occurrence}
+            day={today}
+            color={colorOf(occurrence.event.categoryId)}
+            isNow={!occurrence.allDay && occurrence.start <= now && now < occurrence.end}
+            open={open}
+          />
+        ))}
+      </View>
+      <View style={styles.actions}>
+        {(showsAll ? all.actions : actions).map((action) => (
+          <ActionRow key={action.key} action={action} lines={showsAll ? 2 : 1} />
+        ))}
+      </View>
+      {showsAll && all.count > all.actions.length && (
         <Button
           look="plain"
-          aria-expanded={showsLater}
-          label={
-            showsLater ? t('common.showFewer') : t('common.showAll', { count: occurrences.length })
-          }
-          className="-mb-2"
-          onPress={handleShowAll}
+          label={t('actions.all', { count: all.count })}
+          onPress={open.actions}
         />
       )}
     </View>
   );
 }
+
+const SMALL = { fontSize: 14, lineHeight: 20 };
+
+const SHEETS = themedSheets((colors) => ({
+  card: {
+    marginHorizontal: 16,
+    paddingBottom: 6,
+    borderWidth: 1,
+    borderRadius: 12,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 44,
+    paddingHorizontal: 16,
+  },
+  title: { fontSize: 16, lineHeight: 24, fontWeight: '700', color: colors.ink },
+  quiet: { ...SMALL, flex: 1, color: colors.muted },
+  link: { ...SMALL, fontWeight: '600', color: colors.link },
+  nothing: { ...SMALL, paddingHorizontal: 16, paddingBottom: 8, color: colors.muted },
+  events: { paddingLeft: 16, paddingRight: 4 },
+  actions: { paddingLeft: 4, paddingRight: 12 },
+}));

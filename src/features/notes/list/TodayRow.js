@@ -1,11 +1,12 @@
-import { useTranslation } from 'react-i18next';
+/** @jsxImportSource react */
 import OccurrenceRow from '../../../components/domain/OccurrenceRow';
 import IconButton from '../../../components/ui/IconButton';
+import { t } from '../../../locales';
 import { targetOf } from '../../../services/occurrences/find';
 import OpenCount from '../actions/OpenCount';
 
-export default function TodayRow({ occurrence, openCount, open, ...props }) {
-  const { t } = useTranslation();
+export default function TodayRow({ occurrence, open, ...props }) {
+  const { title, openCount, hasNotes } = occurrence;
   const target = targetOf(occurrence);
   return (
     <OccurrenceRow
@@ -14,12 +15,12 @@ export default function TodayRow({ occurrence, openCount, open, ...props }) {
       onPress={() => open.event(target)}
       {...props}
     >
-      {openCount > 0 && <OpenCount count={openCount} className="ml-1.5 px-2 py-0.5 text-[11px]" />}
+      {openCount > 0 && <OpenCount count={openCount} />}
       <IconButton
-        icon={occurrence.hasNotes ? 'document-text' : 'create-outline'}
+        icon={hasNotes ? 'document-text' : 'create-outline'}
         size={20}
         color="link"
-        label={t('notes.takeFor', { title: occurrence.title })}
+        label={t('noteList.takeFor', { title })}
         // The icon is filled for the series' notes too.
         onPress={() => open.noteFor(target, { orSeries: true })}
       />

@@ -1,5 +1,5 @@
 import { t } from '../../../locales';
-import { briefDate, shortDate } from '../../../services/wording';
+import { shortDate } from '../../../services/wording';
 
 /** "2 of 5 done", or null for a note with no actions. */
 export const describeProgress = ({ actionCount, openCount }) =>
@@ -10,14 +10,6 @@ export const describeProgress = ({ actionCount, openCount }) =>
 /** The date of a note's event, and its name where the note has another. Null with no link. */
 export function describeLink({ heading, linkedTitle, day }) {
   if (linkedTitle === null) return null;
-  const when = day ? shortDate(day) : t('notes.link.wholeSeriesShort');
+  const when = day ? shortDate(day) : t('noteList.wholeSeries');
   return linkedTitle === heading ? when : `${when} · ${linkedTitle}`;
-}
-
-/** The note or meeting that an action stands in: "From Vendor sync, Mon 4 Jan". */
-export function describeSource({ source, words, day }, today) {
-  const name = source === words ? t('notes.untitled') : source;
-  return day
-    ? t('actions.datedSource', { name, date: briefDate(day, today) })
-    : t('actions.source', { name });
 }

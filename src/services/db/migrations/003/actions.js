@@ -10,4 +10,5 @@ export const ACTION_TABLES = `
     PRIMARY KEY (note_id, place)
   ) WITHOUT ROWID;
   CREATE INDEX actions_by_day ON open_actions (due) WHERE due IS NOT NULL;
+  CREATE INDEX notes_with_open_actions ON notes (sort_key) WHERE open_count > 0;
 `;

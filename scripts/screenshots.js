@@ -1,7 +1,7 @@
 // `npm run screenshots`: every screen in light and dark. The README's go to docs/screenshots/.
 import { test } from '../e2e/support/fixtures';
 import { enlargeText } from '../e2e/support/largeText';
-import { TOUR_TIME, tourCrowdedDay, tourScreens } from '../e2e/support/tour';
+import { TOURS, TOUR_TIME, takeTour, tourCrowdedDay } from '../e2e/support/tour';
 
 const IN_README = { light: ['month', 'week', 'event'], dark: ['notes', 'note'] };
 const STRAINS = {
@@ -12,11 +12,14 @@ const STRAINS = {
 for (const [colorScheme, shown] of Object.entries(IN_README)) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme, now: TOUR_TIME, deviceScaleFactor: 2 });
-    test('screens', ({ page, app }) =>
-      tourScreens(page, app, async (name) => {
-        await page.screenshot({ path: `test-results/screens/${name}-${colorScheme}.png` });
-        if (shown.includes(name)) await page.screenshot({ path: `docs/screenshots/${name}.png` });
-      }));
+    for (const [area, tour] of Object.entries(TOURS)) {
+      test(area, ({ page, app }) =>
+        takeTour(tour, page, app, async (name) => {
+          await page.screenshot({ path: `test-results/screens/${name}-${colorScheme}.png` });
+          if (shown.includes(name)) await page.screenshot({ path: `docs/screenshots/${name}.png` });
+        }),
+      );
+    }
 
     for (const [strain, { viewport, fontScale }] of Object.entries(STRAINS)) {
       test.describe(strain, () => {

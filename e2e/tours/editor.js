@@ -1,0 +1,34 @@
+import { BUSY_MONTH } from '../../test/data/busyMonth';
+
+export default async function tour({ app, stop }) {
+  await app.seed(BUSY_MONTH, '/events/one-to-one?day=2027-01-13');
+  await app.press('Edit');
+  await stop('editor', app.text(/^Next: /));
+  await app.press(/^Start date/);
+  await stop('date-picker', app.button('Friday 15 January 2027'));
+  await app.press(/^Start time/);
+  await stop('time-picker', app.field('Time'));
+  await app.chip('30 min').click();
+  await app.press('Save');
+  await stop('edit-question', app.button('This and following'));
+  await app.press('This and following');
+  await stop('undo', app.button('Undo'));
+  await app.press('Edit');
+  await app.press(/^Time zone/);
+  await stop('zones', app.text('This device'));
+  await app.field('Search by city or country').fill('new');
+  await stop('zone-search', app.chip(/^New York/));
+  await app.chip(/^New York/).click();
+  await app.setRepeat('Monday to Friday', 'After');
+  await stop('repeat-weekly', app.field('Number of times'));
+  for (const name of ['Monthly', 'On a date']) await app.chip(name).click();
+  await stop('repeat-monthly', app.chip('Last day'));
+  for (const name of ['Yearly', 'By weekday']) await app.chip(name).click();
+  await stop('repeat-yearly', app.chip('November'));
+  await app.press(/^Tags/);
+  await stop('tags', app.chip('Q1 launch'));
+  await app.press(/^Reminders, /);
+  await app.press('Custom');
+  await stop('custom-reminder', app.field('How long before'));
+  await stop('new-event', app.field('Title'), '/event-editor');
+}

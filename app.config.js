@@ -1,6 +1,14 @@
 const { version } = require('./package.json');
 const { PALETTES } = require('./src/constants/colors');
 
+// docs/install.md explains both. A free Apple ID cannot sign for time-sensitive notifications.
+const { CALENDAR_NOTES_APP_ID, CALENDAR_NOTES_FREE_APPLE_ID } = process.env;
+const appId = CALENDAR_NOTES_APP_ID || 'app.calendarnotes';
+
+// It must rise with each release: 3.1.4 is 3001004.
+const versionCode = version.split('.').reduce((code, part) => code * 1000 + parseInt(part), 0);
+
+const CALENDAR_FILE_TYPES = ['text/calendar', 'text/x-vcalendar', 'application/ics'];
 const MICROPHONE_TEXT = 'The microphone is used only while you dictate a note.';
 
 module.exports = {
@@ -12,13 +20,38 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: 'app.calendarnotes',
+    bundleIdentifier: appId,
+    buildNumber: version,
     config: { usesNonExemptEncryption: false },
     // Lets a reminder through Focus and Scheduled Summary.
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    entitlements:
+      CALENDAR_NOTES_FREE_APPLE_ID === '1'
+        ? {}
+        : { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Calendar file',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.apple.ical.ics'],
+        },
+      ],
+      // The app is handed a copy, so the original is never in its reach.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
-    package: 'app.calendarnotes',
+    package: appId,
+    versionCode,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        // With no scheme here, the dev client would add its own, and no file would match.
+        data: CALENDAR_FILE_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     allowBackup: false,
     permissions: [
       'POST_NOTIFICATIONS',
@@ -46,11 +79,10 @@ module.exports = {
     './plugins/withNoCloudBackup',
     './plugins/withNotificationIcon',
     './plugins/withCameraStorage',
+    './plugins/withGradleLines',
     [
       'expo-build-properties',
       {
-        // Notifee has no config plugin, and ships its core as a local Maven repository.
-        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
         // An app built with Xcode 27 crashes at launch without scenes.
         ios: { enableSceneSupport: true },
       },

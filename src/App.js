@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import AfterFirstReads from './components/ui/AfterFirstReads';
 import DialogHost from './components/ui/DialogHost';
 import ErrorBoundary from './components/ui/ErrorBoundary';
 import { loadIconFont } from './components/ui/Icon';
@@ -43,9 +42,7 @@ export default function App() {
                   <ActionSheetProvider>
                     <ErrorBoundary>
                       <WhenDatabaseIsOpen>
-                        <AfterFirstReads>
-                          <AppNavigator />
-                        </AfterFirstReads>
+                        <AppNavigator />
                       </WhenDatabaseIsOpen>
                       <UndoHost />
                     </ErrorBoundary>

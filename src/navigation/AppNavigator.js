@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { cancelQuestion } from '../components/ui/dialog';
 import { useRecoveredPhotos } from '../features/notes/photos/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -28,6 +29,9 @@ const NO_HEADER = { headerShown: false };
 // Not a native modal, which would cover the toasts on iOS.
 const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
 
+// A question belongs to its screen, and a notification can open another under it.
+const LISTENERS = { blur: cancelQuestion };
+
 const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] };
 
 const renderTabBar = (props) => <FloatingTabs {...props} />;
@@ -35,7 +39,7 @@ const idOf = ({ params }) => params?.id;
 
 function TabScreens() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={NO_HEADER} screenListeners={LISTENERS}>
       <Tab.Screen name="Calendar" getComponent={SCREENS.CalendarTab} />
       <Tab.Screen name="Notes" getComponent={SCREENS.NotesTab} />
       <Tab.Screen name="Settings" getComponent={SCREENS.SettingsTab} />
@@ -68,7 +72,7 @@ export default function AppNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={NO_HEADER} screenListeners={LISTENERS}>
         <Stack.Screen name="Tabs" component={TabScreens} />
         <Stack.Screen name="Event" getComponent={SCREENS.Event} getId={idOf} />
         <Stack.Screen name="EventEditor" getComponent={SCREENS.EventEditor} options={SLIDE_UP} />

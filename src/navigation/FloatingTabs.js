@@ -5,11 +5,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import Icon from '../components/ui/Icon';
 import { guardPress } from '../components/ui/pressGuard';
 import { TAB_BAR } from '../constants/layout';
-import { themedSheets, useScheme } from '../hooks/useColors';
+import { themedSheets, useColors, useScheme } from '../hooks/useColors';
 import { useAppWidth, useTabBarBottom } from '../hooks/useLayout';
 import { destinationsOf } from '../hooks/useOpen';
 import { useNoteFilterStore } from '../store/noteFilterStore';
 import TabBackdrop from './TabBackdrop';
+import TabFade from './TabFade';
 import TabGlyph from './TabGlyph';
 
 const { height, padding, inset, gap, slideMs } = TAB_BAR;
@@ -19,7 +20,9 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
   const styles = SHEETS[useScheme()];
   const bottom = useTabBarBottom();
   const tabWidth = (useAppWidth() - 2 * inset - gap - height - 2 * padding) / routes.length;
-  const isOnNotes = routes[index].name === 'Notes';
+  const colors = useColors();
+  const shownTab = routes[index].name;
+  const isOnNotes = shownTab === 'Notes';
 
   const position = useSharedValue(index);
   useEffect(() => position.set(withTiming(index, { duration: slideMs })), [index, position]);
@@ -35,43 +38,48 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { bottom }]}>
-      <View style={styles.capsule}>
-        <TabBackdrop style={styles.backdrop} />
-        <Animated.View style={[styles.pill, { width: tabWidth }, slide]} />
-        <View role="tablist" style={styles.tabs}>
-          {routes.map(({ key, name }, place) => (
-            <Pressable
-              key={key}
-              role="tab"
-              aria-label={t(`common.tabs.${name}`)}
-              aria-selected={place === index}
-              style={styles.tab}
-              onPress={guardPress(() => navigation.navigate(name, undefined, { merge: true }))}
-            >
-              <TabGlyph name={name} isActive={place === index} />
-              <Text
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, place === index && styles.activeLabel]}
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
-      </View>
-      <Pressable
-        role="button"
-        aria-label={t(isOnNotes ? 'notes.new' : 'events.new')}
-        className="active:opacity-70"
-        onPress={guardPress(handleAdd)}
-      >
-        <View style={styles.add}>
+    <>
+      <TabFade color={shownTab === 'Calendar' ? colors.card : colors.page} bottom={bottom} />
+      <View role="navigation" style={[styles.bar, { bottom }]}>
+        <View style={styles.capsule}>
           <TabBackdrop style={styles.backdrop} />
-          <Icon name="add" size={30} color="ink" />
+          <Animated.View style={[styles.pill, { width: tabWidth }, slide]} />
+          <View role="tablist" style={styles.tabs}>
+            {routes.map(({ key, name }, place) => (
+              <Pressable
+                key={key}
+                role="tab"
+                aria-label={t(`common.tabs.${name}`)}
+                aria-selected={place === index}
+                style={styles.tab}
+                onPress={guardPress(() => navigation.navigate(name, undefined, { merge: true }))}
+              >
+                <TabGlyph name={name} isActive={place === index} />
+                <Text
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.label, place === index && styles.activeLabel]}
+                >
+                  {t(`common.tabs.${name}`)}
+                </Text>
+              </Pressable>
+            ))}
+          </View>
         </View>
-      </Pressable>
-    </View>
+        {shownTab !== 'Settings' && (
+          <Pressable
+            role="button"
+            aria-label={t(isOnNotes ? 'notes.new' : 'events.new')}
+            className="active:opacity-70"
+            onPress={guardPress(handleAdd)}
+          >
+            <View style={styles.add}>
+              <TabBackdrop style={styles.backdrop} />
+              <Icon name="add" size={30} color="ink" />
+            </View>
+          </Pressable>
+        )}
+      </View>
+    </>
   );
 }
 

@@ -1,5 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LabelSheet from '../components/domain/LabelSheet';
 import Dot from '../components/ui/Dot';
 import EmptyState from '../components/ui/EmptyState';
@@ -16,6 +18,7 @@ export default function LabelsScreen({ route: { params } }) {
   const kind = ['note', 'tag'].includes(params.kind) ? params.kind : 'event';
   const noun = kind === 'tag' ? 'tag' : 'category';
   const labels = useLabels(kind);
+  const { bottom } = useSafeAreaInsets();
   // `{ label }` while one is edited, and `{}` while one is made.
   const [editing, setEditing] = useState(null);
 
@@ -25,6 +28,7 @@ export default function LabelsScreen({ route: { params } }) {
 
   return (
     <SettingsPage
+      holdsList
       title={t(`settings.labels.${kind}`)}
       action={
         <IconButton
@@ -42,14 +46,20 @@ export default function LabelsScreen({ route: { params } }) {
           message={t(`common.${noun}.empty`)}
         />
       )}
-      {labels.data?.map((label) => (
-        <Row
-          key={label.id}
-          label={label.name}
-          leading={label.color && <Dot color={label.color} size={14} />}
-          onPress={() => setEditing({ label })}
-        />
-      ))}
+      <FlashList
+        data={labels.data}
+        keyExtractor={({ id }) => id}
+        // A name that sorts first must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottom + 24 }}
+        renderItem={({ item: label }) => (
+          <Row
+            label={label.name}
+            leading={label.color && <Dot color={label.color} size={14} />}
+            onPress={() => setEditing({ label })}
+          />
+        )}
+      />
       {editing && (
         <LabelSheet
           kind={kind}

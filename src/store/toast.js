@@ -1,10 +1,12 @@
 import Toast from 'react-native-toast-message';
 import { t } from '../locales';
+import { announce } from '../services/device/screenReader';
 import { UserError } from '../utils/UserError';
 
 /** `type` is 'success', 'info' or 'error'. One with a second line stays longer, to be read. */
 export function showToast(type, title, detail) {
   Toast.show({ type, text1: title, text2: detail, visibilityTime: detail ? 6000 : 3000 });
+  announce(detail ? `${title}. ${detail}` : title);
 }
 
 export const messageOf = (error, fallback = t('common.saveFailed')) =>

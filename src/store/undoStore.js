@@ -1,15 +1,19 @@
 import { create } from 'zustand';
+import { t } from '../locales';
+import { announce, isScreenReaderOn } from '../services/device/screenReader';
 
 const OFFER_MS = 8000;
+// It has to be heard first, and then found by touch.
+const SPOKEN_OFFER_MS = 30_000;
 
 export const useUndoStore = create(() => ({ offer: null }));
 
 let timer;
 
-function replaceOffer(offer) {
+function replaceOffer(offer, lasts = OFFER_MS) {
   const previous = useUndoStore.getState().offer;
   clearTimeout(timer);
-  if (offer) timer = setTimeout(withdrawUndo, OFFER_MS);
+  if (offer) timer = setTimeout(withdrawUndo, lasts);
   useUndoStore.setState({ offer });
   return previous;
 }
@@ -19,7 +23,12 @@ function replaceOffer(offer) {
  * it can no longer be undone.
  */
 export function offerUndo(title, change, onKept) {
-  replaceOffer({ title, change, onKept })?.onKept?.();
+  const offer = { title, change, onKept };
+  replaceOffer(offer)?.onKept?.();
+  announce(t('common.undoOffered', { title }));
+  isScreenReaderOn().then((isOn) => {
+    if (isOn && useUndoStore.getState().offer === offer) replaceOffer(offer, SPOKEN_OFFER_MS);
+  });
 }
 
 export function withdrawUndo() {

@@ -1,23 +1,29 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { whenReadsEnd } from '../../hooks/queries/client';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
 /**
- * Keeps its own text, so typing never waits for the list that it filters. Letters that are typed
- * during a search share the next one.
+ * Keeps its own text, so typing never waits for the list that it filters. If `onSearch` returns a
+ * promise, the letters that are typed before it settles share the next call.
  */
 export default function SearchField({ firstText = '', onSearch, ...props }) {
   const { t } = useTranslation();
   const [text, setText] = useState(firstText);
-  const stopWaiting = useRef(null);
-  useEffect(() => () => stopWaiting.current?.(), []);
+  // The newest text, while a search is under way.
+  const latest = useRef(null);
+
+  function search(words) {
+    const searchOn = () =>
+      latest.current === words ? (latest.current = null) : search(latest.current);
+    Promise.resolve(onSearch(words)).finally(searchOn);
+  }
 
   function handleChange(next) {
     setText(next);
-    stopWaiting.current?.();
-    stopWaiting.current = whenReadsEnd(() => onSearch(next));
+    const isSearching = latest.current !== null;
+    latest.current = next;
+    if (!isSearching) search(next);
   }
 
   return (

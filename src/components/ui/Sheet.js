@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,10 +7,12 @@ import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { cn } from '../../utils/cn';
 import Header from './Header';
 import { guardPress } from './pressGuard';
+import { SheetFocus } from './sheetFocus';
 
 /** Open for as long as it is mounted. A sheet with a list in it needs `isTall`. */
 export default function Sheet({ title, action, isTall = false, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  const firstField = useRef(null);
   useCloseOnBlur(onClose);
   return (
     <Modal
@@ -18,6 +21,8 @@ export default function Sheet({ title, action, isTall = false, onClose, children
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      // On Android `autoFocus` comes before the window can take focus, and brings no keyboard.
+      onShow={() => firstField.current?.focus()}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 items-center justify-end bg-scrim" style={{ paddingTop: top + 24 }}>
@@ -37,7 +42,7 @@ export default function Sheet({ title, action, isTall = false, onClose, children
             <Header title={title} onClose={onClose}>
               {action}
             </Header>
-            {children}
+            <SheetFocus value={firstField}>{children}</SheetFocus>
           </View>
         </View>
       </KeyboardAvoidingView>

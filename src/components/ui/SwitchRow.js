@@ -23,7 +23,8 @@ export default function SwitchRow({ label, value, onChange, ...props }) {
     <Row label={label} {...props}>
       <View onStartShouldSetResponderCapture={handleTouch}>
         <Switch
-          aria-label={label}
+          // A switch ignores `aria-label` on phones.
+          accessibilityLabel={label}
           value={value}
           onValueChange={handleChange}
           trackColor={{ false: colors.track, true: colors.accent }}

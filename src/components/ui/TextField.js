@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { cn } from '../../utils/cn';
 import FieldError from './FieldError';
 import Icon from './Icon';
+import { SheetFocus } from './sheetFocus';
 import Txt from './Txt';
 
 /** The label is the placeholder, or with `keepsLabel` a line over the field. */
@@ -16,6 +18,7 @@ export default function TextField({
   ...props
 }) {
   const colors = useColors();
+  const sheetFocus = use(SheetFocus);
   return (
     <View>
       {keepsLabel && (
@@ -40,6 +43,7 @@ export default function TextField({
             className,
           )}
           {...props}
+          {...(props.autoFocus && sheetFocus && { autoFocus: false, ref: sheetFocus })}
         />
         {accessory}
       </View>

@@ -18,7 +18,6 @@ function renderToast({ type, text1, text2, isVisible }) {
     <View
       accessible
       role="alert"
-      aria-live="polite"
       className="w-[90%] flex-row items-center gap-3 rounded-3xl border border-border bg-card px-4 py-3"
       style={{ boxShadow: '0 6px 16px rgba(0, 0, 0, 0.14)' }}
     >

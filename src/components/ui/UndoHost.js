@@ -21,7 +21,6 @@ export default function UndoHost() {
     >
       <View
         role="status"
-        aria-live="polite"
         className="max-w-full flex-row items-center gap-2 rounded-3xl border border-border bg-card pl-5 pr-2"
         style={{ minHeight: UNDO_BAR_HEIGHT, boxShadow: '0 6px 16px rgba(0, 0, 0, 0.14)' }}
       >

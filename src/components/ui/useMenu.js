@@ -1,4 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +14,7 @@ export function useMenu() {
   const { bottom } = useSafeAreaInsets();
   const colors = useColors();
   const scheme = useScheme();
+  const navigation = use(NavigationContext);
   return (title, items) => {
     // Android would open the menu behind the keyboard.
     Keyboard.dismiss();
@@ -35,7 +38,8 @@ export function useMenu() {
       },
       (index) => {
         raiseTapShield();
-        items[index]?.onPress();
+        // The library cannot close a menu, and a notification may have opened another screen under it.
+        if (navigation?.isFocused() ?? true) items[index]?.onPress();
       },
     );
   };

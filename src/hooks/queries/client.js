@@ -1,4 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { recordChange } from '../../services/backupAge';
 import { showError } from '../../store/toast';
 import { reviewUndo, takeUndo } from '../../store/undoStore';
 import { UserError } from '../../utils/UserError';
@@ -29,6 +30,7 @@ export async function refresh(topics) {
   // A first read that is still under way may predate the write, and would not be repeated.
   await queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
+  if (topics.includes(TOPICS.events) || topics.includes(TOPICS.notes)) await recordChange();
 }
 
 /** Calls `listener` once, as soon as no query is reading. Returns a function that calls it off. */

@@ -8,3 +8,11 @@ export const readDeviceState = async (db, id) =>
 
 export const writeDeviceState = (db, id, value) =>
   stateTable.put(db, [{ id, value: JSON.stringify(value) }]);
+
+/** Gives a fact that is an object those of the `fields` that it lacks. */
+export const addDeviceState = (db, id, fields) =>
+  db.run(
+    `INSERT INTO device_state VALUES (?1, ?2)
+     ON CONFLICT (id) DO UPDATE SET value = json_patch(?2, value) WHERE value <> json_patch(?2, value)`,
+    [id, JSON.stringify(fields)],
+  );

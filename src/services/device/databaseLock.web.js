@@ -15,3 +15,6 @@ export async function claimDatabase() {
   });
   return isHeld;
 }
+
+/** expo-sqlite's worker stays broken once it has found the file in use, so only a new page helps. */
+export const retryOpening = () => location.reload();

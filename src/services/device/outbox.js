@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { discardTemporary } from './files';
@@ -72,17 +72,36 @@ export const pickFolder = () =>
     throw error;
   });
 
+// Enough to tell an export of ours from any other file.
+const HEAD_BYTES = 64;
+
+function headOf(file, length) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return String(handle.readBytes(length));
+  } finally {
+    handle.close();
+  }
+}
+
+// A provider's address need not hold the file's name, so the copy is known by how it begins.
+function deleteCopyOf(file, newEntries) {
+  for (const entry of newEntries.filter((each) => each instanceof File)) {
+    const length = Math.min(entry.size, HEAD_BYTES);
+    if (headOf(entry, length) === headOf(file, length)) entry.delete();
+  }
+}
+
 /** Resolves to 'saved', or in a browser, which does the writing itself, to 'downloading'. */
 export async function saveFileToFolder(file, folder) {
+  const known = new Set(folder.list().map(({ uri }) => uri));
   try {
     // Not through a handle: on Android the garbage collector closes a picked folder's descriptor.
     await file.copy(folder);
   } catch (error) {
     // Half a backup must not lie there looking whole.
-    folder
-      .list()
-      .find(({ name }) => name.endsWith(file.name))
-      ?.delete();
+    const added = folder.list().filter(({ uri }) => !known.has(uri));
+    deleteCopyOf(file, added);
     throw error;
   } finally {
     // If this fails, the next launch sweeps the copy.

@@ -1,4 +1,5 @@
 import { ask } from '../../../components/ui/dialog';
+import { recordBackup } from '../../../hooks/queries/backupAge';
 import { TOPICS, attempt, refresh } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
 import { readClock } from '../../../services/clock';
@@ -26,6 +27,7 @@ export async function saveBackupToFolder() {
   if (!folder) return;
   const { file, missingPhotos } = await build();
   const outcome = await withProgress(t('backup.saving'), () => saveFileToFolder(file, folder));
+  await recordBackup(Date.now());
   showToast('success', t(`backup.${outcome}`), describeMissing(missingPhotos) ?? file.name);
 }
 
@@ -33,6 +35,7 @@ export async function saveBackupToFolder() {
 export async function shareBackup() {
   const { file, missingPhotos } = await build();
   await shareFile(file, ZIP);
+  await recordBackup(Date.now());
   if (missingPhotos > 0) showToast('info', describeMissing(missingPhotos));
 }
 
@@ -74,6 +77,7 @@ async function restoreFrom(file) {
   await withProgress(t('backup.restoring'), (onProgress) =>
     replaceData(() => restoreBackup(backup, onProgress), { hasReminders }),
   );
+  await recordBackup(Date.parse(backup.manifest.exportedAt)).catch(console.error);
   showToast('success', t('backup.restored'));
 }
 

@@ -1,26 +1,25 @@
-import { useTranslation } from 'react-i18next';
 import Row from '../../../components/ui/Row';
-import { useMenu } from '../../../components/ui/useMenu';
-import { attempt } from '../../../hooks/queries/client';
-import { importBackup, saveBackupToFolder, shareBackup } from '../flows/backupFlows';
+import { useBackupAge } from '../../../hooks/queries/backupAge';
+import { useClock } from '../../../hooks/useClock';
+import { t } from '../../../locales';
+import { shortDate } from '../../../services/wording';
+import { dayAt } from '../../../utils/zones';
+import { importBackup } from '../flows/backupFlows';
+import { useExportBackup } from '../hooks/useExportBackup';
+
+const describeLast = ({ exportedAt }, zone) =>
+  exportedAt ? t('backup.last', { date: shortDate(dayAt(exportedAt, zone)) }) : t('backup.noLast');
 
 export default function BackupRows() {
-  const { t } = useTranslation();
-  const showMenu = useMenu();
-  const handleExport = () =>
-    showMenu(t('backup.export'), [
-      {
-        label: t('backup.saveToFolder'),
-        onPress: () => attempt(saveBackupToFolder(), t('backup.exportFailed')),
-      },
-      {
-        label: t('sharing.share'),
-        onPress: () => attempt(shareBackup(), t('backup.exportFailed')),
-      },
-    ]);
+  const age = useBackupAge();
+  const { zone } = useClock();
   return (
     <>
-      <Row label={t('backup.export')} onPress={handleExport} />
+      <Row
+        label={t('backup.export')}
+        hint={`${t('backup.onlyCopy')}\n${age ? describeLast(age, zone) : ' '}`}
+        onPress={useExportBackup()}
+      />
       <Row label={t('backup.import')} onPress={importBackup} />
     </>
   );

@@ -3,13 +3,14 @@ import Header from '../../../components/ui/Header';
 import Page from '../../../components/ui/Page';
 import ScrollBody from '../../../components/ui/ScrollBody';
 
-export default function SettingsPage({ title, action, children }) {
+/** With `holdsList`, its children do their own scrolling. */
+export default function SettingsPage({ title, action, holdsList, children }) {
   return (
     <Page>
       <Header title={title} onBack={useNavigation().goBack}>
         {action}
       </Header>
-      <ScrollBody>{children}</ScrollBody>
+      {holdsList ? children : <ScrollBody>{children}</ScrollBody>}
     </Page>
   );
 }

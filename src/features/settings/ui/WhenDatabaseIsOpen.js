@@ -6,6 +6,7 @@ import ReadError from '../../../components/ui/ReadError';
 import Txt from '../../../components/ui/Txt';
 import { usePreferencesQuery } from '../../../hooks/queries/settings';
 import { t } from '../../../locales';
+import { retryOpening } from '../../../services/device/databaseLock';
 import { storageState } from '../../../services/storageState';
 import { offerRecovery } from '../flows/recoverData';
 import DamagedData from './DamagedData';
@@ -34,7 +35,13 @@ export default function WhenDatabaseIsOpen({ children }) {
   return (
     <Page className="justify-center">
       {isUpgrading && <Upgrading />}
-      {isDamaged ? <DamagedData /> : preferences.isError && <ReadError query={preferences} />}
+      {isDamaged ? (
+        <DamagedData />
+      ) : (
+        preferences.isError && (
+          <ReadError query={preferences} onRetry={() => retryOpening(preferences.refetch)} />
+        )
+      )}
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { importBackup } from './flows/backupFlows';

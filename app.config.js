@@ -2,8 +2,8 @@ const { version } = require('./package.json');
 const { PALETTES } = require('./src/constants/colors');
 
 // docs/install.md explains both. A free Apple ID cannot sign for time-sensitive notifications.
-const { CALENDAR_NOTES_APP_ID, CALENDAR_NOTES_FREE_APPLE_ID } = process.env;
-const appId = CALENDAR_NOTES_APP_ID || 'app.calendarnotes';
+const hasFreeAppleId = process.env.CALENDAR_NOTES_FREE_APPLE_ID === '1';
+const appId = process.env.CALENDAR_NOTES_APP_ID || 'app.calendarnotes';
 
 // It must rise with each release: 3.1.4 is 3001004.
 const versionCode = version.split('.').reduce((code, part) => code * 1000 + parseInt(part), 0);
@@ -24,10 +24,9 @@ module.exports = {
     buildNumber: version,
     config: { usesNonExemptEncryption: false },
     // Lets a reminder through Focus and Scheduled Summary.
-    entitlements:
-      CALENDAR_NOTES_FREE_APPLE_ID === '1'
-        ? {}
-        : { 'com.apple.developer.usernotifications.time-sensitive': true },
+    entitlements: hasFreeAppleId
+      ? {}
+      : { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       CFBundleDocumentTypes: [
         {

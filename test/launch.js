@@ -13,6 +13,7 @@ import { cancelQuestion } from '../src/components/ui/dialog';
 import QuestionCard from '../src/components/ui/QuestionCard';
 import NoteCard from '../src/features/notes/list/NoteCard';
 import { queryClient } from '../src/hooks/queries/client';
+import { SCREENS } from '../src/navigation/screens';
 import { listenToReminders } from '../src/services/reminders';
 import { reminderState } from '../src/services/reminders/state';
 import { showInCalendar } from '../src/store/calendarStore';
@@ -21,12 +22,16 @@ import { withdrawUndo } from '../src/store/undoStore';
 import { media } from './fakes/media';
 import { settle } from './store';
 
-const PATIENCE = { timeout: 10_000 };
+// On a busy machine with a cold cache, Babel compiles whatever a step loads during the wait for it.
+const PATIENCE = { timeout: 20_000 };
 const iosMenu = jest
   .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
   .mockImplementation(() => {});
 
-beforeAll(listenToReminders);
+beforeAll(() => {
+  for (const load of Object.values(SCREENS)) load();
+  listenToReminders();
+});
 afterEach(quit);
 
 /** Ends the app, and leaves what it stored. */

@@ -8,6 +8,7 @@ import CalendarBody from '../features/calendar/ui/CalendarBody';
 import CalendarToolbar from '../features/calendar/ui/CalendarToolbar';
 import ViewSwitcher from '../features/calendar/ui/ViewSwitcher';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
+import BackupDueLine from '../features/settings/ui/BackupDueLine';
 import { usePreferences } from '../hooks/queries/settings';
 import { useOpen } from '../hooks/useOpen';
 import { showAddress } from '../services/device/addressBar';
@@ -29,6 +30,7 @@ export default function CalendarTabScreen() {
   return (
     <Page className="bg-card">
       <RemindersOffBanner />
+      <BackupDueLine />
       <CalendarToolbar weekStart={weekStart} />
       <View className="flex-row gap-1 pl-4 pr-1">
         <ViewSwitcher />

@@ -1,4 +1,6 @@
-import { answer, find, findField, launch, press, type } from '../../test/launch';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, TextInput } from 'react-native';
+import { answer, quit, find, findField, launch, press, type } from '../../test/launch';
 import { storeRows } from '../../test/store';
 
 beforeEach(async () => {
@@ -18,4 +20,23 @@ test('cancelling a delete keeps the typed name', async () => {
   await press('Delete category');
   await answer('Cancel');
   expect((await findField('Name')).props.value).toBe('Office');
+});
+
+test('a sheet focuses its field only once its window is shown', async () => {
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+  await press('New category');
+  expect([(await findField('Name')).props.autoFocus, focus.mock.calls.length]).toEqual([false, 0]);
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test('of 5,000 tags, only those near the screen are drawn', async () => {
+  await quit();
+  await storeRows({
+    tags: Array.from({ length: 5000 }, (_, at) => ({ id: `${at}`, name: `Tag ${at}` })),
+  });
+  launch('/settings/labels/tag');
+  await find('Tag 0');
+  expect(screen.getAllByText(/^Tag \d/).length).toBeLessThan(50);
 });

@@ -4,12 +4,13 @@ import { faults } from './faults';
 
 /** Path to bytes, or to null for a folder. */
 export const disk = new Map();
-const folderPicker = { answer: null };
+/** A provider that `hidesNames` gives its files addresses that say nothing of their names. */
+export const folderPicker = { answer: null, hidesNames: false };
 
 export function eraseDisk() {
   disk.clear();
   for (const folder of ['/documents', '/cache', '/picked']) disk.set(folder, null);
-  folderPicker.answer = 'file:///picked/';
+  Object.assign(folderPicker, { answer: 'file:///picked/', hidesNames: false });
 }
 
 export function pathOf(uri) {
@@ -93,7 +94,8 @@ class FileSystemFile extends Entry {
 
   // As on a real disk, a failure leaves the part that was written.
   async copy(folder) {
-    const path = `${folder.path}/${this.path.split('/').pop()}`;
+    const name = folderPicker.hidesNames ? `doc${disk.size}` : this.path.split('/').pop();
+    const path = `${folder.path}/${name}`;
     if (disk.has(path)) throw new Error(`${path} already exists`);
     store(path, disk.get(this.path).subarray(0, 1));
     store(path, disk.get(this.path));

@@ -33,18 +33,6 @@ export async function refresh(topics) {
   if (topics.includes(TOPICS.events) || topics.includes(TOPICS.notes)) await recordChange();
 }
 
-/** Calls `listener` once, as soon as no query is reading. Returns a function that calls it off. */
-export function whenReadsEnd(listener) {
-  function check() {
-    if (queryClient.isFetching()) return;
-    stop();
-    listener();
-  }
-  const stop = queryClient.getQueryCache().subscribe(check);
-  check();
-  return stop;
-}
-
 /** A write, followed by fresh reads of the `topics` that it may have changed. */
 export const mutation =
   (action, topics) =>

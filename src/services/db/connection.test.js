@@ -5,6 +5,7 @@ import { restartProcess, storeRows, storedRows } from '../../../test/store';
 import { read, write } from './connection';
 import { eventTable } from './events';
 import { noteTable } from './notes';
+import { listTogether } from './table';
 
 test('a database from a newer version is refused and left untouched', async () => {
   await read((db) => db.exec('PRAGMA journal_mode = DELETE; PRAGMA user_version = 99'));
@@ -50,4 +51,16 @@ test('text stays text, and a NUL costs no word', async () => {
   expect((await storedRows()).notes).toMatchObject([
     { title: "'); DROP TABLE notes; --", body: 'before after' },
   ]);
+});
+
+test('lists that are read together equal those read one by one', async () => {
+  const fields = { title: '["a\\b"] 🎉\n', recurrence: 'daily', recurrenceRule: { interval: 2 } };
+  await storeRows({
+    events: [eventRow('a', '2027-01-06'), eventRow('b', '2027-01-07T09:00', fields)],
+  });
+  const clause = 'WHERE id >= ?1 ORDER BY id DESC';
+  const queries = { events: eventTable.query(clause), notes: noteTable.query(clause) };
+  const events = await read((db) => eventTable.list(db, clause, ['a']));
+  expect(events).toMatchObject([fields, { id: 'a', allDay: true }]);
+  expect(await read((db) => listTogether(db, queries, ['a']))).toEqual({ events, notes: [] });
 });

@@ -55,6 +55,12 @@ export function defineTable(name, options) {
     select,
     parse,
     list,
+    /** As `list`, for `listTogether`. */
+    query: (clause, names = fields) => ({
+      sql: `SELECT json_group_array(json_object(${names.map((field) => `'${field}', "${field}"`)}))
+            FROM (SELECT ${select(names)} FROM ${name} ${clause})`,
+      parse,
+    }),
     get: async (db, id) => (await list(db, 'WHERE id = ?', [id]))[0] ?? null,
     remove: (db, id) => removeWhere(db, 'WHERE id = ?', [id]),
     /** The rows whose `field` holds one of `values`. */
@@ -92,4 +98,19 @@ export function defineTable(name, options) {
       }
     },
   };
+}
+
+/**
+ * The rows of each of the named `queries`, which share `params`. A statement takes three trips to
+ * the database's thread, so one for all is cheaper than one for each.
+ */
+export async function listTogether(db, queries, params) {
+  const named = Object.entries(queries);
+  const texts = await db.first(
+    `SELECT ${named.map(([name, { sql }]) => `(${sql}) AS "${name}"`)}`,
+    params,
+  );
+  return Object.fromEntries(
+    named.map(([name, { parse }]) => [name, JSON.parse(texts[name]).map(parse)]),
+  );
 }

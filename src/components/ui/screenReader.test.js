@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { eventRow } from '../../../test/data/rows';
-import { answer, eventually, find, launch, pickFile, press } from '../../../test/launch';
+import { answer, eventually, find, findField, launch, pickFile, press } from '../../../test/launch';
 import { storeRows } from '../../../test/store';
 import { offerUndo, useUndoStore } from '../../store/undoStore';
 
@@ -17,7 +16,7 @@ test('a field’s error is spoken, and a switch has the name that phones read', 
   launch('/event-editor');
   await press('Save');
   await heard(/title/i);
-  expect(screen.getByRole('switch').props.accessibilityLabel).toBe('All day');
+  expect((await findField('All day')).props.accessibilityLabel).toBe('All day');
 });
 
 test('a toast is spoken with its second line', async () => {

@@ -7,12 +7,14 @@ for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
   NativeModules[`RNC${picker}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
 AppRegistry.registerHeadlessTask = (name, task) => headlessTasks.set(name, task);
+Date.parse = require('./fakes/hermesDate').parseDate;
 
 jest.mock('expo-sqlite', () => require('./fakes/sqlite'));
 jest.mock(
   '../node_modules/expo-file-system/src/ExpoFileSystem',
   () => require('./fakes/fileSystem').nativeFileSystem,
 );
+jest.mock('expo-file-system/legacy', () => require('./fakes/fileSystem').legacyFileSystem);
 jest.mock('expo-localization', () => require('./fakes/device').localization);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => require('./fakes/media').imagePicker);

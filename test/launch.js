@@ -47,7 +47,8 @@ export async function quit() {
 
 /** Starts the whole app at an address. */
 export function launch(path) {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`calendarnotes:/${path}`);
+  const url = path.startsWith('/') ? `calendarnotes:/${path}` : path;
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   tickClock();
   showInCalendar({ view: 'month' });
   render(<App />);

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { cancelQuestion } from '../components/ui/dialog';
+import { useCalendarImports } from '../features/calendarFiles/hooks/useCalendarImports';
 import { useRecoveredPhotos } from '../features/notes/photos/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
@@ -60,6 +61,7 @@ export default function AppNavigator() {
   useAppLifecycle();
   useNotificationPresses(isReady ? navigation : null);
   useRecoveredPhotos(isReady ? navigation : null);
+  useCalendarImports(isReady ? navigation : null);
 
   return (
     <NavigationContainer
@@ -79,6 +81,11 @@ export default function AppNavigator() {
         <Stack.Screen name="EventSearch" getComponent={SCREENS.EventSearch} />
         <Stack.Screen name="Note" getComponent={SCREENS.Note} getId={idOf} />
         <Stack.Screen name="Actions" getComponent={SCREENS.Actions} />
+        <Stack.Screen
+          name="ImportCalendar"
+          getComponent={SCREENS.ImportCalendar}
+          options={SLIDE_UP}
+        />
         <Stack.Screen name="Labels" getComponent={SCREENS.Labels} />
         <Stack.Screen name="DefaultReminder" getComponent={SCREENS.DefaultReminder} />
         <Stack.Screen name="WeekStart" getComponent={SCREENS.WeekStart} />

@@ -37,6 +37,7 @@ export const LINKING = {
       EventSearch: 'event-search',
       Note: 'notes/:id',
       Actions: 'actions',
+      ImportCalendar: 'import-calendar',
       Labels: 'settings/labels/:kind',
       DefaultReminder: 'settings/default-reminder',
       WeekStart: 'settings/first-day',

@@ -7,6 +7,7 @@ export const SCREENS = {
   EventEditor: () => require('../screens/EventEditorScreen').default,
   Event: () => require('../screens/EventScreen').default,
   EventSearch: () => require('../screens/EventSearchScreen').default,
+  ImportCalendar: () => require('../screens/ImportCalendarScreen').default,
   Labels: () => require('../screens/LabelsScreen').default,
   Note: () => require('../screens/NoteScreen').default,
   NotesTab: () => require('../screens/NotesTabScreen').default,

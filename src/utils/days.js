@@ -45,12 +45,14 @@ export const dayInMonth = (month, date) =>
 
 export const clampDay = (day) => clamp(day, FIRST_DAY, LAST_DAY);
 
+/** True for a date that the calendar has. `Date.parse` cannot tell: on Hermes, month 13 rolls over. */
+export const isRealDate = (text) =>
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
+  dayOfMonth(text) <= monthLength(toMonthNumber(text));
+
 /** True for a real date that the app covers. */
 export const isDay = (text) =>
-  typeof text === 'string' &&
-  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
-  dayOfMonth(text) <= monthLength(toMonthNumber(text)) &&
-  clampDay(text) === text;
+  typeof text === 'string' && isRealDate(text) && clampDay(text) === text;
 
 export const formatDay = (day, pattern) => dayjs.utc(Date.parse(day)).format(pattern);
 

@@ -19,7 +19,7 @@ export function backupZip(
   const exportedAt = '2027-01-05T18:30:00.000Z';
   zip.file(
     `${folder}manifest.json`,
-    JSON.stringify({ format: 'backup', schemaVersion: 2, exportedAt, counts, ...manifest }),
+    JSON.stringify({ format: 'backup', schemaVersion: 3, exportedAt, counts, ...manifest }),
   );
   zip.file(`${folder}data.json`, JSON.stringify(data));
   for (const [name, bytes] of Object.entries(photos)) zip.file(`${folder}photos/${name}`, bytes);

@@ -16,7 +16,8 @@ export const emptyData = () => ({
   notes: [],
   noteEventLinks: [],
   attachments: [],
-  settings: [{ weekStart: 1, defaultReminder: 15, schemaVersion: 2 }],
+  importedMeetings: [],
+  settings: [{ weekStart: 1, defaultReminder: 15, schemaVersion: 3 }],
 });
 
 /** `at` is `2027-01-06T14:00` on the event's own clock, or a day for an all-day event. */

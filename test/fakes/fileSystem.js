@@ -128,6 +128,19 @@ class FileSystemDirectory extends Entry {
   }
 }
 
+/** Puts a file where another Android app keeps it, and gives the address that only `copyAsync` reads. */
+export const provideFile = (name, bytes) =>
+  putFile(`/provider/${name}`, bytes).replace('file:///', 'content://');
+
+export const legacyFileSystem = {
+  async copyAsync({ from, to }) {
+    const bytes = disk.get(pathOf(from.replace('content://', 'file:///')));
+    if (!bytes) throw new Error(`Location '${from}' isn't readable.`);
+    store(pathOf(to), bytes.subarray(0, 1));
+    store(pathOf(to), bytes);
+  },
+};
+
 export const nativeFileSystem = {
   FileSystemFile,
   FileSystemDirectory,

@@ -1,4 +1,5 @@
-import { disk, pathOf, putFile } from './fileSystem';
+import { Platform } from 'react-native';
+import { disk, pathOf, provideFile, putFile } from './fileSystem';
 
 // The pickers, the image renderer, the printer and the share sheet. An image here is JSON,
 // `{ width, height, label, gps }`. The browser tests use real ones.
@@ -92,8 +93,13 @@ export const sharing = {
 };
 
 export const documentPicker = {
-  getDocumentAsync: async () =>
-    media.document
-      ? { canceled: false, assets: [{ uri: temporary('DocumentPicker', 'bin', media.document) }] }
-      : { canceled: true, assets: null },
+  // Unless it is asked for a copy, Android gives the original's address. iOS always makes one.
+  async getDocumentAsync({ copyToCacheDirectory }) {
+    if (!media.document) return { canceled: true, assets: null };
+    const uri =
+      copyToCacheDirectory || Platform.OS === 'ios'
+        ? temporary('DocumentPicker', 'bin', media.document)
+        : provideFile('picked', media.document);
+    return { canceled: false, assets: [{ uri }] };
+  },
 };

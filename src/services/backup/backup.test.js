@@ -108,7 +108,7 @@ test('the file has the layout of the spec, with no derived columns', async () =>
   expect(Object.keys(zip.files)).toEqual(['manifest.json', 'data.json', 'photos/a.jpg']);
   expect(JSON.parse(await zip.file('manifest.json').async('string'))).toEqual({
     format: 'backup',
-    schemaVersion: 2,
+    schemaVersion: 3,
     exportedAt: '2027-01-06T11:00:00.000Z',
     counts: { events: 18, notes: 5, attachments: 1 },
   });

@@ -101,7 +101,7 @@ test('a schema-1 backup is upgraded before it is checked', async () => {
 });
 
 test('a newer schema is named as such, whatever its data looks like', async () => {
-  const bytes = await good({ events: [{ shape: 'new' }] }, { manifest: { schemaVersion: 3 } });
+  const bytes = await good({ events: [{ shape: 'new' }] }, { manifest: { schemaVersion: 4 } });
   await expect(restore(bytes)).rejects.toThrow('Backup is from a newer version');
 });
 

@@ -6,7 +6,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../constants/limits';
-import { isDay } from '../../utils/days';
+import { isDay, isRealDate } from '../../utils/days';
 import { isLongerThan } from '../../utils/text';
 import { isZone } from '../../utils/zones';
 import { findBadPart } from '../occurrences/rule';
@@ -23,15 +23,21 @@ const matching = (pattern) => (value) => isText(value) && pattern.test(value);
 const oneOf = (values) => (value) => values.includes(value);
 const orNull = (rule) => (value) => value === null || rule(value);
 const listOf = (rule) => (value) => Array.isArray(value) && value.every(rule);
+const objectOf = (rule) => (value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  Object.entries(value).every(([key, item]) => rule(key, item));
+const fieldsBy = (rules) => objectOf((field, item) => rules.get(field)?.(item));
 const upTo = (limit) => (value) => isText(value) && !isLongerThan(value, limit);
 const filledUpTo = (limit) => (value) => upTo(limit)(value) && /[^\s\0]/.test(value);
 const whole = (low, high) => (value) => Number.isInteger(value) && value >= low && value <= high;
 
-export const isTimestamp = (value) => matching(UTC_TIME)(value) && Date.parse(value) > -Infinity;
+export const isTimestamp = (value) => matching(UTC_TIME)(value) && isRealDate(value.slice(0, 10));
 const isZonedTime = (value) => matching(ZONED_TIME)(value) && isDay(value.slice(0, 10));
 const isStart = (value) => isDay(value) || isZonedTime(value);
 const isOffset = whole(0, MAX_REMINDER_MINUTES);
 const isTitle = filledUpTo(MAX_TITLE_LENGTH);
+const isRuleParts = objectOf((part, value) => !findBadPart({ [part]: value }));
 const isFileName = (value) =>
   matching(PLAIN_FILE_NAME)(value) && new TextEncoder().encode(value).length <= 255;
 
@@ -52,9 +58,27 @@ const OVERRIDE_RULES = new Map([
   ['tagIds', listOf(isId)],
   ['reminderOffsets', listOf(isOffset)],
 ]);
-const isOverrides = (value) =>
-  typeof value === 'object' &&
-  Object.entries(value).every(([field, item]) => OVERRIDE_RULES.get(field)?.(item));
+const isOverrides = fieldsBy(OVERRIDE_RULES);
+
+const REMEMBERED_DATE_RULES = new Map([
+  ...['title', 'location', 'description'].map((field) => [field, isText]),
+  ...['start', 'end', 'allDay', 'timeZone', 'reminderOffsets'].map((field) => [
+    field,
+    OVERRIDE_RULES.get(field),
+  ]),
+  ['tags', listOf(isText)],
+]);
+const isRememberedDate = orNull(fieldsBy(REMEMBERED_DATE_RULES));
+const REMEMBERED_PART_RULES = new Map([
+  ...REMEMBERED_DATE_RULES,
+  ['uid', isId],
+  ['recurrence', oneOf(RECURRENCES)],
+  ['recurrenceUntil', isDay],
+  ['recurrenceRule', isRuleParts],
+  ['dates', objectOf((day, date) => isRealDate(day) && isRememberedDate(date))],
+]);
+const isRememberedPart = (part) =>
+  fieldsBy(REMEMBERED_PART_RULES)(part) && 'timeZone' in part && hasValidTimes(part);
 
 /** What each field of each table may hold. Scheduled alarms are ignored, so they have no rules. */
 export const ROW_RULES = {
@@ -77,7 +101,7 @@ export const ROW_RULES = {
     timeZone: isZone,
     recurrence: oneOf(RECURRENCES),
     recurrenceUntil: orNull(isDay),
-    recurrenceRule: orNull((parts) => typeof parts === 'object' && !findBadPart(parts)),
+    recurrenceRule: orNull(isRuleParts),
     meetingId: orNull(isId),
     uid: orNull(isId),
     categoryId: orNull(isId),
@@ -111,5 +135,13 @@ export const ROW_RULES = {
     width: whole(1, 100_000),
     height: whole(1, 100_000),
     createdAt: isTimestamp,
+  },
+  importedMeetings: {
+    meetingId: isId,
+    isOwnExport: isBoolean,
+    uid: isId,
+    sourceId: orNull(isId),
+    sequences: objectOf((_, sequence) => Number.isFinite(sequence)),
+    parts: listOf(isRememberedPart),
   },
 };

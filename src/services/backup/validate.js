@@ -71,6 +71,7 @@ function checkUniqueness(data, eventsById) {
     ['reminders', (row) => `${row.offsetMinutes}/${row.eventId}`],
     ['noteEventLinks', (row) => row.noteId],
     ['attachments', (row) => row.fileName],
+    ['importedMeetings', (row) => `${row.isOwnExport}/${row.meetingId}`],
     [
       'eventExceptions',
       (row) => originalDayOf(eventsById.get(row.eventId), row.originalStart) + row.eventId,

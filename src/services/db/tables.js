@@ -2,6 +2,7 @@ import { attachmentTable } from './attachments';
 import { categoryTable } from './categories';
 import { eventTable } from './events';
 import { exceptionTable } from './exceptions';
+import { importedMeetingTable } from './importedMeetings';
 import { linkTable } from './links';
 import { noteTable } from './notes';
 import { reminderTable } from './reminders';
@@ -22,4 +23,5 @@ export const TABLES = {
   notes: noteTable,
   noteEventLinks: linkTable,
   attachments: attachmentTable,
+  importedMeetings: importedMeetingTable,
 };

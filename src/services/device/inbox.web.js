@@ -11,3 +11,6 @@ export async function pickIncomingFile() {
     discard: () => URL.revokeObjectURL(uri),
   };
 }
+
+// No other app hands a file to a page.
+export function listenForFiles() {}

@@ -76,6 +76,8 @@ test('the preview names all that is left out or changed, and the rest comes', as
       named('Day 100', TIMED, 'RRULE:FREQ=YEARLY;BYYEARDAY=100'),
       named('No start'),
       named('30 February', 'DTSTART:20270230'),
+      named('Month 13', 'DTSTART:20271301T090000Z'),
+      named('Hour 25', 'DTSTART:20270101T250000Z'),
       named('Bad rule', TIMED, 'RRULE:FREQ=WEEKLY;BYDAY=XX'),
       named('Misspelt', TIMED, 'RRULE:FREQ=WEEKLY;UNTL=20270301'),
       named('Ended', TIMED, 'RRULE:FREQ=WEEKLY;UNTIL=20270101'),
@@ -89,7 +91,7 @@ test('the preview names all that is left out or changed, and the rest comes', as
   );
   expect(byReason(leftOut)).toEqual({
     rule: ['Hourly', 'Twice a day', 'Week 20', 'Day 100'],
-    broken: ['No start', '30 February', 'Bad rule', 'Misspelt'],
+    broken: ['No start', '30 February', 'Month 13', 'Hour 25', 'Bad rule', 'Misspelt'],
     noDates: ['Ended'],
     range: ['Old'],
     cancelled: ['Off'],

@@ -5,7 +5,6 @@ import LabelChips from '../../../components/domain/LabelChips';
 import Button from '../../../components/ui/Button';
 import ChipGroup from '../../../components/ui/ChipGroup';
 import ScrollBody from '../../../components/ui/ScrollBody';
-import Sheet from '../../../components/ui/Sheet';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import Txt from '../../../components/ui/Txt';
 import { usePreferences } from '../../../hooks/queries/settings';
@@ -41,14 +40,14 @@ function Summary({ preview: { count, span, updates, undated } }) {
   );
 }
 
-export default function ImportPreview({ preview, onImport, onClose }) {
+export default function ImportPreview({ preview, onImport }) {
   const { t } = useTranslation();
   const { defaultReminder } = usePreferences();
   const [categoryId, setCategoryId] = useState(null);
   const [reminds, setReminds] = useState(true);
   const { count, unreminded } = preview;
   return (
-    <Sheet title={t('calendarFiles.import')} onClose={onClose}>
+    <>
       <ScrollBody clearance={16}>
         <Summary preview={preview} />
         {unreminded > 0 && defaultReminder !== null && (
@@ -82,6 +81,6 @@ export default function ImportPreview({ preview, onImport, onClose }) {
           />
         </View>
       )}
-    </Sheet>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/ui/IconButton';
 import { attempt } from '../../../hooks/queries/client';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
-import { shareEvent } from '../flows/calendarFileFlows';
+import { shareEvent } from '../flows/exportFlows';
 
 export default function ShareEventButton({ detail }) {
   const { t } = useTranslation();

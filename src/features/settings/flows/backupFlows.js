@@ -83,6 +83,8 @@ async function restoreFrom(file) {
 
 export const importBackup = () =>
   attempt(
-    pickIncomingFile().then((file) => file && restoreFrom(file).finally(file.discard)),
+    pickIncomingFile((copy) => withProgress(t('backup.checking'), copy)).then(
+      (file) => file && restoreFrom(file).finally(file.discard),
+    ),
     t('backup.readFailed'),
   );

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { DAY_MS, MINUTE_MS, monthLength, toMonthNumber } from '../../../utils/days';
+import { DAY_MS, MINUTE_MS, isRealDate } from '../../../utils/days';
 import {
   dayOfWall,
   instantToIso,
@@ -12,16 +12,19 @@ import { LeftOut } from '../format';
 // A moment is a date or time as a file gives it: `{ wall, seconds, isDate, isUtc, zone }`. Its wall
 // has no seconds, and it has a zone only if it named one.
 
-const MOMENT = /^(\d{4}-\d\d-(\d\d))(?:T(\d\d:\d\d):(\d\d)?(Z)?)?$/;
+// Some calendars end a day at 24:00.
+const MOMENT = /^(.{10})(?:T((?:[01]\d|2[0-3]):[0-5]\d|24:00):([0-5]\d|60)?(Z)?)?$/;
 
 export function toMoment(value) {
   const match = MOMENT.exec(value);
-  const wall = match ? Date.parse(match[3] ? `${match[1]}T${match[3]}:00Z` : match[1]) : NaN;
-  if (Number.isNaN(wall) || (match[2] > '28' && match[2] > monthLength(toMonthNumber(value)))) {
-    throw new LeftOut('broken');
-  }
-  const isUtc = match[5] === 'Z';
-  return { wall, seconds: Number(match[4] ?? 0), isDate: !match[3], isUtc, zone: null };
+  if (!match || !isRealDate(match[1])) throw new LeftOut('broken');
+  return {
+    wall: Date.parse(`${match[1]}T${match[2] ?? '00:00'}:00Z`),
+    seconds: Number(match[3] ?? 0),
+    isDate: !match[2],
+    isUtc: match[4] === 'Z',
+    zone: null,
+  };
 }
 
 const UTC_NAME = /^(Etc\/)?UTC$/;

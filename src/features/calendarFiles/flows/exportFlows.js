@@ -1,39 +1,11 @@
 import { ask } from '../../../components/ui/dialog';
-import { TOPICS, refresh } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
-import { pickIncomingFile } from '../../../services/device/inbox';
 import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
 import { shortDate } from '../../../services/wording';
-import { withProgress } from '../../../store/progressStore';
 import { showToast } from '../../../store/toast';
-import { offerUndo } from '../../../store/undoStore';
+import { withService } from './withService';
 
 const ICS = 'text/calendar';
-
-const withService = (label, task) =>
-  withProgress(t(`calendarFiles.${label}`), async (onProgress) =>
-    task(await import('../../../services/ical'), onProgress),
-  );
-
-/** Resolves to the preview of the file that the user picks, or to null if they cancel. */
-export async function pickCalendar() {
-  const file = await pickIncomingFile();
-  if (!file) return null;
-  return withService('reading', (ical, onProgress) => ical.previewImport(file, onProgress)).finally(
-    file.discard,
-  );
-}
-
-// Not a `mutation`, which would rehearse the undo of a large import as soon as it is offered.
-export async function importPreviewed(preview, choices) {
-  const change = await withService('importing', async (ical, onProgress) => {
-    const stored = await ical.importCalendar(preview, choices, onProgress);
-    await refresh([TOPICS.events, TOPICS.notes, TOPICS.labels]);
-    return stored;
-  });
-  const undo = () => withProgress(t('calendarFiles.undoing'), change.undo);
-  offerUndo(t('calendarFiles.imported', { count: preview.count }), { ...change, undo });
-}
 
 const build = () => withService('exporting', (ical, onProgress) => ical.exportCalendar(onProgress));
 

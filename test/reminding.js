@@ -1,7 +1,9 @@
 import { Platform } from 'react-native';
+import { write } from '../src/services/db/connection';
+import { noteTable } from '../src/services/db/notes';
 import { createEvent } from '../src/services/events';
 import { refreshReminders } from '../src/services/reminders';
-import { eventRow, reminderRow } from './data/rows';
+import { eventRow, noteRow, reminderRow } from './data/rows';
 import { draftAt, settled } from './edit';
 import { system } from './fakes/notifeeNative';
 import { settle, storeRows } from './store';
@@ -43,3 +45,7 @@ export const open = () => refreshReminders().then(settle);
 /** Saves an event as the editor does, with a reminder 15 minutes before it. */
 export const save = (start, fields) =>
   settled(createEvent(draftAt(start, { reminderOffsets: [15], ...fields })));
+
+/** Stores a note's text, and waits for what follows from that. */
+export const writeNote = (id, body) =>
+  write((db) => noteTable.put(db, [noteRow(id, { body })])).then(settle);

@@ -2,7 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 import { system } from '../../../test/fakes/notifeeNative';
 import { find, findText, launch, press } from '../../../test/launch';
 import { takeLoggedErrors } from '../../../test/loggedErrors';
-import { doses, open, save, snoozeLatest, storeAndOpen, waitUntil } from '../../../test/reminding';
+import {
+  doses,
+  open,
+  save,
+  snoozeLatest,
+  storeAndOpen,
+  waitUntil,
+  writeNote,
+} from '../../../test/reminding';
 
 test('after a failed rebuild, Settings claims no date until another has worked', async () => {
   await storeAndOpen(doses());
@@ -36,4 +44,21 @@ test('with notifications denied, Settings offers the way to allow them, and no r
   system.permission = 'granted';
   await act(open);
   await findText('Scheduled through Wed 6 Jan 2027');
+});
+
+test('a due action alone brings the banner when notifications are denied', async () => {
+  system.answer = 'denied';
+  await writeNote('Interview', '- [ ] Send the scorecard due:2027-01-07');
+  launch('/');
+  await findText('Reminders are off — enable notifications in Settings');
+});
+
+test("a tap on a day's alert starts the app on Actions", async () => {
+  await writeNote('Interview', '- [ ] Send the scorecard due:2027-01-07');
+  system.isForeground = false;
+  await waitUntil('09:05', '2027-01-07');
+  system.launchWith(system.alerts[0]);
+  launch('/');
+  await act(() => waitUntil('09:05:02', '2027-01-07'));
+  await find('Actions', 'heading');
 });

@@ -3,6 +3,7 @@ import notifee, {
   AndroidCategory,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -47,7 +48,7 @@ const register = () =>
     ]),
   ]);
 
-const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers }) => ({
+const toNotification = ({ id, title, subtitle, body, fireAt, hasButtons, covers }) => ({
   id,
   title: asText(title),
   body: asText(body),
@@ -62,8 +63,10 @@ const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers 
     sound: 'default',
     importance: AndroidImportance.HIGH,
     onlyAlertOnce: true,
+    // Without it, a list of names is cut at one line.
+    style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
     pressAction: { id: 'default', launchActivity: 'default' },
-    ...(hasActions && {
+    ...(hasButtons && {
       actions: [
         { title: t('reminders.snooze'), pressAction: { id: 'snooze' } },
         {
@@ -77,7 +80,7 @@ const toNotification = ({ id, title, subtitle, body, fireAt, hasActions, covers 
     sound: 'default',
     // Focus and Scheduled Summary hold any lower level back.
     interruptionLevel: 'timeSensitive',
-    ...(hasActions && { categoryId: CATEGORY_ID }),
+    ...(hasButtons && { categoryId: CATEGORY_ID }),
   },
 });
 

@@ -26,7 +26,7 @@ export const findJustMissed = (runs, saves, { now, zone }) =>
   saves.flatMap(({ eventId, savedAt }) => {
     const saved = runs.find(({ event }) => event.id === eventId)?.event ?? { id: eventId };
     const own = runs.filter(({ event }) => meetingIdOf(event) === meetingIdOf(saved));
-    return alarmsBetween(own, savedAt - MINUTE_MS, now, zone);
+    return alarmsBetween({ runs: own }, savedAt - MINUTE_MS, now, zone);
   });
 
 /** What to show now: each alarm that was not given, and one count of those that are over or too many. */
@@ -34,8 +34,10 @@ export function noticesDueNow(alarms, { pending, given }, { now, today, zone }) 
   const owed = [...new Map(alarms.map((alarm) => [alarm.key, alarm])).values()].filter(
     ({ key }) => !given.has(key),
   );
-  const isOver = ({ occurrence: { allDay, lastDay, end } }) =>
-    allDay ? lastDay < today : end <= now;
+  function isOver({ occurrence, dueActions }) {
+    if (dueActions) return dueActions.day < today;
+    return occurrence.allDay ? occurrence.lastDay < today : occurrence.end <= now;
+  }
   // Under its trigger's id, a late delivery by the system replaces it instead of doubling it.
   const triggerIds = new Map(pending.map((notice) => [keysOf(notice)[0], notice.id]));
   // One place is the count's, and one the next alarm's.

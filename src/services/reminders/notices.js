@@ -1,49 +1,62 @@
 import { t } from '../../locales';
 import { formatMinute } from '../../utils/days';
+import { isLongerThan, takeStart } from '../../utils/text';
 import { dayAt } from '../../utils/zones';
 import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { briefDate } from '../wording';
 
-// A notice is what ReminderScheduler takes: `{ id, title, subtitle, body, fireAt, hasActions,
+// A notice is what ReminderScheduler takes: `{ id, title, subtitle, body, fireAt, hasButtons,
 // covers }`. It covers one alarm or several, each as `{ key, eventId, meetingId, day, allDay,
-// offset }`. A snooze has no offset.
+// offset }`. A snooze has no offset, and a day's due actions have no event.
 
-const MAX_NAMED_EVENTS = 5;
+const MAX_NAMED = 5;
+// An action can be as long as its note.
+const MAX_ACTION_LENGTH = 80;
 
-const toCovered = ({ key, occurrence, offset = null }) => ({
-  key,
-  eventId: occurrence.event.id,
-  meetingId: meetingIdOf(occurrence.event),
-  day: occurrence.day,
-  allDay: occurrence.allDay,
-  offset,
-});
+function toCovered({ key, occurrence, dueActions, offset = null }) {
+  if (dueActions) return { key, day: dueActions.day, allDay: true, offset: 0 };
+  const { event, day, allDay } = occurrence;
+  return { key, eventId: event.id, meetingId: meetingIdOf(event), day, allDay, offset };
+}
 
 export const isSnooze = (covered) => covered.offset === null;
 
+export const isForActions = (covered) => covered.eventId === undefined;
+
 export const keysOf = (notice) => notice.covers.map(({ key }) => key);
 
-function listTitles(titles) {
-  const unnamed = titles.length - MAX_NAMED_EVENTS;
+function listTitles(titles, separator = ', ') {
+  const unnamed = titles.length - MAX_NAMED;
   const rest = unnamed > 0 ? [t('reminders.more', { count: unnamed })] : [];
-  return [...titles.slice(0, MAX_NAMED_EVENTS), ...rest].join(', ');
+  return [...titles.slice(0, MAX_NAMED), ...rest].join(separator);
 }
 
-export function noticeFor(alarm, zone) {
-  const { title, allDay, firstDay, startMinute } = alarm.occurrence;
+const titleOf = ({ occurrence, dueActions }) =>
+  dueActions ? t('reminders.actionsDue', { count: dueActions.texts.length }) : occurrence.title;
+
+const shorten = (text) =>
+  isLongerThan(text, MAX_ACTION_LENGTH) ? `${takeStart(text, MAX_ACTION_LENGTH)}…` : text;
+
+function describe({ occurrence, dueActions, fireAt }, zone) {
+  if (dueActions) return { subtitle: null, body: listTitles(dueActions.texts.map(shorten), ' · ') };
+  const { allDay, firstDay, startMinute } = occurrence;
   return {
-    id: newId(),
-    title,
-    subtitle: firstDay === dayAt(alarm.fireAt, zone) ? null : briefDate(firstDay),
+    subtitle: firstDay === dayAt(fireAt, zone) ? null : briefDate(firstDay),
     body: allDay
       ? t('events.allDay')
       : t('reminders.startsAt', { time: formatMinute(startMinute) }),
-    fireAt: alarm.fireAt,
-    hasActions: true,
-    covers: [toCovered(alarm)],
+    hasButtons: true,
   };
 }
+
+export const noticeFor = (alarm, zone) => ({
+  id: newId(),
+  title: titleOf(alarm),
+  ...describe(alarm, zone),
+  fireAt: alarm.fireAt,
+  covers: [toCovered(alarm)],
+});
 
 /** Stands in for the alarms that did not fit, so that reminders never run out silently. */
 export function handOverNotice(alarms, zone) {
@@ -55,7 +68,7 @@ export function handOverNotice(alarms, zone) {
     title: listTitles(notices.map((notice) => notice.title)),
     subtitle: isShared('subtitle') ? first.subtitle : null,
     body: [...(isShared('body') ? [first.body] : []), t('reminders.handOver')].join('. '),
-    hasActions: notices.length === 1,
+    hasButtons: first.hasButtons && notices.length === 1,
     covers: alarms.map(toCovered),
   };
 }
@@ -66,7 +79,7 @@ export function missedNotice(alarms, now) {
   return {
     id: newId(),
     title: t('reminders.missed', { count: alarms.length }),
-    body: listTitles([...new Set(latestFirst.map(({ occurrence }) => occurrence.title))]),
+    body: listTitles([...new Set(latestFirst.map(titleOf))]),
     fireAt: now,
     covers: latestFirst.map(toCovered),
   };
@@ -78,6 +91,6 @@ export const snoozeFailedNotice = (covered, now) => ({
   title: t('reminders.snoozeFailed'),
   body: t('reminders.snoozeFailedHint'),
   fireAt: now,
-  hasActions: true,
+  hasButtons: true,
   covers: [covered],
 });

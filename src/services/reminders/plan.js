@@ -34,6 +34,13 @@ export function alarmFor(occurrence, offset, zone) {
   };
 }
 
+/** The one alarm of a day's `dueActions`, which are `{ day, texts }`. It has no occurrence. */
+export const actionAlarmFor = (dueActions, zone) => ({
+  key: `actions/${dueActions.day}`,
+  fireAt: fireTimeOf({ allDay: true, firstDay: dueActions.day }, 0, zone),
+  dueActions,
+});
+
 /** Whether any event or single date among these rows has a reminder. */
 export const holdsReminders = ({ reminders, eventExceptions }) =>
   reminders.length > 0 || eventExceptions.some((row) => row.overrides?.reminderOffsets?.length);
@@ -86,8 +93,7 @@ function joinTwins(twins) {
   return { ...alarm, occurrence: { ...alarm.occurrence, title } };
 }
 
-/** The alarms with `after < fireAt <= until`, nearest first. */
-export function alarmsBetween(runs, after, until, zone) {
+function eventAlarmsBetween(runs, after, until, zone) {
   const current = runs.filter(({ earliest, latest }) => earliest <= until && latest > after);
   const alarms = [];
   // Each offset looks at its own stretch of days, so a year's notice costs no more than a minute's.
@@ -113,18 +119,25 @@ export function alarmsBetween(runs, after, until, zone) {
   return [...groupBy(alarms, ({ key }) => key).values()].map(joinTwins).sort(compareAlarms);
 }
 
+/** The alarms with `after < fireAt <= until`, nearest first. At one time, events go before actions. */
+export const alarmsBetween = ({ runs, actionAlarms = [] }, after, until, zone) =>
+  eventAlarmsBetween(runs, after, until, zone)
+    .concat(actionAlarms.filter(({ fireAt }) => fireAt > after && fireAt <= until))
+    .sort((a, b) => a.fireAt - b.fireAt);
+
 /**
  * `alarms` is the nearest `limit` within 30 days. `handOver` holds the alarms due at the first
  * time that did not fit, however far off. Alarms whose key is in `given` are left out.
  */
-export function planAlarms(runs, { now, zone }, { limit, given }) {
+export function planAlarms(sources, { now, zone }, { limit, given }) {
   const fits = (alarm, index) => index < limit && alarm.fireAt <= now + WINDOW_MS;
-  const end = runs.reduce((furthest, { latest }) => Math.max(furthest, latest), now);
+  const lastAction = sources.actionAlarms.at(-1)?.fireAt ?? now;
+  const end = sources.runs.reduce((furthest, { latest }) => Math.max(furthest, latest), lastAction);
   let found = [];
   // Growing steps stop as soon as one alarm is left over, so a busy calendar looks only days ahead.
   let step = FIRST_STEP_MS;
   for (let after = now; after < end && found.every(fits);) {
-    const stretch = alarmsBetween(runs, after, after + step, zone);
+    const stretch = alarmsBetween(sources, after, after + step, zone);
     found = found.concat(stretch.filter((alarm) => !given.has(alarm.key)));
     after += step;
     step = Math.min(step * 2, LONGEST_STEP_MS);

@@ -2,12 +2,13 @@ import { MINUTE_MS } from '../../utils/days';
 import { readClock } from '../clock';
 import { read, write } from '../db/connection';
 import { readDeviceState, writeDeviceState } from '../db/deviceState';
+import { dueActionChanges } from '../db/openActions';
 import { snoozeTable } from '../db/snoozes';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { targetOf } from '../occurrences/find';
 import { readNamedDate, readSnoozedDate } from './namedDate';
-import { keysOf, snoozeFailedNotice } from './notices';
-import { updateReminders } from './refresh';
+import { isForActions, keysOf, snoozeFailedNotice } from './notices';
+import { startReminding, updateReminders } from './refresh';
 import { snoozeKey } from './source';
 import { reminderState } from './state';
 
@@ -53,6 +54,7 @@ async function snooze(id, covered) {
 async function handlePress({ id, covers: [covered] }, action) {
   if ((await write((db) => claimPress(db, id, action)).catch(logFailure)) === false) return;
   if (action === 'snooze') await snooze(id, covered);
+  else if (isForActions(covered)) reminderState.setState({ pressed: { action: 'actions' } });
   else {
     const { eventId, day } = (await findTarget(readNamedDate, covered)) ?? covered;
     reminderState.setState({ pressed: { action: action ?? 'open', eventId, day } });
@@ -61,11 +63,13 @@ async function handlePress({ id, covers: [covered] }, action) {
 }
 
 /** Called once as the bundle loads, because Android runs it with no screen after a delivery. */
-export const listenToReminders = () =>
+export function listenToReminders() {
+  dueActionChanges.subscribe(({ hasDue }) => (hasDue ? startReminding() : updateReminders()));
   reminderScheduler.listen({
     onDelivered: (notice) => updateReminders({ delivered: notice }),
     onPress: (notice, action) => handlePress(notice, action).catch(console.error),
   });
+}
 
 export async function followLaunchPress() {
   const press = await reminderScheduler.getLaunchPress();

@@ -71,7 +71,7 @@ export async function rebuildAlarms(request = {}) {
   if (hasChanged(ledger) || list.filter(swap.isSet).some(isChanged)) {
     await record(async (db) => {
       const records = alarms.flatMap((alarm, index) =>
-        swap.isSet(list[index]) ? toRecord(alarm, list[index]) : [],
+        alarm.occurrence && swap.isSet(list[index]) ? toRecord(alarm, list[index]) : [],
       );
       await replaceScheduledAlarms(db, records);
       if (unshownIds.length === 0) await deleteSnoozesUpTo(db, now);

@@ -6,20 +6,21 @@ import { findJustMissed, noticesDueNow, readOverdue } from './due';
 import { readLedger } from './ledger';
 import { handOverNotice, keysOf, noticeFor } from './notices';
 import { MAX_ALARMS, alarmsBetween, planAlarms } from './plan';
-import { readRuns, readSnoozeAlarms } from './source';
+import { readSnoozeAlarms, readSources } from './source';
 import { inheritIdsFrom } from './swap';
 
 // iOS keeps 64 pending notifications, and one of them is the hand-over.
 const MAX_PENDING = 63;
 
 /** Everything that a rebuild takes from the database. `late` holds the alarms whose time has come. */
-async function readSources(db, held, { saves = [], snoozed = [] }, clock) {
+async function readStored(db, held, { saves = [], snoozed = [] }, clock) {
   const { now, zone } = clock;
   const ledger = await readLedger(db, held, now);
   const { withdrawn, dropped } = ledger;
   const wasDropped = ({ key }) => dropped.has(key);
   const since = Math.min(now, ...dropped.values());
-  const runs = await readRuns(db, dayAt(since, zone));
+  const sources = await readSources(db, dayAt(since, zone), zone);
+  const { runs, actionAlarms } = sources;
   const refused = held.reported.filter(({ covers }) => covers.some(wasDropped));
   const allSnoozes = await readSnoozeAlarms(
     db,
@@ -28,12 +29,12 @@ async function readSources(db, held, { saves = [], snoozed = [] }, clock) {
   );
   const late = [
     ...(await readOverdue(db, [...held.pending, ...withdrawn], clock)),
-    ...(dropped.size > 0 ? alarmsBetween(runs, since - 1, now, zone).filter(wasDropped) : []),
+    ...(dropped.size > 0 ? alarmsBetween(sources, since - 1, now, zone).filter(wasDropped) : []),
     ...allSnoozes.filter(({ fireAt }) => fireAt <= now),
     ...findJustMissed(runs, saves, clock),
   ];
-  const hasReminders = runs.length > 0 || (await hasAnyReminder(db));
-  return { ledger, runs, allSnoozes, late, hasReminders };
+  const hasReminders = runs.length + actionAlarms.length > 0 || (await hasAnyReminder(db));
+  return { ledger, sources, allSnoozes, late, hasReminders };
 }
 
 /** What to show now, and the snoozes, list and hand-over that the system should hold. */
@@ -41,8 +42,8 @@ export async function readWanted({ reported = [], ...request }, clock) {
   const { now, zone } = clock;
   const pending = await reminderScheduler.listPending();
   const shown = await reminderScheduler.listShown();
-  const { ledger, runs, allSnoozes, late, hasReminders } = await read((db) =>
-    readSources(db, { pending, shown, reported }, request, clock),
+  const { ledger, sources, allSnoozes, late, hasReminders } = await read((db) =>
+    readStored(db, { pending, shown, reported }, request, clock),
   );
 
   const { given } = ledger;
@@ -50,7 +51,7 @@ export async function readWanted({ reported = [], ...request }, clock) {
     .filter(({ key, fireAt }) => fireAt > now && !given.has(key))
     .slice(0, MAX_PENDING);
   const limit = Math.min(MAX_ALARMS, MAX_PENDING - snoozes.length);
-  const { alarms, handOver } = planAlarms(runs, clock, { limit, given });
+  const { alarms, handOver } = planAlarms(sources, clock, { limit, given });
   const dueNow = noticesDueNow(late, { pending, given }, clock);
   const inheritId = inheritIdsFrom(
     pending.filter(({ id }) => !dueNow.some((due) => due.id === id)),

@@ -5,6 +5,7 @@ import { draftAt, edit, remove, settled } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { faults } from '../../../test/fakes/faults';
 import { system } from '../../../test/fakes/notifeeNative';
+import { writeNote } from '../../../test/reminding';
 import { settle, storeRows } from '../../../test/store';
 import { DAY_MS, MINUTE_MS, addDays, formatMinute, listDays } from '../../utils/days';
 import { dayAt, toWall, wallToInstant } from '../../utils/zones';
@@ -70,7 +71,10 @@ function startingRows() {
   };
 }
 
-/** Every reminder of the stored events around a stretch of time, worked out without the planner. */
+// The lines of the one note: `{ due, isDone }`.
+const todos = [];
+
+/** Every reminder of the stored events and actions around a stretch of time, worked out without the planner. */
 async function remindersAround(from, to) {
   const { zone } = device;
   const reminders = await read((db) => reminderTable.list(db));
@@ -82,7 +86,7 @@ async function remindersAround(from, to) {
   const offsetsOf = ({ id, reminderOffsets }) =>
     reminderOffsets ??
     reminders.filter(({ eventId }) => eventId === id).map(({ offsetMinutes }) => offsetMinutes);
-  return occurrences.flatMap(({ event, day, allDay, start, firstDay }) =>
+  const ofEvents = occurrences.flatMap(({ event, day, allDay, start, firstDay }) =>
     offsetsOf(event).map((offset) => ({
       key: `${offset}/${day}/${allDay ? firstDay : start}/${event.meetingId ?? event.id}`,
       fireAt: allDay
@@ -93,12 +97,19 @@ async function remindersAround(from, to) {
       hasRule: Boolean(event.recurrenceRule),
     })),
   );
+  const dueDays = new Set(todos.flatMap(({ due, isDone }) => (isDone ? [] : due)));
+  const ofActions = [...dueDays].map((day) => ({
+    key: `actions/${day}`,
+    fireAt: wallToInstant(toWall(day, 540), zone),
+    isAction: true,
+  }));
+  return [...ofEvents, ...ofActions];
 }
 
 test('over a year in which nobody clears the tray, every due reminder comes exactly once and no other does', async () => {
   // Each key that fell due, and whether the user was owed it.
   const owed = new Map();
-  const counts = { handOvers: 0, gaps: 0, isOwn: 0, isSplit: 0, hasRule: 0 };
+  const counts = { handOvers: 0, gaps: 0, isOwn: 0, isSplit: 0, hasRule: 0, isAction: 0 };
   let handedOverAt = Infinity;
 
   function markDue(reminders) {
@@ -146,6 +157,16 @@ test('over a year in which nobody clears the tray, every due reminder comes exac
     if (random.chance(0.2)) await settled(made.undo());
   }
 
+  async function changeActions(change) {
+    await open();
+    const today = dayAt(device.now, device.zone);
+    const someDay = () => addDays(today, random.int(0, 40));
+    todos.push({ due: someDay() }, { due: someDay() });
+    Object.assign(random.pick(todos.filter(({ due }) => due >= today)), change(someDay()));
+    const lines = todos.map(({ due, isDone }) => `- [${isDone ? 'x' : ' '}] Chase due:${due}`);
+    await writeNote('To do', lines.join('\n'));
+  }
+
   const someTime = () => random.int(28, 80) * 15;
   const ACTIONS = {
     async goAbout() {
@@ -172,6 +193,8 @@ test('over a year in which nobody clears the tray, every due reminder comes exac
         const rule = random.chance(0.3) ? { kind: 'daily', count: 10 } : null;
         return settled(createEvent(draftAt(at, { reminderOffsets: [0, 60], rule })));
       }),
+    tickAction: () => changeActions(() => ({ isDone: true })),
+    moveAction: () => changeActions((due) => ({ due })),
     async reboot() {
       await open();
       system.powerOff();
@@ -228,6 +251,8 @@ test('over a year in which nobody clears the tray, every due reminder comes exac
   expect(delivered.filter((key) => !owed.has(key))).toEqual([]);
   expect([...owed].filter(([key, isOwed]) => isOwed && !heardOnce.has(key))).toEqual([]);
   expect(delivered.length).toBeGreaterThan(1000);
-  expect(Math.min(counts.isOwn, counts.isSplit, counts.hasRule)).toBeGreaterThan(5);
+  expect(Math.min(counts.isOwn, counts.isSplit, counts.hasRule, counts.isAction)).toBeGreaterThan(
+    5,
+  );
   expect([counts.handOvers > 0, counts.gaps > 0]).toEqual([!isAndroid, !isAndroid]);
 });

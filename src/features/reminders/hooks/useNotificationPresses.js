@@ -11,7 +11,9 @@ import { minuteAt } from '../../../utils/zones';
 
 async function followPress(open, { action, ...target }) {
   const { eventId, day } = target;
-  if (await loadEventDetail(target, readClock())) {
+  if (action === 'actions') {
+    open.actions();
+  } else if (await loadEventDetail(target, readClock())) {
     await (action === 'notes' ? open.noteFor(target) : open.event(target));
   } else if (await loadEventDetail({ eventId }, readClock())) {
     open.event({ eventId });

@@ -118,6 +118,7 @@ test('Back retraces every step through a link', async ({ page, app }) => {
   await app.seed(FIRST_MINUTES, meetingOn('11'));
   await app.press(/^Minutes/);
   await app.press(/^Linked event/);
+  await app.press('Open event');
   await expect(page).toHaveURL(meetingOn('04'));
   await app.press('Back');
   await expect(page).toHaveURL('/notes/Minutes');

@@ -10,6 +10,7 @@ const MINUTES = {
 test("the Undo bar lies between a note's photos and its toolbar", async ({ page, app }) => {
   await app.seed(MINUTES, '/notes/Minutes');
   await app.addPhotos(['assets/icon.png']);
+  await app.press(/^Linked event/);
   await app.press('Clear link');
   const bar = await page.getByRole('status').filter({ hasText: 'Link removed' }).boundingBox();
   const photo = await app.button('Photo 1 of 1').boundingBox();

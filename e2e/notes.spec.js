@@ -12,9 +12,11 @@ test('acceptance 7: changing a link leaves it on the second event only', async (
   await app.seed({ events, notes: [noteRow('Plan')] }, '/notes/Plan');
   await app.press(/^Linked event/);
   await app.press(/^First, /);
+  await app.press(/^Linked event/);
   await app.press('Change event');
   await app.press(/^Second, /);
   await app.press(/^Linked event, Second/);
+  await app.press('Open event');
   await expect(app.button('Unlink Plan')).toBeVisible();
   await page.goto('/events/First');
   await expect(app.text('No linked notes yet')).toBeVisible();

@@ -81,6 +81,7 @@ test('acceptance 7: changing a link leaves it on the second event only', async (
   launch('/notes/n');
   await press(/^Linked event/);
   await press(/^First, /);
+  await press(/^Linked event/);
   await press('Change event');
   await press(/^Second, /);
   await find(/^Linked event, Second/);

@@ -154,6 +154,7 @@ export const ACTIONS = {
     await quit();
     const { id } = (await storedRows()).notes.find(({ body }) => body === name);
     launch(`/notes/${id}`);
+    await press(/^Linked event/);
     await find('Clear link');
     return {
       commit: () => press('Clear link'),

@@ -79,6 +79,7 @@ export default function AppNavigator() {
         <Stack.Screen name="Event" getComponent={SCREENS.Event} getId={idOf} />
         <Stack.Screen name="EventEditor" getComponent={SCREENS.EventEditor} options={SLIDE_UP} />
         <Stack.Screen name="EventSearch" getComponent={SCREENS.EventSearch} />
+        <Stack.Screen name="Minutes" getComponent={SCREENS.Minutes} getId={idOf} />
         <Stack.Screen name="Note" getComponent={SCREENS.Note} getId={idOf} />
         <Stack.Screen name="Actions" getComponent={SCREENS.Actions} />
         <Stack.Screen

@@ -35,6 +35,7 @@ export const LINKING = {
       Event: 'events/:id',
       EventEditor: 'event-editor',
       EventSearch: 'event-search',
+      Minutes: 'events/:id/minutes',
       Note: 'notes/:id',
       Actions: 'actions',
       ImportCalendar: 'import-calendar',

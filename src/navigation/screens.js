@@ -9,6 +9,7 @@ export const SCREENS = {
   EventSearch: () => require('../screens/EventSearchScreen').default,
   ImportCalendar: () => require('../screens/ImportCalendarScreen').default,
   Labels: () => require('../screens/LabelsScreen').default,
+  Minutes: () => require('../screens/MinutesScreen').default,
   Note: () => require('../screens/NoteScreen').default,
   NotesTab: () => require('../screens/NotesTabScreen').default,
   SettingsTab: () => require('../screens/SettingsTabScreen').default,

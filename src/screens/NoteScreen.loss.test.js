@@ -118,6 +118,7 @@ test('a note that is open further down follows its deletion and the Undo', async
   launch('/notes/Plan');
   await type('Note text', 'newer words');
   await press(/^Linked event/);
+  await press('Open event');
   await press(/^Plan/);
   await deleteOpenNote();
   await press('Back');
@@ -127,8 +128,8 @@ test('a note that is open further down follows its deletion and the Undo', async
 });
 
 test.each([
-  ['cleared', '/notes/Plan', ['Clear link']],
-  ['changed', '/notes/Plan', ['Change event', /^Second, /]],
+  ['cleared', '/notes/Plan', [/^Linked event/, 'Clear link']],
+  ['changed', '/notes/Plan', [/^Linked event/, 'Change event', /^Second, /]],
   ['removed on the event', '/events/First', ['Unlink Plan']],
   ['moved from another event', '/events/Second', ['Link note', /^Plan/, 'Move it here']],
 ])('Undo puts back a link that was %s', async (_, path, presses) => {
@@ -147,6 +148,7 @@ test('the event picker stays open when its search brings up the keyboard', async
   await storeRows(LINKED);
   launch('/notes/Plan');
   fireEvent(await findField('Note text'), 'focus');
+  await press(/^Linked event/);
   await press('Change event');
   await find(/^Second, /);
   const header = screen.getByLabelText('Share note', { includeHiddenElements: true });

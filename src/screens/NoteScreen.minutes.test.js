@@ -97,6 +97,7 @@ test('a tick reaches a note that is open further down, and its next key keeps it
   });
   launch('/notes/Minutes');
   await press(/^Linked event/);
+  await press('Open event');
   await press(/^Later/);
   await press('Pay', 'checkbox');
   await eventually(() => expect(isTicked('Pay')).toBe(true));
@@ -113,6 +114,7 @@ test('Back retraces a link, and one note on two screens keeps the words of both'
   launch('/events/Sync?day=2027-01-06');
   await press(/^Minutes/);
   await press(/^Linked event/);
+  await press('Open event');
   await findText('Notes for this date');
   await press(/^Minutes/);
   await typeKeys('1');
@@ -144,10 +146,12 @@ test('a wiped note comes back after a restart, and so does what replaced it', as
 test('leaving the whole series in a later visit asks for the date', async () => {
   await storeRows(DECEMBER);
   launch('/notes/Minutes');
-  await press('Link to the whole series', 'switch');
+  await press(/^Linked event/);
+  fireEvent(await findField('Link to the whole series'), 'valueChange', true);
   await find('Linked event, Sync, Every Wednesday');
   await restartAt('/notes/Minutes');
-  await press('Link to the whole series', 'switch');
+  await press(/^Linked event/);
+  fireEvent(await findField('Link to the whole series'), 'valueChange', false);
   await press(/^Wed 9 Dec 2026/);
   await find(/^Linked event, Sync, Wed 9 Dec 2026/);
   expect((await storedRows()).noteEventLinks).toEqual(DECEMBER.noteEventLinks);

@@ -1,4 +1,6 @@
-import { lineAt, withDrawnBoxes, withoutLastEmptyBox } from './noteLines';
+import { t } from '../locales';
+import { formatDay } from './days';
+import { drawLine, isEmptyLine, isNumbered, shownLines, spansOf, wordsOf } from './noteLines';
 import { foldText, takeStart } from './text';
 
 const PREVIEW_LENGTH = 120;
@@ -8,23 +10,36 @@ const SHOWN_LENGTH = 36;
 const LEAD_LENGTH = 12;
 const HALF_CHARACTER = /^[\udc00-\udfff]/;
 
-const oneLine = (text) =>
+// An excerpt is stored, so it cannot tell whether a day is in this year.
+const wordDue = (day) => t('actions.due.on', { date: formatDay(day, 'ddd D MMM') });
+const draw = (line) => drawLine(line, spansOf(line, wordDue));
+
+export const oneLine = (text) =>
   takeStart(
-    withDrawnBoxes(text.trimStart().slice(0, PREVIEW_LENGTH * 8)).replace(/\s+/g, ' '),
+    text
+      .trimStart()
+      .slice(0, PREVIEW_LENGTH * 8)
+      .replace(/\s+/g, ' '),
     PREVIEW_LENGTH,
   ).trim();
 
 /** What a list shows of a note. One with no title shows its first line. */
 export function notePreview({ title, body }) {
-  const text = withoutLastEmptyBox(body).trimStart();
-  if (title.trim()) return { heading: title.trim(), excerpt: oneLine(text) };
-  const firstLine = lineAt(text, 0);
-  return { heading: oneLine(firstLine.text), excerpt: oneLine(text.slice(firstLine.next)) };
+  let heading = title.trim();
+  let excerpt = '';
+  for (const line of shownLines(body)) {
+    if (excerpt.length > PREVIEW_LENGTH * 2) break;
+    if (isEmptyLine(line)) continue;
+    if (heading) excerpt += ` ${oneLine(draw(line))}`;
+    else heading = oneLine(isNumbered(line) ? draw(line) : wordsOf(line));
+  }
+  return { heading, excerpt: oneLine(excerpt) };
 }
 
 /** `passage` from just before the folded `word` on, or null if the word is not in it. */
 function leadUpTo(word, passage) {
-  const words = withDrawnBoxes(passage).trim().split(/\s+/);
+  const drawn = Array.from(shownLines(passage), draw);
+  const words = drawn.join(' ').trim().split(/\s+/);
   // Folding changes lengths, but keeps the words in their places.
   const folded = foldText(words.join(' ')).split(' ');
   const place = folded.findIndex((each) => each.includes(word));

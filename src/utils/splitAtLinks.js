@@ -19,13 +19,14 @@ const PHONE = new RegExp(
   `(?<![\\w+.,/#$€£-]|\\d )(?:${PHONE_SHAPES.map(({ source }) => source).join('|')})(?![\\w%€]|[.,:/-]\\d)`,
   'g',
 );
+const MAY_HOLD_PHONE = /\d\d/;
 const DIALLABLE = /^\+?\d{10,15}$/;
 
 const findAddresses = (text) =>
   MAY_HOLD_ADDRESS.test(text) ? find(text, { defaultProtocol: 'https' }) : [];
 
 const findPhones = (text) =>
-  [...text.matchAll(PHONE)].flatMap(({ 0: written, index }) => {
+  (MAY_HOLD_PHONE.test(text) ? [...text.matchAll(PHONE)] : []).flatMap(({ 0: written, index }) => {
     // In "+44 (0)20" the zero is dialled only at home.
     const number = written.replace(/\(0\)|[^\d+]/g, '');
     return DIALLABLE.test(number)

@@ -34,18 +34,43 @@ const LATEST_DATE_FIRST = `julianday(${LINKED_START}) DESC, n.updated_at DESC, n
 const ROW = `n.id, n.heading, n.excerpt, n.action_count AS actionCount, n.open_count AS openCount,
   ${LINKED_START} AS linkedStart`;
 
+/** The file of the first photo of the note whose id is in `column`. */
+export const firstPhotoOf = (column) =>
+  `(SELECT file_name FROM attachments a WHERE a.note_id = ${column}
+    ORDER BY a.created_at, a.id LIMIT 1) AS firstPhoto`;
+
 /** The date's own notes and the series', with their `kind`, then `otherCount` of other dates. */
 export const listMeetingNotes = (db, date, otherCount) =>
   db.all(
     `WITH ${DATES}
-     SELECT * FROM (
+     SELECT *, ${firstPhotoOf('listed.id')} FROM (
        SELECT ${ROW}, iif(${IS_SERIES}, 'series', 'own') AS kind FROM ${NOTES_OF_DATES}
-       AND (${IS_SERIES} OR ${IS_OWN}) ORDER BY n.updated_at DESC)
+       AND (${IS_SERIES} OR ${IS_OWN}) ORDER BY n.updated_at DESC) AS listed
      UNION ALL
-     SELECT * FROM (
+     SELECT *, ${firstPhotoOf('listed.id')} FROM (
        SELECT ${ROW}, 'others' FROM ${NOTES_OF_DATES}
-       AND NOT (${IS_SERIES} OR ${IS_OWN}) ORDER BY ${LATEST_DATE_FIRST} LIMIT ?2)`,
+       AND NOT (${IS_SERIES} OR ${IS_OWN}) ORDER BY ${LATEST_DATE_FIRST} LIMIT ?2) AS listed`,
     [JSON.stringify([date]), otherCount],
+  );
+
+/** `{ id, linkedStart }` of every note of the `partIds`: the series' own, then the latest date's. */
+export const listMinuteIds = (db, partIds) =>
+  db.all(
+    `SELECT l.note_id AS id, ${LINKED_START} AS linkedStart
+     FROM json_each(?) CROSS JOIN events e ON e.id = value CROSS JOIN ${LINKED_NOTES}
+     WHERE l.event_id = e.id
+     ORDER BY julianday(linkedStart) DESC NULLS FIRST, n.created_at DESC, n.id`,
+    [JSON.stringify(partIds)],
+  );
+
+/** Those of the `listed` notes that hold all the folded `words`, with their text, in that order. */
+export const listMinuteTexts = (db, listed, words) =>
+  db.all(
+    `SELECT n.id, n.title, n.body, listed.value ->> 'linkedStart' AS linkedStart
+     FROM json_each(?) listed CROSS JOIN notes n ON n.id = listed.value ->> 'id'
+     WHERE NOT EXISTS (SELECT 1 FROM json_each(?) word WHERE instr(n.folded_text, word.value) = 0)
+     ORDER BY listed.key`,
+    [JSON.stringify(listed), JSON.stringify(words)],
   );
 
 /** The number of open actions at each of `dates`, in their order. */

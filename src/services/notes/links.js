@@ -56,7 +56,7 @@ export const dateOf = ({ event, day, allDay, firstDay, start }) => ({
   start: allDay ? firstDay : new Date(start).toISOString(),
 });
 
-function describeIn(meeting, target, clock) {
+export function describeIn(meeting, target, clock) {
   const named = partOf(meeting, target.eventId);
   if (!named) return null;
   const exact = (target.day || !isSeries(named)) && findInMeeting(meeting, target, clock);
@@ -70,7 +70,8 @@ function describeIn(meeting, target, clock) {
     day: occurrence.day,
     isSeries: meeting.events.some(isSeries),
     isWholeSeries: !exact,
-    title: exact ? occurrence.title : series.title,
+    title: (exact || series).title,
+    categoryId: (exact || series).categoryId,
     when: exact ? describeWhen(occurrence, clock.is24Hour) : describeRepeat(series),
   };
 }
@@ -97,18 +98,22 @@ export const withLinkedDay = ({ linkedStart, ...row }, zone) => ({
 });
 
 /**
- * A meeting's notes as seen from one occurrence: its `own`, the `series`', and the latest
+ * A meeting's notes as seen from a `date` of `dateOf`: its `own`, the `series`', and the latest
  * `otherCount` of `others`.
  */
-export const loadEventNotes = (target, otherCount = 10) =>
-  read(async (db) => {
-    const clock = readClock();
-    const groups = { own: [], series: [], others: [] };
-    const occurrence = await readOccurrence(db, target, clock);
-    const rows = occurrence ? await listMeetingNotes(db, dateOf(occurrence), otherCount) : [];
-    for (const { kind, ...row } of rows) groups[kind].push(withLinkedDay(row, clock.zone));
-    return groups;
-  });
+export async function loadDateNotes(date, otherCount, zone) {
+  const groups = { own: [], series: [], others: [] };
+  const rows = date ? await read((db) => listMeetingNotes(db, date, otherCount)) : [];
+  for (const { kind, ...row } of rows) groups[kind].push(withLinkedDay(row, zone));
+  return groups;
+}
+
+/** As `loadDateNotes`, for a target. */
+export async function loadEventNotes(target, otherCount = 10) {
+  const clock = readClock();
+  const occurrence = await read((db) => readOccurrence(db, target, clock));
+  return loadDateNotes(occurrence && dateOf(occurrence), otherCount, clock.zone);
+}
 
 /** The id of the occurrence's latest note, or with `orSeries` of the series', or undefined. */
 export async function findLatestNoteId(target, { orSeries = false } = {}) {

@@ -34,15 +34,6 @@ export function firstLines(body, count, from = 0) {
   return lines;
 }
 
-/** Where each line begins, up to the one that holds `offset`. */
-export function lineStartsUpTo(body, offset) {
-  const starts = [];
-  for (let start = 0; start < body.length && start <= offset; start = lineAt(body, start).next) {
-    starts.push(start);
-  }
-  return starts;
-}
-
 export const hasBoxes = (body) => body.search(EVERY_BOX) >= 0;
 
 const findActions = (body) => [...body.matchAll(EVERY_ACTION)];
@@ -58,13 +49,3 @@ export const firstOpenActions = (body, count) =>
     .filter(isOpen)
     .slice(0, count)
     .map(({ index }) => lineAt(body, index));
-
-/** Without the empty box that Return leaves after the last action. */
-export function withoutLastEmptyBox(body) {
-  const { start, next, text, box } = lineAt(body, body.lastIndexOf('\n') + 1);
-  return box && !text.trim() && next === body.length ? body.slice(0, start).trimEnd() : body;
-}
-
-/** For text that is read elsewhere: each box as one character. */
-export const withDrawnBoxes = (body) =>
-  body.replace(EVERY_BOX, (_, indent, inside) => `${indent}${inside === ' ' ? '☐' : '☑'} `);

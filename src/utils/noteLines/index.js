@@ -1,5 +1,15 @@
 export { actionOf, listActions, withDue, withTick } from './actions';
 export * from './boxes';
-export { isBareMark, lineAround, readLine, readLines } from './lines';
-export { drawLine, signOf, trimLines } from './plainText';
-export { hasMarks, joinSpans, placeInBody, spansOf, wordsOf } from './spans';
+export {
+  isBareMark,
+  isEmptyLine,
+  isNumbered,
+  lineAround,
+  readLine,
+  readLines,
+  shownLines,
+  trimmedLines,
+} from './lines';
+export { matchingLines } from './matching';
+export { drawLine, signOf } from './plainText';
+export { hasMarks, joinSpans, placeInBody, spansBetween, spansOf, wordsOf } from './spans';

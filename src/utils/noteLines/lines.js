@@ -62,3 +62,23 @@ export function lineAround(body, place) {
 
 /** A mark with no words after it, as Return leaves at the end of a list. */
 export const isBareMark = ({ kind, text }) => kind !== 'plain' && !text.trim();
+
+export const isNumbered = ({ marker = '' }) => marker.length > 1;
+
+/** The lines that a reader sees: no bare mark but a number, since "42. " may be an answer. */
+export function* shownLines(body) {
+  for (let start = 0; start < body.length;) {
+    const line = readLine(body, start);
+    if (!isBareMark(line) || isNumbered(line)) yield line;
+    start = line.next;
+  }
+}
+
+export const isEmptyLine = ({ kind, text }) => kind === 'plain' && !text.trim();
+
+/** As `shownLines`, without the empty ones at both ends. */
+export function trimmedLines(body) {
+  const lines = [...shownLines(body)];
+  const isFilled = (line) => !isEmptyLine(line);
+  return lines.slice(lines.findIndex(isFilled), lines.findLastIndex(isFilled) + 1);
+}

@@ -1,22 +1,15 @@
-import { isBareMark } from './lines';
-import { joinSpans, spansOf } from './spans';
+import { isNumbered } from './lines';
+import { joinSpans } from './spans';
 
-/** What stands in front of an item's or an action's words. A number stays as typed. */
-export function signOf({ kind, marker, isDone }) {
-  if (kind === 'action') return isDone ? '☑' : '☐';
-  if (kind === 'item') return marker.length > 1 ? marker : '•';
+/** What stands in front of an item's or an action's words. */
+export function signOf(line) {
+  if (line.kind === 'action') return line.isDone ? '☑' : '☐';
+  if (line.kind === 'item') return isNumbered(line) ? line.marker : '•';
   return '';
 }
 
-/** A line for text that is read elsewhere. `wordDue(day)` words a due day. */
-export function drawLine(line, wordDue) {
-  if (isBareMark(line)) return '';
+/** A line for text that is read elsewhere, with the `spans` of its words. */
+export function drawLine(line, spans) {
   const sign = signOf(line);
-  return `${sign && `${line.indent}${sign} `}${joinSpans(spansOf(line, wordDue))}`;
-}
-
-/** Without the empty lines and bare marks at both ends. */
-export function trimLines(lines) {
-  const isFilled = ({ text }) => text.trim() !== '';
-  return lines.slice(Math.max(0, lines.findIndex(isFilled)), lines.findLastIndex(isFilled) + 1);
+  return `${sign && `${line.indent}${sign} `}${joinSpans(spans)}`;
 }

@@ -59,15 +59,24 @@ export const joinSpans = (spans) => spans.map(({ text }) => text).join('');
 /** A line as it is read aloud or searched: no marks and no due day. */
 export const wordsOf = (line) => joinSpans(spansOf(line)).trim();
 
-/** The place in the body of the place `offset` in the drawn `spans`. */
+/** The parts of `spans` that lie between two places in the body. */
+export const spansBetween = (spans, from, to) =>
+  spans
+    .filter(({ text, start }) => start < to && start + text.length > from)
+    .map(({ text, start, isBold }) => ({
+      text: text.slice(Math.max(0, from - start), to - start),
+      start: Math.max(from, start),
+      isBold,
+    }));
+
+/** Where the body holds the character at `offset` in the drawn `spans`. Null past their end. */
 export function placeInBody(spans, offset) {
   let left = offset;
   for (const { text, start } of spans) {
     if (left < text.length) return start + left;
     left -= text.length;
   }
-  const last = spans.at(-1);
-  return last.start + last.text.length;
+  return null;
 }
 
 /** Whether the body is drawn otherwise than it is typed. */

@@ -2,7 +2,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { acceptPress } from '../../../components/ui/pressGuard';
-import { hasBoxes, withTick } from '../../../utils/noteLines';
+import { hasMarks, withTick } from '../../../utils/noteLines';
 import { splitAtLinks } from '../../../utils/splitAtLinks';
 import NoteBodyInput from './NoteBodyInput';
 import NoteReader from '../reader/NoteReader';
@@ -13,7 +13,7 @@ const LONG_LENGTH = 10_000;
 /** Text with nothing to tick or open stays in the input, where a tap reaches the very letter. */
 function modeAtRest(body, isHeaderTall) {
   if (body.length > LONG_LENGTH) return 'readingLong';
-  const isPlain = !hasBoxes(body) && !splitAtLinks(body).some(({ href }) => href);
+  const isPlain = !hasMarks(body) && !splitAtLinks(body).some(({ href }) => href);
   return isPlain && !isHeaderTall ? 'input' : 'reading';
 }
 
@@ -27,8 +27,8 @@ export default function NoteBody({ ref, draft, typing, header, isHeaderTall }) {
   const isReading = mode !== 'input';
   const bodyToRead = useStore(draft, ({ body }) => (isReading ? body : ''));
 
-  function handleTick(line) {
-    const ticked = withTick(draft.getState().body, line, !line.box.isDone);
+  function handleTick(action) {
+    const ticked = withTick(draft.getState().body, action, !action.isDone);
     if (ticked) draft.edit({ body: ticked });
   }
 
@@ -41,7 +41,7 @@ export default function NoteBody({ ref, draft, typing, header, isHeaderTall }) {
         style={isReading ? styles.reader : styles.headerAlone}
         onTick={handleTick}
         onShowStart={typing.finishAtTop}
-        onPressLine={({ end }) => ref.current.typeAt(end)}
+        onPressAt={(place) => ref.current.typeAt(place)}
       />
       <Pressable
         accessible={false}

@@ -5,12 +5,12 @@ import Button from '../../../components/ui/Button';
 import ReadError from '../../../components/ui/ReadError';
 import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
-import { useEventNotes } from '../../../hooks/queries/notes';
-import { useOpen } from '../../../hooks/useOpen';
+import { useEventNotes } from '../../../hooks/queries/minutes';
 import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { isSeries } from '../../../services/occurrences/series';
 import { linkExistingNote } from './linkExistingNote';
 import LinkedNoteGroup from './LinkedNoteGroup';
+import NoteButtons from './NoteButtons';
 import NotePickerSheet from './NotePickerSheet';
 import OpenActions from '../actions/OpenActions';
 
@@ -20,11 +20,11 @@ const MORE_COUNT = 30;
 
 function DateNotes({ occurrence }) {
   const { t } = useTranslation();
-  const open = useOpen();
   const target = targetOf(occurrence);
   const [otherCount, setOtherCount] = useState(FIRST_COUNT);
   // One more than is shown tells whether there are more.
-  const notes = useEventNotes(target, otherCount + 1);
+  const notes = useEventNotes(occurrence, otherCount + 1);
+  const hasNotes = Object.values(notes.data ?? {}).some((group) => group.length > 0);
   const repeats = isSeries(occurrence.event) || occurrence.event.meetingId !== null;
   const [isPicking, setIsPicking] = useState(false);
 
@@ -33,44 +33,45 @@ function DateNotes({ occurrence }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2.5 px-4 pt-4">
-        <Button
-          icon="add"
-          label={t('notes.link.new')}
-          className="grow"
-          onPress={() => open.newNote(target)}
+      {/* They wait for the notes, so that none moves from under a finger. */}
+      {!notes.isPending && (
+        <NoteButtons
+          target={target}
+          ownNoteId={notes.data?.own[0]?.id}
+          hasMinutes={hasNotes}
+          onLink={() => setIsPicking(true)}
         />
-        <Button
-          look="tinted"
-          icon="link"
-          label={t('notes.link.existing')}
-          className="grow"
-          onPress={() => setIsPicking(true)}
-        />
-      </View>
+      )}
       {repeats && <OpenActions target={target} firstCount={FIRST_COUNT} className="mt-4" />}
       {notes.isError && <ReadError query={notes} />}
       {notes.data && (
         <>
           <LinkedNoteGroup
-            label={t(repeats ? 'notes.groups.own' : 'notes.groups.all')}
+            label={t(repeats ? 'minutes.groups.own' : 'minutes.groups.all')}
             notes={notes.data.own}
           />
-          <LinkedNoteGroup label={t('notes.groups.series')} notes={notes.data.series} />
+          <LinkedNoteGroup label={t('minutes.groups.series')} notes={notes.data.series} />
           <LinkedNoteGroup
-            label={t('notes.groups.others')}
+            label={t('minutes.groups.others')}
             notes={notes.data.others.slice(0, otherCount)}
             showsDates
           />
           {notes.data.others.length > otherCount && (
             <Button
               look="plain"
-              label={t('notes.groups.more')}
+              label={t('minutes.groups.more')}
               onPress={() => setOtherCount(otherCount + MORE_COUNT)}
             />
           )}
-          {Object.values(notes.data).every((group) => group.length === 0) && (
-            <Txt className="px-4 py-6 text-center text-sm text-muted">{t('notes.groups.none')}</Txt>
+          {!hasNotes && (
+            <View className="gap-1 px-8 py-6">
+              <Txt className="text-center text-sm font-semibold text-muted">
+                {t('minutes.groups.none')}
+              </Txt>
+              <Txt className="text-center text-sm text-muted">
+                {t(repeats ? 'minutes.groups.seriesHint' : 'minutes.groups.hint')}
+              </Txt>
+            </View>
           )}
         </>
       )}

@@ -19,10 +19,10 @@ export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
   }
 
   return (
-    <Sheet isTall title={t('notes.link.existing')} onClose={onClose}>
+    <Sheet isTall title={t('minutes.link.existing')} onClose={onClose}>
       {offersSeries && (
         <SwitchRow
-          label={t('notes.link.wholeSeries')}
+          label={t('minutes.link.wholeSeries')}
           value={isWholeSeries}
           onChange={setIsWholeSeries}
         />

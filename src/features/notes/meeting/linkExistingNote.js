@@ -10,9 +10,9 @@ export async function linkExistingNote(noteId, target) {
   const linkedDay = link?.isWholeSeries ? undefined : link?.day;
   if (link && (link.eventId !== target.eventId || linkedDay !== target.day)) {
     const isConfirmed = await ask({
-      title: t('notes.move.title'),
-      message: t('notes.move.message', { title: link.title, when: link.when }),
-      choices: [{ label: t('notes.move.confirm') }],
+      title: t('minutes.move.title'),
+      message: t('minutes.move.message', { title: link.title, when: link.when }),
+      choices: [{ label: t('minutes.move.confirm') }],
     });
     if (!isConfirmed) return;
   }

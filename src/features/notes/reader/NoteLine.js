@@ -1,42 +1,113 @@
-import { StyleSheet, View } from 'react-native';
-import LinkedText from '../../../components/domain/LinkedText';
-import { guardPress } from '../../../components/ui/pressGuard';
-import { cn } from '../../../utils/cn';
+/** @jsxImportSource react */
+import { memo, useRef } from 'react';
+import { Text, View } from 'react-native';
+import { withLinks } from '../../../components/domain/LinkedText';
+import { acceptPress } from '../../../components/ui/pressGuard';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { actionOf, placeInBody, signOf, spansBetween, spansOf } from '../../../utils/noteLines';
 import ActionBox from '../actions/ActionBox';
+import DueChip from '../actions/DueChip';
+import { tappedOffset } from './tappedOffset';
 
-const INDENT_WIDTH = 6;
-const MAX_INDENT = 12;
+const INDENT_WIDTH = 20;
 
-/** One line from `lineAt`. With no `onTick` and `onPress` it can only be read. */
-export default function NoteLine({ line, onTick, onPress }) {
-  const { start, text, box } = line;
+/**
+ * One row from `blocksOf`, spread into props so that a tick redraws no other. `onTick` and `onDue`
+ * get its action, and `onPressAt` a place in the body. With none of them it can only be read.
+ */
+function NoteLine({ onTick, onDue, onPressAt, ...row }) {
+  const styles = SHEETS[useScheme()];
+  const laidOutRows = useRef([]);
+  const spans = spansBetween(spansOf(row), row.from, row.to);
+  const style = styles[`${row.kind}${row.level ?? ''}`];
+
+  function handlePress(event) {
+    if (!acceptPress(event)) return;
+    const padding = { top: style.paddingTop ?? 0, left: style.paddingLeft ?? 0 };
+    // Past the last word is past its marks too, so that Return does not split them off.
+    onPressAt(placeInBody(spans, tappedOffset(event, laidOutRows.current, padding)) ?? row.to);
+  }
+
   const words = (
-    <LinkedText
+    <Text
       // Text that can be pressed would otherwise be announced as a link.
-      accessibilityRole="text"
+      accessibilityRole={row.level ? 'header' : 'text'}
+      aria-level={row.level && row.level + 1}
       suppressHighlighting
-      selectable={!onPress}
-      className={cn(
-        'pr-4 leading-[24px]',
-        start === 0 && 'pt-2',
-        box ? 'flex-1 py-2.5' : 'pl-4',
-        box?.isDone && 'text-muted line-through',
-      )}
-      onPress={onPress && guardPress(() => onPress(line))}
+      selectable={!onPressAt}
+      style={[style, row.isDone && styles.done]}
+      onTextLayout={({ nativeEvent }) => (laidOutRows.current = nativeEvent.lines)}
+      onPress={onPressAt && handlePress}
     >
-      {text || ' '}
-    </LinkedText>
+      {spans.length === 0 && ' '}
+      {spans.map(({ text, start, isBold }) =>
+        isBold ? (
+          <Text key={start} style={styles.bold}>
+            {withLinks(text)}
+          </Text>
+        ) : (
+          withLinks(text)
+        ),
+      )}
+    </Text>
   );
-  if (!box) return words;
-  const indent = Math.min(box.indent.replaceAll('\t', '    ').length, MAX_INDENT) * INDENT_WIDTH;
+  if (!signOf(row)) return words;
+
+  const isFirstPiece = row.from === row.textStart;
+  const action = isFirstPiece && row.kind === 'action' && actionOf(row);
+  const canSetDue = onDue && !row.isDone;
   return (
-    <View style={[styles.action, { marginLeft: indent }]}>
-      <ActionBox text={text} isDone={box.isDone} onPress={onTick && (() => onTick(line))} />
+    <View style={[styles.listed, { marginLeft: row.depth * INDENT_WIDTH }]}>
+      {action ? (
+        <ActionBox
+          text={action.words}
+          isDone={row.isDone}
+          onPress={onTick && (() => onTick(action))}
+        />
+      ) : (
+        <Text style={styles.sign}>{isFirstPiece && signOf(row)}</Text>
+      )}
       {words}
+      {action && (action.due || canSetDue) && (
+        <DueChip
+          due={action.due}
+          text={action.words}
+          isDone={row.isDone}
+          onPress={canSetDue ? () => onDue(action) : undefined}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  action: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 4 },
+export default memo(NoteLine);
+
+const SHEETS = themedSheets((colors) => {
+  const words = { paddingRight: 16, fontSize: 16, lineHeight: 24, color: colors.ink };
+  const heading = {
+    ...words,
+    paddingLeft: 16,
+    paddingTop: 10,
+    paddingBottom: 2,
+    fontWeight: '700',
+  };
+  return {
+    plain: { ...words, paddingLeft: 16 },
+    heading1: { ...heading, fontSize: 19, lineHeight: 26 },
+    heading2: { ...heading, fontSize: 17 },
+    heading3: { ...heading, fontSize: 15, color: colors.mutedStrong },
+    item: { ...words, flex: 1, minWidth: 0 },
+    action: { ...words, flex: 1, minWidth: 0, paddingTop: 10, paddingBottom: 10, paddingRight: 8 },
+    bold: { fontWeight: '700' },
+    done: { color: colors.muted, textDecorationLine: 'line-through' },
+    listed: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 4, paddingRight: 8 },
+    sign: {
+      ...words,
+      minWidth: 32,
+      paddingLeft: 12,
+      paddingRight: 6,
+      textAlign: 'center',
+      color: colors.mutedStrong,
+    },
+  };
 });

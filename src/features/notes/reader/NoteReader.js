@@ -1,33 +1,40 @@
 /** @jsxImportSource react */
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import Button from '../../../components/ui/Button';
 import { t } from '../../../locales';
-import { firstLines, lineStartsUpTo } from '../../../utils/noteLines';
-import NoteLine from './NoteLine';
+import { shownLines } from '../../../utils/noteLines';
+import { BLOCK_LIST, blocksOf } from './blocks';
+import LineBlock from './LineBlock';
 
-const FIRST_LINES = 100;
-const LEAD_LINES = 50;
-// A screen holds about this many characters or lines, and the rest is drawn after it shows.
-const SCREEN_LENGTH = 1200;
-const SCREEN_LINES = 16;
+const FIRST_BLOCKS = 4;
+// Drawing all the way down to a far line would take seconds, so the text then starts near it.
+const MAX_BLOCKS_ABOVE = 4;
+const LEAD_BLOCKS = 2;
+// The list learns a line's place only after it has drawn it, and the keyboard is still closing.
 const SCROLL_STEP_MS = 60;
-const MAX_SCROLL_STEPS = 20;
-// The list may still hold a line's place from before the typing, until it has drawn that line again.
 const SETTLING_STEPS = 4;
+const MAX_SCROLL_STEPS = 20;
 
 const keyOf = (_, index) => String(index);
 
-// The list draws its way to a line, which far down would take seconds, so it then starts near it.
-function startFor(body, offsetInView = 0) {
-  const starts = lineStartsUpTo(body, offsetInView);
-  return starts.length > FIRST_LINES ? starts.at(-LEAD_LINES) : 0;
+/** The blocks that lead up to the line at `place`, and `count` from there on. */
+function readBlocks(body, place, count) {
+  const above = [];
+  const rest = [];
+  for (const block of blocksOf(shownLines(body), place || Infinity)) {
+    (block.rows.at(-1).to < place ? above : rest).push(block);
+    if (rest.length === count) break;
+  }
+  const isFolded = above.length > MAX_BLOCKS_ABOVE;
+  const lead = isFolded ? above.slice(-LEAD_BLOCKS) : above;
+  return { blocks: [...lead, ...rest], index: lead.length, isFolded };
 }
 
 /**
- * A body with boxes and links, under a `header` that scrolls with it. It reads only as far into a
- * long one as the user scrolls. A new `offsetInView` brings that place in the body on screen,
- * and `onShowStart` asks for it to be dropped.
+ * A body as it is read, under a `header` that scrolls with it. It reads only as far into a long one
+ * as the user scrolls. A new `offsetInView` brings that place in the body on screen, and
+ * `onShowStart` asks for it to be dropped. The other handlers are those of a `NoteLine`.
  */
 export default function NoteReader({
   body,
@@ -35,20 +42,23 @@ export default function NoteReader({
   offsetInView,
   style,
   onTick,
-  onPressLine,
+  onDue,
+  onPressAt,
   onShowStart,
 }) {
   const list = useRef(null);
   const stepsAtLine = useRef(0);
-  const [count, setCount] = useState(FIRST_LINES);
-  const from = startFor(body, offsetInView);
-  const lines = firstLines(body, count, from);
-  const onScreen = lines.slice(0, SCREEN_LINES).filter(({ start }) => start < from + SCREEN_LENGTH);
+  const [count, setCount] = useState(FIRST_BLOCKS);
+  const { blocks, index, isFolded } = readBlocks(body, offsetInView ?? 0, count);
 
   const scrollToLine = useEffectEvent(() => {
-    const index = lines.findLastIndex(({ start }) => start <= offsetInView);
     stepsAtLine.current += 1;
-    if (index > 0) list.current.scrollToIndex({ index, viewPosition: 0.9, animated: false });
+    if (index === 0) return;
+    // Typing often ends after the last line that is drawn.
+    const aim = blocks[index]
+      ? { index, viewPosition: 0.9 }
+      : { index: index - 1, viewPosition: 1 };
+    list.current.scrollToIndex({ ...aim, animated: false });
   });
 
   useEffect(() => {
@@ -64,32 +74,30 @@ export default function NoteReader({
     return () => clearInterval(timer);
   }, [offsetInView]);
 
-  // The list knows the place only of a line that it has drawn, so it gets there by estimates.
-  function handleLineNotDrawn({ index, averageItemLength }) {
-    stepsAtLine.current = 0;
-    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
-  }
-
   return (
     <FlatList
+      {...BLOCK_LIST}
       ref={list}
-      data={lines}
+      data={blocks}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <NoteLine line={item} onTick={onTick} onPress={onPressLine} />}
+      renderItem={({ item }) => (
+        <LineBlock rows={item.rows} onTick={onTick} onDue={onDue} onPressAt={onPressAt} />
+      )}
       ListHeaderComponent={
         <>
           {header}
-          {from > 0 && <Button look="plain" label={t('notes.showStart')} onPress={onShowStart} />}
+          {isFolded && <Button look="plain" label={t('minutes.showStart')} onPress={onShowStart} />}
         </>
       }
-      initialNumToRender={onScreen.length}
-      windowSize={5}
+      ListHeaderComponentStyle={blocks.length > 0 && styles.aboveText}
+      initialNumToRender={index + 1}
       // Android would take the focus from a title that has scrolled out of view.
       removeClippedSubviews={false}
-      onEndReached={() => lines.length === count && setCount(count * 2)}
-      onScrollToIndexFailed={handleLineNotDrawn}
-      keyboardShouldPersistTaps="handled"
+      onEndReached={() => blocks.length === index + count && setCount(count * 2)}
+      onScrollToIndexFailed={() => (stepsAtLine.current = 0)}
       style={style}
     />
   );
 }
+
+const styles = StyleSheet.create({ aboveText: { paddingBottom: 8 } });

@@ -1,11 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
 import ReadError from '../../../components/ui/ReadError';
 import SearchField from '../../../components/ui/SearchField';
-import Sheet from '../../../components/ui/Sheet';
 import { useDatesToLink } from '../../../hooks/queries/eventSearch';
 import { useClock } from '../../../hooks/useClock';
 import { addDays } from '../../../utils/days';
@@ -13,7 +12,7 @@ import { DatedEventList } from '../../eventSearch';
 
 const STEP_DAYS = 14;
 
-export default function EventPickerSheet({ onPick, onClose }) {
+export default function EventPicker({ onPick }) {
   const { t } = useTranslation();
   const { today } = useClock();
   const [search, setSearch] = useState({
@@ -21,19 +20,14 @@ export default function EventPickerSheet({ onPick, onClose }) {
     from: addDays(today, -1),
     to: addDays(today, STEP_DAYS),
   });
-  const found = useDatesToLink(useDeferredValue(search));
+  const found = useDatesToLink(search);
   const widen = (edge, days) => setSearch({ ...search, [edge]: addDays(search[edge], days) });
 
-  function handlePick(target) {
-    onClose();
-    onPick(target);
-  }
-
   return (
-    <Sheet isTall title={t('notes.link.pickEvent')} onClose={onClose}>
+    <>
       <View className="px-4 pt-3">
         <SearchField
-          label={t('notes.link.searchEvents')}
+          label={t('minutes.link.searchEvents')}
           onSearch={(query) => setSearch((latest) => ({ ...latest, query }))}
         />
       </View>
@@ -41,29 +35,29 @@ export default function EventPickerSheet({ onPick, onClose }) {
       {found.data && (
         <DatedEventList
           sections={[{ occurrences: found.data }]}
-          onPick={handlePick}
+          onPick={onPick}
           ListHeaderComponent={
             <Button
               look="plain"
-              label={t('notes.link.earlier')}
+              label={t('minutes.link.earlier')}
               onPress={() => widen('from', -STEP_DAYS)}
             />
           }
           ListFooterComponent={
             <Button
               look="plain"
-              label={t('notes.link.later')}
+              label={t('minutes.link.later')}
               onPress={() => widen('to', STEP_DAYS)}
             />
           }
           ListEmptyComponent={
             <EmptyState
               icon="calendar-outline"
-              message={t(search.query.trim() ? 'notes.link.noMatch' : 'notes.link.noEvents')}
+              message={t(search.query.trim() ? 'minutes.link.noMatch' : 'minutes.link.noEvents')}
             />
           }
         />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,13 +6,20 @@ import Header from '../components/ui/Header';
 import Page from '../components/ui/Page';
 import SearchField from '../components/ui/SearchField';
 import EventMatches from '../features/eventSearch/ui/EventMatches';
+import { prefetchEventSearch } from '../hooks/queries/eventSearch';
 import { useOpen } from '../hooks/useOpen';
 
 export default function EventSearchScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const open = useOpen();
   const firstQuery = typeof params?.query === 'string' ? params.query : '';
-  const [query, setQuery] = useState(firstQuery);
+  const [search, setSearch] = useState({ query: firstQuery.trim() });
+
+  function handleSearch(text) {
+    const next = { query: text.trim() };
+    setSearch(next);
+    return prefetchEventSearch(next);
+  }
 
   return (
     <Page className="bg-card">
@@ -22,11 +29,11 @@ export default function EventSearchScreen({ navigation, route: { params } }) {
           label={t('eventSearch.title')}
           firstText={firstQuery}
           autoFocus={firstQuery === ''}
-          onSearch={setQuery}
+          onSearch={handleSearch}
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <EventMatches query={useDeferredValue(query)} onPick={open.event} />
+        <EventMatches search={search} onMore={setSearch} onPick={open.event} />
       </KeyboardAvoidingView>
     </Page>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { eventRow } from '../../test/data/rows';
 import { device } from '../../test/fakes/device';
 import { faults } from '../../test/fakes/faults';
@@ -7,6 +7,7 @@ import { eventually, find, findText, launch, press, type } from '../../test/laun
 import { takeLoggedErrors } from '../../test/loggedErrors';
 import { storeRows } from '../../test/store';
 import { queryClient } from '../hooks/queries/client';
+import { tickClock } from '../store/clockStore';
 
 beforeEach(() =>
   storeRows({
@@ -30,8 +31,17 @@ test("a search starts from its address, follows the typing, and opens a row's da
   await findText('Second filling');
 });
 
+test('a date moves on as the clock passes its end', async () => {
+  device.now = Date.parse('2027-01-11T14:30:00+01:00');
+  launch('/event-search?query=%23health');
+  await find(/^Physio, .*Mon 11 Jan 2027/);
+  device.now = Date.parse('2027-01-11T15:00:00+01:00');
+  act(tickClock);
+  await find(/^Physio, .*Mon 18 Jan 2027/);
+});
+
 test('a search that fails says so, and can be tried again', async () => {
-  faults.failWhen((name) => name.includes('search_backlog'));
+  faults.failWhen((name) => name.includes('SELECT last_day'));
   launch('/event-search?query=physio');
   await findText('Try again');
   expect(takeLoggedErrors()).toEqual([expect.stringContaining('Injected failure')]);
@@ -45,10 +55,10 @@ test('typing goes on during a slow search, and its letters share the next one', 
   await find(/^Physio, /);
   const searched = [];
   const stop = queryClient.getQueryCache().subscribe((change) => {
-    const [, kind, words] = change.query.queryKey;
-    if (change.action?.type === 'fetch' && kind === 'search') searched.push(words);
+    const [, kind, search] = change.query.queryKey;
+    if (change.action?.type === 'fetch' && kind === 'search') searched.push(search.query);
   });
-  const release = holdStatements(/search_backlog/);
+  const release = holdStatements(/instr/);
   try {
     await type('Search events', 'd');
     await eventually(() => expect(searched).toEqual(['d']));

@@ -32,13 +32,13 @@ const OTHER_FORMS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the hamza and the tatweel.
 // Marks that make another letter (Japanese, Hindi, Korean) lie outside these ranges.
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670]/g;
-const APOSTROPHES = /[‘’‛ʼʻ`´′]/g;
+const APOSTROPHES = /['‘’‛ʼʻ`´′＇]/g;
 
 /** The form in which search compares text, whatever its case, accents or way of typing. */
 export const foldText = (text) =>
   text
     .replace(INVISIBLE, '')
-    .replace(APOSTROPHES, "'")
+    .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .toUpperCase()
     .toLowerCase()

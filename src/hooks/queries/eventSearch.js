@@ -1,35 +1,25 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { arrangeMatches, searchEvents, searchOccurrences } from '../../services/occurrences/search';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { searchEvents, searchOccurrences } from '../../services/occurrences/search';
+import { lastTick } from '../../store/clockStore';
 import { useClock } from '../useClock';
-import { TOPICS } from './client';
+import { TOPICS, queryClient } from './client';
 
-const KEEP_WHILE_TYPING = { placeholderData: keepPreviousData, structuralSharing: false };
-
-/** Its data is `{ upcoming, past }`. */
-export function useEventSearch(query) {
-  const clock = useClock();
-  const { today } = clock;
-  const select = ({ pages }) =>
-    arrangeMatches(
-      pages.flatMap(({ found }) => found),
-      today,
-    );
-  return useInfiniteQuery({
-    queryKey: [TOPICS.events, 'search', query.trim(), clock],
-    queryFn: ({ pageParam, signal }) => searchEvents({ query, page: pageParam, signal }, clock),
-    initialPageParam: null,
-    getNextPageParam: ({ next }) => next,
-    select,
-    ...KEEP_WHILE_TYPING,
+const queryOf =
+  (name, load) =>
+  (search, { today, zone }) => ({
+    queryKey: [TOPICS.events, name, search, today, zone],
+    queryFn: ({ signal }) => load({ ...search, signal }, { today, zone }),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
   });
-}
+
+const matchesOf = queryOf('search', searchEvents);
+const datesToLinkOf = queryOf('datesToLink', searchOccurrences);
+
+/** These take `{ query, count }`. */
+export const useEventSearch = (search) => useQuery(matchesOf(search, useClock()));
+export const prefetchEventSearch = (search) =>
+  queryClient.prefetchQuery(matchesOf(search, lastTick()));
 
 /** Takes `{ query, from, to }`. */
-export function useDatesToLink(search) {
-  const clock = useClock();
-  return useQuery({
-    queryKey: [TOPICS.events, 'datesToLink', search, clock],
-    queryFn: ({ signal }) => searchOccurrences({ ...search, signal }, clock),
-    ...KEEP_WHILE_TYPING,
-  });
-}
+export const useDatesToLink = (search) => useQuery(datesToLinkOf(search, useClock()));

@@ -1,87 +1,132 @@
 import { EVENT_SUMMARY_FIELDS, eventTable } from './events';
+import { exceptionTable } from './exceptions';
 
-const GIVEN = '(SELECT value FROM json_each(?))';
+// A query is a list of terms. Each is a folded `word`, with the `categoryIds` and `tagIds` that it names.
 
-// No word holds a space, so no word can be taken for a label.
-export const labelTerm = (id) => `label ${id}`;
+// Few enough that no other read waits long for its turn, and that a stale search soon ends.
+const EVENTS_PER_SCAN = 2000;
 
-/** Some of the events that have changed since they were indexed. */
-export const listUnindexedEvents = (db, limit) =>
-  eventTable.list(db, 'WHERE id IN (SELECT event_id FROM search_backlog LIMIT ?)', [limit]);
+const TEXTS = ['folded_title', 'folded_location', 'folded_description'];
+const OWN_CATEGORY = "overrides -> 'categoryId'";
+const OWN_TAGS = "overrides -> 'tagIds'";
 
-export const hasUnindexedEvents = async (db) =>
-  (await db.first('SELECT 1 FROM search_backlog LIMIT 1')) !== null;
+const EVENT = {
+  texts: TEXTS.map((column) => `events.${column}`),
+  category: 'category_id',
+  hasTagIn: (ids) => `events.id IN (SELECT event_id FROM event_tags WHERE tag_id IN ${ids})`,
+};
+// One date of a series, with whatever it has of its own.
+const DATE = {
+  texts: TEXTS.map((column) => `coalesce(event_exceptions.${column}, events.${column})`),
+  category: `iif(${OWN_CATEGORY} IS NULL, category_id, overrides ->> 'categoryId')`,
+  hasTagIn: (ids) => `iif(${OWN_TAGS} IS NULL, ${EVENT.hasTagIn(ids)},
+    EXISTS (SELECT 1 FROM json_each(overrides, '$.tagIds') WHERE value IN ${ids}))`,
+};
+const HAS_OWN = `kind = 'modified' AND coalesce(${TEXTS.map((column) => `event_exceptions.${column}`)},
+  ${OWN_CATEGORY}, ${OWN_TAGS}) IS NOT NULL`;
+const DATES = 'event_exceptions CROSS JOIN events ON events.id = event_id';
 
-/** Each entry is `{ eventId, day, dayNumber, words, labelIds }`. */
-export async function replaceSearchEntries(db, eventIds, entries) {
-  for (const table of ['search_backlog', 'search_entries']) {
-    await db.run(`DELETE FROM ${table} WHERE event_id IN ${GIVEN}`, [JSON.stringify(eventIds)]);
-  }
-  const { lastId } = await db.first('SELECT coalesce(max(id), 0) AS lastId FROM search_entries');
-  const rows = JSON.stringify(
-    entries.map(({ eventId, day, dayNumber, words, labelIds }, index) => [
-      lastId + 1 + index,
-      eventId,
-      day,
-      dayNumber,
-      [...words, ...labelIds.map(labelTerm)],
-    ]),
-  );
-  await db.run(
-    'INSERT INTO search_entries SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
-    [rows],
-  );
-  await db.run(
-    `WITH entry AS MATERIALIZED
-       (SELECT value ->> 0 AS id, value ->> 3 AS day_number, value -> 4 AS terms FROM json_each(?))
-     INSERT OR IGNORE INTO search_terms
-     SELECT term.value, entry.day_number, entry.id FROM entry, json_each(entry.terms) term`,
-    [rows],
-  );
-  await db.run('INSERT OR IGNORE INTO search_words SELECT value FROM json_each(?)', [
-    JSON.stringify(entries.flatMap(({ words }) => words)),
-  ]);
+/** Gives `[sql, params]`. `write` gets functions that each bind some values, and give their SQL. */
+function statement(write) {
+  const params = [];
+  const bind = (value) => `?${params.push(value)}`;
+  const list = (values) => `(SELECT value FROM json_each(${bind(JSON.stringify(values))}))`;
+  const places = ({ texts, category, hasTagIn }, { word, categoryIds, tagIds }) => [
+    ...texts.map((text) => `instr(${text}, ${bind(word)})`),
+    ...(categoryIds.length > 0 ? [`coalesce(${category}, '') IN ${list(categoryIds)}`] : []),
+    ...(tagIds.length > 0 ? [hasTagIn(list(tagIds))] : []),
+  ];
+  const matches = (row, terms) =>
+    `(${terms.map((term) => `(${places(row, term).join(' OR ')})`).join(' AND ')})`;
+  return [write({ bind, list, matches }), params];
 }
 
-/** The indexed words that hold `part`. */
-export async function listWordsHolding(db, part) {
-  const { words } = await db.first(
-    'SELECT json_group_array(word) AS words FROM search_words WHERE instr(word, ?) > 0',
-    [part],
-  );
-  return JSON.parse(words);
-}
-
-/**
- * The `{ eventId, day }` of the entries that have a term from each list, and whose last date lies
- * between the day numbers `from` and `to`. The latest come first.
- */
-export const listSearchEntries = (db, termLists, { from, to, limit = -1, offset = 0 }) =>
-  db.all(
-    `SELECT event_id AS eventId, day FROM (
-       ${termLists
-         .map(
-           (_, index) => `SELECT DISTINCT day_number, entry_id FROM search_terms
-             WHERE term IN (SELECT value FROM json_each(?${index + 5}))
-               AND day_number BETWEEN ?1 AND ?2`,
-         )
-         .join(' INTERSECT ')}
-       ORDER BY day_number DESC, entry_id LIMIT ?3 OFFSET ?4
-     ) CROSS JOIN search_entries ON id = entry_id`,
-    [from, to, limit, offset, ...termLists.map((terms) => JSON.stringify(terms))],
-  );
+const listEvents = (db, write) => eventTable.list(db, ...statement(write), EVENT_SUMMARY_FIELDS);
 
 export const listEventSummaries = (db, ids) =>
-  eventTable.list(db, `WHERE id IN ${GIVEN}`, [JSON.stringify(ids)], EVENT_SUMMARY_FIELDS);
+  listEvents(db, ({ list }) => `WHERE id IN ${list(ids)}`);
 
-/** Those of the events that have a note, on any date or part of their meeting. */
-export async function listIdsWithNotes(db, ids) {
-  const rows = await db.all(
-    `SELECT id FROM events e WHERE id IN ${GIVEN} AND (
-       EXISTS (SELECT 1 FROM note_event_links WHERE event_id = e.id) OR
-       EXISTS (SELECT 1 FROM events part CROSS JOIN note_event_links l ON l.event_id = part.id
-               WHERE part.meeting_id = e.meeting_id))`,
-    [JSON.stringify(ids)],
+export const listMatchesAmong = (db, terms, ids) =>
+  listEvents(db, ({ list, matches }) => `WHERE id IN ${list(ids)} AND ${matches(EVENT, terms)}`);
+
+/** The matching series and long events that reach `day`. Their last day says little of their next. */
+export const listLastingMatches = (db, terms, day) =>
+  listEvents(
+    db,
+    ({ bind, matches }) => `WHERE rowid IN (
+        SELECT rowid FROM events WHERE last_day >= ${bind(day)} AND first_day < last_day
+        UNION ALL SELECT events.rowid FROM ${DATES} WHERE moved_last_day >= ${bind(day)})
+      AND ${matches(EVENT, terms)}`,
   );
-  return rows.map(({ id }) => id);
+
+// A scan leaves `day` behind it. Going ahead, it skips what `listLastingMatches` gives.
+export const AHEAD = {
+  beyond: '>',
+  upTo: '<=',
+  order: 'ASC',
+  only: 'first_day >= last_day',
+  end: '9',
+};
+export const BACK = { beyond: '<', upTo: '>=', order: 'DESC', only: 'TRUE', end: '0' };
+
+/**
+ * One step of a scan in date order: up to `limit` matching `events`. `next` is where the scan goes
+ * on, or null at its end.
+ */
+export async function scanEvents(db, terms, { way, day, skip = 0 }, limit) {
+  const { beyond, upTo, order, only } = way;
+  const far = await db.first(
+    `SELECT last_day FROM events WHERE last_day ${beyond} ?
+     ORDER BY last_day ${order} LIMIT 1 OFFSET ${EVENTS_PER_SCAN}`,
+    [day],
+  );
+  const events = await listEvents(
+    db,
+    ({ bind, matches }) => `WHERE last_day ${beyond} ${bind(day)}
+        AND last_day ${upTo} ${bind(far?.last_day ?? way.end)} AND ${only} AND ${matches(EVENT, terms)}
+      ORDER BY last_day ${order} LIMIT ${bind(limit)} OFFSET ${bind(skip)}`,
+  );
+  const isFull = events.length === limit;
+  return {
+    events,
+    next: isFull ? { way, day, skip: skip + limit } : far && { way, day: far.last_day },
+  };
+}
+
+/** The exceptions of some events that match. A date that no longer does comes as cancelled. */
+export async function listExceptionsAsMatched(db, terms, eventIds) {
+  if (eventIds.length === 0) return [];
+  const rows = await db.all(
+    ...statement(
+      ({ list, matches }) => `SELECT ${exceptionTable.select()},
+          CASE WHEN ${HAS_OWN} AND NOT ${matches(DATE, terms)} THEN 1 END AS differs
+        FROM ${DATES} WHERE event_id IN ${list(eventIds)}`,
+    ),
+  );
+  return rows.map(({ differs, ...row }) =>
+    differs ? { ...row, kind: 'cancelled', overrides: null } : exceptionTable.parse(row),
+  );
+}
+
+/** The exceptions whose dates match though their series does not. */
+export async function listOwnMatches(db, terms) {
+  const rows = await db.all(
+    ...statement(
+      ({ matches }) => `SELECT ${exceptionTable.select()} FROM ${DATES}
+        WHERE ${HAS_OWN} AND ${matches(DATE, terms)} AND NOT ${matches(EVENT, terms)}`,
+    ),
+  );
+  return rows.map(exceptionTable.parse);
+}
+
+/** Those of the meetings that have a note, on any date or part. */
+export async function readMeetingsWithNotes(db, meetingIds) {
+  const rows = await db.all(
+    `SELECT value FROM json_each(?) WHERE
+       EXISTS (SELECT 1 FROM note_event_links WHERE event_id = value) OR
+       EXISTS (SELECT 1 FROM events part CROSS JOIN note_event_links l ON l.event_id = part.id
+               WHERE part.meeting_id = value)`,
+    [JSON.stringify([...new Set(meetingIds)])],
+  );
+  return new Set(rows.map(({ value }) => value));
 }

@@ -1,6 +1,6 @@
 import { LAST_DAY } from '../../constants/limits';
 import { addDays, daysBetween } from '../../utils/days';
-import { foldText } from '../../utils/text';
+import { FOLDED_FIELDS, foldedFieldsOf } from './foldedColumns';
 import { defineTable } from './table';
 
 /** What the calendar needs to draw an event: everything but its long text and timestamps. */
@@ -19,18 +19,20 @@ export const EVENT_SUMMARY_FIELDS = [
   'categoryId',
 ];
 
+/** The days that an event or its whole series touches, in its own zone. */
+export function daysOfEvent({ start, end, recurrence, recurrenceUntil }) {
+  const firstDay = start.slice(0, 10);
+  const spanDays = daysBetween(firstDay, end.slice(0, 10));
+  const lastStart = recurrence === 'none' ? firstDay : (recurrenceUntil ?? LAST_DAY);
+  return { firstDay, lastDay: addDays(lastStart, spanDays), spanDays };
+}
+
 export const eventTable = defineTable('events', {
   fields: [...EVENT_SUMMARY_FIELDS, 'uid', 'description', 'createdAt', 'updatedAt'],
   booleans: ['allDay'],
   json: ['recurrenceRule'],
-  derived: ['firstDay', 'lastDay', 'spanDays', 'foldedTitle'],
-  derive({ title, start, end, recurrence, recurrenceUntil }) {
-    const firstDay = start.slice(0, 10);
-    const spanDays = daysBetween(firstDay, end.slice(0, 10));
-    const lastStart = recurrence === 'none' ? firstDay : (recurrenceUntil ?? LAST_DAY);
-    const lastDay = addDays(lastStart, spanDays);
-    return { firstDay, lastDay, spanDays, foldedTitle: foldText(title) };
-  },
+  derived: ['firstDay', 'lastDay', 'spanDays', ...FOLDED_FIELDS],
+  derive: (event) => ({ ...daysOfEvent(event), ...foldedFieldsOf(event) }),
 });
 
 /** The ids of the event ?1 and of the other parts of its meeting. */

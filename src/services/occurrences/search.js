@@ -1,126 +1,171 @@
-import { toDayNumber } from '../../utils/days';
+import { addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
+import { isFinished } from '../../utils/isFinished';
 import { foldText, searchWords } from '../../utils/text';
+import { ZONE_SLACK_DAYS } from '../../utils/zones';
 import { listCategories } from '../db/categories';
 import { read } from '../db/connection';
 import {
-  labelTerm,
+  AHEAD,
+  BACK,
   listEventSummaries,
-  listIdsWithNotes,
-  listSearchEntries,
-  listWordsHolding,
+  listExceptionsAsMatched,
+  listLastingMatches,
+  listMatchesAmong,
+  listOwnMatches,
+  readMeetingsWithNotes,
+  scanEvents,
 } from '../db/eventSearch';
-import { meetingIdOf } from '../db/events';
-import { exceptionTable } from '../db/exceptions';
-import { listTags } from '../db/tags';
-import { compareOccurrences, findNearestOccurrence, findOccurrence } from './find';
+import { daysOfEvent, meetingIdOf } from '../db/events';
+import { tagTable } from '../db/tags';
+import { expandEvents } from './expand';
+import {
+  compareOccurrences,
+  findNearestOccurrence,
+  findNeighbours,
+  findOccurrence,
+  occurrenceKey,
+} from './find';
 import { loadOccurrences } from './load';
-import { plainDatesOf, updateSearchIndex } from './searchIndex';
-import { isSeries } from './series';
+import { isSeries, originalDayOf } from './series';
+
+export const NO_MATCHES = { found: [], hasMore: false, hasPast: true };
 
 const PAGE_SIZE = 40;
 
-// Indexed days are in each event's own zone, and two zones can be 26 hours apart.
-const MARGIN_DAYS = 2;
-const FAR = 1_000_000;
 // Each word is a branch of one SQL statement. No event is told from another by more.
 const MAX_WORDS = 100;
 
-/** Gives `listEntries(range)` for a query. Each of its words may be part of a word or of a label. */
-async function prepareSearch(words, signal) {
-  await updateSearchIndex(signal);
-  const termLists = await read(async (db) => {
-    const labels = [...(await listCategories(db, 'event')), ...(await listTags(db))];
-    const lists = [];
-    for (const word of words.slice(0, MAX_WORDS)) {
-      const named = labels.filter(({ name }) => foldText(name).includes(word));
-      lists.push([...(await listWordsHolding(db, word)), ...named.map(({ id }) => labelTerm(id))]);
+/** Each word may be part of a text, of a category's name, or of a tag's with its "#". */
+async function readTerms(db, words) {
+  const folded = (labels, mark) => labels.map(({ id, name }) => [id, mark + foldText(name)]);
+  const categories = folded(await listCategories(db, 'event'), '');
+  const tags = folded(await tagTable.list(db), '#');
+  const named = (labels, word) =>
+    labels.filter(([, name]) => name.includes(word)).map(([id]) => id);
+  return words
+    .slice(0, MAX_WORDS)
+    .map((word) => ({ word, categoryIds: named(categories, word), tagIds: named(tags, word) }));
+}
+
+const readExceptions = (db, terms, events) =>
+  listExceptionsAsMatched(
+    db,
+    terms,
+    events.filter(isSeries).map(({ id }) => id),
+  );
+
+// A date that ends today comes with the one after it, which takes its place as the day goes on.
+function nearestDates(series, { today, zone }) {
+  const dates = [findNearestOccurrence(series, today, zone)];
+  while (dates.at(-1)?.lastDay === today)
+    dates.push(findNeighbours(series, dates.at(-1), zone).next);
+  return dates.filter(Boolean);
+}
+
+async function readDatesOf(db, terms, events, clock) {
+  const exceptions = groupBy(await readExceptions(db, terms, events), ({ eventId }) => eventId);
+  return events.flatMap((event) =>
+    isSeries(event)
+      ? nearestDates({ events: [event], exceptions: exceptions.get(event.id) ?? [] }, clock)
+      : findOccurrence(event, [], null, clock.zone),
+  );
+}
+
+async function readOwnDates(db, terms, zone) {
+  const exceptions = groupBy(await listOwnMatches(db, terms), ({ eventId }) => eventId);
+  const events = exceptions.size > 0 ? await listEventSummaries(db, [...exceptions.keys()]) : [];
+  return events.flatMap((event) =>
+    exceptions.get(event.id).flatMap((exception) => {
+      const day = originalDayOf(event, exception.originalStart);
+      const date = findOccurrence(event, [exception], day, zone);
+      return date ? { ...date, isOwnMatch: true } : [];
+    }),
+  );
+}
+
+// A meeting is one row. A date that matches by its own text or labels is a row by itself.
+const rowKeyOf = (date) => (date.isOwnMatch ? occurrenceKey(date) : meetingIdOf(date.event));
+
+/** Scans ahead from today and then back, until it has passed `count` rows of the list. */
+async function scan(terms, { count, signal }, clock) {
+  // Stored days are in each event's own zone.
+  const recent = addDays(clock.today, -ZONE_SLACK_DAYS);
+  const dates = await read(async (db) => [
+    ...(await readOwnDates(db, terms, clock.zone)),
+    ...(await readDatesOf(db, terms, await listLastingMatches(db, terms, recent), clock)),
+  ]);
+  const passed = new Set();
+  for (let place of [
+    { way: AHEAD, day: addDays(recent, -1) },
+    { way: BACK, day: recent },
+  ]) {
+    const { way } = place;
+    while (place && !signal?.aborted) {
+      const { events, next } = await read((db) => scanEvents(db, terms, place, count));
+      place = next;
+      if (events.length === 0) continue;
+      const reach = daysOfEvent(events.at(-1)).lastDay;
+      const isPassed = ({ firstDay, lastDay }) =>
+        way === AHEAD ? firstDay <= reach && lastDay >= clock.today : lastDay >= reach;
+      for (const date of await read((db) => readDatesOf(db, terms, events, clock))) {
+        dates.push(date);
+        // Today's may be over, and then belong with the past.
+        if (isPassed(date) && date.lastDay !== clock.today) passed.add(rowKeyOf(date));
+      }
+      if (passed.size >= count) return { dates, isPassed, stoppedIn: way };
     }
-    return lists;
-  });
-  return (range) => read((db) => listSearchEntries(db, termLists, range));
-}
-
-async function readOccurrencesOf(db, entries, { today, zone }) {
-  const ids = entries.map(({ eventId }) => eventId);
-  const events = await listEventSummaries(db, ids);
-  const eventsById = new Map(events.map((event) => [event.id, event]));
-  const exceptions = groupBy(await exceptionTable.listIn(db, 'eventId', ids), (row) => row.eventId);
-  const withNotes = await listIdsWithNotes(db, ids);
-  return entries.flatMap(({ eventId, day }) => {
-    const [event, own] = [eventsById.get(eventId), exceptions.get(eventId) ?? []];
-    if (!event) return [];
-    const found =
-      day || !isSeries(event)
-        ? findOccurrence(event, own, day, zone)
-        : findNearestOccurrence(plainDatesOf(event, own), today, zone);
-    return found ? { ...found, hasNotes: withNotes.includes(eventId) } : [];
-  });
-}
-
-// A page at a time, so that typing goes on between them, and a newer query ends the work.
-async function loadOccurrencesOf(entries, clock, signal) {
-  const found = [];
-  for (let start = 0; start < entries.length && !signal?.aborted; start += PAGE_SIZE) {
-    const page = entries.slice(start, start + PAGE_SIZE);
-    found.push(...(await read((db) => readOccurrencesOf(db, page, clock))));
   }
-  return found;
-}
-
-async function loadPage(listEntries, offset, clock, signal) {
-  const recent = toDayNumber(clock.today) - MARGIN_DAYS;
-  const ahead = offset === null ? await listEntries({ from: recent, to: FAR }) : [];
-  const earlier = { from: -FAR, to: recent - 1, limit: PAGE_SIZE, offset: offset ?? 0 };
-  // The past waits until the list is scrolled that far.
-  const isFull = ahead.length >= PAGE_SIZE;
-  const past = isFull ? [] : await listEntries(earlier);
-  return {
-    found: await loadOccurrencesOf([...ahead, ...past], clock, signal),
-    next: isFull || past.length === PAGE_SIZE ? earlier.offset + past.length : null,
-  };
+  return { dates, isPassed: () => true, stoppedIn: null };
 }
 
 /**
- * The events that match a query, each as its next date or else its last. The first page holds all
- * that lie ahead, and `next` leads further into the past. `arrangeMatches` makes a list of them.
+ * The dates `found` for the first `count` rows of a search, or a few more. `hasMore` if the list goes
+ * on, and `hasPast` once it holds all that is upcoming. `arrangeMatches` makes the list.
  */
-export async function searchEvents({ query, page = null, signal }, clock) {
+export async function searchEvents({ query, count = PAGE_SIZE, signal }, clock) {
   const words = searchWords(query);
-  if (words.length > 0) return loadPage(await prepareSearch(words, signal), page, clock, signal);
-  // The search has just opened: the index gets ready while the first word is typed.
-  await updateSearchIndex(signal);
-  return { found: [], next: null };
+  if (words.length === 0) return NO_MATCHES;
+  const terms = await read((db) => readTerms(db, words));
+  const { dates, isPassed, stoppedIn } = await scan(terms, { count, signal }, clock);
+  const found = dates.filter(isPassed);
+  const meetingIds = found.map(({ event }) => meetingIdOf(event));
+  const withNotes = await read((db) => readMeetingsWithNotes(db, meetingIds));
+  for (const date of found) date.hasNotes = withNotes.has(meetingIdOf(date.event));
+  return { found, hasMore: stoppedIn !== null, hasPast: stoppedIn !== AHEAD };
 }
 
-/** One occurrence for each meeting: `upcoming` with the soonest first, and `past` with the latest. */
-export function arrangeMatches(found, today) {
+/** Each row at its next date, or else its last: `upcoming` with the soonest first, `past` with the latest. */
+export function arrangeMatches({ found, hasPast }, clock) {
   const inOrder = [...found].sort(compareOccurrences);
   const seen = new Set();
-  const isFirstOfMeeting = ({ event }) =>
-    !seen.has(meetingIdOf(event)) && seen.add(meetingIdOf(event));
-  const upcoming = inOrder.filter(({ lastDay }) => lastDay >= today).filter(isFirstOfMeeting);
-  return { upcoming, past: inOrder.reverse().filter(isFirstOfMeeting) };
+  const isNewRow = (date) => !seen.has(rowKeyOf(date)) && seen.add(rowKeyOf(date));
+  const upcoming = inOrder.filter((date) => !isFinished(date, clock)).filter(isNewRow);
+  return { upcoming, past: hasPast ? inOrder.reverse().filter(isNewRow) : [] };
 }
 
 /**
  * The occurrences from `from` to `to`, in order. A query keeps those that match, and adds the
- * nearest date of each match that lies outside those days.
+ * nearest date of the first matches that lie outside those days.
  */
 export async function searchOccurrences({ query, from, to, signal }, clock) {
   const inRange = await loadOccurrences(from, to, clock.zone);
   const words = searchWords(query);
   if (words.length === 0) return inRange.sort(compareOccurrences);
 
-  const listEntries = await prepareSearch(words, signal);
-  const entries = await listEntries({ from: toDayNumber(from) - MARGIN_DAYS, to: FAR });
-  const keys = new Set(entries.map(({ eventId, day }) => `${day ?? ''}/${eventId}`));
-  const matches = inRange.filter(
-    ({ event, day }) => keys.has(`/${event.id}`) || keys.has(`${day}/${event.id}`),
-  );
-  const shown = new Set(matches.map(({ event }) => meetingIdOf(event)));
-  const { found } = await loadPage(listEntries, null, clock, signal);
-  const { upcoming, past } = arrangeMatches(found, clock.today);
-  const outside = [...upcoming, ...past].filter(({ event }) => !shown.has(meetingIdOf(event)));
+  const terms = await read((db) => readTerms(db, words));
+  const matches = await read(async (db) => {
+    const events = await listMatchesAmong(
+      db,
+      terms,
+      inRange.map(({ event }) => event.id),
+    );
+    const exceptions = await readExceptions(db, terms, events);
+    return expandEvents({ events, exceptions }, from, to, clock.zone);
+  });
+  const shown = new Set(matches.map(rowKeyOf));
+  const { dates } = await scan(terms, { count: shown.size + PAGE_SIZE, signal }, clock);
+  const { upcoming, past } = arrangeMatches({ found: dates, hasPast: true }, clock);
+  const outside = [...upcoming, ...past].filter((date) => !shown.has(rowKeyOf(date)));
   return [...matches, ...outside].sort(compareOccurrences);
 }

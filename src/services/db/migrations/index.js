@@ -1,5 +1,6 @@
 import { regionalWeekStart } from '../../device/region';
 import { eventTable } from '../events';
+import { exceptionTable } from '../exceptions';
 import { noteTable } from '../notes';
 import { CALENDAR_TABLES } from './001/calendar';
 import { NOTE_TABLES } from './001/notes';
@@ -31,7 +32,7 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 export async function migrateFrom(db, version) {
   for (const migration of MIGRATIONS.slice(version)) await migration(db);
   // Derived columns come from today's code, so no migration has to know how to fill them.
-  for (const table of [eventTable, noteTable]) {
+  for (const table of [eventTable, exceptionTable, noteTable]) {
     await table.inBatches(db, (rows) => table.put(db, rows));
   }
   if (await db.first('PRAGMA foreign_key_check')) throw new Error('A reference leads nowhere');

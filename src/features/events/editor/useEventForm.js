@@ -79,7 +79,7 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
   async function update(values) {
     const target = targetOf(occurrence);
     const onUndone = () => redirect(navigation, saved, target);
-    const saved = await commitEdit({ ...target, draft: values }, { onUndone });
+    const saved = await commitEdit({ ...target, draft: values, opened: initial }, { onUndone });
     if (!saved) return;
     const page = pageBelow();
     if (page) redirect(navigation, { eventId: page.params.id }, saved);

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
 import { prefetchThisMonth } from './src/features/calendar/month/useMonthOccurrences';
+import { prefetchHiddenCategories } from './src/hooks/queries/calendarFilter';
 import { prefetchLabels } from './src/hooks/queries/labels';
 import { prefetchPreferences } from './src/hooks/queries/settings';
 import { listenToReminders } from './src/services/reminders';
@@ -10,5 +11,6 @@ prefetchPreferences().then(
   (preferences) => preferences && prefetchThisMonth(preferences.weekStart),
 );
 prefetchLabels('event');
+prefetchHiddenCategories();
 listenToReminders();
 registerRootComponent(App);

@@ -1,20 +1,23 @@
 import { addDays, clampDay } from '../utils/days';
+import { withoutHidden } from './calendarFilter';
+import { hasEvents } from './db/candidates';
+import { read } from './db/connection';
 import { loadOccurrences } from './occurrences/load';
 
-// A full calendar is read a week at a time, and an empty one takes three reads to a year.
-const SPANS = [7, 60, 366];
+// A full calendar is read a month at a time, and an empty one takes two reads to a year.
+const SPANS = [31, 366];
 
 /**
- * The next stretch of days that has events: `{ from, to, occurrences }`, with no occurrences if a
- * year has none. Only the first stretch holds those that began before it.
+ * The next stretch of days that has events to show: `{ from, to, occurrences }`. If a year has none,
+ * it has no occurrences, and tells whether the whole calendar `isEmpty`.
  */
-export async function loadAgendaStretch(from, isFirst, zone) {
+export async function loadAgendaStretch(from, hiddenIds, zone) {
   let stretch;
   for (const span of SPANS) {
     const to = clampDay(addDays(from, span - 1));
-    const found = await loadOccurrences(from, to, zone);
-    stretch = { from, to, occurrences: found.filter((each) => isFirst || each.firstDay >= from) };
-    if (stretch.occurrences.length > 0) break;
+    const found = from <= to ? await loadOccurrences(from, to, zone) : [];
+    stretch = { from, to, occurrences: withoutHidden(found, hiddenIds) };
+    if (stretch.occurrences.length > 0) return stretch;
   }
-  return stretch;
+  return { ...stretch, isEmpty: !(await read(hasEvents)) };
 }

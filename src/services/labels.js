@@ -4,6 +4,7 @@ import { isBlank, isLongerThan, nameKey } from '../utils/text';
 import { UserError } from '../utils/UserError';
 import { categoryTable, countCategoryUses, listCategories, removeCategory } from './db/categories';
 import { read, write } from './db/connection';
+import { pruneHiddenCategories } from './db/hiddenCategories';
 import { countTagUses, listTags, removeTag, tagTable } from './db/tags';
 import { newId } from './device/ids';
 
@@ -16,7 +17,10 @@ export const countLabelUses = (kind, id) =>
   read((db) => (kind === 'tag' ? countTagUses : countCategoryUses)(db, id));
 
 export const deleteLabel = (kind, id) =>
-  write((db) => (kind === 'tag' ? removeTag : removeCategory)(db, id));
+  write(async (db) => {
+    await (kind === 'tag' ? removeTag : removeCategory)(db, id);
+    if (kind === 'event') await pruneHiddenCategories(db);
+  });
 
 // Categories and tags share their naming rules.
 async function saveLabel(db, table, siblings, { id = newId(), name: typed, ...rest }) {

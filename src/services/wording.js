@@ -51,12 +51,18 @@ export function timesAcrossDays({ firstDay, lastDay, startMinute, endMinute }, i
   return `${at(firstDay, startMinute)} – ${at(lastDay, endMinute)}`;
 }
 
-/** How an occurrence reaches beyond `day`: "Until Thu 7 Jan", or '' if it does not. */
-export function describeReach({ firstDay, lastDay }, day) {
+/** How an occurrence reaches beyond `day`: "Until Thu 7 Jan, 06:00", or '' if it does not. */
+export function describeReach(
+  { allDay, firstDay, lastDay, startMinute, endMinute },
+  day,
+  is24Hour,
+) {
   if (firstDay === lastDay) return '';
-  const dates = { from: briefDate(firstDay), to: briefDate(lastDay) };
-  if (day > firstDay) return t(day < lastDay ? 'calendar.fromUntil' : 'calendar.since', dates);
-  return t('calendar.until', dates);
+  const [from, to] = [briefDate(firstDay), briefDate(lastDay)];
+  const at = (date, minute) => (allDay ? date : `${date}, ${timeOrMidnight(minute, is24Hour)}`);
+  if (day <= firstDay) return t('calendar.until', { to: at(to, endMinute) });
+  if (day >= lastDay) return t('calendar.since', { from: at(from, startMinute) });
+  return t('calendar.fromUntil', { from, to });
 }
 
 /** "Mon 15 Mar 2027, 13:00 – 14:00", with both dates when it runs over several days. */

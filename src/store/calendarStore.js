@@ -6,7 +6,12 @@ export const VIEWS = ['month', 'week', 'day'];
 
 // Paging is measured from `chosenDay`, so the 31st comes back after a shorter month. A `focus` is
 // a new object each time that a view is to open afresh: at its `minute`, or else at its events.
-const placeAt = (view, day, minute) => ({ view, day, chosenDay: day, focus: { minute } });
+const placeAt = (view, day, minute) => ({
+  view,
+  day,
+  chosenDay: day,
+  focus: { minute, madeAt: lastTick().now },
+});
 
 /** The calendar's place: the `view` that it shows, the selected `day`, and the `focus`. */
 export const useCalendarStore = create(() => placeAt('month', lastTick().today));

@@ -4,8 +4,33 @@ import { useClock } from '../../hooks/useClock';
 import { themedSheets, useScheme } from '../../hooks/useColors';
 import { t } from '../../locales';
 import { describeReach, formatTime, spokenOccurrence } from '../../services/wording';
+import { DAY_MINUTES } from '../../utils/days';
 import Badge from '../ui/Badge';
 import Tap from '../ui/Tap';
+
+/** The times of the part of an occurrence that lies in `day`. Only a start is bold. */
+function renderTimes({ allDay, firstDay, lastDay, startMinute, endMinute }, day, is24Hour, styles) {
+  const bold = (text) => <Text style={styles.start}>{text}</Text>;
+  const starts = !allDay && day <= firstDay;
+  const [start, end] = [startMinute, endMinute].map((minute) => formatTime(minute, is24Hour));
+  if (starts && firstDay === lastDay)
+    return (
+      <>
+        {bold(start)}
+        {`\n${end}`}
+      </>
+    );
+  if (starts)
+    return (
+      <>
+        {`${t('calendar.part.from')}\n`}
+        {bold(start)}
+      </>
+    );
+  if (!allDay && day >= lastDay && endMinute < DAY_MINUTES)
+    return `${t('calendar.part.until')}\n${end}`;
+  return day <= firstDay ? bold(t('events.allDay')) : t('events.allDay');
+}
 
 /** One line of a day's schedule. `suffix` ends its spoken name, and `children` is a second control at its end. */
 export default function OccurrenceRow({
@@ -14,15 +39,18 @@ export default function OccurrenceRow({
   color,
   isNow,
   suffix,
+  style,
   onPress,
   children,
 }) {
   const styles = SHEETS[useScheme()];
   const { is24Hour } = useClock();
-  const { title, allDay, startMinute, endMinute, event } = occurrence;
-  const detail = [describeReach(occurrence, day), event.location].filter(Boolean).join(' · ');
+  const { title, event } = occurrence;
+  const detail = [describeReach(occurrence, day, is24Hour), event.location]
+    .filter(Boolean)
+    .join(' · ');
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Tap
         aria-label={[spokenOccurrence(occurrence, is24Hour), isNow && t('events.now'), suffix]
           .filter(Boolean)
@@ -30,12 +58,9 @@ export default function OccurrenceRow({
         style={styles.button}
         onPress={onPress}
       >
-        <View style={is24Hour ? styles.times : styles.longTimes}>
-          <Text style={styles.start}>
-            {allDay ? t('events.allDay') : formatTime(startMinute, is24Hour)}
-          </Text>
-          {!allDay && <Text style={styles.detail}>{formatTime(endMinute, is24Hour)}</Text>}
-        </View>
+        <Text style={[styles.detail, is24Hour ? styles.times : styles.longTimes]}>
+          {renderTimes(occurrence, day, is24Hour, styles)}
+        </Text>
         <View style={[styles.edge, { backgroundColor: color }]} />
         <View style={styles.words}>
           <Text numberOfLines={1} style={styles.title}>
@@ -57,9 +82,9 @@ export default function OccurrenceRow({
 const SHEETS = themedSheets((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
-  times: { minWidth: 46 },
-  longTimes: { minWidth: 62 },
-  start: { fontSize: 13, lineHeight: 18, fontWeight: '600', color: colors.ink },
+  times: { minWidth: 46, lineHeight: 17 },
+  longTimes: { minWidth: 62, lineHeight: 17 },
+  start: { fontSize: 13, fontWeight: '600', color: colors.ink },
   edge: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   words: { flex: 1 },
   title: { fontSize: 15, lineHeight: 20, fontWeight: '500', color: colors.ink },

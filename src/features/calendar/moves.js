@@ -10,7 +10,8 @@ export const goToDay = (day) => showInCalendar({ view: 'day', day });
 
 export function goToNow() {
   const { now, zone } = lastTick();
-  showInCalendar({ minute: minuteAt(now, zone) });
+  const hasHours = useCalendarStore.getState().view !== 'month';
+  showInCalendar({ minute: hasHours ? minuteAt(now, zone) : undefined });
 }
 
 /** `kind` is the view that numbers the page: a week can be sent to a month. */

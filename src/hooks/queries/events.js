@@ -4,7 +4,8 @@ import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurr
 import { lastTick } from '../../store/clockStore';
 import { MINUTE_MS, isDay } from '../../utils/days';
 import { useClock } from '../useClock';
-import { TOPICS, mutation, queryClient } from './client';
+import { showCategory } from './calendarFilter';
+import { TOPICS, attempt, mutation, queryClient } from './client';
 
 // Long enough for the next swipe.
 const KEEP_PREFETCHED_MS = 10 * MINUTE_MS;
@@ -40,9 +41,11 @@ export function useEventDetail({ id, day }, topic = TOPICS.events) {
 const CHANGED = [TOPICS.events, TOPICS.notes];
 
 /** Takes `{ draft }` for a new event, or `{ eventId, day, draft, scope }`. */
-export const saveEvent = mutation(
-  (edit) => (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft)),
-  CHANGED,
-);
+export const saveEvent = mutation(async (edit) => {
+  const saved = await (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft));
+  // In a hidden category the event would seem lost.
+  await attempt(showCategory(edit.draft.categoryId));
+  return saved;
+}, CHANGED);
 
 export const removeEvent = mutation(events.deleteEvent, CHANGED);

@@ -3,6 +3,7 @@ import { UserError } from '../../utils/UserError';
 import { write } from '../db/connection';
 import { SCHEMA_VERSION } from '../db/migrations';
 import { replaceAllRows } from '../db/allRows';
+import { writeHiddenCategories } from '../db/hiddenCategories';
 import { writeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { photoPath, sweepPhotos, switchPhotoSet } from '../photos/store';
@@ -28,6 +29,7 @@ export async function restoreBackup({ data, photos }, onProgress) {
       }
       await write(async (db) => {
         await replaceAllRows(db, rows, (done) => onProgress(photoShare + (1 - photoShare) * done));
+        await writeHiddenCategories(db, []);
         await switchPhotoSet(db, set);
       });
     });

@@ -37,3 +37,5 @@ export async function readCandidates(db, from, to) {
   );
   return { events, exceptions };
 }
+
+export const hasEvents = async (db) => (await db.first('SELECT 1 FROM events LIMIT 1')) !== null;

@@ -1,66 +1,111 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import ReadError from '../../../components/ui/ReadError';
-import Txt from '../../../components/ui/Txt';
-import { useAgenda } from '../../../hooks/queries/agenda';
+/** @jsxImportSource react */
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useEventColors } from '../../../hooks/queries/labels';
-import { useTabBarClearance } from '../../../hooks/useLayout';
-import { lastTick } from '../../../store/clockStore';
-import { minuteAt } from '../../../utils/zones';
-import { agendaRows } from './agendaRows';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { useTabBarClearance, useTabBarTop } from '../../../hooks/useLayout';
+import { useOpen } from '../../../hooks/useOpen';
+import { useClockStore } from '../../../store/clockStore';
+import AgendaEnd from './AgendaEnd';
 import AgendaRow from './AgendaRow';
+import { useAgendaRows } from './useAgendaRows';
 
-// About what fits under the month.
-const FIRST_ROWS = 9;
+const USUAL_ROW_HEIGHT = 48;
+// Each step of scrolling adds more rows than it passes.
+const STEP = { height: 800, rows: 30 };
 
-function startingMinute(day, focus) {
-  const { now, zone, today } = lastTick();
-  return focus?.minute ?? (day === today ? minuteAt(now, zone) : 0);
-}
+// Rows are known by their position, so a page turn rewrites them and builds few.
+const keyOf = (_, index) => String(index);
 
-/** What is coming up, from `day` on. It starts at what is on now or next, or at `focus`. */
-export default function Agenda({ day, focus }) {
-  const agenda = useAgenda(day);
-  const pages = agenda.data?.pages;
-  if (agenda.isError) return <ReadError query={agenda} />;
-  if (!pages) return null;
-  const [{ from }] = pages;
-  return (
-    <AgendaList
-      key={`${from}/${focus?.minute}`}
-      pages={pages}
-      focus={focus}
-      isComplete={!agenda.hasNextPage && !agenda.isPlaceholderData}
-      onEndReached={() => agenda.fetchNextPage({ cancelRefetch: false })}
-    />
-  );
-}
-
-function AgendaList({ pages, focus, isComplete, onEndReached }) {
-  const { t } = useTranslation();
+/**
+ * What is coming up from the selected day on, under a grid, its `children`, that scrolls away with it.
+ * Until it is scrolled, it has one screenful of rows.
+ */
+export default function Agenda({ place, weekStart, gridHeight, children }) {
+  const { day, focus } = place;
+  const styles = SHEETS[useScheme()];
+  const open = useOpen();
   const colorOf = useEventColors();
+  const { now, today } = useClockStore();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const covered = useTabBarTop();
   const clearance = useTabBarClearance();
-  const [{ from }] = pages;
-  const [fromMinute, setFromMinute] = useState(() => startingMinute(from, focus));
-  const occurrences = pages.flatMap((page) => page.occurrences);
+  const list = useRef(null);
+  const listHeight = useRef(windowHeight);
+
+  // What the user did to the list holds for as long as its place does.
+  const [visit, setVisit] = useState({});
+  const { steps = 0, isUnfolded = false } = visit.place === place ? visit : {};
+
+  // The focus is an event that was just saved. It comes into view, even if it was over by then.
+  const isFocused = (occurrence) => occurrence.startMinute === focus?.minute;
+  const isOverBy = ({ allDay, end }, instant) => !allDay && end <= instant;
+  const isFolded = (each) =>
+    day === today &&
+    !isUnfolded &&
+    isOverBy(each, now) &&
+    !(isFocused(each) && isOverBy(each, focus.madeAt));
+
+  const screenful = Math.ceil(Math.max(windowHeight - gridHeight - covered, 1) / USUAL_ROW_HEIGHT);
+  const count = screenful + steps * STEP.rows;
+  const { rows, end, failed } = useAgendaRows({ day, today, weekStart, isFolded, count });
+  const focused = rows.findLastIndex(
+    (row) => row.day === day && row.kind === 'event' && isFocused(row.occurrence),
+  );
+  const shown = rows.slice(0, Math.max(count, focused + 3));
+  const focusBottom = gridHeight + (focused + 1.5) * USUAL_ROW_HEIGHT * fontScale + covered;
+
+  const hasFocus = focused >= 0;
+  const scrollToStart = useEffectEvent(() => {
+    const offset = hasFocus ? Math.max(0, focusBottom - listHeight.current) : 0;
+    // Android would clamp a jump to the rows that it had before.
+    list.current.scrollToOffset({ offset, animated: offset > 0 });
+  });
+  useEffect(() => scrollToStart(), [place, hasFocus]);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const reached = Math.ceil(contentOffset.y / STEP.height);
+    if (reached > steps) setVisit({ place, steps: reached, isUnfolded });
+  }
+
+  // A browser gives a covered screen no height.
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height > 0) listHeight.current = layout.height;
+  }
+
   return (
     <FlatList
-      data={agendaRows(occurrences, from, fromMinute)}
+      ref={list}
+      data={shown}
+      keyExtractor={keyOf}
       renderItem={({ item }) => (
-        <AgendaRow row={item} colorOf={colorOf} onShowEarlier={() => setFromMinute(0)} />
+        <AgendaRow
+          row={item}
+          now={now}
+          today={today}
+          colorOf={colorOf}
+          onOpenEvent={open.event}
+          onUnfold={() => setVisit({ place, steps, isUnfolded: true })}
+        />
       )}
-      initialNumToRender={FIRST_ROWS}
+      ListHeaderComponent={<>{children}</>}
+      ListHeaderComponentStyle={styles.grid}
+      ListFooterComponent={(end || failed) && <AgendaEnd end={end} failed={failed} />}
+      // The grid counts as the first row.
+      stickyHeaderIndices={shown.flatMap(({ kind }, index) =>
+        kind === 'heading' ? index + 1 : [],
+      )}
+      initialNumToRender={screenful}
       windowSize={3}
-      contentContainerStyle={{ paddingHorizontal: 16 }}
-      ListFooterComponent={
-        <View style={{ paddingBottom: clearance }}>
-          {isComplete && (
-            <Txt className="pt-4 text-center text-sm text-muted">{t('calendar.emptyYear')}</Txt>
-          )}
-        </View>
-      }
-      onEndReached={onEndReached}
+      // Android would detach the pager and the pinned heading with the rows that are out of sight.
+      removeClippedSubviews={false}
+      contentContainerStyle={{ minHeight: focusBottom, paddingBottom: clearance }}
+      onScroll={handleScroll}
+      onLayout={handleLayout}
     />
   );
 }
+
+const SHEETS = themedSheets((colors) => ({
+  grid: { borderBottomWidth: 1, borderColor: colors.border },
+}));

@@ -6,14 +6,14 @@ import { themedSheets } from '../../../hooks/useColors';
 import { dayOfMonth } from '../../../utils/days';
 import { colorStyles } from '../utils/colorStyles';
 import GridButton from '../ui/GridButton';
+import { CELLS } from './monthGeometry';
 
-const CIRCLE = 30;
 const MAX_DOTS = 3;
 const DOT_STEP = 9;
 
 // Its props are plain values, `colors` too, so a cell redraws only for its own day.
-function DateButton({ day, name, colors, isToday, isSelected, scale, scheme, onPress }) {
-  const styles = SHEETS[scheme];
+function DateButton({ day, name, colors, isToday, isSelected, size, scale, scheme, onPress }) {
+  const styles = SHEETS[size][scheme];
   const dots = colors ? colors.split(',') : [];
   const count = Math.min(dots.length, MAX_DOTS + 1);
   const placeOf = (index) => PLACES[2 * index - count];
@@ -23,7 +23,7 @@ function DateButton({ day, name, colors, isToday, isSelected, scale, scheme, onP
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
         style={
           isSelected
-            ? [styles.selected, { minWidth: CIRCLE * scale }]
+            ? [styles.selected, { minWidth: CELLS[size].circle * scale }]
             : isToday
               ? styles.today
               : styles.number
@@ -52,35 +52,38 @@ const PLACES = StyleSheet.create(
   ),
 );
 
-const SHEETS = themedSheets((colors) => {
-  const number = {
-    minWidth: CIRCLE,
-    marginBottom: 2,
-    lineHeight: CIRCLE,
-    borderRadius: 20,
-    overflow: 'hidden',
-    textAlign: 'center',
-    fontSize: 15,
-    color: colors.ink,
-  };
-  return {
-    cell: { flex: 1, alignItems: 'center', paddingTop: 3, paddingBottom: 9 },
-    number,
-    today: { ...number, fontWeight: '800', color: colors.link },
-    selected: {
-      ...number,
-      fontWeight: '700',
-      color: colors.onAccent,
-      backgroundColor: colors.accent,
-    },
-    dot: { width: 6, height: 6, marginBottom: -6, borderRadius: 3 },
-    more: {
-      marginTop: -2,
-      marginBottom: -8,
-      fontSize: 10,
-      lineHeight: 10,
-      fontWeight: '700',
-      color: colors.muted,
-    },
-  };
-});
+const sheetsFor = ({ padding, circle, dot }) =>
+  themedSheets((colors) => {
+    const number = {
+      minWidth: circle,
+      marginBottom: 1,
+      lineHeight: circle,
+      borderRadius: 20,
+      overflow: 'hidden',
+      textAlign: 'center',
+      fontSize: Math.min(15, circle - 9),
+      color: colors.ink,
+    };
+    return {
+      cell: { flex: 1, minHeight: 44, alignItems: 'center', paddingTop: padding },
+      number,
+      today: { ...number, fontWeight: '800', color: colors.link },
+      selected: {
+        ...number,
+        fontWeight: '700',
+        color: colors.onAccent,
+        backgroundColor: colors.accent,
+      },
+      dot: { width: dot, height: dot, marginBottom: -dot, borderRadius: 3 },
+      more: {
+        marginTop: -2,
+        marginBottom: -8,
+        fontSize: 10,
+        lineHeight: 10,
+        fontWeight: '700',
+        color: colors.muted,
+      },
+    };
+  });
+
+const SHEETS = { roomy: sheetsFor(CELLS.roomy), compact: sheetsFor(CELLS.compact) };

@@ -2,21 +2,18 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
-import { dotColors, summarizeDays } from './dayDots';
-import { textScale } from '../timeline/utils/timelineGeometry';
-import DateButton from './DateButton';
+import { remember } from '../../../utils/remember';
 import TouchGrid from '../ui/TouchGrid';
+import DateButton from './DateButton';
+import LongBar from './LongBar';
+import { markWeeks } from './markWeeks';
+import { measureMonth } from './monthGeometry';
 
-const countNames = new Map();
-
-function nameCount(count) {
-  if (!countNames.has(count)) countNames.set(count, t('calendar.eventCount', { count }));
-  return countNames.get(count);
-}
+const nameCount = remember((count) => t('calendar.eventCount', { count }));
 
 /**
  * A month, or one week over a timeline. `weeks` holds rows of `{ day, name }`, with null for a gap.
- * With `occurrences`, the days have their dots and counts.
+ * With `occurrences`, the days have their dots and counts, and a month has its bars.
  */
 export default function DayGrid({
   weeks,
@@ -29,36 +26,48 @@ export default function DayGrid({
 }) {
   const scheme = useScheme();
   const styles = SHEETS[scheme];
-  const scale = textScale(useWindowDimensions().fontScale);
-  const cells = weeks.flat().filter(Boolean);
-  const summaries = occurrences && summarizeDays(occurrences, cells[0].day, cells.at(-1).day);
+  const geometry = measureMonth(weeks.length, useWindowDimensions());
+  const isStrip = weeks.length === 1;
+  const rows = occurrences
+    ? markWeeks(weeks, occurrences, colorOf, isStrip ? 0 : geometry.laneCount)
+    : weeks.map((cells) => ({ cells, bars: [] }));
 
   function renderCell(cell, column) {
     if (!cell) return <View key={column} style={styles.gap} />;
-    const summary = summaries?.get(cell.day);
     return (
       <DateButton
         key={column}
         day={cell.day}
-        name={summaries ? `${cell.name}, ${nameCount(summary?.count ?? 0)}` : cell.name}
-        colors={dotColors(summary, colorOf).join()}
+        name={occurrences ? `${cell.name}, ${nameCount(cell.count)}` : cell.name}
+        colors={cell.colors?.join()}
         isToday={cell.day === today}
         isSelected={cell.day === selectedDay}
-        scale={scale}
+        size={geometry.size}
+        scale={geometry.scale}
         scheme={scheme}
         onPress={onPressDay}
       />
     );
   }
 
-  if (weeks.length === 1) {
-    return <TouchGrid style={[styles.strip, style]}>{weeks[0].map(renderCell)}</TouchGrid>;
+  if (isStrip) {
+    return <TouchGrid style={[styles.strip, style]}>{rows[0].cells.map(renderCell)}</TouchGrid>;
   }
   return (
-    <TouchGrid style={styles.month}>
-      {weeks.map((week, row) => (
+    <TouchGrid style={{ height: geometry.height }}>
+      {rows.map(({ cells, bars }, row) => (
         <View key={row} style={styles.week}>
-          {week.map(renderCell)}
+          {bars.map((bar) => (
+            <LongBar
+              key={`${bar.lane}/${bar.first}`}
+              bar={bar}
+              cells={cells}
+              color={colorOf(bar.occurrence.event.categoryId)}
+              geometry={geometry}
+              scheme={scheme}
+            />
+          ))}
+          {cells.map(renderCell)}
         </View>
       ))}
     </TouchGrid>
@@ -67,7 +76,6 @@ export default function DayGrid({
 
 const SHEETS = themedSheets((colors) => ({
   strip: { flexDirection: 'row' },
-  month: { flex: 1 },
   week: {
     flex: 1,
     flexDirection: 'row',

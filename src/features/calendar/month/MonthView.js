@@ -1,17 +1,19 @@
+/** @jsxImportSource react */
 import { View, useWindowDimensions } from 'react-native';
+import WeekdayLabels from '../../../components/domain/WeekdayLabels';
 import Pager from '../../../components/ui/Pager';
+import { monthWeeks } from '../../../utils/monthWeeks';
 import Agenda from './Agenda';
+import { measureMonth } from './monthGeometry';
 import MonthPage from './MonthPage';
 
-// Six rows of 44, the least that a thumb needs, and their rules.
-const MIN_GRID_HEIGHT = 270;
-
 export default function MonthView({ place, paging, today, weekStart, onPressDay }) {
-  const { height, fontScale } = useWindowDimensions();
-  const gridHeight = Math.max(MIN_GRID_HEIGHT * Math.min(fontScale, 1.2), height * 0.38);
+  const weekCount = monthWeeks(paging.index, weekStart).length;
+  const { height } = measureMonth(weekCount, useWindowDimensions());
   return (
-    <>
-      <View style={{ height: gridHeight }}>
+    <Agenda place={place} weekStart={weekStart} gridHeight={height}>
+      <WeekdayLabels weekStart={weekStart} />
+      <View style={{ height }}>
         <Pager
           {...paging}
           renderPage={(month) => (
@@ -25,9 +27,6 @@ export default function MonthView({ place, paging, today, weekStart, onPressDay 
           )}
         />
       </View>
-      <View className="flex-1 border-t border-border">
-        <Agenda day={place.day} focus={place.focus} />
-      </View>
-    </>
+    </Agenda>
   );
 }

@@ -1,27 +1,33 @@
-import { compareOnDay, occurrenceKey } from '../../../services/occurrences/find';
+import { compareOnDay } from '../../../services/occurrences/find';
 import { groupBy } from '../../../utils/groupBy';
+import { groupByDay } from './groupByDay';
 
 /**
- * The rows of the list from `firstDay` on. Each has a `key` and a `day`, and a `kind`: 'heading',
- * 'event' with its `occurrence`, 'empty', or 'earlier' with the `count` of the first day's events
- * that are over by `fromMinute`. An occurrence is listed once, on the first of its days.
+ * The rows of `stretches` of days, as far as the day that makes them `count`. Each has a `day` and a
+ * `kind`: 'heading', 'empty', 'event' with its `occurrence`, or 'action' with its `action`. An event
+ * that `isFolded` has no row, and adds to its heading's `foldedCount`.
  */
-export function agendaRows(occurrences, firstDay, fromMinute) {
-  const byDay = groupBy(occurrences, (each) =>
-    each.firstDay > firstDay ? each.firstDay : firstDay,
+export function agendaRows({ stretches, actions, isFolded, count }) {
+  const [{ from }] = stretches;
+  const { to } = stretches.at(-1);
+  const eventsOn = new Map(stretches.flatMap((stretch) => [...groupByDay(stretch)]));
+  const actionsOn = groupBy(
+    actions.filter(({ due }) => from <= due && due <= to),
+    ({ due }) => due,
   );
-  const isOver = ({ lastDay, endMinute }) => lastDay === firstDay && endMinute <= fromMinute;
 
-  return [...new Set([firstDay, ...byDay.keys()])].sort().flatMap((day) => {
-    const all = byDay.get(day) ?? [];
-    const ahead = all.filter((each) => !isOver(each)).sort(compareOnDay);
-    const count = all.length - ahead.length;
-    const row = (kind, fields) => ({ kind, day, key: `${kind}/${day}`, ...fields });
-    return [
-      row('heading'),
-      ...(all.length === 0 ? [row('empty')] : []),
-      ...(count > 0 ? [row('earlier', { count })] : []),
-      ...ahead.map((occurrence) => row('event', { occurrence, key: occurrenceKey(occurrence) })),
-    ];
-  });
+  const rows = [];
+  for (const day of [...new Set([from, ...eventsOn.keys(), ...actionsOn.keys()])].sort()) {
+    if (rows.length >= count) break;
+    const events = eventsOn.get(day) ?? [];
+    const due = actionsOn.get(day) ?? [];
+    const ahead = events.filter((each) => !isFolded(each)).sort(compareOnDay);
+    rows.push(
+      { kind: 'heading', day, foldedCount: events.length - ahead.length },
+      ...ahead.map((occurrence) => ({ kind: 'event', day, occurrence })),
+      ...due.map((action) => ({ kind: 'action', day, action })),
+    );
+    if (events.length + due.length === 0) rows.push({ kind: 'empty', day });
+  }
+  return rows;
 }

@@ -28,7 +28,12 @@ export default function CalendarBody({ weekStart }) {
   };
   return (
     <View key={`${view}/${weekStart}`} className="flex-1 overflow-hidden">
-      <WeekdayLabels weekStart={weekStart} indent={view === 'week' ? gutterWidth(fontScale) : 0} />
+      {view !== 'month' && (
+        <WeekdayLabels
+          weekStart={weekStart}
+          indent={view === 'week' ? gutterWidth(fontScale) : 0}
+        />
+      )}
       <Body
         view={view}
         place={place}

@@ -1,0 +1,40 @@
+/** @jsxImportSource react */
+import { Text, View } from 'react-native';
+import Icon from '../../../components/ui/Icon';
+import Tap from '../../../components/ui/Tap';
+import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { t } from '../../../locales';
+import { formatDay } from '../../../utils/days';
+
+export default function AgendaHeading({ day, today, foldedCount: count, onUnfold }) {
+  const styles = SHEETS[useScheme()];
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  return (
+    <View style={styles.row}>
+      <Text role="heading" aria-level={2} style={styles.date}>
+        {formatDay(day, isThisYear ? 'dddd D MMMM' : 'dddd D MMMM YYYY')}
+      </Text>
+      {count > 0 && (
+        <Tap aria-label={t('calendar.earlier', { count })} style={styles.fold} onPress={onUnfold}>
+          <Text style={styles.count}>{t('calendar.earlierBrief', { count })}</Text>
+          <Icon name="chevron-down" size={14} color="link" />
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const SHEETS = themedSheets((colors) => ({
+  row: { flexDirection: 'row', paddingHorizontal: 16, backgroundColor: colors.card },
+  date: {
+    flex: 1,
+    paddingTop: 11,
+    paddingBottom: 5,
+    fontSize: 16,
+    lineHeight: 22,
+    fontWeight: '700',
+    color: colors.ink,
+  },
+  fold: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 8 },
+  count: { fontSize: 14, fontWeight: '600', color: colors.link },
+}));

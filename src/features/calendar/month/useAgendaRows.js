@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { LAST_DAY } from '../../../constants/limits';
+import { useDueActions } from '../../../hooks/queries/actions';
+import { useAgendaStretches } from '../../../hooks/queries/agenda';
+import { addDays, toMonthNumber } from '../../../utils/days';
+import { agendaRows } from './agendaRows';
+import { monthRange, useMonthOccurrences } from './useMonthOccurrences';
+
+/**
+ * At least `count` `rows` from `day` on, where there are that many. They come from the month's own
+ * read, and later days are read only when those run out. `end` is the last stretch once a year has
+ * proved empty, and `failed` is a query that could not be read.
+ */
+export function useAgendaRows({ day, today, weekStart, isFolded, count }) {
+  const [, to] = monthRange(toMonthNumber(day), weekStart);
+  const occurrences = useMonthOccurrences(toMonthNumber(day), weekStart).data;
+  // One read serves every coming month.
+  const due = useDueActions(day < today ? day : today, LAST_DAY);
+  const actions = due.data ?? [];
+  const rowsWith = (later) =>
+    agendaRows({ stretches: [{ from: day, to, occurrences }, ...later], actions, isFolded, count });
+
+  const ownRows = occurrences ? rowsWith([]) : [];
+  const runsOut = Boolean(occurrences) && ownRows.length < count;
+  const later = useAgendaStretches(addDays(to, 1), runsOut);
+  const stretches = runsOut ? later.data?.pages : undefined;
+  const rows = stretches ? rowsWith(stretches) : ownRows;
+
+  const isShort = Boolean(stretches) && rows.length < count;
+  const needsMore = isShort && later.hasNextPage && !later.isFetching && !later.isError;
+  const { fetchNextPage } = later;
+  useEffect(() => {
+    if (needsMore) fetchNextPage();
+  }, [needsMore, stretches, fetchNextPage]);
+
+  return {
+    rows,
+    end: isShort && !later.hasNextPage ? stretches.at(-1) : null,
+    failed: [later, due].find(({ isError }) => isError),
+  };
+}

@@ -7,7 +7,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { ActionSheetIOS, Linking, Platform } from 'react-native';
+import { ActionSheetIOS, Linking, Platform, TextInput } from 'react-native';
 import App from '../src/App';
 import { cancelQuestion } from '../src/components/ui/dialog';
 import QuestionCard from '../src/components/ui/QuestionCard';
@@ -27,6 +27,9 @@ const PATIENCE = { timeout: 20_000 };
 const iosMenu = jest
   .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
   .mockImplementation(() => {});
+
+// React Native's own stand-in lacks this method of the real input.
+TextInput.prototype.setSelection = jest.fn();
 
 beforeAll(() => {
   for (const load of Object.values(SCREENS)) load();

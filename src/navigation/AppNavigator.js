@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { cancelQuestion } from '../components/ui/dialog';
 import { useCalendarImports } from '../features/calendarFiles/hooks/useCalendarImports';
-import { useRecoveredPhotos } from '../features/notes/photos/useRecoveredPhotos';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useColors, useScheme } from '../hooks/useColors';
@@ -20,6 +19,7 @@ import { detachHiddenScreens } from './detachHiddenScreens';
 import FloatingTabs from './FloatingTabs';
 import { LINKING } from './linking';
 import { SCREENS } from './screens';
+import { useLastRunCleanup } from './useLastRunCleanup';
 
 detachHiddenScreens();
 
@@ -60,8 +60,8 @@ export default function AppNavigator() {
 
   useAppLifecycle();
   useNotificationPresses(isReady ? navigation : null);
-  useRecoveredPhotos(isReady ? navigation : null);
   useCalendarImports(isReady ? navigation : null);
+  useLastRunCleanup(isReady ? navigation : null);
 
   return (
     <NavigationContainer

@@ -18,7 +18,8 @@ import {
   type,
 } from '../../test/launch';
 import { settle, storeRows, storedRows } from '../../test/store';
-import { beginVisit } from '../services/notes/visit';
+import { write } from '../services/db/connection';
+import { storeText } from '../services/notes/save';
 import { sweepPhotos } from '../services/photos/store';
 import { countRestore } from '../services/restoreCount';
 import { withdrawUndo } from '../store/undoStore';
@@ -58,11 +59,16 @@ test('the next launch drops a new note that holds only a category or its given t
   const categories = [{ id: 'c', name: 'Work', color: '#039BE5', scope: 'note' }];
   await storeRows({ ...LINKED, categories, notes: [noteRow('Plan', { title: '' })] });
   const seed = { eventId: 'First', title: 'First' };
-  await beginVisit('a', { categoryId: 'c' }).save({ title: '', body: '' });
-  await beginVisit('b', seed).save({ title: 'First', body: '' });
-  await beginVisit('c', seed).save({ title: 'First thoughts', body: '' });
+  const saveAndDie = (id, title, from) =>
+    write((db) =>
+      storeText(db, { id, text: { title, body: '' }, savedAt: '2027', versions: [] }, from),
+    );
+  await saveAndDie('a', '', { category: categories[0] });
+  await saveAndDie('b', 'First', { ...seed, category: { name: 'Made', color: '#039BE5' } });
+  await saveAndDie('c', 'First thoughts', seed);
   launch('/notes');
   await eventually(() => expect(listedNotes()).toEqual(['First thoughts', '']));
+  expect((await storedRows()).categories).toEqual(categories);
 });
 
 test('a note that is open during a restore does not overwrite it, on closing either', async () => {

@@ -21,6 +21,8 @@ import {
   type,
 } from '../../test/launch';
 import { settle, storeRows, storedRows } from '../../test/store';
+import { sweepPhotos } from '../services/photos/store';
+import { withdrawUndo } from '../store/undoStore';
 
 const bodies = async () => (await storedRows()).notes.map(({ body }) => body);
 
@@ -131,15 +133,26 @@ describe('photos', () => {
     );
   });
 
-  test('the viewer removes one, with its files', async () => {
+  test('Undo brings back one that was removed, and its files go only when the offer ends', async () => {
+    async function remove() {
+      await press('Photo 1 of 1');
+      await press('Remove photo');
+      await answer('Remove');
+      await findText('Photo removed');
+      await eventually(() => expect(screen.queryAllByLabelText('Photo 1 of 1').length).toBe(0));
+    }
     await openNote();
     await addFromGallery([{ width: 10, height: 10 }]);
-    await press('Photo 1 of 1');
-    await press('Remove photo');
-    await answer('Remove');
-    await eventually(() => expect(screen.queryByLabelText('Photo 1 of 1')).toBeNull());
-    await settle();
-    expect([(await storedRows()).attachments, filesUnder('/documents')]).toEqual([[], []]);
+    await remove();
+    await sweepPhotos();
+    await press('Undo');
+    await find('Photo 1 of 1');
+    expect(filesUnder('/documents/photos')).toHaveLength(1);
+
+    await remove();
+    act(withdrawUndo);
+    await eventually(() => expect(filesUnder('/documents')).toEqual([]));
+    expect((await storedRows()).attachments).toEqual([]);
   });
 
   test('one taken as the system ended the app reaches its note on the next launch', async () => {

@@ -4,10 +4,10 @@ import { eventRow, linkRow, noteRow } from '../../test/data/rows';
 import { edit, remove, settled } from '../../test/edit';
 import { faults } from '../../test/fakes/faults';
 import { storeRows, storedRows } from '../../test/store';
+import { writeNote } from '../../test/typing';
 import { importCalendar } from './ical';
 import { deleteLabel } from './labels';
 import { deleteNote } from './notes';
-import { beginVisit } from './notes/visit';
 import { saveSettings } from './settings';
 
 const DAY = '2027-01-11';
@@ -25,7 +25,7 @@ beforeEach(() =>
 
 test.each([
   ['a setting', () => saveSettings({ weekStart: 0 })],
-  ['an autosave', () => beginVisit('minutes').save({ title: 'Minutes', body: 'More words' })],
+  ['an autosave', () => writeNote('minutes', 'More words', null)],
 ])('after %s, an import can be undone without a look at its rows', async (_, writeLater) => {
   const preview = await previewText(vcalendar(vevent('UID:a', 'DTSTART:20270107T090000Z')));
   const { undo, canUndo } = await settled(importCalendar(preview, {}, () => {}));

@@ -23,7 +23,7 @@ import {
 import { takeLoggedErrors } from '../../../test/loggedErrors';
 import { PHOTO, storeOldData } from '../../../test/pickBackup';
 import { settle, storeRows, storedPhotos } from '../../../test/store';
-import { deletePhotoFiles } from '../../services/photos/store';
+import { deleteUnusedPhotoFiles } from '../../services/photos';
 import { offerUndo } from '../../store/undoStore';
 
 const offerBackup = async () => {
@@ -94,7 +94,9 @@ test('a restore ends the search and the offer to undo, whose end takes no restor
   await press('Settings', 'tab');
   await press('Import backup');
   await findText('Restore this backup?');
-  offerUndo('Note deleted', { canUndo: async () => false }, () => deletePhotoFiles(['a.jpg']));
+  offerUndo('Note deleted', { canUndo: async () => false }, () =>
+    deleteUnusedPhotoFiles(['a.jpg']),
+  );
   await expectRestored();
   expect((await findField('Search notes')).props.value).toBe('');
   expect(screen.queryByText('Note deleted')).toBeNull();

@@ -1,92 +1,28 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { t } from '../../locales';
-import { readClock } from '../../services/clock';
 import * as notes from '../../services/notes';
-import { linkNote, loadEventNotes, loadMeetingDates } from '../../services/notes/links';
-import { loadOpenActionCounts, loadOpenActions } from '../../services/notes/openActions';
+import { linkNote } from '../../services/notes/links';
+import { loadNote } from '../../services/notes/load';
+import { settleAbandonedNotes } from '../../services/notes/save';
 import { changeBody } from '../../services/notes/session';
 import { loadVersion, loadVersionRows } from '../../services/notes/versions';
-import { occurrenceKey } from '../../services/occurrences/find';
 import * as photos from '../../services/photos';
 import { offerUndo } from '../../store/undoStore';
 import { useClock } from '../useClock';
-import { TOPICS, mutation, queryClient } from './client';
-
-// Long enough for a list to take over a search's result.
-const SEARCH_KEPT_MS = 1000;
-
-const notePages = ({ query, categoryId = null }, zone) => ({
-  queryKey: [TOPICS.notes, 'list', query.trim(), categoryId, zone],
-  queryFn: ({ pageParam }) => notes.loadNotePage({ query, categoryId, before: pageParam }),
-  initialPageParam: null,
-  getNextPageParam: (page) => page.next,
-});
-
-export const useNotePages = (filter) =>
-  useInfiniteQuery({
-    ...notePages(filter, useClock().zone),
-    select: joinPages,
-    placeholderData: keepPreviousData,
-  });
-
-/** `[query, search]`. The query changes once its notes are read, so a key draws the list only once. */
-export function useNoteSearch(categoryId) {
-  const { zone } = useClock();
-  const [query, setQuery] = useState('');
-  const latest = useRef('');
-  async function search(text) {
-    latest.current = text;
-    const options = notePages({ query: text, categoryId }, zone);
-    await queryClient.prefetchInfiniteQuery({ ...options, gcTime: SEARCH_KEPT_MS });
-    if (latest.current === text) setQuery(text);
-  }
-  return [query, search];
-}
-
-const joinPages = ({ pages }) => pages.flatMap((page) => page.rows);
-
-/** Read once for each screen that shows the note, which `screenKey` names. */
-export const useNoteText = (id, seed, screenKey) =>
-  useQuery({
-    queryKey: [TOPICS.readOnce, 'note', id, screenKey],
-    queryFn: () => notes.loadNoteText(id, seed, readClock()),
-  });
+import { TOPICS, mutation, refresh } from './client';
 
 /** A read that is repeated when notes change, and shows its last result meanwhile. */
-function useNoteQuery(key, load, enabled = true) {
+function useNoteQuery(key, load) {
   const clock = useClock();
   return useQuery({
     queryKey: [TOPICS.notes, ...key, clock],
     queryFn: () => load(clock),
-    enabled,
-    placeholderData: enabled ? keepPreviousData : undefined,
+    placeholderData: keepPreviousData,
   });
 }
 
-export const useNoteContext = (id, seed) =>
-  useNoteQuery(['context', id], (clock) => notes.loadNoteContext(id, seed, clock));
-
-export const useEventNotes = (target, otherCount) =>
-  useNoteQuery(['ofEvent', target, otherCount], () => loadEventNotes(target, otherCount));
-
-/** With no `target` there is no data. */
-export const useOpenActions = (target, limit) =>
-  useNoteQuery(
-    ['openActions', target, limit],
-    (clock) => loadOpenActions(target, limit, clock),
-    target !== null,
-  );
-
-/** The counts by `occurrenceKey`. */
-export const useOpenActionCounts = (occurrences) =>
-  useNoteQuery(['openCounts', occurrences.map(occurrenceKey)], async () => {
-    const counts = occurrences.length > 0 ? await loadOpenActionCounts(occurrences) : [];
-    return Object.fromEntries(occurrences.map((each, at) => [occurrenceKey(each), counts[at]]));
-  });
-
-export const useMeetingDates = (range) =>
-  useNoteQuery(['meetingDates', range], (clock) => loadMeetingDates(range, clock));
+export const useNote = (id, seed) =>
+  useNoteQuery(['note', id], (clock) => loadNote(id, seed, clock));
 
 export const useVersionRows = (noteId) =>
   useNoteQuery(['versions', noteId], () => loadVersionRows(noteId));
@@ -96,19 +32,40 @@ export const useVersion = (id) => useNoteQuery(['version', id], () => loadVersio
 /** Event blocks show whether they have notes. */
 export const NOTE_TOPICS = [TOPICS.notes, TOPICS.events];
 
+// A new note may also bring a category along, or take it away again.
+const NEW_NOTE_TOPICS = [...NOTE_TOPICS, TOPICS.labels];
+
+/** Saving tells no query, so that nothing is read or drawn as the user types. This catches up. */
+export async function showNoteChanges(session) {
+  if (session.takeNews()) await refresh(session.seed ? NEW_NOTE_TOPICS : [TOPICS.notes]);
+}
+
+export async function dropAbandonedNotes(openId) {
+  if (await settleAbandonedNotes(openId)) await refresh(NEW_NOTE_TOPICS);
+}
+
 export const changeNoteBody = mutation(changeBody, [TOPICS.notes]);
 export const setPinned = mutation(notes.pinNote, [TOPICS.notes]);
 export const setCategory = mutation(notes.setNoteCategory, [TOPICS.notes]);
 export const attachPhotos = mutation(photos.addPhotos, [TOPICS.notes]);
-export const detachPhoto = mutation(photos.removePhoto, [TOPICS.notes]);
 
 export const setLink = mutation(async (noteId, target) => {
   const change = await linkNote(noteId, target);
   if (change.losesLink) offerUndo(t(target ? 'notes.link.changed' : 'notes.link.removed'), change);
 }, NOTE_TOPICS);
 
+/** The files of the photos that went stay for as long as the offer does. */
+const offerUndoWithFiles = (title, change) =>
+  offerUndo(title, change, () =>
+    photos.deleteUnusedPhotoFiles(change.fileNames).catch(console.error),
+  );
+
+export const detachPhoto = mutation(
+  async (photo) => offerUndoWithFiles(t('notes.photos.removed'), await photos.removePhoto(photo)),
+  [TOPICS.notes],
+);
+
 export const removeNote = mutation(async (id) => {
   const change = await notes.deleteNote(id);
-  const deleteFiles = () => photos.deleteUnusedPhotoFiles(change.fileNames).catch(console.error);
-  if (change.wasStored) offerUndo(t('notes.delete.done'), change, deleteFiles);
+  if (change.wasStored) offerUndoWithFiles(t('notes.delete.done'), change);
 }, NOTE_TOPICS);

@@ -71,7 +71,7 @@ export function describeIn(meeting, target, clock) {
     isSeries: meeting.events.some(isSeries),
     isWholeSeries: !exact,
     title: (exact || series).title,
-    categoryId: (exact || series).categoryId,
+    categoryId: (exact ? exact.event : series).categoryId,
     when: exact ? describeWhen(occurrence, clock.is24Hour) : describeRepeat(series),
   };
 }

@@ -1,15 +1,15 @@
 import { notePreview } from '../../utils/notePreview';
 import { read } from '../db/connection';
 import { deleteOlderVersions, listVersionStarts, noteVersionTable } from '../db/noteVersions';
-import { newId } from '../device/ids';
 
-const MAX_VERSIONS = 10;
+const MAX_VERSIONS = 30;
 
-/** Keeps the text of a stored note that is about to be replaced. */
-export async function keepVersion(db, { id: noteId, updatedAt, title, body }) {
-  if (!(title + body).trim()) return;
-  await noteVersionTable.put(db, [{ id: newId(), noteId, savedAt: updatedAt, title, body }]);
-  await deleteOlderVersions(db, noteId, MAX_VERSIONS);
+export async function keepVersions(db, noteId, versions) {
+  const filled = versions.filter(({ title, body }) => (title + body).trim());
+  for (const version of filled) {
+    await noteVersionTable.put(db, [{ ...version, noteId }]);
+    await deleteOlderVersions(db, noteId, MAX_VERSIONS);
+  }
 }
 
 /** `{ id, savedAt, heading, excerpt }` for each of a note's versions, the latest first. */

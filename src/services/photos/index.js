@@ -2,7 +2,7 @@ import { MAX_PHOTOS_PER_NOTE } from '../../constants/limits';
 import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { timestampNow } from '../clock';
-import { attachmentTable, listNotePhotos } from '../db/attachments';
+import { attachmentTable, holdPhotoNames, listNotePhotos } from '../db/attachments';
 import { read, write } from '../db/connection';
 import { readNoteMeta, touchNote } from '../db/notes';
 import {
@@ -16,7 +16,8 @@ import {
 } from '../device/files';
 import { newId } from '../device/ids';
 import { renderJpeg } from '../device/images';
-import { deleteFromSet, deletePhotoFiles, photoPath, thumbnailPath, withPhotoSet } from './store';
+import { changeRows } from '../undoable';
+import { deleteFromSet, photoPath, thumbnailPath, withPhotoSet } from './store';
 
 const PHOTO_EDGE = 2048;
 const THUMBNAIL_EDGE = 320;
@@ -67,15 +68,20 @@ export async function addPhotos(noteId, uris, onProgress) {
   return outcome;
 }
 
-export async function removePhoto({ id, noteId, fileName }) {
-  await write(async (db) => {
-    await attachmentTable.remove(db, id);
-    await touchNote(db, noteId, timestampNow());
+/** A change that can be undone. It leaves the photo's file, and names it in `fileNames`. */
+export const removePhoto = ({ id, noteId, fileName }) =>
+  changeRows({
+    // All of the note's, so that Undo cannot take it past the limit once another is added.
+    readRows: async (db) => ({ attachments: await listNotePhotos(db, noteId) }),
+    async plan({ attachments }, db) {
+      holdPhotoNames(db, [fileName]);
+      await touchNote(db, noteId, timestampNow());
+      const others = attachments.filter((photo) => photo.id !== id);
+      return { rows: { attachments: others }, fileNames: [fileName] };
+    },
   });
-  await deletePhotoFiles([fileName]);
-}
 
-/** Deletes the files of a deleted note's photos, unless a restore has brought their names back. */
+/** Deletes the files of photos that were removed, unless a restore has brought their names back. */
 export const deleteUnusedPhotoFiles = (fileNames) =>
   withPhotoSet(async (set) => {
     const inUse = await read((db) => attachmentTable.listIn(db, 'fileName', fileNames));

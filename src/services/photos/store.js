@@ -29,11 +29,6 @@ export async function deleteFromSet(set, fileName) {
   }
 }
 
-export const deletePhotoFiles = (fileNames) =>
-  withPhotoSet(async (set) => {
-    for (const fileName of fileNames) await deleteFromSet(set, fileName);
-  }).catch((error) => console.error('Photo files could not be deleted', error));
-
 /** Deletes what a kill or a failed restore left behind: other sets, and files with no row. */
 export const sweepPhotos = () =>
   withPhotoSet(async (set) => {

@@ -1,16 +1,18 @@
 /** @jsxImportSource react */
+import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { acceptPress } from '../../../components/ui/pressGuard';
-import { hasMarks, withTick } from '../../../utils/noteLines';
+import { hasMarks, withDue, withTick } from '../../../utils/noteLines';
 import { splitAtLinks } from '../../../utils/splitAtLinks';
-import NoteBodyInput from './NoteBodyInput';
+import DueDaySheet from '../actions/DueDaySheet';
 import NoteReader from '../reader/NoteReader';
+import NoteBodyInput from './NoteBodyInput';
 
 // An input lays out all of its text at once, so it gets a longer one only when typing starts.
 const LONG_LENGTH = 10_000;
 
-/** Text with nothing to tick or open stays in the input, where a tap reaches the very letter. */
+/** Text with nothing to draw or open stays in the input, where a tap reaches the very letter. */
 function modeAtRest(body, isHeaderTall) {
   if (body.length > LONG_LENGTH) return 'readingLong';
   const isPlain = !hasMarks(body) && !splitAtLinks(body).some(({ href }) => href);
@@ -18,47 +20,59 @@ function modeAtRest(body, isHeaderTall) {
 }
 
 /**
- * The page: `header`, then the text, to read or to type in. `ref` is that of the NoteBodyInput,
- * which under the reader is the blank rest of the page.
+ * The page: `header`, then the text, to read or to type in. Under the reader, the input is the blank
+ * rest of the page. `onTypeAt(offset)` asks to type at that place in the body, or at its end.
  */
-export default function NoteBody({ ref, draft, typing, header, isHeaderTall }) {
+export default function NoteBody({ draft, eventId, typing, header, isHeaderTall, onTypeAt }) {
   const isTyping = typing.field === 'body';
-  const mode = useStore(draft, ({ body }) => (isTyping ? 'input' : modeAtRest(body, isHeaderTall)));
+  const body = useStore(draft, (state) => (isTyping ? '' : state.body));
+  const mode = isTyping ? 'input' : modeAtRest(body, isHeaderTall);
   const isReading = mode !== 'input';
-  const bodyToRead = useStore(draft, ({ body }) => (isReading ? body : ''));
+  // The action whose day is being chosen.
+  const [dating, setDating] = useState(null);
 
-  function handleTick(action) {
-    const ticked = withTick(draft.getState().body, action, !action.isDone);
-    if (ticked) draft.edit({ body: ticked });
+  function changeAction(change, action, value) {
+    const changed = change(draft.getState().body, action, value);
+    if (changed) draft.edit({ body: changed });
   }
 
   return (
     <View style={styles.page}>
       <NoteReader
-        body={bodyToRead}
+        body={isReading ? body : ''}
         header={header}
-        offsetInView={typing.leftAt}
+        offsetInView={typing.offsetInView}
         style={isReading ? styles.reader : styles.headerAlone}
-        onTick={handleTick}
+        onTick={(action) => changeAction(withTick, action, !action.isDone)}
         onShowStart={typing.finishAtTop}
-        onPressAt={(place) => ref.current.typeAt(place)}
+        onDue={setDating}
+        onPressAt={onTypeAt}
       />
       <Pressable
         accessible={false}
         tabIndex={-1}
         pointerEvents={isReading ? 'box-only' : 'auto'}
         style={styles.rest}
-        onPress={(event) => isReading && acceptPress(event) && ref.current.typeAt()}
+        onPress={(event) => isReading && acceptPress(event) && onTypeAt()}
       >
         <NoteBodyInput
-          ref={ref}
           draft={draft}
           mode={mode}
           isTyping={isTyping}
           onStart={() => typing.start('body')}
           onStop={(cursor) => typing.stop('body', cursor)}
+          onTypeAtEnd={() => onTypeAt()}
         />
       </Pressable>
+      {dating && (
+        <DueDaySheet
+          text={dating.words}
+          due={dating.due}
+          eventId={eventId}
+          onPick={(day) => changeAction(withDue, dating, day)}
+          onClose={() => setDating(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,116 +1,77 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+/** @jsxImportSource react */
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useColors } from '../../../hooks/useColors';
-import { cn } from '../../../utils/cn';
-import { insertWords } from './insertWords';
+import { t } from '../../../locales';
+import { blurWithKeyboard, showSelection } from '../../../services/device/textInput';
+import { cursorAt } from '../../../services/notes/draft';
 import { keepFocus } from './keepFocus';
-import { appendAction, continueList, toggleAction } from './lineEdits';
-
-// A browser's input counts a line break as one character, whatever it was given.
-const withPlainBreaks = (text) => text.replace(/\r\n?/g, '\n');
+import { pressReturn } from './edits/pressReturn';
 
 /** The only part of the editor that follows the body while typing, so a key redraws nothing else. */
-export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onStop }) {
-  const { t } = useTranslation();
-  const { muted } = useColors();
+export default function NoteBodyInput({ draft, mode, isTyping, onStart, onStop, onTypeAtEnd }) {
+  const { ink, muted } = useColors();
   const input = useRef(null);
   const isEmptied = mode === 'readingLong';
-  const body = useStore(draft, (text) => (isEmptied ? '' : text.body));
+  const text = useStore(draft, (state) => (isEmptied ? '' : state.text));
+  const placed = useStore(draft, (state) => state.placed);
   // The reader has nothing to show of an empty note, so the hint stays.
-  const isCovered = isEmptied || (mode === 'reading' && body !== '');
-  const [autoFocus] = useState(isTyping);
+  const isCovered = isEmptied || (mode === 'reading' && text !== '');
   const wasTyping = useRef(isTyping);
-  // Null until the user has been in the text.
-  const cursor = useRef(null);
+  // As the app gives it the focus, a phone reports the cursor from before the app placed it.
+  const awaitsFocus = useRef(false);
   // After Return, a phone still reports the cursor from before the list's marker was added.
   const overtakenCursor = useRef(null);
-  // Set only when the app moves the cursor. The rest of the time it is the system's alone.
-  const [selection, setSelection] = useState(undefined);
 
   useLayoutEffect(() => {
-    if (isTyping && !wasTyping.current) input.current.focus();
-    // A long note's input is gone before a phone can report its blur.
-    if (!isTyping && wasTyping.current) onStop(cursor.current);
+    if (placed && mode === 'input') showSelection(input.current, draft.getState().selection);
+  }, [draft, placed, mode]);
+
+  useLayoutEffect(() => {
+    if (isTyping === wasTyping.current) return;
     wasTyping.current = isTyping;
-  }, [isTyping, onStop]);
+    awaitsFocus.current = isTyping && !input.current.isFocused();
+    if (isTyping) input.current.focus();
+    // A long note's input is gone before a phone can report its blur.
+    else onStop(draft.getState().selection.end);
+  }, [draft, isTyping, onStop]);
 
-  function readInput() {
-    const text = withPlainBreaks(draft.getState().body);
-    return { text, place: Math.min(cursor.current ?? Infinity, text.length) };
-  }
+  useEffect(() => (isTyping ? blurWithKeyboard(input.current) : undefined), [isTyping]);
 
-  function placeCursor(place) {
-    cursor.current = place;
-    setSelection({ start: place, end: place });
-  }
+  const showCursor = () => showSelection(input.current, draft.getState().selection);
 
-  function apply(edit, run) {
-    draft.edit({ body: edit.text }, run);
-    placeCursor(edit.cursor);
-  }
-
-  /** `offset` counts in the stored body. With none, the cursor goes to its end. */
-  const moveTo = (offset) =>
-    placeCursor(withPlainBreaks(draft.getState().body.slice(0, offset)).length);
-
-  function typeAt(offset) {
-    moveTo(offset);
+  function handleFocus() {
+    // Android gave the first try to an input that had no text yet.
+    if (awaitsFocus.current) showCursor();
+    awaitsFocus.current = false;
     onStart();
   }
 
-  useImperativeHandle(ref, () => ({
-    moveTo,
-    typeAt,
-    toggleAction() {
-      const { text, place } = readInput();
-      // With the keyboard down no cursor shows, so there is no current line to turn.
-      apply(isTyping ? toggleAction(text, place) : appendAction(text));
-      onStart();
-    },
-    /** Returns `write(words)`, which replaces its last words, or gives false once the user types. */
-    beginInsertion() {
-      const { text, place } = readInput();
-      let expected = draft.getState().body;
-      return function write(words) {
-        if (draft.getState().body !== expected) return false;
-        const inserted = insertWords(text, place, words);
-        expected = inserted.text;
-        apply(inserted, write);
-        return true;
-      };
-    },
-  }));
-
-  function handleChange(next) {
-    const { text, place } = readInput();
-    const listed = continueList(text, next, place);
-    overtakenCursor.current = listed && place + 1;
-    if (listed) {
-      apply(listed);
-    } else {
-      cursor.current = Math.max(0, place + next.length - text.length);
-      setSelection(undefined);
-      draft.type('body', next);
-    }
+  function handleChange(typed) {
+    const { text: before, selection } = draft.getState();
+    const { end } = selection;
+    const isReturn =
+      typed[end] === '\n' && typed === `${before.slice(0, end)}\n${before.slice(end)}`;
+    const continued = isReturn && pressReturn({ text: before, selection });
+    awaitsFocus.current = false;
+    overtakenCursor.current = continued ? end + 1 : null;
+    if (continued) draft.rewrite(() => continued);
+    else draft.type('body', typed, cursorAt(Math.max(0, end + typed.length - before.length)));
   }
 
-  function handleSelectionChange({ nativeEvent }) {
-    const { end } = nativeEvent.selection;
-    const isOvertaken = end === overtakenCursor.current;
+  function handleSelectionChange({ nativeEvent: { selection } }) {
+    const isOutdated = awaitsFocus.current || selection.end === overtakenCursor.current;
     overtakenCursor.current = null;
-    if (isOvertaken) return;
-    cursor.current = end;
-    if (selection) setSelection(undefined);
+    if (!isOutdated) draft.select(selection);
   }
 
   const holdingText = {
-    selection,
     onChangeText: handleChange,
     onSelectionChange: handleSelectionChange,
-    onFocus: onStart,
-    onBlur: () => onStop(cursor.current),
+    onFocus: handleFocus,
+    onBlur: () => onStop(draft.getState().selection.end),
+    onLayout: () => isTyping && showCursor(),
   };
 
   return (
@@ -119,18 +80,30 @@ export default function NoteBodyInput({ ref, draft, mode, isTyping, onStart, onS
       key={isEmptied}
       ref={input}
       multiline
-      autoFocus={autoFocus && isTyping}
+      // Android brings no keyboard for `focus()` on an input that is only just mounting.
+      autoFocus={isTyping}
       aria-label={t('notes.body')}
       placeholder={isCovered ? undefined : t('notes.bodyHint')}
       placeholderTextColor={muted}
       textAlignVertical="top"
-      className={cn(
-        'flex-1 px-4 py-2 text-[16px] leading-[24px] text-ink web:!pointer-events-auto web:outline-none',
-        isCovered && 'opacity-0',
-      )}
-      value={withPlainBreaks(body)}
+      style={[styles.input, { color: ink }, isCovered && styles.covered]}
+      value={text}
       onMouseDown={mode === 'input' ? undefined : keepFocus}
-      {...(isEmptied ? { onFocus: () => typeAt() } : holdingText)}
+      {...(isEmptied ? { onFocus: onTypeAtEnd } : holdingText)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    fontSize: 16,
+    lineHeight: 24,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    pointerEvents: 'auto',
+  },
+  covered: { opacity: 0 },
+});

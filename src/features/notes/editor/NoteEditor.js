@@ -1,52 +1,63 @@
-import { useDeferredValue, useRef } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { setLink, useOpenActions } from '../../../hooks/queries/notes';
+import { useStore } from 'zustand';
+import { useOpenActions } from '../../../hooks/queries/actions';
+import { attempt } from '../../../hooks/queries/client';
+import { setLink } from '../../../hooks/queries/notes';
 import { useOpen } from '../../../hooks/useOpen';
-import { useNoteSession } from './useNoteSession';
-import { useTyping } from './useTyping';
+import { meetingDateOf } from '../../../services/notes/load';
+import OpenActions from '../actions/OpenActions';
 import LinkedEventRow from '../meeting/LinkedEventRow';
+import PhotoStrip from '../photos/PhotoStrip';
+import NoteToolbar from '../toolbar/NoteToolbar';
 import NoteBody from './NoteBody';
 import NoteHeader from './NoteHeader';
 import NoteTitleInput from './NoteTitleInput';
-import NoteToolbar from './NoteToolbar';
-import OpenActions from '../actions/OpenActions';
-import PhotoStrip from '../photos/PhotoStrip';
 import SaveFailedBanner from './SaveFailedBanner';
+import { useNoteSession } from './useNoteSession';
+import { useTyping } from './useTyping';
 
 const FEW_ACTIONS = 3;
-const TOOLBAR_HEIGHT = 45;
 
-/** `storedText` is read once. `context` is what lies around it: pin, category, link and photos. */
-export default function NoteEditor({ id, storedText, seed, context, at }) {
-  const { pinned, categoryId, createdAt, link, photos } = context;
+/** `note` comes from `loadNote`. `at` is the place in its body to show first. */
+export default function NoteEditor({ note, at }) {
+  const { session, createdAt, link, photos } = note;
+  const { id, draft } = session;
   const { bottom } = useSafeAreaInsets();
-  const session = useNoteSession(id, storedText, seed);
-  const typing = useTyping(seed ? 'body' : null, at);
+  const typing = useTyping(session.seed ? 'body' : null, at);
+  const error = useStore(draft, (state) => state.error?.message);
   const open = useOpen();
-  const body = useRef(null);
-  // The toolbar is a third of the screen's components, so the text does not wait for it.
-  const isTextDrawn = useDeferredValue(true, false);
-  const target =
-    link?.isSeries && !link.isWholeSeries ? { eventId: link.eventId, day: link.day } : null;
+  const target = meetingDateOf(link);
   const openCount = useOpenActions(target, FEW_ACTIONS).data?.count ?? 0;
+
+  useNoteSession(session);
+  useEffect(() => {
+    if (at) draft.placeCursor(at);
+  }, [draft, at]);
+
+  function typeAt(offset) {
+    draft.placeCursor(offset);
+    typing.start('body');
+  }
 
   function handleOpenEvent() {
     typing.finishAtTop();
     // Stored first, so that the link follows if the event is moved from there.
-    session.withStored(async () => open.event(link));
+    attempt(session.withStored(() => open.event(link)));
   }
 
   const header = (
-    <View>
+    <>
       {typing.showsTitle && (
         <NoteTitleInput
-          draft={session.draft}
+          draft={draft}
+          isTyping={typing.field === 'title'}
           isOneLine={typing.field === 'body' && !typing.showsAll}
           onFocus={() => typing.start('title')}
           onBlur={() => typing.stop('title')}
-          onSubmit={() => body.current.typeAt()}
+          onSubmitEditing={() => typeAt()}
         />
       )}
       {typing.showsLink && (
@@ -55,7 +66,7 @@ export default function NoteEditor({ id, storedText, seed, context, at }) {
           writtenAt={createdAt}
           onOpen={handleOpenEvent}
           onStartPicking={typing.finishAtTop}
-          onChange={(picked) => session.withStored(() => setLink(id, picked))}
+          onChange={(picked) => attempt(session.withStored(() => setLink(id, picked)))}
         />
       )}
       {/* Hidden and not removed, so that a tick can still be taken back after typing. */}
@@ -69,35 +80,29 @@ export default function NoteEditor({ id, storedText, seed, context, at }) {
           />
         </View>
       )}
-    </View>
+    </>
   );
 
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       <View style={{ flex: 1, marginBottom: bottom }} onLayout={typing.onLayout}>
-        <NoteHeader session={session} pinned={pinned} typing={typing} />
-        <SaveFailedBanner autosave={session.autosave} />
+        <NoteHeader note={note} typing={typing} />
+        {error && <SaveFailedBanner message={error} onRetry={() => session.save()} />}
         <NoteBody
-          ref={body}
-          draft={session.draft}
+          draft={draft}
+          eventId={link?.eventId}
           typing={typing}
           header={header}
           isHeaderTall={openCount > 0}
+          onTypeAt={typeAt}
         />
         {typing.showsAll && photos.length > 0 && <PhotoStrip photos={photos} />}
-        {isTextDrawn ? (
-          <NoteToolbar
-            session={session}
-            categoryId={categoryId}
-            photoCount={photos.length}
-            hiddenActionCount={typing.showsAll ? 0 : openCount}
-            typing={typing}
-            body={body}
-          />
-        ) : (
-          <View style={{ height: TOOLBAR_HEIGHT }} />
-        )}
+        <NoteToolbar
+          note={note}
+          typing={typing}
+          hiddenActionCount={typing.showsAll ? 0 : openCount}
+        />
       </View>
     </KeyboardAvoidingView>
   );

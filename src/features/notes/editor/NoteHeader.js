@@ -1,27 +1,34 @@
 /** @jsxImportSource react */
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Header from '../../../components/ui/Header';
 import IconButton from '../../../components/ui/IconButton';
 import { useMenu } from '../../../components/ui/useMenu';
-import { setPinned } from '../../../hooks/queries/notes';
-import { showError } from '../../../store/toast';
+import { attempt } from '../../../hooks/queries/client';
+import { removeNote, setPinned } from '../../../hooks/queries/notes';
+import { destinationsOf } from '../../../hooks/useOpen';
+import { t } from '../../../locales';
 import { exportNotePdf, shareNote } from '../../sharing';
 import { confirmNoteDelete } from '../flows/confirmNoteDelete';
 import { keepFocus } from './keepFocus';
 import VersionsSheet from './VersionsSheet';
 
-export default function NoteHeader({ session, pinned, typing }) {
-  const { id, withStored, remove } = session;
-  const { t } = useTranslation();
+export default function NoteHeader({ note: { session, pinned, link }, typing }) {
+  const { id } = session;
   const navigation = useNavigation();
   const showMenu = useMenu();
   const [showsVersions, setShowsVersions] = useState(false);
 
+  const withStored = (action) => attempt(session.withStored(action));
+
   async function handleDelete() {
-    if (await confirmNoteDelete()) remove().then(() => navigation.goBack(), showError);
+    if (!(await confirmNoteDelete())) return;
+    // Undo brings back what is stored.
+    await session.save();
+    await removeNote(id);
+    session.discard();
+    navigation.goBack();
   }
 
   function handleShare() {
@@ -31,12 +38,16 @@ export default function NoteHeader({ session, pinned, typing }) {
 
   async function handleVersions() {
     // The text from before this visit becomes a version only with the first save.
-    await session.autosave.flush();
+    await session.save();
     setShowsVersions(true);
   }
 
   function handleMenu() {
     typing.finish();
+    const allMinutes = {
+      label: t('notes.allMinutes'),
+      onPress: () => withStored(() => destinationsOf(navigation).minutes(link)),
+    };
     showMenu(undefined, [
       {
         label: t(pinned ? 'notes.unpin' : 'notes.pin'),
@@ -44,8 +55,9 @@ export default function NoteHeader({ session, pinned, typing }) {
       },
       { label: t('sharing.exportPdf'), onPress: () => withStored(() => exportNotePdf(id)) },
       { label: t('sharing.share'), onPress: handleShare },
+      ...(link?.isSeries ? [allMinutes] : []),
       { label: t('notes.versions.title'), onPress: handleVersions },
-      { label: t('common.delete'), onPress: handleDelete, isDestructive: true },
+      { label: t('common.delete'), onPress: () => attempt(handleDelete()), isDestructive: true },
     ]);
   }
 

@@ -1,34 +1,54 @@
-import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+/** @jsxImportSource react */
+import { useEffect, useRef } from 'react';
+import { PixelRatio, StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useColors } from '../../../hooks/useColors';
-import { cn } from '../../../utils/cn';
+import { t } from '../../../locales';
+import { blurWithKeyboard } from '../../../services/device/textInput';
+
+const LINE_HEIGHT = 26;
 
 /** Wraps a long title, unless `isOneLine`. Return moves on, and makes no new line. */
-export default function NoteTitleInput({ draft, isOneLine, onSubmit, ...props }) {
-  const { t } = useTranslation();
-  const { muted } = useColors();
-  const title = useStore(draft, (text) => text.title);
+export default function NoteTitleInput({ draft, isTyping, isOneLine, ...props }) {
+  const { ink, muted } = useColors();
+  const input = useRef(null);
+  const title = useStore(draft, (state) => state.title);
+  // Not `rows`: Android stays at one line when that is taken away.
+  const maxHeight = isOneLine ? LINE_HEIGHT * PixelRatio.getFontScale() : undefined;
+
+  useEffect(() => (isTyping ? blurWithKeyboard(input.current) : undefined), [isTyping]);
+
   return (
     <TextInput
+      ref={input}
       multiline
-      rows={isOneLine ? 1 : undefined}
       scrollEnabled={false}
       aria-label={t('notes.title')}
       placeholder={t('notes.title')}
       placeholderTextColor={muted}
-      className={cn(
-        'px-4 text-[20px] font-bold leading-[26px] text-ink web:outline-none',
-        isOneLine ? 'my-2.5 overflow-hidden py-0' : 'py-2.5 web:[field-sizing:content]',
-      )}
+      style={[styles.title, { color: ink, maxHeight }, isOneLine && styles.oneLine]}
       value={title}
       enterKeyHint="next"
       // Phones read the first, and the web build the second.
       submitBehavior="submit"
       blurOnSubmit
-      onChangeText={(text) => draft.type('title', text.replace(/[\r\n]+/g, ' '))}
-      onSubmitEditing={onSubmit}
+      onChangeText={(typed) => draft.type('title', typed.replace(/[\r\n]+/g, ' '))}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    fontSize: 20,
+    fontWeight: '700',
+    lineHeight: LINE_HEIGHT,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fieldSizing: 'content',
+  },
+  oneLine: { marginVertical: 10, paddingVertical: 0 },
+});

@@ -7,6 +7,7 @@ import ReadError from '../../../components/ui/ReadError';
 import Row from '../../../components/ui/Row';
 import Sheet from '../../../components/ui/Sheet';
 import Txt from '../../../components/ui/Txt';
+import { attempt } from '../../../hooks/queries/client';
 import { useVersion, useVersionRows } from '../../../hooks/queries/notes';
 import { useClock } from '../../../hooks/useClock';
 import { describeInstant } from '../../../services/wording';
@@ -48,9 +49,8 @@ export default function VersionsSheet({ session, onClose }) {
 
   async function handleBringBack(version) {
     onClose();
-    if (await session.bringBack(version)) {
-      showToast('success', t('notes.versions.restored'), t('notes.versions.restoredHint'));
-    }
+    await session.bringBack(version);
+    showToast('success', t('notes.versions.restored'), t('notes.versions.restoredHint'));
   }
 
   return (
@@ -60,7 +60,7 @@ export default function VersionsSheet({ session, onClose }) {
           id={chosen.id}
           when={whenOf(chosen)}
           onBack={() => setChosen(null)}
-          onBringBack={handleBringBack}
+          onBringBack={(version) => attempt(handleBringBack(version))}
         />
       ) : (
         <ScrollView>

@@ -1,32 +1,49 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { ask } from '../../../components/ui/dialog';
+import { showNoteChanges } from '../../../hooks/queries/notes';
 import { destinationsOf } from '../../../hooks/useOpen';
+import { t } from '../../../locales';
 import { guardUnload } from '../../../services/device/unload';
-import { openNoteSession } from './noteSession';
 
-/** Saves the note on every way out of its screen. Nothing here redraws as the user types. */
-export function useNoteSession(id, text, seed) {
+const confirmLoss = (error) =>
+  ask({
+    title: t('notes.unsaved.title'),
+    message: `${error.message}\n${t('notes.unsaved.message')}`,
+    choices: [{ label: t('notes.unsaved.confirm'), isDestructive: true }],
+    cancelLabel: t('common.keepEditing'),
+  });
+
+async function leave(session, reopen) {
+  const error = await session.leave();
+  if (error && (await confirmLoss(error))) await session.discard();
+  else if (error && !session.isVoid()) reopen();
+  await showNoteChanges(session);
+}
+
+/** Saves the note on every way out of its screen. */
+export function useNoteSession(session) {
   const navigation = useNavigation();
-  const [session] = useState(() => openNoteSession(id, text, seed));
+  const { params } = useRoute();
 
   useEffect(() => {
-    const { flush, status } = session.autosave;
     session.enter();
     const appState = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') flush();
+      if (state !== 'active') session.save();
     });
-    const stopBlur = navigation.addListener('blur', () => flush().then(session.refreshLists));
+    const stopBlur = navigation.addListener('blur', () =>
+      session.save().then(() => showNoteChanges(session)),
+    );
     const stopGuard = guardUnload(() => {
-      flush();
-      return status.getState().isDirty;
+      session.save();
+      return session.hasUnsaved();
     });
     return () => {
       appState.remove();
       stopBlur();
-      session.leave(destinationsOf(navigation).note).finally(stopGuard);
+      const reopen = () => destinationsOf(navigation).note(params);
+      leave(session, reopen).catch(console.error).finally(stopGuard);
     };
-  }, [session, navigation]);
-
-  return session;
+  }, [session, navigation, params]);
 }

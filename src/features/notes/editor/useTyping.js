@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 // What the header, the toolbar and eight lines of text take, and then the title and the link each.
 const BARS_HEIGHT = 102;
@@ -11,35 +10,31 @@ const ALL_ROWS = 7;
 
 /**
  * Which `field` is being typed in, 'title', 'body' or null, and which parts of the editor have room
- * meanwhile. `leftAt` is where in the body typing ended. `onLayout` goes on the view that the
- * keyboard makes shorter.
+ * meanwhile. `offsetInView` is the place in the body to show while reading. `onLayout` goes on the
+ * view that the keyboard makes shorter.
  */
-export function useTyping(firstField, at) {
+export function useTyping(firstField, firstOffset) {
   const { fontScale } = useWindowDimensions();
   // A field hears that it lost the focus only after `finish`, so `last` remembers which it was.
-  const [{ field, leftAt }, setFocus] = useState({
+  const [{ field, offsetInView }, setFocus] = useState({
     field: firstField,
     last: firstField,
-    leftAt: at,
+    offsetInView: firstOffset,
   });
   const [spareRows, setSpareRows] = useState(ALL_ROWS);
 
-  useEffect(() => {
-    if (!field) return undefined;
-    // Android's Back button hides the keyboard, and leaves the field focused.
-    const subscription = KeyboardEvents.addListener('keyboardDidHide', () => Keyboard.dismiss());
-    return () => subscription.remove();
-  }, [field]);
-
   return {
     field,
-    leftAt,
+    offsetInView,
     showsTitle: field !== 'body' || spareRows >= 1,
     showsLink: field !== 'body' || spareRows >= 2,
     showsAll: !field || spareRows === ALL_ROWS,
-    start: (started) => setFocus({ field: started, last: started }),
+    start: (started) =>
+      setFocus((focus) => (focus.field === started ? focus : { field: started, last: started })),
     stop: (stopped, cursor) =>
-      setFocus((focus) => (focus.last === stopped ? { field: null, leftAt: cursor } : focus)),
+      setFocus((focus) => (focus.last === stopped ? { field: null, offsetInView: cursor } : focus)),
+    bringIntoView: (offset) =>
+      setFocus((focus) => (focus.field ? focus : { field: null, offsetInView: offset })),
     finish() {
       Keyboard.dismiss();
       setFocus((focus) => ({ ...focus, field: null }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import SearchField from '../../../components/ui/SearchField';
 import Sheet from '../../../components/ui/Sheet';
 import SwitchRow from '../../../components/ui/SwitchRow';
-import { useNoteSearch } from '../../../hooks/queries/notes';
+import { useNoteSearch } from '../../../hooks/queries/noteList';
 import NoteList from '../list/NoteList';
 
 /** `onPick(noteId, isWholeSeries)`. */

@@ -1,5 +1,7 @@
+import v8 from 'node:v8';
+import vm from 'node:vm';
 import * as fc from 'fast-check';
-import { device } from '../../../../test/fakes/device';
+import { device } from '../../../test/fakes/device';
 import { createDraft } from './draft';
 
 const textOf = (draft) => ({ title: draft.getState().title, body: draft.getState().body });
@@ -18,7 +20,15 @@ test('Undo returns through every edit to the first text, and Redo to the last', 
   fc.assert(
     fc.property(texts, fc.array(edits, { maxLength: 25 }), (body, changes) => {
       let heard = { title: 'Sync', body };
-      const draft = createDraft(heard, (fields) => (heard = { ...heard, ...fields }));
+      const draft = createDraft(heard, (patches) => {
+        for (const { field, start, removed, inserted } of patches) {
+          const old = heard[field];
+          heard = {
+            ...heard,
+            [field]: old.slice(0, start) + inserted + old.slice(start + removed.length),
+          };
+        }
+      });
       const history = [textOf(draft)];
       for (const { field, at, removed, inserted } of changes) {
         const old = textOf(draft)[field];
@@ -54,4 +64,27 @@ test('a run of keys is one step, and a key over a selection is its own', () => {
   expect(draft.getState()).toMatchObject({ canUndo: false, canRedo: true });
   draft.type('body', 'Old!');
   expect(draft.getState()).toMatchObject({ canUndo: true, canRedo: false });
+});
+
+test('there is nothing to undo after an edit that changes nothing', () => {
+  const draft = createDraft({ title: '', body: 'Old' }, () => {});
+  draft.edit({ body: 'Old' });
+  expect(draft.getState().canUndo).toBe(false);
+});
+
+test('the steps of a long note keep no copies of it alive', () => {
+  v8.setFlagsFromString('--expose-gc');
+  function usedBytes() {
+    vm.runInNewContext('gc')();
+    return process.memoryUsage().heapUsed;
+  }
+  const body = 'A line of minutes\n'.repeat(50_000);
+  const draft = createDraft({ title: '', body }, () => {});
+  const before = usedBytes();
+  for (let number = 0; number < 100; number += 1) {
+    draft.type('body', `${draft.getState().body}This is paste number ${number}. `);
+  }
+  expect(usedBytes() - before).toBeLessThan(20 * body.length);
+  while (draft.getState().canUndo) draft.undo();
+  expect(draft.getState().body === body).toBe(true);
 });

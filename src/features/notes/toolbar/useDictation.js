@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { t } from '../../../locales';
 import { showToast } from '../../../store/toast';
+import { insertWords } from '../editor/edits/insertWords';
 
 const sayUnavailable = () => showToast('info', t('notes.voice.unavailable'));
 
@@ -11,8 +12,19 @@ const listen = (handlers) =>
     .then(({ startDictation }) => startDictation(handlers))
     .catch(() => null);
 
-/** `body` is the ref of a NoteBodyInput. */
-export function useDictation(body) {
+/** Returns `write(words)`, which replaces its last words, or gives false once the user types. */
+function beginInsertion(draft) {
+  const before = draft.getState();
+  let expected = before.body;
+  return function write(words) {
+    if (draft.getState().body !== expected) return false;
+    draft.rewrite(() => insertWords(before, words), write);
+    expected = draft.getState().body;
+    return true;
+  };
+}
+
+export function useDictation(draft) {
   const [isListening, setIsListening] = useState(false);
   const listening = useRef(null);
   const isGone = useRef(false);
@@ -33,7 +45,7 @@ export function useDictation(body) {
 
   const toggle = useSingleFlight(async () => {
     if (listening.current) return listening.current.stop();
-    const write = body.current.beginInsertion();
+    const write = beginInsertion(draft);
     // Once the user types, the recogniser's later corrections no longer fit the text.
     const handleWords = (words) => (!isGone.current && write(words)) || listening.current?.stop();
     listening.current = await listen({ onWords: handleWords, onEnd: handleEnd });

@@ -7,5 +7,5 @@ test.each([
   ['one.', 3, 'two', 'one two.'],
   ['明天开会', 2, '下午', '明天下午开会'],
 ])('into "%s" at %d', (text, cursor, words, result) => {
-  expect(insertWords(text, cursor, words).text).toBe(result);
+  expect(insertWords({ text, selection: { end: cursor } }, words).text).toBe(result);
 });

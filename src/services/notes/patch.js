@@ -1,0 +1,29 @@
+// Whole stretches are compared first, which the engine does far faster than a loop over letters.
+const STRIDES = [4096, 64, 1];
+
+function countShared(limit, isSame) {
+  let count = 0;
+  for (const stride of STRIDES) {
+    while (count + stride <= limit && isSame(count, count + stride)) count += stride;
+  }
+  return count;
+}
+
+// A slice can keep alive the whole text that it was cut from.
+const copyOf = (text) => JSON.parse(JSON.stringify(text));
+
+/** The one stretch in which two texts differ, as `{ start, removed, inserted }`. */
+export function patchBetween(before, after) {
+  const shortest = Math.min(before.length, after.length);
+  const start = countShared(
+    shortest,
+    (from, to) => before.slice(from, to) === after.slice(from, to),
+  );
+  const fromEnd = (text, from, to) => text.slice(text.length - to, text.length - from);
+  const tail = countShared(
+    shortest - start,
+    (from, to) => fromEnd(before, from, to) === fromEnd(after, from, to),
+  );
+  const middleOf = (text) => copyOf(text.slice(start, text.length - tail));
+  return { start, removed: middleOf(before), inserted: middleOf(after) };
+}

@@ -1,3 +1,4 @@
+import { FAMILY_CLUBS } from '../test/data/familyClubs';
 import { eventRow, linkRow, noteRow } from '../test/data/rows';
 import { expect, test } from './support/fixtures';
 
@@ -127,4 +128,38 @@ test('a call at 10:00 in New York needs no arithmetic', async ({ page, app }) =>
   await expect(page).toHaveURL(/week\/2027-01-21/);
   await page.reload();
   await expect(app.button('Call, 16:00 to 17:00')).toBeInViewport();
+});
+
+test('three clubs pause for a holiday in six taps, and one date comes back', async ({
+  page,
+  app,
+}) => {
+  await app.seed(FAMILY_CLUBS, '/calendar/day/2027-02-13');
+  await app
+    .button(/^Winter holiday/)
+    .first()
+    .waitFor();
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  await app.press(/^Winter holiday/);
+  await app.press('Skip repeating events');
+  for (const club of [/Football/, /Swimming/, /Choir/]) await app.chip(club).click();
+  await expect(app.chip(/Swimming/)).toContainText('“Gala kit” is kept, and loses its link');
+  await app.press('Skip 6 dates');
+  await expect(app.button('Undo')).toBeVisible();
+  expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(6);
+
+  const countOn = (date, count) => app.button(`${date} February 2027, ${count} events`);
+  await page.goto('/calendar/month/2027-02-01');
+  // The holiday and the tablets are left.
+  for (const date of ['Monday 15', 'Tuesday 16', 'Thursday 18', 'Tuesday 23']) {
+    await expect(countOn(date, 2)).toBeVisible();
+  }
+  await page.goto('/events/Swimming');
+  await app.press('Bring back Tue 23 Feb');
+  await expect(app.button(/^Bring back/)).toHaveCount(1);
+  await page.goto('/calendar/month/2027-02-01');
+  await expect(countOn('Tuesday 23', 3)).toBeVisible();
 });

@@ -10,9 +10,12 @@ import { useShownEvent } from '../features/events/detail/useShownEvent';
 import EventFacts from '../features/events/detail/EventFacts';
 import EventToolbar from '../features/events/detail/EventToolbar';
 import SeriesSteps from '../features/events/detail/SeriesSteps';
+import SkipButton from '../features/events/skips/SkipButton';
+import SkippedDates from '../features/events/skips/SkippedDates';
 import EventNotes from '../features/notes/meeting/EventNotes';
 import RemindersOffBanner from '../features/reminders/ui/RemindersOffBanner';
 import { useOpen } from '../hooks/useOpen';
+import { canBeHoliday } from '../services/events/holidays';
 
 export default function EventScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ export default function EventScreen({ navigation, route }) {
       </Page>
     );
   }
-  const { occurrence, previous, next } = detail;
+  const { occurrence, previous, next, skipped } = detail;
   const address = { id: occurrence.event.id, day: occurrence.day };
 
   async function handleDelete() {
@@ -46,7 +49,9 @@ export default function EventScreen({ navigation, route }) {
           onStep={({ eventId, day }) => navigation.setParams({ id: eventId, day })}
         />
         <EventFacts detail={detail} />
+        {canBeHoliday(occurrence) && <SkipButton holiday={occurrence} />}
         <EventNotes occurrence={occurrence} />
+        {skipped.length > 0 && <SkippedDates dates={skipped} />}
       </ScrollBody>
       <EventToolbar
         onDuplicate={() => open.eventEditor({ ...address, copy: '1' })}

@@ -40,12 +40,14 @@ export function useEventDetail({ id, day }, topic = TOPICS.events) {
 // Notes show the title and date of their events.
 const CHANGED = [TOPICS.events, TOPICS.notes];
 
-/** Takes `{ draft }` for a new event, or `{ eventId, day, draft, scope }`. */
-export const saveEvent = mutation(async (edit) => {
+async function save(edit) {
   const saved = await (edit.eventId ? events.updateEvent(edit) : events.createEvent(edit.draft));
   // In a hidden category the event would seem lost.
   await attempt(showCategory(edit.draft.categoryId));
   return saved;
-}, CHANGED);
+}
+
+/** Takes `{ draft }` for a new event, which has no notes, or `{ eventId, day, draft, scope }`. */
+export const saveEvent = (edit) => mutation(save, edit.eventId ? CHANGED : [TOPICS.events])(edit);
 
 export const removeEvent = mutation(events.deleteEvent, CHANGED);

@@ -18,7 +18,8 @@ export async function countCategoryUses(db, id) {
     `SELECT count(DISTINCT coalesce(meeting_id, id))
           + (SELECT count(*) FROM notes WHERE category_id = ?1) AS uses
      FROM events
-     WHERE category_id = ?1 OR id IN (SELECT event_id FROM event_exceptions WHERE ${DATE_HAS_CATEGORY})`,
+     WHERE category_id = ?1 OR id IN
+       (SELECT event_id FROM event_exceptions WHERE kind = 'modified' AND ${DATE_HAS_CATEGORY})`,
     [id],
   );
   return uses;

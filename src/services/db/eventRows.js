@@ -2,26 +2,35 @@ import { eventTable } from './events';
 import { exceptionTable } from './exceptions';
 import { linkTable } from './links';
 import { reminderTable } from './reminders';
+import { listTogether } from './table';
 import { eventTagTable } from './tags';
 
+const AMONG_IDS = 'IN (SELECT value FROM json_each(?1))';
+
 const CHILDREN = {
-  eventExceptions: exceptionTable,
-  eventTags: eventTagTable,
-  reminders: reminderTable,
-  noteEventLinks: linkTable,
+  eventExceptions: exceptionTable.query(`WHERE event_id ${AMONG_IDS}`),
+  eventTags: eventTagTable.query(`WHERE event_id ${AMONG_IDS}`),
+  reminders: reminderTable.query(`WHERE event_id ${AMONG_IDS}`),
+  noteEventLinks: linkTable.query(`WHERE event_id ${AMONG_IDS}`),
 };
 
 /** Every row of the meetings whose `meetingId`, or else `id`, is one of `meetingIds`. */
 export async function readEventRows(db, meetingIds) {
-  const events = await eventTable.list(
-    db,
-    `WHERE id IN (SELECT value FROM json_each(?1))
-        OR meeting_id IN (SELECT value FROM json_each(?1))`,
-    [JSON.stringify(meetingIds)],
-  );
-  const rows = { events };
-  const ids = events.map(({ id }) => id);
-  for (const [name, table] of Object.entries(CHILDREN))
-    rows[name] = await table.listIn(db, 'eventId', ids);
-  return rows;
+  // Apart from their children, since all the descriptions of an import would not fit in one text.
+  const events = await eventTable.list(db, `WHERE id ${AMONG_IDS} OR meeting_id ${AMONG_IDS}`, [
+    JSON.stringify(meetingIds),
+  ]);
+  const children =
+    events.length > 0
+      ? await listTogether(db, CHILDREN, [JSON.stringify(events.map(({ id }) => id))])
+      : Object.fromEntries(Object.keys(CHILDREN).map((name) => [name, []]));
+  return { events, ...children };
+}
+
+/** A map from each of `noteIds` to what a list calls that note. */
+export async function readNoteHeadings(db, noteIds) {
+  const rows = await db.all(`SELECT id, heading FROM notes WHERE id ${AMONG_IDS}`, [
+    JSON.stringify(noteIds),
+  ]);
+  return new Map(rows.map(({ id, heading }) => [id, heading]));
 }

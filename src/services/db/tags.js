@@ -27,7 +27,7 @@ export async function countTagUses(db, id) {
   const { uses } = await db.first(
     `SELECT count(DISTINCT coalesce(meeting_id, id)) AS uses FROM events WHERE id IN (
        SELECT event_id FROM event_tags WHERE tag_id = ?1
-       UNION SELECT event_id FROM event_exceptions WHERE ${DATE_HAS_TAG})`,
+       UNION SELECT event_id FROM event_exceptions WHERE kind = 'modified' AND ${DATE_HAS_TAG})`,
     [id],
   );
   return uses;

@@ -1,12 +1,11 @@
 import { read } from '../db/connection';
 import { findNearestOccurrence, findNeighbours } from '../occurrences/find';
 import { ruleOf } from '../occurrences/rule';
-import { readEditOf, readOpenDate } from './detail';
 import { scheduleOf } from './fields';
 import { listOutcomes } from './outcomes';
-import { meetingOf, toParts } from './parts';
+import { meetingOf } from './parts';
 import { isRescheduled } from './planEdit';
-import { rowsAround } from './rowsAround';
+import { openDate, readEditOf, readParts } from './stored';
 
 const SHOWN_DATES = 3;
 
@@ -17,9 +16,9 @@ const newPart = (draft) => ({
 
 // The `{ scope, part }` that Save would store under each answer of its question.
 async function readPlans(db, target, schedule, clock) {
-  const open = await readOpenDate(db, target);
+  const parts = await readParts(db, target);
+  const open = openDate(parts, target);
   const edit = await readEditOf(db, open, { ...open.before, ...schedule });
-  const parts = toParts(await rowsAround(edit.eventId)(db));
   if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
   return listOutcomes(parts, edit, clock.zone);
 }

@@ -3,7 +3,7 @@ import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
 import { ruleFields } from '../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, seriesDays } from '../occurrences/series';
-import { cancelDate, exceptionOf } from './exceptionStep';
+import { cancelDates, exceptionOf } from './exceptionStep';
 import { eventOn } from './fields';
 import { hasDates } from './parts';
 import { splitPart } from './split';
@@ -41,8 +41,7 @@ function withoutStrays(part, strays) {
       links: links.map((link) => ({ ...link, day: firstDayOf(own) })),
     };
   });
-  const links = part.links.filter(({ day }) => !strays.includes(day));
-  return [strays.reduce(cancelDate, { ...part, event, links }), ...lone].filter(hasDates);
+  return [cancelDates({ ...part, event }, strays), ...lone].filter(hasDates);
 }
 
 /**

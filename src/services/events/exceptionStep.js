@@ -5,23 +5,30 @@ import { trimOverrides } from './fields';
 export const exceptionOf = ({ exceptions }, day) =>
   exceptions.find((exception) => exception.day === day);
 
-const withException = (part, day, kind, overrides) => ({
-  ...part,
-  exceptions: [
-    ...part.exceptions.filter((exception) => exception.day !== day),
-    ...(kind ? [{ id: exceptionOf(part, day)?.id ?? newId(), day, kind, overrides }] : []),
-  ],
-});
-
-export const cancelDate = (part, day) => withException(part, day, 'cancelled', null);
+/** The part without these dates and their links. Each keeps its overrides, in case it is brought back. */
+export function cancelDates({ event, exceptions, links }, days) {
+  const byDay = new Map(exceptions.map((exception) => [exception.day, exception]));
+  const { allDay, timeZone } = event;
+  for (const day of days) {
+    const { id = newId(), overrides = null } = byDay.get(day) ?? {};
+    // Its own times must keep their meaning, whatever becomes of the series meanwhile.
+    const kept = overrides?.start ? { allDay, timeZone, ...overrides } : overrides;
+    byDay.set(day, { id, day, kind: 'cancelled', overrides: kept });
+  }
+  return {
+    event,
+    exceptions: [...byDay.values()],
+    links: links.filter(({ day }) => byDay.get(day)?.kind !== 'cancelled'),
+  };
+}
 
 /** Gives one date these values. Those that the series has too, and a null `start`, rejoin it. */
 export function overrideDate(part, day, values) {
-  const overrides = trimOverrides(part.event, day, {
-    ...exceptionOf(part, day)?.overrides,
-    ...values,
-  });
-  return withException(part, day, Object.keys(overrides).length > 0 && 'modified', overrides);
+  const old = exceptionOf(part, day);
+  const overrides = { ...old?.overrides, ...values };
+  const own = { id: old?.id ?? newId(), day, kind: 'modified', overrides };
+  const others = part.exceptions.filter((exception) => exception !== old);
+  return { ...part, exceptions: [...others, ...trimExceptions(part.event, [own])] };
 }
 
 /** The exceptions with only what differs from `event`. One with nothing left goes. */

@@ -1,19 +1,21 @@
+import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
+import { readEventRows } from '../db/eventRows';
 import { newId } from '../device/ids';
-import { firstDayOf, isSeries } from '../occurrences/series';
+import { firstDayOf } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
-import { readEditOf, readOpenDate } from './detail';
 import { changedFields, redoChanges, validateDraft } from './draft';
+import { exceptionOf, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
-import { toParts, toRows } from './parts';
-import { planDelete } from './planDelete';
+import { isLone, toParts, toRows } from './parts';
+import { withoutDates, withoutFollowing } from './planDelete';
 import { assertStorable, planEdit, startPart } from './planEdit';
-import { rowsAround } from './rowsAround';
+import { openDate, readEditOf, readParts, rowsAround } from './stored';
 
-export { loadEventDetail, loadOpenDate } from './detail';
+export { loadEventDetail } from './detail';
 
 // Each change resolves as `applyPlan` does. A save adds the `eventId` and `day` of the date to show.
 
@@ -33,25 +35,27 @@ export async function createEvent(draft) {
     hasReminders: draft.reminderOffsets.length > 0,
   };
   return applyPlan({
-    readRows: rowsAround(event.id),
+    readRows: (db) => readEventRows(db, [event.id]),
     plan: () => ({ rows: toRows([part]), ...saved }),
   });
 }
 
-async function readEdit(db, { draft, opened, scope, ...target }) {
-  const open = await readOpenDate(db, target);
+/** What `openDate` gives for `{ eventId, day }`. */
+export const loadOpenDate = (target) =>
+  read(async (db) => openDate(await readParts(db, target), target));
+
+async function readEdit(db, parts, { draft, opened, scope, ...target }) {
+  const open = openDate(parts, target);
   const after = opened ? redoChanges(opened, draft, open.before) : draft;
   assertValid(after, open.before);
   return { ...(await readEditOf(db, open, after)), scope };
 }
 
-const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);
-
 /** For `{ eventId, day, draft }`, what `listOutcomes` gives, or null if there is nothing to ask. */
 export const previewEdit = (request) =>
   read(async (db) => {
-    const edit = await readEdit(db, request);
-    const parts = toParts(await rowsAround(edit.eventId)(db));
+    const parts = await readParts(db, request);
+    const edit = await readEdit(db, parts, request);
     return isLone(parts) ? null : listOutcomes(parts, edit, readClock().zone);
   });
 
@@ -63,10 +67,11 @@ export const updateEvent = (request) =>
   applyPlan({
     readRows: rowsAround(request.eventId),
     async plan(rows, db) {
-      const edit = await readEdit(db, request);
+      const parts = toParts(rows);
+      const edit = await readEdit(db, parts, request);
       const { eventId, day, before, after } = edit;
       if (changedFields(before, after).length === 0) return { rows, eventId, day };
-      const plan = planEdit(toParts(rows), edit);
+      const plan = planEdit(parts, edit);
       return {
         rows: toRows(plan.parts, rows),
         eventId: plan.own.event.id,
@@ -79,16 +84,33 @@ export const updateEvent = (request) =>
 /** The scopes in which `{ eventId, day }` can be deleted, or null if it stands alone. */
 export const previewDelete = (target) =>
   read(async (db) => {
-    const parts = toParts(await rowsAround(target.eventId)(db));
-    return isLone(parts) ? null : scopesFor(parts, await readOpenDate(db, target));
+    const parts = await readParts(db, target);
+    return isLone(parts) ? null : scopesFor(parts, openDate(parts, target));
   });
+
+const DELETES = { one: (parts, date) => withoutDates(parts, [date]), following: withoutFollowing };
 
 /** Takes `{ eventId, day, scope }`. */
 export const deleteEvent = ({ scope, ...target }) =>
   applyPlan({
     readRows: rowsAround(target.eventId),
-    async plan(rows, db) {
-      const open = scope === 'all' ? target : await readOpenDate(db, target);
-      return { rows: toRows(planDelete(toParts(rows), { ...open, scope }), rows) };
+    plan(rows) {
+      const parts = toParts(rows);
+      const left = scope === 'all' ? [] : DELETES[scope](parts, openDate(parts, target));
+      return { rows: toRows(left, rows) };
+    },
+  });
+
+/** Brings back a deleted `{ eventId, day }`, with whatever it had of its own. */
+export const restoreDate = ({ eventId, day }) =>
+  applyPlan({
+    readRows: rowsAround(eventId),
+    plan(rows) {
+      const parts = toParts(rows);
+      const own = parts.find(({ event }) => event.id === eventId);
+      if (!own) throw new UserError(t('events.gone'));
+      const { reminderOffsets } = { ...own.event, ...exceptionOf(own, day)?.overrides };
+      const next = parts.map((part) => (part === own ? overrideDate(part, day, {}) : part));
+      return { rows: toRows(next, rows), hasReminders: reminderOffsets.length > 0 };
     },
   });

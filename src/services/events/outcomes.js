@@ -26,8 +26,8 @@ function countKept(parts, edit, day) {
   const fields = isRescheduled(edit) ? [...changed, 'start'] : changed;
   return parts
     .flatMap(({ exceptions }) => exceptions)
-    .filter((each) => each.day !== day && fields.some((field) => field in (each.overrides ?? {})))
-    .length;
+    .filter((each) => each.kind === 'modified' && each.day !== day)
+    .filter(({ overrides }) => fields.some((field) => field in (overrides ?? {}))).length;
 }
 
 const hasOthersInScope = (parts, edit) =>

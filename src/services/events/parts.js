@@ -54,6 +54,10 @@ export const meetingOf = (parts) => ({
   ),
 });
 
+export const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);
+
+export const linksOf = (parts) => parts.flatMap(({ links }) => links);
+
 export const hasDates = (part) =>
   Boolean(findFirstOccurrence(meetingOf([part]), part.event.timeZone));
 

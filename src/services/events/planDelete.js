@@ -1,27 +1,22 @@
 import { isSeries } from '../occurrences/series';
 import { cutMeeting } from './cut';
-import { cancelDate } from './exceptionStep';
-import { hasDates, keepSeriesLinks } from './parts';
+import { cancelDates } from './exceptionStep';
+import { hasDates, keepSeriesLinks, linksOf } from './parts';
 
-function withoutDate(part, day) {
-  if (!isSeries(part.event)) return [];
-  const cancelled = {
-    ...cancelDate(part, day),
-    links: part.links.filter((link) => link.day !== day),
-  };
-  // A series with no date left could never be seen or deleted again.
-  return hasDates(cancelled) ? cancelled : [];
+// Each gives the parts that remain of a meeting. Links to the dates that go are removed, and the notes stay.
+
+/** Deletes the dates that `targets` name. */
+export function withoutDates(parts, targets) {
+  const remaining = parts.flatMap((part) => {
+    const days = targets.filter(({ eventId }) => eventId === part.event.id).map(({ day }) => day);
+    if (days.length === 0) return part;
+    const rest = cancelDates(part, days);
+    // A series with no date left could never be seen or deleted again.
+    return isSeries(part.event) && hasDates(rest) ? rest : [];
+  });
+  return keepSeriesLinks(remaining, linksOf(parts));
 }
 
-/** The parts that remain of a meeting. Links to the dates that go are removed, and the notes stay. */
-export function planDelete(parts, { eventId, day, scope }) {
-  if (scope === 'all') return [];
-  const remaining =
-    scope === 'following'
-      ? cutMeeting(parts, { eventId, day }).earlier
-      : parts.flatMap((part) => (part.event.id === eventId ? withoutDate(part, day) : part));
-  return keepSeriesLinks(
-    remaining,
-    parts.flatMap(({ links }) => links),
-  );
-}
+/** Deletes the date `target` and all that come after it. */
+export const withoutFollowing = (parts, target) =>
+  keepSeriesLinks(cutMeeting(parts, target).earlier, linksOf(parts));

@@ -10,7 +10,7 @@ import { changedFields, isRetimed } from './draft';
 import { exceptionOf, followExceptions, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf, timesOn, timingOfDraft } from './fields';
 import { followLinks } from './linkStep';
-import { hasDates, keepSeriesLinks } from './parts';
+import { hasDates, keepSeriesLinks, linksOf } from './parts';
 import { reschedule } from './seriesStep';
 import { countFrom, splitPart } from './split';
 
@@ -163,10 +163,7 @@ export function planEdit(parts, wanted) {
   const reached = others.map((other) => withDetails(other, changedDetails(edit)));
   const next = [...alone, part, ...reached];
   return {
-    parts: keepSeriesLinks(
-      next,
-      [...parts, part].flatMap(({ links }) => links),
-    ),
+    parts: keepSeriesLinks(next, linksOf([...parts, part])),
     own: part,
     others: reached,
     day,

@@ -96,13 +96,17 @@ async function scan(terms, { count, signal }, clock) {
     ...(await readDatesOf(db, terms, await listLastingMatches(db, terms, recent), clock)),
   ]);
   const passed = new Set();
+  let scanned = 0;
   for (let place of [
     { way: AHEAD, day: addDays(recent, -1) },
     { way: BACK, day: recent },
   ]) {
     const { way } = place;
     while (place && !signal?.aborted) {
-      const { events, next } = await read((db) => scanEvents(db, terms, place, count));
+      // The steps grow while they add no rows, as in a meeting of thousands of parts.
+      const limit = Math.max(count, scanned - passed.size);
+      const { events, next } = await read((db) => scanEvents(db, terms, place, limit));
+      scanned += events.length;
       place = next;
       if (events.length === 0) continue;
       const reach = daysOfEvent(events.at(-1)).lastDay;

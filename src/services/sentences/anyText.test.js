@@ -57,7 +57,8 @@ test('any text offers nothing, or drafts that Save stores just as their offers s
     const clock = { ...readClock(), weekStart: int(0, 1) };
     const form = anyForm(clock);
     const text = form.title;
-    for (const draft of mayBeSentence(text) ? readSentence(form, clock) : []) {
+    for (const draft of readSentence(form, clock)) {
+      expect([text, mayBeSentence(text)]).toEqual([text, true]);
       await storeRows({});
       const [first] = await saveAndList(draft);
       const rule = ruleOf(first.event);

@@ -5,7 +5,7 @@ import { MONTH, WEEKDAY, plainly } from './spans';
 
 // Every sentence has one of these, and most plain titles have none.
 const TELLTALE = new RegExp(
-  '[\\d@]|day|morrow|tmr|morning|noon|evening|night|month|clock|' +
+  '[\\d@]|(?<!birth|holi)day|morrow|tmr|this (morn|even)|noon|(to|mid)night|month|clock|' +
     `\\b(every|at|around|in|from|between|past|quarter|(un)?till?|of ${MONTH}|${WEEKDAY})\\b`,
 );
 

@@ -71,6 +71,8 @@ const FORMS = [
   [`every (?:(other|\\d+|${NUMBER_WORD}|(?!first|1st|last)${PLACE}) )?${UNIT}`, everyUnit],
   [`every (${IN_MONTH})`, (days) => monthly('1', days)],
   [`${EVERY}${PART_OF_DAY}`, (count) => everyUnit(count, 'day')],
+  // Before a noun, as in "Everyday maths", it is no slip for two words.
+  ['everyday(?= (?:at |from |until |\\d)|,|$)', () => everyUnit('1', 'day')],
   // The date that follows is read as the first day.
   [
     `every(?= (?:\\d\\d?\\w* (?:of )?${MONTH}\\b|${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?!:)))`,

@@ -138,7 +138,8 @@ function isLikely(text, time) {
   if (/noon|mid/.test(sides)) return Boolean(lead) || followsDay || endsPhrase(text, time);
   if (last) {
     // Rooms and pages count upwards, as "9-5" does not.
-    const isMarked = /from|between/.test(lead) || (precedesDay && Number(first) > Number(last));
+    const isLikeClock = Number(first) > Number(last) || sides.some((side) => QUARTER.test(side));
+    const isMarked = /from|between/.test(lead) || (precedesDay && isLikeClock);
     return (followsDay || isMarked || sides.some(readsAsClock)) && !PLURAL.test(after);
   }
   const isMarked = followsDay || readsAsClock(first) || (precedesDay && QUARTER.test(first));

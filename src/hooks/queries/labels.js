@@ -12,7 +12,7 @@ const labelsOf = (kind) => ({
 
 export const prefetchLabels = (kind) => queryClient.prefetchQuery(labelsOf(kind));
 
-export const useLabels = (kind) => useQuery(labelsOf(kind));
+export const useLabels = (kind, options) => useQuery({ ...labelsOf(kind), ...options });
 
 /** Returns `colorOf(categoryId)` for events. */
 export function useEventColors() {

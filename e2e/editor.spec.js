@@ -11,6 +11,34 @@ test('a usual event needs no scrolling', async ({ page, app }) => {
   }
 });
 
+test('the swimming lesson takes three taps, and the form stays still above a keyboard', async ({
+  page,
+  app,
+}) => {
+  const football = eventRow('Football', '2027-01-05T16:00', { recurrence: 'weekly' });
+  await app.seed({ events: [football] }, '/');
+  // A phone of 375 × 667, less its status bar and its keyboard.
+  await page.setViewportSize({ width: 375, height: 667 - 20 - 260 });
+  await app.press('New event');
+  const endTime = app.button(/^End time/);
+  await expect(app.field('Title')).toBeFocused();
+  await endTime.click({ trial: true });
+  const place = await endTime.boundingBox();
+
+  await page.keyboard.type('Swimming Mia every Tuesday 4:30pm');
+  const offer = app.button('Use Swimming Mia, Tue 12 Jan, 16:30 – 17:30, Every Tuesday');
+  for (const control of [offer, endTime]) await expect(control).toBeInViewport({ ratio: 1 });
+  expect((await endTime.boundingBox()).y).toBe(place.y);
+  await offer.click();
+  await expect(app.text('8 clashes in 8 weeks: Football')).toBeInViewport({ ratio: 1 });
+  expect((await endTime.boundingBox()).y).toBe(place.y);
+  await app.press('Save');
+
+  await app.button('Save').waitFor({ state: 'hidden' });
+  await page.goto('/calendar/day/2027-01-19');
+  await expect(app.button(/^Swimming Mia, 16:30 to 17:30/)).toBeVisible();
+});
+
 test('25:99, then All day on and off, leaves Save alive', async ({ page, app }) => {
   await page.goto('/event-editor?day=2027-01-07');
   await app.field('Title').fill('Call');

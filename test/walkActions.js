@@ -71,6 +71,18 @@ export const ACTIONS = {
       isDone: ({ events }) => events.some(({ title }) => title === name),
     };
   },
+  async takeOffer({ name }) {
+    launch('/event-editor?day=2027-01-08');
+    await type(
+      'Title',
+      `${name} ${random.pick(['tomorrow 3pm', 'every Tuesday 16:30', '13-27 Feb'])}`,
+    );
+    await press(/^Use /);
+    return {
+      commit: () => press('Save'),
+      isDone: ({ events }) => events.some(({ title }) => title === name),
+    };
+  },
   async renameEvent({ name, event, rows: before }) {
     launch(`/event-editor?id=${event.id}`);
     await type('Title', name);

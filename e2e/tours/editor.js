@@ -1,7 +1,13 @@
 import { BUSY_MONTH } from '../../test/data/busyMonth';
 
-export default async function tour({ app, stop }) {
-  await app.seed(BUSY_MONTH, '/events/one-to-one?day=2027-01-13');
+const MANY_TAGS = Array.from({ length: 60 }, (_, index) => ({
+  id: `ticket-${index}`,
+  name: `Ticket ${index + 1}`,
+}));
+
+export default async function tour({ page, app, stop }) {
+  const tags = [...BUSY_MONTH.tags, ...MANY_TAGS];
+  await app.seed({ ...BUSY_MONTH, tags }, '/events/one-to-one?day=2027-01-13');
   await app.press('Edit');
   await stop('editor', app.text(/^Next: /));
   await app.press(/^Start date/);
@@ -27,8 +33,24 @@ export default async function tour({ app, stop }) {
   await stop('repeat-yearly', app.chip('November'));
   await app.press(/^Tags/);
   await stop('tags', app.chip('Q1 launch'));
+  await app.press(/^All \d+$/);
+  await stop('all-tags', app.field('Search by name'));
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Ticket 2', exact: true }).click();
   await app.press(/^Reminders, /);
   await app.press('Custom');
   await stop('custom-reminder', app.field('How long before'));
   await stop('new-event', app.field('Title'), '/event-editor');
+  await app.field('Title').fill('Swimming Mia every Tuesday 9:30');
+  await stop('offers', app.button(/^Use /));
+  await app.button(/^Use /).first().click();
+  await stop('clashes', app.text(/ in 8 weeks: /));
+  await app.field('Title').fill('Ven');
+  await stop('like-last-time', app.button(/^Like last time/));
+
+  // What a keyboard leaves of a phone of 375 × 667.
+  const size = page.viewportSize();
+  await page.setViewportSize({ width: 375, height: 387 });
+  await app.field('Title').fill('Dentist tomorrow at 3');
+  await stop('offers-above-keyboard', app.button(/^Use /));
+  await page.setViewportSize(size);
 }

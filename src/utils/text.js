@@ -62,3 +62,6 @@ export const escapeHtml = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark
 
 /** The first `count` characters, never half of one. */
 export const takeStart = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join('');
+
+export const shorten = (text, count) =>
+  isLongerThan(text, count) ? `${takeStart(text, count - 1).trimEnd()}…` : text;

@@ -23,6 +23,10 @@ async function readPlans(db, target, schedule, clock) {
   return listOutcomes(parts, edit, clock.zone);
 }
 
+/** As `readPlans`. With no `target`, the one part of a new event. */
+export const loadPlans = async (schedule, target, clock) =>
+  target ? read((db) => readPlans(db, target, schedule, clock)) : [{ part: newPart(schedule) }];
+
 function datesFrom(part, day, zone) {
   const meeting = meetingOf([part]);
   const dates = [];
@@ -50,9 +54,7 @@ const daysOf = ({ dates, lastDay }) => [...dates.map(({ firstDay }) => firstDay)
  * Save's question give different dates, these are the first answer's, and `scope` names it.
  */
 export async function loadComingDates(schedule, target, clock) {
-  const plans = target
-    ? await read((db) => readPlans(db, target, schedule, clock))
-    : [{ part: newPart(schedule) }];
+  const plans = await loadPlans(schedule, target, clock);
   const [first, ...others] = plans.map(({ part }) => comingDatesOf(part, schedule, clock.today));
   const isCertain = others.every((other) => daysOf(other) === daysOf(first));
   const [{ scope, part }] = plans;

@@ -1,6 +1,8 @@
 import { CommonActions, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { ask } from '../../../components/ui/dialog';
 import { attempt } from '../../../hooks/queries/client';
 import { saveEvent } from '../../../hooks/queries/events';
@@ -25,24 +27,23 @@ function redirect(navigation, from, to) {
   if (route) navigation.dispatch({ ...CommonActions.setParams(paramsOf(to)), source: route.key });
 }
 
-/** Owns the draft, its validation, and every way out of the editor. `occurrence` is the one edited. */
+const withoutText = ({ title, location, description, ...choices }) => choices;
+
+/**
+ * Owns the draft, its validation, and every way out of the editor. `occurrence` is the one edited.
+ * The `draft` that it gives has no text: each text field reads its own from the `store`, so a key
+ * draws nothing else.
+ */
 export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(initial);
-  // Save reads this, so a letter typed just before it counts even if it is not drawn yet.
-  const latest = useRef(initial);
+  const [store] = useState(() => createStore(() => initial));
+  const draft = useStore(store, useShallow(withoutText));
+  const isChanged = useStore(
+    store,
+    (now) => now !== initial && changedFields(initial, now).length > 0,
+  );
   const isLeaving = useRef(false);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
-  const isChanged = draft !== initial && changedFields(initial, draft).length > 0;
-
-  const validate = (values) => validateDraft(values, initial);
-  const { title: titleError, ...otherErrors } = validate(draft);
-
-  function change(update) {
-    latest.current =
-      typeof update === 'function' ? update(latest.current) : { ...latest.current, ...update };
-    setDraft(latest.current);
-  }
 
   function leave(navigate) {
     isLeaving.current = true;
@@ -88,8 +89,8 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
 
   const save = useSingleFlight(async () => {
     if (isLeaving.current) return;
-    const values = latest.current;
-    const errors = validate(values);
+    const values = store.getState();
+    const errors = validateDraft(values, initial);
     if (Object.keys(errors).length > 0) {
       setHasTriedSaving(true);
       onInvalid(errors);
@@ -104,7 +105,6 @@ export function useEventForm({ initial, occurrence, navigation, onInvalid }) {
     if (await confirmDelete(occurrence)) leave(() => navigation.pop(pageBelow() ? 2 : 1));
   });
 
-  // An empty title is how every new event starts, so it is no error until Save.
-  const errors = { ...otherErrors, title: hasTriedSaving || draft.title ? titleError : undefined };
-  return { draft, errors, change, save, remove };
+  const errors = validateDraft({ ...initial, ...draft }, initial);
+  return { store, draft, errors, hasTriedSaving, save, remove };
 }

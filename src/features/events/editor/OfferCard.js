@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Icon from '../../../components/ui/Icon';
+import Tap from '../../../components/ui/Tap';
+import Txt from '../../../components/ui/Txt';
+import { useClock } from '../../../hooks/useClock';
+import { describeOffer } from '../../../services/sentences';
+import { shorten } from '../../../utils/text';
+
+const LINE = 'text-[13px] leading-[18px] text-on-accent-tint';
+// A longer one would push the next offer out of sight.
+const LONGEST_TEXT = 28;
+
+export default function OfferCard({ kind, draft, onPress }) {
+  const { t } = useTranslation();
+  const [when, ...repeat] = describeOffer(draft, useClock());
+  const texts = [draft.title, kind === 'earlier' && draft.location].filter(Boolean);
+  const what = [...texts.map((text) => shorten(text, LONGEST_TEXT)), ...repeat].join(' · ');
+  const result = [...texts, when, ...repeat].join(', ');
+  return (
+    <Tap
+      aria-label={t(`editor.offers.${kind}`, { result })}
+      className="flex-row items-center gap-1.5 rounded-xl bg-accent-tint py-1 pl-2 pr-3"
+      onPress={onPress}
+    >
+      <Icon name={kind === 'earlier' ? 'refresh' : 'checkmark'} size={16} color="onAccentTint" />
+      <View>
+        <Txt numberOfLines={1} className={`${LINE} font-semibold`}>
+          {when}
+        </Txt>
+        <Txt numberOfLines={1} className={LINE}>
+          {what}
+        </Txt>
+      </View>
+    </Tap>
+  );
+}

@@ -1,5 +1,6 @@
 import { eventRow, linkRow, noteRow } from '../test/data/rows';
 import { backupZip } from '../test/data/backupZip';
+import { BUSY_MONTH } from '../test/data/busyMonth';
 import { expect, test } from './support/fixtures';
 
 test.describe('a double tap', () => {
@@ -78,4 +79,25 @@ test('a damaged database gives way to a backup', async ({ page, app }) => {
   await app.button(/^Restored/).waitFor();
   await page.reload();
   await expect(app.button(/^Restored/)).toBeVisible();
+});
+
+test('no list can be seen or pressed beside or under the tab bar', async ({ page, app }) => {
+  const notes = Array.from({ length: 20 }, (_, index) => noteRow(`Note ${index}`));
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.seed({ ...BUSY_MONTH, notes, noteEventLinks: [], attachments: [] }, '/');
+  for (const name of ['Notes', 'Settings', 'Calendar']) {
+    await app.tab(name);
+    await page.waitForTimeout(500);
+    const bar = await page.getByRole('navigation').boundingBox();
+    const found = await page.evaluate(
+      (places) => places.map(([x, y]) => document.elementFromPoint(x, y).dataset.testid),
+      [
+        [bar.x - 4, bar.y + bar.height / 2],
+        [100, bar.y + bar.height + 10],
+      ],
+    );
+    expect(found).toEqual(['tab-ground', 'tab-ground']);
+    expect((await page.getByRole('tablist').last().boundingBox()).width).toBe(247);
+    await expect(app.button(/^New (event|note)$/)).toHaveCount(name === 'Settings' ? 0 : 1);
+  }
 });

@@ -1,4 +1,6 @@
+import { test as testWithErrors } from '@playwright/test';
 import { noteRow } from '../test/data/rows';
+import { driveApp } from './support/app';
 import { expect, test } from './support/fixtures';
 
 test('jszip, printing and dictation load only when used', async ({ page, app }) => {
@@ -49,3 +51,31 @@ test('a second tab says why it cannot open, and opens once the first has closed'
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByRole('button', { name: 'Plan' })).toBeVisible();
 });
+
+testWithErrors(
+  '"Try again" works after the page before still held the file',
+  async ({ page, context }) => {
+    const app = driveApp(page);
+    await app.seed({ notes: [noteRow('Plan')] }, '/metadata.json');
+    // As a worker does that is still writing when its page is reloaded.
+    const writer = await context.newPage();
+    await writer.goto('/metadata.json');
+    await expect(() =>
+      writer.evaluate(async () => {
+        const pool = await (
+          await navigator.storage.getDirectory()
+        ).getDirectoryHandle('expo-sqlite');
+        window.streams = await Promise.all(
+          (await Array.fromAsync(pool.values())).map((file) =>
+            file.createWritable({ keepExistingData: true }),
+          ),
+        );
+      }),
+    ).toPass();
+    await page.goto('/notes');
+    await app.button('Try again').waitFor();
+    await writer.evaluate(() => Promise.all(window.streams.map((stream) => stream.abort())));
+    await app.press('Try again');
+    await expect(app.button(/^Plan/)).toBeVisible();
+  },
+);

@@ -19,7 +19,9 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
   const { t } = useTranslation();
   const styles = SHEETS[useScheme()];
   const bottom = useTabBarBottom();
-  const tabWidth = (useAppWidth() - 2 * inset - gap - height - 2 * padding) / routes.length;
+  // The same where there is no +, so that no tab moves under a finger.
+  const capsuleWidth = useAppWidth() - 2 * inset - gap - height;
+  const tabWidth = (capsuleWidth - 2 * padding) / routes.length;
   const colors = useColors();
   const shownTab = routes[index].name;
   const isOnNotes = shownTab === 'Notes';
@@ -41,7 +43,7 @@ export default function FloatingTabs({ state: { routes, index }, navigation }) {
     <>
       <TabFade color={shownTab === 'Calendar' ? colors.card : colors.page} bottom={bottom} />
       <View role="navigation" style={[styles.bar, { bottom }]}>
-        <View style={styles.capsule}>
+        <View style={{ width: capsuleWidth }}>
           <TabBackdrop style={styles.backdrop} />
           <Animated.View style={[styles.pill, { width: tabWidth }, slide]} />
           <View role="tablist" style={styles.tabs}>
@@ -87,7 +89,6 @@ const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 
 const SHEETS = themedSheets((colors) => ({
   bar: { position: 'absolute', left: inset, right: inset, height, flexDirection: 'row', gap },
-  capsule: { flex: 1 },
   backdrop: {
     ...FILL,
     borderRadius: height / 2,

@@ -38,6 +38,13 @@ async function writeMinutes(event, body) {
   await type('Note text', body);
 }
 
+async function listAction(event, name) {
+  await writeMinutes(event, `- [ ] ${name} due:2027-01-06`);
+  await quit();
+  launch('/actions');
+  await find(name, 'checkbox');
+}
+
 const saveToFolder = (row, message) => async () => {
   launch('/settings');
   filesUnder('/picked').forEach((path) => disk.delete(path));
@@ -159,6 +166,21 @@ export const ACTIONS = {
     return {
       commit: () => press(name, 'checkbox'),
       isDone: ({ notes }) => notes.some(({ body }) => body === `- [x] ${name}`),
+    };
+  },
+  async tickDueAction({ name, event }) {
+    await listAction(event, name);
+    return {
+      commit: () => press(name, 'checkbox'),
+      isDone: ({ notes }) => notes.some(({ body }) => body === `- [x] ${name} due:2027-01-06`),
+    };
+  },
+  async moveDueAction({ name, event }) {
+    await listAction(event, name);
+    await press(new RegExp(`Change the day of ${name}$`));
+    return {
+      commit: () => press(/^Tomorrow, /),
+      isDone: ({ notes }) => notes.some(({ body }) => body === `- [ ] ${name} due:2027-01-07`),
     };
   },
   async clearLink({ name, event }) {

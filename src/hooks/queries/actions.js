@@ -12,7 +12,7 @@ const LISTS = [TOPICS.notes, 'actions'];
 // What was ticked in a list stays in its place until the user moves on, so a slip can be taken back.
 const justTicked = new Set();
 
-export const keepInLists = ({ key }) => justTicked.add(key);
+export const keepInLists = ({ key }, isTicked) => justTicked[isTicked ? 'add' : 'delete'](key);
 
 function dropTicked() {
   if (justTicked.size === 0) return;
@@ -71,7 +71,8 @@ export const useDueActions = (from, to) =>
     select: onlyActions,
   });
 
-export const useToday = () => useActionList({ name: ['today'], load: loadToday });
+export const useToday = () =>
+  useActionList({ name: ['today'], load: loadToday, placeholderData: keepPreviousData });
 
 export const useOverview = ({ query, ...extent }) =>
   useActionList({

@@ -33,7 +33,8 @@ export const listActionsDueBy = (db, day, limit) =>
 
 // Each of the folded words ?1 is in the action, or in the title of its note or of its event.
 const MATCHES = `NOT EXISTS (SELECT 1 FROM json_each(?1)
-  WHERE instr(a.folded_text, value) = 0 AND instr(ifnull(e.folded_title, ''), value) = 0)`;
+  WHERE instr(a.folded_text, value) = 0
+    AND instr(coalesce(x.folded_title, e.folded_title, ''), value) = 0)`;
 
 export const searchDatedActions = (db, words, limit) =>
   db.all(

@@ -3,11 +3,16 @@ import { changeNoteBody } from '../../../hooks/queries/notes';
 import { lineOfAction } from '../../../services/actions';
 import { withDue, withTick } from '../../../utils/noteLines';
 
-export function tickAction(action, isDone) {
-  keepInLists(action);
-  return changeNoteBody(action.noteId, (body) =>
-    withTick(body, lineOfAction(body, action), isDone),
-  );
+export async function tickAction(action, isDone) {
+  keepInLists(action, isDone);
+  try {
+    await changeNoteBody(action.noteId, (body) =>
+      withTick(body, lineOfAction(body, action), isDone),
+    );
+  } catch (error) {
+    keepInLists(action, !isDone);
+    throw error;
+  }
 }
 
 export const setActionDay = (action, day) =>

@@ -21,11 +21,14 @@ import { useNoteFilterStore } from '../store/noteFilterStore';
 
 export default function NotesTabScreen() {
   const open = useOpen();
+  const clearance = useTabBarClearance();
   const showMenu = useMenu();
   const { categoryId } = useNoteFilterStore();
-  const [query, search] = useNoteSearch(categoryId);
-  const categories = useLabels('note').data;
+  const [notes, search] = useNoteSearch(categoryId);
+  const categories = useLabels('note');
   const schedule = useToday();
+  // Drawn as one, so that the Today card never pushes a note from under a finger.
+  const isRead = [notes, categories, schedule].every(({ data, isFetched }) => data || isFetched);
 
   const handleMenu = ({ id, heading, pinned }) =>
     showMenu(heading || t('notes.untitled'), [
@@ -47,24 +50,26 @@ export default function NotesTabScreen() {
         <PageTitle>{t('common.tabs.Notes')}</PageTitle>
         <ActionsButton count={schedule.data?.count} onPress={open.actions} />
       </View>
-      <NoteList
-        query={query}
-        categoryId={categoryId}
-        clearance={useTabBarClearance()}
-        header={
-          <View>
-            {/* A full day would push the matches under the keyboard. */}
-            {query === '' && <TodayCard schedule={schedule} />}
-            {categories?.length > 0 && <CategoryFilter categories={categories} />}
-            <View className="px-4 pb-1 pt-3">
-              <SearchField label={t('notes.search')} onSearch={search} />
+      {isRead && (
+        <NoteList
+          notes={notes}
+          isFiltered={Boolean(categoryId)}
+          clearance={clearance}
+          header={
+            <View>
+              {/* A full day would push the matches under the keyboard. */}
+              {!notes.data?.isSearch && <TodayCard schedule={schedule} />}
+              {categories.data?.length > 0 && <CategoryFilter categories={categories.data} />}
+              <View className="px-4 pb-1 pt-3">
+                <SearchField label={t('notes.search')} onSearch={search} />
+              </View>
             </View>
-          </View>
-        }
-        onCreate={() => open.newNote()}
-        onPress={({ id }) => open.note({ id })}
-        onMenu={handleMenu}
-      />
+          }
+          onCreate={() => open.newNote()}
+          onPress={({ id }) => open.note({ id })}
+          onMenu={handleMenu}
+        />
+      )}
     </Page>
   );
 }

@@ -1,38 +1,38 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useId, useRef } from 'react';
 import { loadNotePage } from '../../services/notes/list';
 import { useClock } from '../useClock';
 import { TOPICS, queryClient } from './client';
 
-// Long enough for a list to take over a search's result.
-const SEARCH_KEPT_MS = 1000;
-
-const notePages = ({ query, categoryId = null }, zone) => ({
-  queryKey: [TOPICS.notes, 'list', query.trim(), categoryId, zone],
-  queryFn: ({ pageParam }) => loadNotePage({ query, categoryId, before: pageParam }),
-  initialPageParam: null,
-  getNextPageParam: (page) => page.next,
+const joinPages = ({ pages }) => ({
+  rows: pages.flatMap((page) => page.rows),
+  isSearch: pages[0].isSearch,
 });
 
-const joinPages = ({ pages }) => pages.flatMap((page) => page.rows);
+const firstPageOf = (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] };
 
-export const useNotePages = (filter) =>
-  useInfiniteQuery({
-    ...notePages(filter, useClock().zone),
+/**
+ * `[notes, search]`: the query of a list, and the call that narrows it to some words. Those are no
+ * part of its key, so a letter that leaves the same notes draws nothing.
+ */
+export function useNoteSearch(categoryId = null) {
+  const list = { queryKey: [TOPICS.notes, 'list', useId()] };
+  const words = useRef('');
+  const notes = useInfiniteQuery({
+    queryKey: [...list.queryKey, categoryId, useClock().zone],
+    queryFn: ({ pageParam }) =>
+      loadNotePage({ query: words.current, categoryId, before: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
     select: joinPages,
     placeholderData: keepPreviousData,
   });
-
-/** `[query, search]`. The query changes once its notes are read, so a key draws the list only once. */
-export function useNoteSearch(categoryId) {
-  const { zone } = useClock();
-  const [query, setQuery] = useState('');
-  const latest = useRef('');
   async function search(text) {
-    latest.current = text;
-    const options = notePages({ query: text, categoryId }, zone);
-    await queryClient.prefetchInfiniteQuery({ ...options, gcTime: SEARCH_KEPT_MS });
-    if (latest.current === text) setQuery(text);
+    if (text.trim() === words.current) return;
+    words.current = text.trim();
+    await queryClient.cancelQueries(list);
+    queryClient.setQueriesData(list, firstPageOf);
+    await queryClient.refetchQueries(list);
   }
-  return [query, search];
+  return [notes, search];
 }

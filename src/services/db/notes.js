@@ -71,31 +71,15 @@ const ROW_COLUMNS = `${noteTable.select([...ROW_FIELDS, 'sortKey'])},
    ORDER BY created_at, id LIMIT 1) AS firstPhoto`;
 
 const HOLDS_WORD = `(instr(folded_text, ?) > 0 OR instr(e.folded_title, ?) > 0
-  OR EXISTS (SELECT 1 FROM ${SERIES_PARTS} AND instr(p.folded_title, ?) > 0)
-  OR notes.id IN (SELECT value FROM json_each(?)))`;
-
-/** The notes that are linked to a date with a title of its own, and that title. */
-const listOwnTitles = (db) =>
-  db.all(
-    `SELECT l.note_id AS id, x.overrides ->> 'title' AS title
-     FROM event_exceptions x CROSS JOIN note_event_links l
-       ON l.event_id = x.event_id AND l.occurrence_start = x.original_start
-     WHERE title IS NOT NULL`,
-  );
-
-async function wordFilters(db, words) {
-  const ownTitles = words.length > 0 ? await listOwnTitles(db) : [];
-  const folded = ownTitles.map(({ id, title }) => ({ id, title: foldText(title) }));
-  const idsWith = (word) => folded.filter(({ title }) => title.includes(word)).map(({ id }) => id);
-  return words.map((word) => [HOLDS_WORD, word, word, word, JSON.stringify(idsWith(word))]);
-}
+  OR instr(x.folded_title, ?) > 0
+  OR EXISTS (SELECT 1 FROM ${SERIES_PARTS} AND instr(p.folded_title, ?) > 0))`;
 
 /** One page of the list, after the row whose `sortKey` is `before`. `words` are already folded. */
 export async function listNoteRows(db, { words, categoryId, before, limit }) {
   const filters = [
     ...(categoryId ? [['notes.category_id = ?', categoryId]] : []),
     ...(before ? [['sort_key < ?', before]] : []),
-    ...(await wordFilters(db, words)),
+    ...words.map((word) => [HOLDS_WORD, word, word, word, word]),
   ];
   const rows = await db.all(
     `SELECT ${ROW_COLUMNS} FROM notes

@@ -9,8 +9,8 @@ import { read } from '../db/connection';
 import { listNoteRows, listPassages } from '../db/notes';
 import { withLinkedDay } from './links';
 
-/** A little more than a tall phone shows. */
-export const FIRST_PAGE_SIZE = 12;
+/** A little more than a phone shows. */
+export const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 40;
 // SQLite limits how deep a condition may nest, and a pasted page is not a search.
 const MAX_QUERY_WORDS = 100;
@@ -34,7 +34,7 @@ async function showMatches(db, rows, words) {
   }));
 }
 
-/** `{ rows, next }`, where `next` is the `before` of the following page, or null. */
+/** `{ rows, isSearch, next }`, where `next` is the `before` of the following page, or null. */
 export async function loadNotePage({ query = '', categoryId = null, before = null }) {
   const words = searchWords(query);
   if (words.length > MAX_QUERY_WORDS) {
@@ -50,6 +50,7 @@ export async function loadNotePage({ query = '', categoryId = null, before = nul
       ...withLinkedDay(row, zone),
       editedDay: dayAt(Date.parse(updatedAt), zone),
     })),
+    isSearch: words.length > 0,
     next: rows.length === limit ? rows.at(-1).sortKey : null,
   };
 }

@@ -2,7 +2,6 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import Thumbnail from '../../../components/domain/Thumbnail';
-import Dot from '../../../components/ui/Dot';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
@@ -38,35 +37,35 @@ function NoteCard({ note, onPress, onMenu }) {
   return (
     <Tap
       aria-label={[heading, excerpt, ...marks].filter(Boolean).join(', ')}
-      style={styles.card}
+      style={[styles.card, firstPhoto && styles.withPhoto]}
       onPress={() => onPress(note)}
       onLongPress={onMenu && (() => onMenu(note))}
     >
-      <View style={styles.words}>
-        <View style={styles.line}>
-          {color && <Dot color={color} size={8} />}
-          <Text numberOfLines={1} style={styles.heading}>
-            {heading}
-          </Text>
+      <Text numberOfLines={1} style={styles.heading}>
+        {color && <Text style={{ color }}>● </Text>}
+        {heading}
+      </Text>
+      {excerpt !== '' && (
+        <Text numberOfLines={1} style={styles.excerpt}>
+          {excerpt}
+        </Text>
+      )}
+      {(link || progress) && (
+        <View style={styles.foot}>
+          {link && <Icon name="link" size={14} />}
+          {link && (
+            <Text numberOfLines={1} style={styles.link}>
+              {link}
+            </Text>
+          )}
+          {progress && <Text style={styles.progress}>{progress}</Text>}
         </View>
-        {excerpt !== '' && (
-          <Text numberOfLines={1} style={styles.excerpt}>
-            {excerpt}
-          </Text>
-        )}
-        {(link || progress) && (
-          <View style={styles.line}>
-            {link && <Icon name="link" size={14} />}
-            {link && (
-              <Text numberOfLines={1} style={styles.link}>
-                {link}
-              </Text>
-            )}
-            {progress && <Text style={styles.progress}>{progress}</Text>}
-          </View>
-        )}
-      </View>
-      {firstPhoto && <Thumbnail fileName={firstPhoto} size={PHOTO} />}
+      )}
+      {firstPhoto && (
+        <View style={styles.photo}>
+          <Thumbnail fileName={firstPhoto} size={PHOTO} />
+        </View>
+      )}
     </Tap>
   );
 }
@@ -77,9 +76,6 @@ const FOOT = { fontSize: 12, lineHeight: LINES.foot };
 
 const SHEETS = themedSheets((colors) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     marginHorizontal: 16,
     marginBottom: GAP,
     paddingHorizontal: 16,
@@ -89,10 +85,10 @@ const SHEETS = themedSheets((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  words: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  withPhoto: { minHeight: PHOTO + 2 * (PADDING + BORDER), paddingRight: 16 + PHOTO + PADDING },
+  photo: { position: 'absolute', top: 0, right: 16, bottom: 0, justifyContent: 'center' },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   heading: {
-    flexShrink: 1,
     fontSize: 16,
     lineHeight: LINES.heading,
     fontWeight: '500',

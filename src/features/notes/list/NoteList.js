@@ -1,7 +1,6 @@
 /** @jsxImportSource react */
 import { useRef } from 'react';
 import { FlatList, View, useWindowDimensions } from 'react-native';
-import { useNotePages } from '../../../hooks/queries/noteList';
 import { usePreferences } from '../../../hooks/queries/settings';
 import { useClock } from '../../../hooks/useClock';
 import { FIRST_PAGE_SIZE } from '../../../services/notes/list';
@@ -14,22 +13,21 @@ const NO_NOTES = [];
 // A card holds no state, so a search refills the cards on screen instead of building others.
 const keyOf = ({ index }) => String(index);
 
-/** The paged, searchable list, for the Notes tab and for the picker. */
+/** The pages of the query `notes`, for the Notes tab and for the picker. */
 export default function NoteList({
-  query,
-  categoryId,
+  notes,
+  isFiltered,
   header,
   clearance,
   onCreate,
   onPress,
   onMenu,
 }) {
-  const notes = useNotePages({ query, categoryId });
   const { today } = useClock();
   const { weekStart } = usePreferences();
   const { fontScale } = useWindowDimensions();
   const headerHeight = useRef(0);
-  const loaded = notes.isError ? NO_NOTES : (notes.data ?? NO_NOTES);
+  const loaded = notes.isError ? NO_NOTES : (notes.data?.rows ?? NO_NOTES);
 
   function handleHeaderLayout({ nativeEvent }) {
     headerHeight.current = nativeEvent.layout.height;
@@ -60,7 +58,7 @@ export default function NoteList({
       ListEmptyComponent={
         <NoNotes
           notes={notes}
-          isFiltered={Boolean(query.trim() || categoryId)}
+          isFiltered={isFiltered || notes.data?.isSearch}
           onCreate={onCreate}
         />
       }

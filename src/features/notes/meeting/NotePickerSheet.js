@@ -10,7 +10,7 @@ import NoteList from '../list/NoteList';
 /** `onPick(noteId, isWholeSeries)`. */
 export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
   const { t } = useTranslation();
-  const [query, search] = useNoteSearch();
+  const [notes, search] = useNoteSearch();
   const [isWholeSeries, setIsWholeSeries] = useState(false);
 
   function handlePress(note) {
@@ -30,7 +30,7 @@ export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
       <View className="px-4 py-3">
         <SearchField label={t('notes.search')} onSearch={search} />
       </View>
-      <NoteList query={query} clearance={16} onPress={handlePress} />
+      <NoteList notes={notes} clearance={16} onPress={handlePress} />
     </Sheet>
   );
 }

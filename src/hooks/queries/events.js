@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as events from '../../services/events';
-import { loadOccurrences, loadOccurrencesWithNotes } from '../../services/occurrences/load';
+import { loadOccurrencesWithNotes } from '../../services/occurrences/load';
 import { lastTick } from '../../store/clockStore';
 import { MINUTE_MS, isDay } from '../../utils/days';
 import { useClock } from '../useClock';
@@ -10,18 +10,18 @@ import { TOPICS, attempt, mutation, queryClient } from './client';
 // Long enough for the next swipe.
 const KEEP_PREFETCHED_MS = 10 * MINUTE_MS;
 
-const occurrencesOf = (from, to, { withNotes = false } = {}, { zone }) => ({
-  queryKey: [TOPICS.events, 'range', from, to, zone, withNotes],
-  queryFn: () => (withNotes ? loadOccurrencesWithNotes : loadOccurrences)(from, to, zone),
+const occurrencesOf = (from, to, { zone }) => ({
+  queryKey: [TOPICS.events, 'range', from, to, zone],
+  queryFn: () => loadOccurrencesWithNotes(from, to, zone),
   structuralSharing: false,
 });
 
-export const useOccurrences = (from, to, options) =>
-  useQuery(occurrencesOf(from, to, options, useClock()));
+export const useOccurrences = (from, to) =>
+  useQuery(occurrencesOf(from, to, useClock()));
 
-export const prefetchOccurrences = (from, to, options) =>
+export const prefetchOccurrences = (from, to) =>
   queryClient.prefetchQuery({
-    ...occurrencesOf(from, to, options, lastTick()),
+    ...occurrencesOf(from, to, lastTick()),
     gcTime: KEEP_PREFETCHED_MS,
   });
 

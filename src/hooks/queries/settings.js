@@ -4,8 +4,7 @@ import { TOPICS, mutation, queryClient } from './client';
 
 const PREFERENCES = { queryKey: [TOPICS.settings], queryFn: loadSettings, gcTime: Infinity };
 
-/** Resolves to them, or to null after a failure, which the first screen then shows. */
-export const prefetchPreferences = () => queryClient.fetchQuery(PREFERENCES).catch(() => null);
+export const prefetchPreferences = () => queryClient.prefetchQuery(PREFERENCES);
 
 export const usePreferencesQuery = () => useQuery(PREFERENCES);
 

@@ -2,7 +2,7 @@
 // two of a read's five trips, and two of a write's three.
 const MAX_KEPT = 100;
 // Longer ones write many rows at once, and would hold on to all that text.
-const MAX_KEPT_LENGTH = 3000;
+const MAX_KEPT_LENGTH = 5000;
 
 // SQLite's bindings cut text at NUL, which would lose every word after it.
 const withoutNul = (params) =>

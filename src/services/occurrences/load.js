@@ -1,9 +1,8 @@
 import { groupBy } from '../../utils/groupBy';
-import { readCandidates } from '../db/candidates';
+import { readCandidates, readCandidatesWithNotes } from '../db/candidates';
 import { read } from '../db/connection';
 import { listParts } from '../db/events';
 import { exceptionTable } from '../db/exceptions';
-import { listLinksInRange, readMeetingsWithSeriesNotes } from '../db/links';
 import { expandEvents } from './expand';
 import { exceptionsOf, findNearestOccurrence, findOccurrence } from './find';
 import { firstDayOf, isSeries, originalDayOf } from './series';
@@ -15,16 +14,10 @@ export async function loadOccurrences(from, to, zone) {
 
 /** As `loadOccurrences`, each with `hasNotes`. */
 export async function loadOccurrencesWithNotes(from, to, zone) {
-  const [occurrences, links] = await Promise.all([
-    loadOccurrences(from, to, zone),
-    read((db) => listLinksInRange(db, from, to)),
-  ]);
-  const meetingIds = [...new Set(occurrences.map(({ event }) => event.meetingId))].filter(Boolean);
-  const withSeriesNotes =
-    meetingIds.length > 0
-      ? await read((db) => readMeetingsWithSeriesNotes(db, meetingIds))
-      : new Set();
-  const linksByEvent = groupBy(links, (link) => link.eventId);
+  const stored = await read((db) => readCandidatesWithNotes(db, from, to));
+  const occurrences = expandEvents(stored, from, to, zone);
+  const withSeriesNotes = new Set(stored.notedMeetings.map(({ meetingId }) => meetingId));
+  const linksByEvent = groupBy(stored.links, (link) => link.eventId);
   for (const occurrence of occurrences) {
     const { event, day } = occurrence;
     occurrence.hasNotes =

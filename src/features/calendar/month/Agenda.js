@@ -17,11 +17,16 @@ const STEP = { height: 800, rows: 30 };
 // Rows are known by their position, so a page turn rewrites them and builds few.
 const keyOf = (_, index) => String(index);
 
+// The grid counts as the first row. On a phone each pinned heading is measured and drawn again, so
+// only a list that is scrolled pins them all. One always is, or the list would lose track of its offset.
+const FIRST_HEADING = [1];
+const headingsOf = (rows) => rows.flatMap(({ kind }, index) => (kind === 'heading' ? index + 1 : []));
+
 /**
  * What is coming up from the selected day on, under a grid, its `children`, that scrolls away with it.
  * Until it is scrolled, it has one screenful of rows.
  */
-export default function Agenda({ place, weekStart, gridHeight, children }) {
+export default function Agenda({ place, gridHeight, children }) {
   const { day, focus } = place;
   const styles = SHEETS[useScheme()];
   const open = useOpen();
@@ -32,6 +37,7 @@ export default function Agenda({ place, weekStart, gridHeight, children }) {
   const clearance = useTabBarClearance();
   const list = useRef(null);
   const listHeight = useRef(windowHeight);
+  const scrolledTo = useRef(0);
 
   // What the user did to the list holds for as long as its place does.
   const [visit, setVisit] = useState({});
@@ -48,7 +54,7 @@ export default function Agenda({ place, weekStart, gridHeight, children }) {
 
   const screenful = Math.ceil(Math.max(windowHeight - gridHeight - covered, 1) / USUAL_ROW_HEIGHT);
   const count = screenful + steps * STEP.rows;
-  const { rows, end, failed } = useAgendaRows({ day, today, weekStart, isFolded, count });
+  const { rows, end, failed } = useAgendaRows({ day, today, isFolded, count });
   const focused = rows.findLastIndex(
     (row) => row.day === day && row.kind === 'event' && isFocused(row.occurrence),
   );
@@ -58,12 +64,14 @@ export default function Agenda({ place, weekStart, gridHeight, children }) {
   const hasFocus = focused >= 0;
   const scrollToStart = useEffectEvent(() => {
     const offset = hasFocus ? Math.max(0, focusBottom - listHeight.current) : 0;
+    if (offset === scrolledTo.current) return;
     // Android would clamp a jump to the rows that it had before.
     list.current.scrollToOffset({ offset, animated: offset > 0 });
   });
   useEffect(() => scrollToStart(), [place, hasFocus]);
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
+    scrolledTo.current = contentOffset.y;
     const reached = Math.ceil(contentOffset.y / STEP.height);
     if (reached > steps) setVisit({ place, steps: reached, isUnfolded });
   }
@@ -91,10 +99,7 @@ export default function Agenda({ place, weekStart, gridHeight, children }) {
       ListHeaderComponent={<>{children}</>}
       ListHeaderComponentStyle={styles.grid}
       ListFooterComponent={(end || failed) && <AgendaEnd end={end} failed={failed} />}
-      // The grid counts as the first row.
-      stickyHeaderIndices={shown.flatMap(({ kind }, index) =>
-        kind === 'heading' ? index + 1 : [],
-      )}
+      stickyHeaderIndices={steps > 0 ? headingsOf(shown) : FIRST_HEADING}
       initialNumToRender={screenful}
       windowSize={3}
       // Android would detach the pager and the pinned heading with the rows that are out of sight.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
@@ -8,24 +8,28 @@ import { useOpen } from '../../../hooks/useOpen';
 import { pickCalendarFile } from '../../calendarFiles';
 import { importBackup } from '../../settings';
 
+// On a shorter screen, icons would push the words under the tab bar.
+const MIN_HEIGHT_FOR_ICONS = 700;
+
 /** What a calendar with no events offers. */
 export default function FirstSteps() {
   const { t } = useTranslation();
   const open = useOpen();
+  const hasIcons = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICONS;
   const steps = [
     { name: 'add', icon: 'add-circle-outline', start: open.newEvent },
     { name: 'import', icon: 'calendar-outline', start: pickCalendarFile },
     { name: 'restore', icon: 'archive-outline', start: importBackup },
   ];
   return (
-    <View className="flex-row gap-2 px-4 pt-3">
+    <View className="flex-row gap-2 px-4 pt-2">
       {steps.map(({ name, icon, start }) => (
         <Tap
           key={name}
-          className="flex-1 items-center justify-start gap-1 rounded-xl bg-accent-tint px-2 py-2.5"
+          className="flex-1 items-center justify-start gap-1 rounded-xl bg-accent-tint p-2"
           onPress={() => start()}
         >
-          <Icon name={icon} size={22} color="onAccentTint" />
+          {hasIcons && <Icon name={icon} size={22} color="onAccentTint" />}
           <Txt
             maxFontSizeMultiplier={DENSE_FONT_SCALE}
             className="text-center text-[13px] font-semibold leading-4 text-on-accent-tint"

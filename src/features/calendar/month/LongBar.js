@@ -2,12 +2,10 @@
 import { StyleSheet, Text } from 'react-native';
 import { PALETTES } from '../../../constants/colors';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { lengthInDays } from './markWeeks';
+import { isBackground } from './markWeeks';
 import { CELLS } from './monthGeometry';
 import { textColorOn } from './textColorOn';
 
-// What outlasts a month, such as a term, is the background to the rest.
-const MAX_BOLD_DAYS = 31;
 const FAINT = '24';
 
 const share = (columns) => `${(columns * 100) / 7}%`;
@@ -15,7 +13,7 @@ const share = (columns) => `${(columns * 100) / 7}%`;
 /** A long event's name across its days of one week. The cells over it take the taps. */
 export default function LongBar({ bar, cells, color, geometry, scheme }) {
   const { occurrence, lane, first, last } = bar;
-  const isBold = lengthInDays(occurrence) <= MAX_BOLD_DAYS;
+  const isBold = !isBackground(occurrence);
   return (
     <Text
       aria-hidden

@@ -7,9 +7,8 @@ import DayGrid from './DayGrid';
 
 /** `selectedDay` is null on a page that is out of sight. */
 function MonthPage({ month, weekStart, today, selectedDay, onPressDay }) {
-  // Colours are asked for first, so that the dots are drawn once.
   const colorOf = useEventColors();
-  const occurrences = useMonthOccurrences(month, weekStart);
+  const occurrences = useMonthOccurrences(month);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return (
     <DayGrid

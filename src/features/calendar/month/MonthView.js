@@ -11,7 +11,7 @@ export default function MonthView({ place, paging, today, weekStart, onPressDay 
   const weekCount = monthWeeks(paging.index, weekStart).length;
   const { height } = measureMonth(weekCount, useWindowDimensions());
   return (
-    <Agenda place={place} weekStart={weekStart} gridHeight={height}>
+    <Agenda place={place} gridHeight={height}>
       <WeekdayLabels weekStart={weekStart} />
       <View style={{ height }}>
         <Pager

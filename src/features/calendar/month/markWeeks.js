@@ -6,7 +6,10 @@ import { groupByDay } from './groupByDay';
 // A night shift touches two days, and is not long.
 const isLong = (occurrence) => occurrence.firstDay !== occurrence.lastDay && isBar(occurrence);
 
-export const lengthInDays = ({ firstDay, lastDay }) => daysBetween(firstDay, lastDay) + 1;
+const lengthInDays = ({ firstDay, lastDay }) => daysBetween(firstDay, lastDay) + 1;
+
+/** What outlasts a month, such as a term, is the background to the rest. */
+export const isBackground = (occurrence) => isLong(occurrence) && lengthInDays(occurrence) > 31;
 
 const shortestFirst = (a, b) => lengthInDays(a) - lengthInDays(b) || compareOccurrences(a, b);
 
@@ -37,7 +40,7 @@ function barsOf(columns, lane) {
 /**
  * For each of `weeks`, its `bars`, as `{ occurrence, lane, first, last }` with columns for ends, and
  * its `cells`, each with the `count` of its events and the `colors` of its dots. A long event has a
- * dot only on the days that have no room for its bar.
+ * dot only on the days that have no room for its bar, and a background one has none.
  */
 export function markWeeks(weeks, occurrences, colorOf, laneCount) {
   const days = weeks.flat().filter(Boolean);
@@ -50,7 +53,7 @@ export function markWeeks(weeks, occurrences, colorOf, laneCount) {
       const own = byDay.get(cell.day) ?? [];
       const barred = lanes.map((lane) => lane[column]);
       const colors = own
-        .filter((each) => !barred.includes(each))
+        .filter((each) => !barred.includes(each) && !isBackground(each))
         .map(({ event }) => colorOf(event.categoryId));
       return { ...cell, count: own.length, colors: [...new Set(colors)].sort() };
     });

@@ -20,14 +20,15 @@ function markWeek(events, laneCount) {
   };
 }
 
-test('with one lane the shortest wins each day, and the others keep their dots there', () => {
+test('with one lane the shortest wins each day, and what it covers is a dot unless it is a term', () => {
   const events = [
     named('Term', '2027-01-04', { end: '2027-03-26' }),
+    named('Visit', '2027-02-09', { end: '2027-02-13' }),
     named('Trip', '2027-02-10', { end: '2027-02-12' }),
   ];
   expect(markWeek(events, 1)).toEqual({
-    bars: ['Term 0-1', 'Trip 2-4', 'Term 5-6'],
-    dots: ['', '', 'Term', 'Term', 'Term', '', ''],
+    bars: ['Term 0-0', 'Visit 1-1', 'Trip 2-4', 'Visit 5-5', 'Term 6-6'],
+    dots: ['', '', 'Visit', 'Visit', 'Visit', '', ''],
   });
 });
 

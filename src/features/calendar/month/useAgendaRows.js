@@ -6,17 +6,20 @@ import { addDays, toMonthNumber } from '../../../utils/days';
 import { agendaRows } from './agendaRows';
 import { monthRange, useMonthOccurrences } from './useMonthOccurrences';
 
+// The same list before and after a read that finds none, so that no row is drawn again.
+const NONE = [];
+
 /**
  * At least `count` `rows` from `day` on, where there are that many. They come from the month's own
  * read, and later days are read only when those run out. `end` is the last stretch once a year has
  * proved empty, and `failed` is a query that could not be read.
  */
-export function useAgendaRows({ day, today, weekStart, isFolded, count }) {
-  const [, to] = monthRange(toMonthNumber(day), weekStart);
-  const occurrences = useMonthOccurrences(toMonthNumber(day), weekStart).data;
+export function useAgendaRows({ day, today, isFolded, count }) {
+  const [, to] = monthRange(toMonthNumber(day));
+  const occurrences = useMonthOccurrences(toMonthNumber(day)).data;
   // One read serves every coming month.
   const due = useDueActions(day < today ? day : today, LAST_DAY);
-  const actions = due.data ?? [];
+  const actions = due.data?.length > 0 ? due.data : NONE;
   const rowsWith = (later) =>
     agendaRows({ stretches: [{ from: day, to, occurrences }, ...later], actions, isFolded, count });
 

@@ -3,36 +3,32 @@ import { useHiddenCategories } from '../../../hooks/queries/calendarFilter';
 import { prefetchOccurrences, useOccurrences } from '../../../hooks/queries/events';
 import { withoutHidden } from '../../../services/calendarFilter';
 import { lastTick } from '../../../store/clockStore';
-import { addDays, dayInMonth, startOfWeek, toMonthNumber } from '../../../utils/days';
+import { addDays, dayInMonth, toMonthNumber } from '../../../utils/days';
 
-const WITH_NOTES = { withNotes: true };
-
-export const monthRange = (month, weekStart) => [
-  startOfWeek(dayInMonth(month, 1), weekStart),
-  addDays(startOfWeek(dayInMonth(month, 31), weekStart), 6),
+/** It holds every week that touches the month, on whichever day weeks start. */
+export const monthRange = (month) => [
+  addDays(dayInMonth(month, 1), -6),
+  addDays(dayInMonth(month, 31), 6),
 ];
 
-const prefetchMonth = (month, weekStart) =>
-  prefetchOccurrences(...monthRange(month, weekStart), WITH_NOTES);
+const prefetchMonth = (month) => prefetchOccurrences(...monthRange(month));
 
-export const prefetchThisMonth = (weekStart) =>
-  prefetchMonth(toMonthNumber(lastTick().today), weekStart);
+export const prefetchThisMonth = () => prefetchMonth(toMonthNumber(lastTick().today));
 
 /** Reads the months on either side, so that a swipe uncovers a filled page. */
-export function usePrefetchAround(month, weekStart) {
+export function usePrefetchAround(month) {
   useEffect(() => {
-    for (const step of [1, -1]) prefetchMonth(month + step, weekStart);
-  }, [month, weekStart]);
+    for (const step of [1, -1]) prefetchMonth(month + step);
+  }, [month]);
 }
 
 /**
- * The occurrences of every week that touches a month, less the hidden categories'. All three views
- * and the month's list draw from this one read, so most taps need no other.
+ * The occurrences in a month's range, less the hidden categories'. All three views and the month's
+ * list draw from this one read, so most taps need no other.
  */
-export function useMonthOccurrences(month, weekStart) {
-  const [from, to] = monthRange(month, weekStart);
+export function useMonthOccurrences(month) {
   const hidden = useHiddenCategories();
-  const found = useOccurrences(from, to, WITH_NOTES);
+  const found = useOccurrences(...monthRange(month));
   const { isError, error, refetch } = hidden.isError ? hidden : found;
   const data = found.data && hidden.data && withoutHidden(found.data, hidden.data);
   return { data, isError, error, refetch };

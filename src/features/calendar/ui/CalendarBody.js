@@ -18,7 +18,7 @@ export default function CalendarBody({ weekStart }) {
   // Read here, so that it is known before the first week is asked for.
   const hourHeight = useHourHeight();
   const { view, day } = place;
-  usePrefetchAround(toMonthNumber(day), weekStart);
+  usePrefetchAround(toMonthNumber(day));
 
   const Body = view === 'month' ? MonthView : TimelineView;
   const paging = {

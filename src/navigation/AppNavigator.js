@@ -6,9 +6,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { cancelQuestion } from '../components/ui/dialog';
 import { useCalendarImports } from '../features/calendarFiles/hooks/useCalendarImports';
 import { useNotificationPresses } from '../features/reminders/hooks/useNotificationPresses';
@@ -33,7 +32,11 @@ const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
 // A question belongs to its screen, and a notification can open another under it.
 const LISTENERS = { blur: cancelQuestion };
 
-const ON_SETTINGS = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Settings' }] } }] };
+// A restore is started from the empty calendar or from Settings, and ends there.
+function stateAfterRestore(route) {
+  const name = route?.name === 'Calendar' ? 'Calendar' : 'Settings';
+  return { routes: [{ name: 'Tabs', state: { routes: [{ name }] } }] };
+}
 
 const renderTabBar = (props) => <FloatingTabs {...props} />;
 const idOf = ({ params }) => params?.id;
@@ -52,12 +55,18 @@ export default function AppNavigator() {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const { count } = useStore(restores);
-  const [countAtLaunch] = useState(count);
+  const [restored, setRestored] = useState(null);
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page, card, ink, border, accent } = useColors();
   const colors = { ...base.colors, background: page, card, text: ink, border, primary: accent };
 
+  useEffect(
+    () =>
+      restores.subscribe(({ count }) =>
+        setRestored({ count, state: stateAfterRestore(navigation.current?.getCurrentRoute()) }),
+      ),
+    [navigation],
+  );
   useAppLifecycle();
   useNotificationPresses(isReady ? navigation : null);
   useCalendarImports(isReady ? navigation : null);
@@ -66,8 +75,8 @@ export default function AppNavigator() {
   return (
     <NavigationContainer
       // A restore ends every screen of the old data, with whatever it held.
-      key={count}
-      initialState={count === countAtLaunch ? undefined : ON_SETTINGS}
+      key={restored?.count}
+      initialState={restored?.state}
       ref={navigation}
       linking={LINKING}
       theme={{ ...base, colors }}

@@ -26,7 +26,7 @@ async function commitUnderFault(label, { commit, isDone }) {
   faults.failWhen((name) => WRITE.test(name) && (writesLeft -= 1) === 0);
   await commit();
   const outcome = await eventually(async () => {
-    if (isDone(await storedRows())) return 'done';
+    if (await isDone(await storedRows())) return 'done';
     expect([label, showsFailure()]).toEqual([label, true]);
     return 'reported';
   });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { loadHiddenCategories } from '../src/services/calendarFilter';
 import { backupZip } from './data/backupZip';
 import { vcalendar, vevent } from './data/calendarText';
 import { createRandom } from './data/random';
@@ -56,7 +57,8 @@ const saveToFolder = (row, message) => async () => {
 };
 
 export const starterRows = (name) => ({
-  events: [eventRow(name, '2027-01-04T09:00', { recurrence: 'daily' })],
+  categories: [{ id: name, name, color: '#039BE5', scope: 'event' }],
+  events: [eventRow(name, '2027-01-04T09:00', { recurrence: 'daily', categoryId: name })],
   notes: [noteRow(name)],
 });
 
@@ -146,6 +148,18 @@ export const ACTIONS = {
     return {
       commit: () => press('Add'),
       isDone: ({ categories }) => categories.some((row) => row.name === name),
+    };
+  },
+  async filterCalendar({ rows }) {
+    const { id, name } = random.pick(rows.categories.filter(({ scope }) => scope === 'event'));
+    const isHidden = async () => (await loadHiddenCategories()).includes(id);
+    const wasHidden = await isHidden();
+    launch(`/calendar/${random.pick(['month', 'week', 'day'])}/2027-01-06`);
+    await press('Filter by category');
+    await find(name, 'checkbox');
+    return {
+      commit: () => press(name, 'checkbox'),
+      isDone: async () => (await isHidden()) !== wasHidden,
     };
   },
   async duplicateEvent({ name, event }) {

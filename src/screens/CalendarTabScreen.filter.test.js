@@ -17,6 +17,7 @@ import {
 import { storeRows, storedRows } from '../../test/store';
 import LongBar from '../features/calendar/month/LongBar';
 import { removeLabel } from '../hooks/queries/labels';
+import { saveHiddenCategories } from '../services/calendarFilter';
 
 const FEBRUARY = '/calendar/month/2027-02-02';
 const findTuesday = (count) => find(`Tuesday 2 February 2027, ${count}`);
@@ -120,6 +121,13 @@ test.each([
   await removeLabel('event', 'Mia');
   await findTuesday('5 events');
   await eventually(() => expect(screen.queryAllByText('Show all')).toHaveLength(0));
+});
+
+test('a hidden category that an undone import took away is no filter', async () => {
+  await saveHiddenCategories(['Gone']);
+  await relaunch(FEBRUARY);
+  await findTuesday('5 events');
+  expect(screen.queryByText('Show all')).toBeNull();
 });
 
 test('a restore ends the filter, though it brings the same categories', async () => {

@@ -16,8 +16,7 @@ const occurrencesOf = (from, to, { zone }) => ({
   structuralSharing: false,
 });
 
-export const useOccurrences = (from, to) =>
-  useQuery(occurrencesOf(from, to, useClock()));
+export const useOccurrences = (from, to) => useQuery(occurrencesOf(from, to, useClock()));
 
 export const prefetchOccurrences = (from, to) =>
   queryClient.prefetchQuery({

@@ -20,7 +20,8 @@ const keyOf = (_, index) => String(index);
 // The grid counts as the first row. On a phone each pinned heading is measured and drawn again, so
 // only a list that is scrolled pins them all. One always is, or the list would lose track of its offset.
 const FIRST_HEADING = [1];
-const headingsOf = (rows) => rows.flatMap(({ kind }, index) => (kind === 'heading' ? index + 1 : []));
+const headingsOf = (rows) =>
+  rows.flatMap(({ kind }, index) => (kind === 'heading' ? index + 1 : []));
 
 /**
  * What is coming up from the selected day on, under a grid, its `children`, that scrolls away with it.

@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import IconButton from '../../../components/ui/IconButton';
-import { useHiddenCategories } from '../../../hooks/queries/calendarFilter';
 import { useOpen } from '../../../hooks/useOpen';
 import FilterNotice from '../filter/FilterNotice';
 import FilterSheet from '../filter/FilterSheet';
+import { useCategoryFilter } from '../filter/useCategoryFilter';
 import ViewSwitcher from './ViewSwitcher';
 
 /** The header's second row: the views, the filter and the search. */
 export default function ViewBar() {
   const { t } = useTranslation();
   const open = useOpen();
-  const isFiltered = useHiddenCategories().data?.length > 0;
+  const isFiltered = useCategoryFilter().hidden.length > 0;
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>

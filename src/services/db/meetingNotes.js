@@ -27,15 +27,13 @@ const NOTES_OF_DATES = `
 const IS_SERIES = `(e.recurrence <> 'none' AND l.occurrence_start IS NULL)`;
 export const IS_OWN = `(e.id = d.event_id AND
   (e.recurrence = 'none' OR l.occurrence_start BETWEEN d.link_day AND d.link_day_end))`;
-const HAS_EARLIER_OPEN_ACTIONS = `
-  n.open_count > 0 AND NOT ${IS_OWN} AND julianday(${LINKED_START}) < d.start`;
 const LATEST_DATE_FIRST = `julianday(${LINKED_START}) DESC, n.updated_at DESC, n.id`;
 
 const ROW = `n.id, n.heading, n.excerpt, n.action_count AS actionCount, n.open_count AS openCount,
   ${LINKED_START} AS linkedStart`;
 
 /** The file of the first photo of the note whose id is in `column`. */
-export const firstPhotoOf = (column) =>
+const firstPhotoOf = (column) =>
   `(SELECT file_name FROM attachments a WHERE a.note_id = ${column}
     ORDER BY a.created_at, a.id LIMIT 1) AS firstPhoto`;
 
@@ -71,38 +69,4 @@ export const listMinuteTexts = (db, listed, words) =>
      WHERE NOT EXISTS (SELECT 1 FROM json_each(?) word WHERE instr(n.folded_text, word.value) = 0)
      ORDER BY listed.key`,
     [JSON.stringify(listed), JSON.stringify(words)],
-  );
-
-/** The number of open actions at each of `dates`, in their order. */
-export async function countOpenActions(db, dates) {
-  const rows = await db.all(
-    `WITH ${DATES}
-     SELECT (SELECT total(n.open_count) FROM events e CROSS JOIN ${LINKED_NOTES}
-       WHERE ${IS_PART} AND l.event_id = e.id AND ${HAS_EARLIER_OPEN_ACTIONS}) AS count
-     FROM dates d ORDER BY d.place`,
-    [JSON.stringify(dates)],
-  );
-  return rows.map(({ count }) => count);
-}
-
-// A part's links lie in their index by date, so only the last few and the edited dates are read.
-const MAY_BE_LATEST = `
-  SELECT * FROM (
-    SELECT l.rowid FROM ${LINKED_NOTES}
-    WHERE l.event_id = e.id AND x.id IS NULL AND ${HAS_EARLIER_OPEN_ACTIONS}
-    ORDER BY l.occurrence_start DESC, n.id LIMIT ?2)
-  UNION ALL
-  SELECT l.rowid FROM event_exceptions x CROSS JOIN note_event_links l
-  WHERE x.event_id = e.id AND l.event_id = e.id AND l.occurrence_start = x.original_start`;
-
-/** The latest notes of earlier dates that still have open actions, with their bodies. */
-export const listNotesWithOpenActions = (db, date, limit) =>
-  db.all(
-    `WITH ${DATES}, latest AS MATERIALIZED (
-       SELECT n.id, ${LINKED_START} AS linkedStart
-       FROM dates d CROSS JOIN events e ON ${IS_PART} CROSS JOIN ${LINKED_NOTES}
-       WHERE l.rowid IN (${MAY_BE_LATEST}) AND ${HAS_EARLIER_OPEN_ACTIONS}
-       ORDER BY julianday(linkedStart) DESC, n.id LIMIT ?2)
-     SELECT latest.*, body FROM latest CROSS JOIN notes USING (id)`,
-    [JSON.stringify([date]), limit],
   );

@@ -5,9 +5,9 @@ import { edit } from '../../../test/edit';
 import { device } from '../../../test/fakes/device';
 import { storeRows, storedRows } from '../../../test/store';
 import { january } from '../../../test/weeklySync';
+import { loadOpenActions } from '../actions';
 import { readClock } from '../clock';
 import { linkNote } from '../notes/links';
-import { loadOpenActions } from '../notes/openActions';
 import { targetOf } from '../occurrences/find';
 import { loadOccurrences } from '../occurrences/load';
 
@@ -48,7 +48,7 @@ test.each([
     changed: [{ reason: 'guests', titles: ['Sync'] }],
   });
   const { actions } = await loadOpenActions(await targetOn('2027-01-25'), 5, readClock());
-  expect(actions).toMatchObject([{ day: '2027-01-18', text: 'Call Bob' }]);
+  expect(actions).toMatchObject([{ day: '2027-01-18', words: 'Call Bob' }]);
 });
 
 test.each(['012', '021', '102', '120', '201', '210'])(

@@ -1,5 +1,4 @@
 export { actionOf, listActions, withDue, withTick } from './actions';
-export * from './boxes';
 export {
   isBareMark,
   isEmptyLine,

@@ -16,8 +16,9 @@ import {
 } from '../../test/launch';
 import { storeRows, storedRows } from '../../test/store';
 
+const RULE = '──────────';
 const THIRD =
-  'Team sync\nTue 5 Jan 2027, 09:00 – 10:00\n\nStatus\nOn track\nDecisions\n1. Hire a tester\nActions\n☐ Post the job due Fri 15 Jan';
+  'Team sync\nTue 5 Jan 2027, 09:00 – 10:00\n\nStatus\nOn track\n\nDecisions\n1. Hire a tester\n\nActions\n☐ Post the job due Fri 15 Jan';
 
 let share;
 beforeEach(() => {
@@ -36,7 +37,7 @@ describe('sending minutes while earlier dates have open actions', () => {
     ['This note alone', THIRD],
     [
       'With “Still open”',
-      `${THIRD}\n\nStill open\n☐ Draft the plan (from Mon 21 Dec 2026)\n☐ Call Bob due Mon 4 Jan (from Mon 14 Dec 2026)`,
+      `${THIRD}\n\nStill open\n${RULE}\n☐ Draft the plan (from Mon 21 Dec 2026)\n☐ Call Bob due Mon 4 Jan (from Mon 14 Dec 2026)`,
     ],
   ])('"%s" sends just that', async (choice, text) => {
     launch('/notes/third');
@@ -112,8 +113,8 @@ test('what a word and a range leave is what is shared', async () => {
   await press('Share as text');
   expect((await sharedText()).split('\n\n')).toEqual([
     'Minutes of Team sync\nTue 1 Dec 2026 – Thu 31 Dec 2026\nOnly lines about “Decision”',
-    'Monday 21 December 2026\nThe decision on pay waits',
-    'Monday 14 December 2026\nDecisions\n• Ship in March\n  • Beta first',
+    `Monday 21 December 2026\n${RULE}\nThe decision on pay waits`,
+    `Monday 14 December 2026\n${RULE}\nDecisions\n• Ship in March\n  • Beta first`,
   ]);
 });
 

@@ -8,6 +8,7 @@ const PREVIEW_LENGTH = 120;
 // In characters: what a row shows on a small phone, and of that what leads up to a match.
 const SHOWN_LENGTH = 36;
 const LEAD_LENGTH = 12;
+const ENDS_IN_STOP = /[.:?!：。？！؟]$/;
 const HALF_CHARACTER = /^[\udc00-\udfff]/;
 
 // An excerpt is stored, so it cannot tell whether a day is in this year.
@@ -23,6 +24,12 @@ export const oneLine = (text) =>
     PREVIEW_LENGTH,
   ).trim();
 
+/** On one line with what follows it, a heading needs a colon. */
+function runIn(line) {
+  const text = oneLine(draw(line));
+  return line.level && !ENDS_IN_STOP.test(text) ? `${text}:` : text;
+}
+
 /** What a list shows of a note. One with no title shows its first line. */
 export function notePreview({ title, body }) {
   let heading = title.trim();
@@ -30,7 +37,7 @@ export function notePreview({ title, body }) {
   for (const line of shownLines(body)) {
     if (excerpt.length > PREVIEW_LENGTH * 2) break;
     if (isEmptyLine(line)) continue;
-    if (heading) excerpt += ` ${oneLine(draw(line))}`;
+    if (heading) excerpt += ` ${runIn(line)}`;
     else heading = oneLine(isNumbered(line) ? draw(line) : wordsOf(line));
   }
   return { heading, excerpt: oneLine(excerpt) };

@@ -9,43 +9,31 @@ import { read } from '../db/connection';
 import { noteTable } from '../db/notes';
 import { shareText } from '../device/outbox';
 import { describeNoteLink } from '../notes/links';
+import { meetingDateOf } from '../notes/load';
 import { loadMinutesPage } from '../notes/minutes';
-import { loadPhotoAsBase64 } from '../photos';
 import { fileNameFor } from './fileName';
-import { paperHtml } from './paperHtml';
+import { MAX_PDF_LENGTH, MAX_PDF_PHOTOS, preparePaperPdf } from './paperPdf';
 import { minutesPaper, notePaper } from './papers';
 import { paperText } from './paperText';
-
-// Android's printer drops a page with more than about 11 MB of photos, so all of a PDF's photos
-// share the pixels of one square this wide. Twenty still fill a page each, and sixty half of one.
-const SHARED_EDGE = 4096;
-const MAX_PDF_PHOTOS = 60;
-// In characters: about a thousand pages of minutes.
-const MAX_PDF_LENGTH = 2_000_000;
 
 /** A note with all around it, and the `openActions` of its meeting's earlier dates. */
 export async function loadNoteToShare(id) {
   const clock = readClock();
   const note = await read(async (db) => {
-    const row = await noteTable.get(db, id);
-    return (
-      row && {
-        ...row,
-        category: row.categoryId && (await categoryTable.get(db, row.categoryId)),
-        link: await describeNoteLink(db, id, clock),
-        photos: await listNotePhotos(db, id),
-      }
-    );
+    const [row, link, photos] = await Promise.all([
+      noteTable.get(db, id),
+      describeNoteLink(db, id, clock),
+      listNotePhotos(db, id),
+    ]);
+    const category = row?.categoryId && (await categoryTable.get(db, row.categoryId));
+    return row && { ...row, category, link, photos };
   });
   if (!note || !(note.title.trim() || note.photos.length || trimmedLines(note.body).length)) {
     throw new UserError(t('sharing.empty'));
   }
-  const { link } = note;
-  const hasEarlierDates = link?.isSeries && !link.isWholeSeries;
-  return {
-    ...note,
-    openActions: hasEarlierDates ? (await loadOpenActions(link, Infinity, clock)).actions : [],
-  };
+  const date = meetingDateOf(note.link);
+  const { actions } = date ? await loadOpenActions(date, Infinity, clock) : { actions: [] };
+  return { ...note, openActions: actions };
 }
 
 // Each `prepare` resolves to `openSheet`, a function, so that progress can close before the share
@@ -55,26 +43,6 @@ const prepareText = (paper) => ({
   openSheet: () => shareText(paperText(paper), fileNameFor(paper.title, 'txt')),
   missingCount: 0,
 });
-
-async function preparePaperPdf(paper, onProgress) {
-  const photos = paper.sections.flatMap((section) => section.photos);
-  const maxEdge = Math.floor(SHARED_EDGE / Math.sqrt(photos.length));
-  const loaded = new Map();
-  for (const photo of photos) {
-    // The last share of the bar is the printing itself.
-    await onProgress(loaded.size / (photos.length + 1));
-    loaded.set(photo, await loadPhotoAsBase64(photo, maxEdge).catch(() => null));
-  }
-  await onProgress(photos.length / (photos.length + 1));
-  const sections = paper.sections.map((section) => ({
-    ...section,
-    photos: section.photos.flatMap((photo) => loaded.get(photo) ?? []),
-  }));
-  const missingCount = photos.filter((photo) => !loaded.get(photo)).length;
-  const { preparePdf } = await import('../device/print');
-  const html = paperHtml({ ...paper, sections }, missingCount);
-  return { openSheet: await preparePdf(html, fileNameFor(paper.title, 'pdf')), missingCount };
-}
 
 /** `note` is from `loadNoteToShare`. Its open actions go along only `withOpenActions`. */
 export async function prepareNote(note, { asPdf, withOpenActions }, onProgress) {

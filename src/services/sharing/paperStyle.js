@@ -39,5 +39,5 @@ export const PAPER_STYLE = `
   .room { padding-bottom: 5em; margin-bottom: -5em; }
   img { max-width: 100%; max-height: 240mm; vertical-align: top; }
   .together img { max-height: 220mm; }
-  .together header ~ figure img { max-height: 185mm; }
+  .together header ~ figure img { max-height: 200mm; }
 `;

@@ -174,6 +174,7 @@ test.each([
 test.each([
   ['- [ ] Milk\n- [x] Eggs\n- [ ] ', 'Milk', '☑ Eggs'],
   ['\n# Lecture 1\n- **Variance**\n- \n42. ', 'Lecture 1', '• Variance 42.'],
+  ['Sync\n# Status\nFine\n## Who?\nBob', 'Sync', 'Status: Fine Who? Bob'],
   ['Jobs\n- [ ] Pay due:2027-01-15', 'Jobs', '☐ Pay due Fri 15 Jan'],
 ])('a list shows the result of %j, and not its marks', (body, heading, excerpt) => {
   expect(notePreview({ title: '', body })).toEqual({ heading, excerpt });

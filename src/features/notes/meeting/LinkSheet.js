@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import Button from '../../../components/ui/Button';
 import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
 import Sheet from '../../../components/ui/Sheet';
@@ -63,13 +64,7 @@ export default function LinkSheet({ link, writtenAt, onOpen, onChange, onClose }
             leading={<Icon name="swap-horizontal" />}
             onPress={() => setPage('pickEvent')}
           />
-          <Row
-            label={t('minutes.link.clear')}
-            leading={<Icon name="close" />}
-            onPress={() => change(null)}
-          >
-            {false}
-          </Row>
+          <Button look="danger" label={t('minutes.link.clear')} onPress={() => change(null)} />
         </ScrollView>
       )}
     </Sheet>

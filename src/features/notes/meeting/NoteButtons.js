@@ -13,14 +13,14 @@ export default function NoteButtons({ target, ownNoteId, hasMinutes, onLink }) {
     hasMinutes && ['minutes.title', 'documents-outline', () => open.minutes(target)],
   ].filter(Boolean);
   return (
-    <View className="flex-row flex-wrap gap-2.5 px-4 pt-4">
+    <View className="flex-row flex-wrap gap-2 px-4 pt-4">
       {buttons.map(([label, icon, onPress], place) => (
         <Button
           key={label}
           look={place === 0 ? 'filled' : 'tinted'}
           icon={icon}
           label={t(label)}
-          className="min-w-[40%] grow"
+          className="min-w-[48%] grow"
           onPress={onPress}
         />
       ))}

@@ -96,11 +96,11 @@ const SHEETS = themedSheets((colors) => {
     heading1: { ...heading, fontSize: 19, lineHeight: 26 },
     heading2: { ...heading, fontSize: 17 },
     heading3: { ...heading, fontSize: 15, color: colors.mutedStrong },
-    item: { ...words, flex: 1, minWidth: 0 },
+    item: { ...words, flex: 1, minWidth: 0, paddingRight: 0 },
     action: { ...words, flex: 1, minWidth: 0, paddingTop: 10, paddingBottom: 10, paddingRight: 8 },
     bold: { fontWeight: '700' },
     done: { color: colors.muted, textDecorationLine: 'line-through' },
-    listed: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 4, paddingRight: 8 },
+    listed: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 4, paddingRight: 16 },
     sign: {
       ...words,
       minWidth: 32,

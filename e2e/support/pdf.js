@@ -1,7 +1,5 @@
-/** Presses "Export PDF", and prints the app's own HTML with Chromium, since its dialog would block. */
-export async function exportPdf(page, app, path) {
-  await app.press('More actions');
-  await app.pickFromMenu('Export PDF');
+/** Prints the HTML of the PDF that the app is exporting with Chromium, since its dialog would block. */
+export async function printPdf(page, path) {
   const html = await page.locator('iframe').getAttribute('srcdoc', { timeout: 120_000 });
   const printer = await page.context().newPage();
   await printer.setContent(html);
@@ -23,4 +21,10 @@ export async function exportPdf(page, app, path) {
     });
   }
   return { printer, pages };
+}
+
+export async function exportPdf(page, app, path) {
+  await app.press('More actions');
+  await app.pickFromMenu('Export PDF');
+  return printPdf(page, path);
 }

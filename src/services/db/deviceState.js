@@ -1,6 +1,6 @@
 import { defineTable } from './table';
 
-const stateTable = defineTable('device_state', { fields: ['id', 'value'] });
+export const stateTable = defineTable('device_state', { fields: ['id', 'value'] });
 
 /** A fact about this install that stays out of backups, or null if it was never written. */
 export const readDeviceState = async (db, id) =>

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { groupBy } from '../../utils/groupBy';
 import { foldText } from '../../utils/text';
 import { defineTable } from './table';
 
 // A row has a place and no offset, so typing between the actions changes none of them.
-const actionTable = defineTable('open_actions', {
+export const actionTable = defineTable('open_actions', {
   fields: ['noteId', 'place', 'due', 'words', 'noteTitle'],
   key: ['noteId', 'place'],
   derived: ['foldedText'],
@@ -37,14 +36,4 @@ export async function storeOpenActions(db, notes) {
   await actionTable.put(db, changed);
   const due = whatIsDue(after);
   if (due !== whatIsDue(before)) dueActionChanges.setState({ hasDue: due !== '' });
-}
-
-/** `{ day, texts }` for each day from `from` on that has open actions due, the soonest first. */
-export async function listDueDays(db, from) {
-  const clause = 'WHERE due >= ? ORDER BY due, note_id, place';
-  const rows = await actionTable.list(db, clause, [from], ['due', 'words']);
-  return [...groupBy(rows, ({ due }) => due)].map(([day, actions]) => ({
-    day,
-    texts: actions.map(({ words }) => words),
-  }));
 }

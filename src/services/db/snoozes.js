@@ -2,7 +2,5 @@ import { defineTable } from './table';
 
 export const snoozeTable = defineTable('snoozes', { fields: ['id', 'eventId', 'day', 'fireAt'] });
 
-export const listSnoozes = (db) => snoozeTable.list(db, 'ORDER BY fire_at');
-
 export const deleteSnoozesUpTo = (db, instant) =>
   db.run('DELETE FROM snoozes WHERE fire_at <= ?', [instant]);

@@ -1,14 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '../../utils/days';
-import { readDeviceState, writeDeviceState } from '../db/deviceState';
+import { EARLIER_SET, LEDGER } from '../db/alarmRows';
+import { writeDeviceState } from '../db/deviceState';
 import { isSnooze, keysOf } from './notices';
 import { fullSince } from './tray';
 
 // The ledger keeps an alert from coming twice. iOS reports no delivery to a closed app, so an alarm
 // counts as given once it was set and the system holds it no more.
-
-const LEDGER = 'alarmHistory';
-// Up to version 2.0, `set` had a row of its own.
-const EARLIER_SET = 'alarmLedger';
 
 // Longer than any difference between zones, so travel cannot repeat an all-day reminder. It counts
 // in both directions: a clock that ran further ahead by mistake must not silence what it set off.
@@ -17,9 +14,9 @@ const MEMORY_MS = 3 * DAY_MS;
 // Longer than an offer to undo.
 const UNDO_MS = MINUTE_MS;
 
-async function readStored(db) {
-  const stored = { given: {}, withdrawn: [], ...(await readDeviceState(db, LEDGER)) };
-  return { ...stored, set: stored.set ?? (await readDeviceState(db, EARLIER_SET)) ?? {} };
+function parseStored(states) {
+  const values = Object.fromEntries(states.map(({ id, value }) => [id, JSON.parse(value)]));
+  return { given: {}, withdrawn: [], set: values[EARLIER_SET] ?? {}, ...values[LEDGER] };
 }
 
 const contentOf = ({ set, given, withdrawn }) =>
@@ -31,8 +28,8 @@ const contentOf = ({ set, given, withdrawn }) =>
  * `withdrawn` holds the notices just cancelled that an undo could not work out again from the events:
  * snoozes, and alarms whose time will have passed by then.
  */
-export async function readLedger(db, { pending, shown, reported }, now) {
-  const stored = await readStored(db);
+export function openLedger(states, { pending, shown, reported }, now) {
+  const stored = parseStored(states);
   const [lastSet, lastGiven] = [stored.set, stored.given].map(Object.entries);
   const delivered = [...reported, ...shown];
   const [heldKeys, shownKeys, deliveredKeys] = [pending, shown, delivered].map(

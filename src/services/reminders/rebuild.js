@@ -74,7 +74,7 @@ export async function rebuildAlarms(request = {}) {
         alarm.occurrence && swap.isSet(list[index]) ? toRecord(alarm, list[index]) : [],
       );
       await replaceScheduledAlarms(db, records);
-      if (unshownIds.length === 0) await deleteSnoozesUpTo(db, now);
+      if (wanted.hasSnoozeRows && unshownIds.length === 0) await deleteSnoozesUpTo(db, now);
     });
   }
   return {

@@ -1,32 +1,29 @@
-import { LAST_DAY } from '../../constants/limits';
-import { readCandidates } from '../db/candidates';
-import { listDueDays } from '../db/openActions';
-import { listReminderOffsets, listRemindersInRange } from '../db/reminders';
-import { listSnoozes } from '../db/snoozes';
+import { groupBy } from '../../utils/groupBy';
+import { listActionsDueOn } from '../db/alarmRows';
+import { listReminderOffsets } from '../db/reminders';
 import { readDatesOnDay, readSnoozedDate } from './namedDate';
 import { isForActions, isSnooze } from './notices';
 import { actionAlarmFor, alarmFor, listRuns } from './plan';
 
 export const snoozeKey = (id) => `snooze/${id}`;
 
-const readActionAlarms = async (db, from, zone) =>
-  (await listDueDays(db, from)).map((dueActions) => actionAlarmFor(dueActions, zone));
+const toActionAlarms = (actions, zone) =>
+  [...groupBy(actions, ({ due }) => due)].map(([day, own]) =>
+    actionAlarmFor({ day, texts: own.map(({ words }) => words) }, zone),
+  );
 
-/** Everything that can still remind from `today` on. Past events are never read. */
-export const readSources = async (db, today, zone) => ({
-  runs: listRuns({
-    ...(await readCandidates(db, today, LAST_DAY)),
-    reminders: await listRemindersInRange(db, today, LAST_DAY),
-  }),
-  actionAlarms: await readActionAlarms(db, today, zone),
+/** What the planner takes from the rows of `readAlarmRows`. */
+export const toSources = (rows, zone) => ({
+  runs: listRuns(rows),
+  actionAlarms: toActionAlarms(rows.dueActions, zone),
 });
 
 /**
  * The snoozes whose occurrence still exists, as alarms, the soonest first. Each is one of the
- * `notices`, or has a row because the app was stopped before it was set.
+ * `notices`, or one of the `rows` because the app was stopped before it was set.
  */
-export async function readSnoozeAlarms(db, notices, clock) {
-  const stored = (await listSnoozes(db)).map((row) => ({ ...row, key: snoozeKey(row.id) }));
+export async function readSnoozeAlarms(db, rows, notices, clock) {
+  const stored = rows.map((row) => ({ ...row, key: snoozeKey(row.id) }));
   const held = notices.flatMap(({ covers, fireAt }) =>
     covers.filter(isSnooze).map((covered) => ({ ...covered, fireAt })),
   );
@@ -40,13 +37,12 @@ export async function readSnoozeAlarms(db, notices, clock) {
 
 /** A reminder that a notice covers, as it stands today, or null if it was deleted or moved. */
 export async function readCoveredAlarm(db, covered, clock) {
-  const isCovered = ({ key }) => key === covered.key;
   if (isForActions(covered)) {
-    return (await readActionAlarms(db, covered.day, clock.zone)).find(isCovered) ?? null;
+    return toActionAlarms(await listActionsDueOn(db, covered.day), clock.zone)[0] ?? null;
   }
   const alarm = (await readDatesOnDay(db, covered, clock))
     .map((occurrence) => alarmFor(occurrence, covered.offset, clock.zone))
-    .find(isCovered);
+    .find(({ key }) => key === covered.key);
   if (!alarm) return null;
   const { id, reminderOffsets } = alarm.occurrence.event;
   const offsets = reminderOffsets ?? (await listReminderOffsets(db, id));

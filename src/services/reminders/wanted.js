@@ -1,12 +1,12 @@
 import { dayAt } from '../../utils/zones';
+import { readAlarmRows } from '../db/alarmRows';
 import { read } from '../db/connection';
-import { hasAnyReminder } from '../db/reminders';
 import { reminderScheduler } from '../device/reminderScheduler';
 import { findJustMissed, noticesDueNow, readOverdue } from './due';
-import { readLedger } from './ledger';
+import { openLedger } from './ledger';
 import { handOverNotice, keysOf, noticeFor } from './notices';
 import { MAX_ALARMS, alarmsBetween, planAlarms } from './plan';
-import { readSnoozeAlarms, readSources } from './source';
+import { readSnoozeAlarms, toSources } from './source';
 import { inheritIdsFrom } from './swap';
 
 // iOS keeps 64 pending notifications, and one of them is the hand-over.
@@ -14,16 +14,19 @@ const MAX_PENDING = 63;
 
 /** Everything that a rebuild takes from the database. `late` holds the alarms whose time has come. */
 async function readStored(db, held, { saves = [], snoozed = [] }, clock) {
-  const { now, zone } = clock;
-  const ledger = await readLedger(db, held, now);
+  const { now, today, zone } = clock;
+  const rows = await readAlarmRows(db, today);
+  const ledger = openLedger(rows.states, held, now);
   const { withdrawn, dropped } = ledger;
   const wasDropped = ({ key }) => dropped.has(key);
   const since = Math.min(now, ...dropped.values());
-  const sources = await readSources(db, dayAt(since, zone), zone);
+  const firstDay = dayAt(since, zone);
+  const sources = toSources(firstDay < today ? await readAlarmRows(db, firstDay) : rows, zone);
   const { runs, actionAlarms } = sources;
   const refused = held.reported.filter(({ covers }) => covers.some(wasDropped));
   const allSnoozes = await readSnoozeAlarms(
     db,
+    rows.snoozes,
     [...refused, ...withdrawn, ...held.pending, ...snoozed],
     clock,
   );
@@ -33,8 +36,15 @@ async function readStored(db, held, { saves = [], snoozed = [] }, clock) {
     ...allSnoozes.filter(({ fireAt }) => fireAt <= now),
     ...findJustMissed(runs, saves, clock),
   ];
-  const hasReminders = runs.length + actionAlarms.length > 0 || (await hasAnyReminder(db));
-  return { ledger, sources, allSnoozes, late, hasReminders };
+  const hasReminders = runs.length + actionAlarms.length + rows.anyReminder.length > 0;
+  return {
+    ledger,
+    sources,
+    allSnoozes,
+    late,
+    hasReminders,
+    hasSnoozeRows: rows.snoozes.length > 0,
+  };
 }
 
 /** What to show now, and the snoozes, list and hand-over that the system should hold. */
@@ -42,7 +52,7 @@ export async function readWanted({ reported = [], ...request }, clock) {
   const { now, zone } = clock;
   const pending = await reminderScheduler.listPending();
   const shown = await reminderScheduler.listShown();
-  const { ledger, sources, allSnoozes, late, hasReminders } = await read((db) =>
+  const { ledger, sources, allSnoozes, late, ...facts } = await read((db) =>
     readStored(db, { pending, shown, reported }, request, clock),
   );
 
@@ -66,7 +76,7 @@ export async function readWanted({ reported = [], ...request }, clock) {
     handOver: handOver.length > 0 ? inheritId(handOverNotice(handOver, zone)) : null,
     snoozes: snoozes.map(toNotice),
     list: alarms.map(toNotice),
-    hasReminders,
+    ...facts,
   };
 }
 

@@ -40,12 +40,12 @@ for (const width of [390, 320]) {
       for (const [title] of MEETINGS) read.push(await readMeeting(app, title));
       expect(read).toEqual(
         [
-          /^Team st/,
+          /^Team( s)?…$/,
           /^Design review$/,
-          /^Design intervi\w* 10:30$/,
+          /^Design interv(iew|…) 10:30$/,
           /^1:1 with Marcus$/,
-          /^Quarter\w* budget planni/,
-          /^Custom\w* call Northw\w* 16:00$/,
+          /^Quart(erly|…) budget planni(ng|…)$/,
+          /^Custo(mer|…) call North\w*… 16:00$/,
         ].map((pattern) => expect.stringMatching(pattern)),
       );
     });

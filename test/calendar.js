@@ -46,7 +46,7 @@ export const pointAt = (dayIndex, time, geometry) => ({
   y: yOf(minuteOf(time), geometry),
 });
 
-const hours = () => currentPage().findAllByType(ScrollView).at(-1);
+export const hours = () => currentPage().findAllByType(ScrollView).at(-1);
 
 /** Where the app last sent the hours. */
 export function scrolledTo() {

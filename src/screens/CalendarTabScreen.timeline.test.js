@@ -1,22 +1,21 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import * as calendar from '../../test/calendar';
-import { MEETING_WEEK } from '../../test/data/meetingWeek';
 import { eventRow, reminderRow } from '../../test/data/rows';
 import { shown } from '../../test/edit';
-import { device } from '../../test/fakes/device';
 import { system } from '../../test/fakes/notifeeNative';
-import { answer, eventually, find, findText, launch, press, quit } from '../../test/launch';
+import { answer, eventually, findField, findText, launch, press, quit } from '../../test/launch';
+import { onAndroid } from '../../test/reminding';
 import { settle, storeRows } from '../../test/store';
-import { minuteOf, yOf } from '../features/calendar/timeline/utils/timelineGeometry';
+import { gridHeight, yOf } from '../features/calendar/timeline/utils/timelineGeometry';
 
-const { begin, geometryOf, gesturesAround, hold, pointAt, scrolledTo, scrollHoursTo } = calendar;
+const { begin, geometryOf, gesturesAround, hold, hours, pointAt, scrolledTo } = calendar;
+// Each poll by role walks the whole screen, and on a busy machine leaves the app no time to work.
+const find = findField;
 const WEEK = geometryOf(7);
 const DAY = geometryOf(1);
-const HIDDEN = { includeHiddenElements: true };
 const sync = eventRow('Sync', '2027-01-12T09:00');
 const down = (minutes) => ({ translationY: minutes * WEEK.minuteHeight });
-const topMinute = (geometry = WEEK) => Math.round(minuteOf(scrolledTo(), geometry));
 
 async function open(events, view = 'week') {
   await storeRows({ events });
@@ -51,6 +50,16 @@ describe('dragging', () => {
     await eventually(() => expect(firstAlarm()).toBe(Date.parse('2027-01-13T10:30+01:00')));
   });
 
+  test('a drag into the hour that the clocks skip names the time that it saves', async () => {
+    await storeRows({ events: [eventRow('Shift', '2027-03-28T06:00')] });
+    launch('/calendar/day/2027-03-28');
+    await find('Shift, 06:00 to 07:00');
+    const finger = hold(pointAt(0, '06:20', DAY)).move(down(-210));
+    expect(screen.getByText('Sun 28 Mar, 03:30 – 04:30')).toBeTruthy();
+    finger.release();
+    expect(await find('Shift, 03:30 to 04:30')).toBeTruthy();
+  });
+
   test('a move can be undone', async () => {
     await open([sync]);
     hold(pointAt(1, '09:20', WEEK))
@@ -75,9 +84,13 @@ describe('dragging', () => {
 
   test('at the top edge the hours scroll, and the event goes with them', async () => {
     await open([sync]);
+    const timers = jest.spyOn(global, 'setInterval').mockImplementationOnce(() => {});
     const finger = hold(pointAt(1, '09:20', WEEK)).move(down(-40));
-    await findText('Tue 12 Jan, 00:00 – 01:00');
-    await eventually(() => expect(scrolledTo()).toBe(0));
+    const [tick] = timers.mock.lastCall;
+    timers.mockRestore();
+    act(() => Array.from({ length: 60 }, tick));
+    expect(screen.getByText('Tue 12 Jan, 00:00 – 01:00')).toBeTruthy();
+    expect(scrolledTo()).toBe(0);
     finger.release();
     expect(await find('Sync, 00:00 to 01:00')).toBeTruthy();
   });
@@ -145,63 +158,50 @@ describe('slots', () => {
   });
 });
 
-test('a pinch changes the height of an hour around the fingers, and the next launch has it', async () => {
+describe('a pinch', () => {
   const tall = geometryOf(7, 120);
-  const heightIn = ({ minuteHeight }) => ({ height: 60 * minuteHeight - 1 });
-  expect(await open([sync])).toHaveStyle(heightIn(WEEK));
-  const screenY = yOf(600, WEEK) - scrolledTo();
 
-  const fingers = calendar.pinch(yOf(600, WEEK)).move({ scale: 2 });
-  expect(await find(/^Sync/)).toHaveStyle(heightIn(tall));
-  expect(yOf(600, tall) - scrolledTo()).toBeCloseTo(screenY);
-  fingers.release();
+  test('changes the height of an hour around the fingers, and the next launch has it', async () => {
+    const heightIn = ({ minuteHeight }) => ({ height: 60 * minuteHeight - 1 });
+    expect(await open([sync])).toHaveStyle(heightIn(WEEK));
+    const screenY = yOf(600, WEEK) - scrolledTo();
 
-  await quit();
-  launch('/calendar/day/2027-01-12');
-  await eventually(() => expect(screen.getByLabelText(/^Sync/)).toHaveStyle(heightIn(tall)));
-});
+    const fingers = calendar.pinch(yOf(600, WEEK)).move({ scale: 2 });
+    expect(await find(/^Sync/)).toHaveStyle(heightIn(tall));
+    expect(yOf(600, tall) - scrolledTo()).toBeCloseTo(screenY);
+    fingers.release();
 
-describe('what is in view', () => {
-  test('late in the evening a full week opens at its meetings, and Today goes to now', async () => {
-    device.now = Date.parse('2027-01-06T23:00+01:00');
-    await storeRows(MEETING_WEEK);
-    launch('/calendar/week/2027-01-06');
-    await eventually(() => screen.getAllByLabelText(/^Team standup/));
-    expect(topMinute()).toBe(8 * 60 + 40);
-    await press('Today');
-    expect(topMinute()).toBeGreaterThan(10 * 60);
+    await quit();
+    launch('/calendar/day/2027-01-12');
+    await eventually(() => expect(screen.getByLabelText(/^Sync/)).toHaveStyle(heightIn(tall)));
   });
 
-  test('an address with a minute opens there', async () => {
-    await storeRows({ events: [sync] });
-    launch('/calendar/day/2027-01-12?minute=240');
-    await find(/^Sync/);
-    expect(topMinute(DAY)).toBeLessThan(240);
+  test.each([State.END, State.CANCELLED])('stops the scrolling until it ends (%d)', async (end) => {
+    await open([sync]);
+    const fingers = calendar.pinch(yOf(600, WEEK)).move({ scale: 1.2 });
+    expect(hours().props.scrollEnabled).toBe(false);
+    fingers.release(end);
+    expect(hours().props.scrollEnabled).toBe(true);
   });
 
-  test('events out of sight are counted at the edge, and a tap goes to them', async () => {
-    const late = ['22:00', '23:00'].map((time) => eventRow(time, `2027-01-14T${time}`));
-    await open([
-      eventRow('Run', '2027-01-12T05:00'),
-      eventRow('Swim', '2027-01-13T05:00'),
-      ...late,
-    ]);
-    await press('2 later events');
-    scrollHoursTo(scrolledTo());
-    expect(screen.queryByLabelText(/later event/)).toBeNull();
-    expect(await find('2 earlier events')).toBeTruthy();
-    expect(await find('23:00, 23:00 to 00:00')).toBeTruthy();
+  onAndroid('is not cancelled by the scroll that its first finger began', async () => {
+    await open([sync]);
+    const [scroll] = gesturesAround(hours());
+    const [, pinch] = gesturesAround(await find(/^Sync/));
+    expect(scroll.handlerName).toBe('NativeViewGestureHandler');
+    expect(scroll.config.simultaneousWith).toEqual([pinch.handlerTag]);
   });
 
-  test('a title stays at the top while part of its block is in view', async () => {
-    await open([eventRow('Workshop', '2027-01-12T09:00', { minutes: 240 })], 'day');
-    const pinnedAt = (minute) => {
-      scrollHoursTo(yOf(minute, DAY));
-      return within(calendar.currentPage()).queryByTestId('pinned-title', HIDDEN);
-    };
-    expect(pinnedAt(8 * 60)).toBeNull();
-    expect(pinnedAt(12 * 60)).toHaveTextContent('Workshop 09:00 – 13:00');
-    expect(pinnedAt(13 * 60)).toBeNull();
+  test("near the day's end has room before it scrolls, and ignores a late report", async () => {
+    await open([eventRow('Film', '2027-01-12T22:00')]);
+    const before = scrolledTo();
+    const fingers = calendar.pinch(yOf(1380, WEEK));
+    const room = hours().props.contentContainerStyle.minHeight;
+    fingers.move({ scale: 1.5 });
+    calendar.scrollHoursTo(before);
+    fingers.move({ scale: 2 });
+    expect(yOf(1380, tall) - scrolledTo()).toBeCloseTo(yOf(1380, WEEK) - before);
+    expect(room).toBeGreaterThan(gridHeight(tall));
   });
 });
 
@@ -220,12 +220,12 @@ test('folded all-day events count under their own day, and the day view shows mo
   expect(bars()).toHaveLength(12);
   await press('Show fewer all-day events');
   await press('Thursday 14 January 2027');
-  expect(bars().join('')).toBe('EFGHI');
+  await eventually(() => expect(bars().join('')).toBe('EFGHI'));
 });
 
 test('events with no room of their own are one tap away', async () => {
   await open([...'ABCDE'].map((title) => eventRow(title, '2027-01-12T09:00')));
   await press('4 more events');
   await press('E, 09:00 to 10:00');
-  expect(await find('Edit')).toBeTruthy();
+  expect(await findText('Edit')).toBeTruthy();
 });

@@ -19,7 +19,8 @@ import TouchGrid from '../ui/TouchGrid';
 
 const FOLDED_LANES = { week: 3, day: 5 };
 const OPEN_LANES = 7.5;
-const LANE_HEIGHT = 26;
+// In a week, two lines fit: a bar that has times shows them under its title.
+const LANE_HEIGHT = 28.5;
 
 export default function AllDayStrip({ bars, days, geometry, drag, colorOf, scheme, onPress }) {
   const styles = SHEETS[scheme];
@@ -36,7 +37,7 @@ export default function AllDayStrip({ bars, days, geometry, drag, colorOf, schem
     top: lane * laneHeight,
     height: laneHeight - 2,
     left: columnLeft(first + shift, geometry) + 1,
-    width: (last - first + 1) * geometry.dayWidth - 2,
+    width: (last - first + 1) * geometry.dayWidth - 1,
   });
   // In the day view a bar has nowhere to go.
   const hold = drag
@@ -96,7 +97,7 @@ export default function AllDayStrip({ bars, days, geometry, drag, colorOf, schem
 
 const SHEETS = themedSheets((colors) => ({
   strip: { paddingBottom: 2 },
-  label: { paddingLeft: 4, paddingTop: 6, fontSize: 10, color: colors.muted },
+  label: { paddingLeft: 3, paddingTop: 7, fontSize: 10, color: colors.muted },
   count: { justifyContent: 'center' },
   fold: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
 }));

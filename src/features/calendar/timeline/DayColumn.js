@@ -29,7 +29,7 @@ export default function DayColumn({ day, dayIndex, blocks, geometry, colorOf, sc
         key={`more/${block.top}`}
         name={t('calendar.moreEvents', { count: block.hidden.length })}
         count={block.hidden.length}
-        frame={blockFrame(block, dayIndex, geometry)}
+        frame={blockFrame(block, geometry)}
         scheme={scheme}
         onPress={() => presses.showMore({ day, occurrences: block.hidden })}
       />
@@ -37,7 +37,6 @@ export default function DayColumn({ day, dayIndex, blocks, geometry, colorOf, sc
       <EventBlock
         key={occurrenceKey(block.occurrence)}
         block={block}
-        dayIndex={dayIndex}
         color={colorOf(block.occurrence.event.categoryId)}
         geometry={geometry}
         scheme={scheme}

@@ -11,7 +11,10 @@ const HANDLE_SIZE = 44;
 
 function hourFrame({ grip, dayIndex, top, bottom }, { days, minutes }, geometry) {
   const moved = { top: grip === 'end' ? top : top + minutes, bottom: bottom + minutes };
-  return blockFrame({ ...moved, left: 0, width: geometry.dayWidth - 1 }, dayIndex + days, geometry);
+  return blockFrame(
+    { ...moved, dayIndex: dayIndex + days, left: 0, width: geometry.dayWidth },
+    geometry,
+  );
 }
 
 /** Where what is held would land: a bar if `barFrame(bar, days)` is given, and else a block. */
@@ -32,7 +35,7 @@ export default function DragGhost({ drag, geometry, barFrame }) {
           maxFontSizeMultiplier={DENSE_FONT_SCALE}
           className="-mr-16 text-left text-[11px] font-semibold leading-[14px] text-on-accent"
         >
-          {fitText(title, (frame.width - 4) / (11 * geometry.scale), lineCount, false).join('\n')}
+          {fitText(title, (frame.width - 4) / (12 * geometry.scale), lineCount).join('\n')}
         </Txt>
       </View>
       {hasHandle && (

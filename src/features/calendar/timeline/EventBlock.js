@@ -5,26 +5,29 @@ import Icon from '../../../components/ui/Icon';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { spokenOccurrence } from '../../../services/wording';
 import { BLOCK_SHEETS } from './utils/blockStyles';
-import { blockText } from './utils/blockText';
+import { MARK_SIZES, blockText } from './utils/blockText';
 import { colorStyles } from '../utils/colorStyles';
 import { blockFrame } from './utils/timelineGeometry';
 import GridButton from '../ui/GridButton';
 
 /**
  * A block in the timeline or a bar in the strip: a tint of its colour with a solid left edge.
- * A block has a `dayIndex`, and a bar its `barFrame`.
+ * A bar comes with its `barFrame`.
  */
-function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPress }) {
+function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
   const { occurrence, isRaised, isContinued, continues } = block;
   const { type, lineHeight, scale } = geometry;
   const styles = BLOCK_SHEETS[type][scheme];
   const tints = colorStyles(color);
   const isBar = barFrame !== undefined;
-  const frame = barFrame ?? blockFrame(block, dayIndex, geometry);
-  const textHeight = (block.clearUntil - block.top) * geometry.minuteHeight;
-  const lineCount = isBar ? 1 : Math.max(1, Math.floor((textHeight - 1) / lineHeight));
-  const { title, detail } = blockText(block, frame.width, lineCount, geometry);
-  const hasRoomAbove = textHeight - (title + detail).split('\n').length * lineHeight >= 4;
+  const frame = barFrame ?? blockFrame(block, geometry);
+  const isRoomy = type === 'roomy';
+  const clearHeight = isBar
+    ? frame.height
+    : (block.clearUntil - block.top) * geometry.minuteHeight - 1;
+  const lineCount = occurrence.allDay ? 1 : Math.max(1, Math.floor(clearHeight / lineHeight));
+  const { title, detail, lines } = blockText(block, frame.width, lineCount, geometry);
+  const hasRoomAbove = clearHeight - lines * lineHeight >= 3;
   // Pinched small, a quarter of an hour is less than a line.
   const squeezed = frame.height < lineHeight - 2 && {
     fontSize: (frame.height - 0.5) / scale,
@@ -49,10 +52,14 @@ function EventBlock({ block, dayIndex, barFrame, color, geometry, scheme, onPres
         {detail !== '' && <Text style={[styles.detail, tints.text, squeezed]}>{detail}</Text>}
       </Text>
       {occurrence.hasNotes && (
-        <View style={[styles.mark, tints[scheme]]}>
+        // Not at the block's foot, which a later block may cover.
+        <View
+          testID="notes-mark"
+          style={[styles.mark, isRoomy ? { top: 1 } : { bottom: frame.height - clearHeight }]}
+        >
           <Icon
             name="document-text"
-            size={type === 'roomy' ? 12 : 10}
+            size={MARK_SIZES[type]}
             color={tints.text ? 'accent' : 'mutedStrong'}
           />
         </View>

@@ -1,7 +1,6 @@
 /** @jsxImportSource react */
 import { StyleSheet, Text, View } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { useClock } from '../../../hooks/useClock';
 import { themedSheets } from '../../../hooks/useColors';
 import { formatHour } from '../../../services/wording';
 import { DAY_MINUTES } from '../../../utils/days';
@@ -11,14 +10,13 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 export default function HourRows({ geometry, scheme }) {
   const styles = SHEETS[scheme];
-  const { is24Hour } = useClock();
   const frame = { marginTop: yOf(0, geometry), height: DAY_MINUTES * geometry.minuteHeight };
   // Each label draws its own rule, which halves the views that a page needs.
   return (
     <View aria-hidden style={frame}>
       {HOURS.map((hour) => (
         <Text key={hour} maxFontSizeMultiplier={DENSE_FONT_SCALE} style={styles.hour}>
-          {formatHour(hour, is24Hour)}
+          {formatHour(hour, geometry.is24Hour)}
         </Text>
       ))}
     </View>
@@ -28,7 +26,7 @@ export default function HourRows({ geometry, scheme }) {
 const SHEETS = themedSheets((colors) => ({
   hour: {
     flex: 1,
-    paddingLeft: 4,
+    paddingLeft: 3,
     paddingTop: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,

@@ -8,7 +8,7 @@ import { describeLanding } from './utils/dragRules';
 /** Over the top of the hours, where neither the finger nor a scroll can hide it. */
 export default function LandingTime({ drag, days }) {
   const { held, shift } = useStore(drag.store);
-  const { is24Hour } = useClock();
+  const clock = useClock();
   if (!held) return null;
   return (
     <View pointerEvents="none" className="absolute inset-x-0 top-2 items-center">
@@ -17,7 +17,7 @@ export default function LandingTime({ drag, days }) {
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
         className="overflow-hidden rounded-2xl bg-ink px-3 py-1 text-sm font-bold text-card"
       >
-        {describeLanding(held, shift, days, is24Hour)}
+        {describeLanding(held, shift, days, clock)}
       </Txt>
     </View>
   );

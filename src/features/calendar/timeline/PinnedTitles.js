@@ -5,31 +5,32 @@ import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
 import { BLOCK_SHEETS } from './utils/blockStyles';
 import { colorStyles } from '../utils/colorStyles';
-import { pinTitles } from './utils/inView';
+import { hasLostTitle, pinTitles } from './utils/inView';
 
 /** Keeps a title at the top of the screen for as long as part of its block is there. */
-export default function PinnedTitles({ blocksByDay, viewport, geometry, colorOf, scheme }) {
+export default function PinnedTitles({ blocks, viewport, geometry, colorOf, scheme }) {
   const styles = BLOCK_SHEETS[geometry.type][scheme];
   const { pinned, more } = SHEETS[scheme];
-  const y = useStore(viewport.store, (view) => view.y);
-  return blocksByDay
-    .flatMap((blocks, dayIndex) => pinTitles(blocks, dayIndex, y, geometry))
-    .map(({ occurrence, title, detail, frame }) => {
-      const tints = occurrence && colorStyles(colorOf(occurrence.event.categoryId));
-      return (
-        <View
-          key={`${frame.left}/${frame.top}`}
-          aria-hidden
-          testID="pinned-title"
-          style={[styles.block, pinned, tints?.[scheme] ?? more, frame]}
-        >
-          <Text maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.title, tints?.text]}>
-            {title}
-            {detail !== '' && <Text style={[styles.detail, tints?.text]}>{detail}</Text>}
-          </Text>
-        </View>
-      );
-    });
+  const y = useStore(viewport.store, (view) =>
+    blocks.some((block) => hasLostTitle(block, view.y, geometry)) ? view.y : null,
+  );
+  if (y === null) return null;
+  return pinTitles(blocks, y, geometry).map(({ occurrence, title, detail, frame }) => {
+    const tints = occurrence && colorStyles(colorOf(occurrence.event.categoryId));
+    return (
+      <View
+        key={`${frame.left}/${frame.top}`}
+        aria-hidden
+        testID="pinned-title"
+        style={[styles.block, pinned, tints?.[scheme] ?? more, frame]}
+      >
+        <Text maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.title, tints?.text]}>
+          {title}
+          {detail !== '' && <Text style={[styles.detail, tints?.text]}>{detail}</Text>}
+        </Text>
+      </View>
+    );
+  });
 }
 
 const SHEETS = themedSheets((colors) => ({

@@ -1,11 +1,10 @@
 /** @jsxImportSource react */
 import { memo, useMemo, useState } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useClock } from '../../../hooks/useClock';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
-import { useAppWidth, useTabBarClearance } from '../../../hooks/useLayout';
-import { listDays } from '../../../utils/days';
+import { useAppWidth } from '../../../hooks/useLayout';
 import { usePinch } from './usePinch';
 import { useTimelineDrag } from './useTimelineDrag';
 import { useViewport } from './useViewport';
@@ -16,56 +15,58 @@ import { gridHeight, measureTimeline } from './utils/timelineGeometry';
 import AllDayStrip from './AllDayStrip';
 import DayColumn from './DayColumn';
 import DragGhost from './DragGhost';
-import EdgeMarks from './EdgeMarks';
+import EdgeArrows from './EdgeArrows';
+import EdgeCount from './EdgeCount';
 import HourRows from './HourRows';
 import LandingTime from './LandingTime';
 import MoreEventsSheet from './MoreEventsSheet';
 import NowLine from './NowLine';
+import PinchableScroll from './PinchableScroll';
 import PinnedTitles from './PinnedTitles';
 import TouchGrid from '../ui/TouchGrid';
+
+const EDGES = ['earlier', 'later'];
 
 function layoutPage(occurrences, days, geometry) {
   const [first, last] = [days[0], days.at(-1)];
   const own = occurrences?.filter((each) => each.lastDay >= first && each.firstDay <= last) ?? [];
-  return {
-    bars: layoutBars(own, days),
-    blocksByDay: days.map((day) => layoutBlocks(own, day, geometry)),
-  };
+  const blocksByDay = days.map((day, dayIndex) => layoutBlocks(own, day, geometry, dayIndex));
+  return { bars: layoutBars(own, days), blocksByDay, blocks: blocksByDay.flat() };
 }
 
 /** The strip and the hours of a week or a day. Until `occurrences` arrive, the hours show without. */
-function Timeline({ firstDay, dayCount, occurrences, colorOf, today, hourHeight, focus, actions }) {
+function Timeline({ days, occurrences, colorOf, today, keptHeight, focus, actions }) {
   const scheme = useScheme();
   const styles = SHEETS[scheme];
-  const clearance = useTabBarClearance();
   const { fontScale } = useWindowDimensions();
-  const [pinchedHeight, pinchOver] = usePinch(hourHeight, actions.keepHourHeight);
+  const { hourHeight, isPinching, pinchOver } = usePinch(keptHeight, actions.keepHourHeight);
   const width = useAppWidth();
   // The React Compiler does not keep these, and new ones would redraw every block.
   const { is24Hour } = useClock();
   const geometry = useMemo(
-    () => ({ ...measureTimeline(width, dayCount, fontScale, pinchedHeight), is24Hour }),
-    [width, dayCount, fontScale, pinchedHeight, is24Hour],
+    () => ({ ...measureTimeline(width, days.length, fontScale, hourHeight), is24Hour }),
+    [width, days.length, fontScale, hourHeight, is24Hour],
   );
-  const days = useMemo(() => listDays(firstDay, dayCount), [firstDay, dayCount]);
-  const { bars, blocksByDay } = useMemo(
+  const { bars, blocksByDay, blocks } = useMemo(
     () => layoutPage(occurrences, days, geometry),
     [occurrences, days, geometry],
   );
   const isLoaded = occurrences !== undefined;
-  const { viewport, scrollProps } = useViewport({
+  const { viewport, scrollProps, covered } = useViewport({
     days,
-    blocksByDay,
+    blocks,
+    isPinching,
     isLoaded,
     focus,
     geometry,
   });
-  const drag = useTimelineDrag({ days, blocksByDay, geometry, viewport, actions });
+  const drag = useTimelineDrag({ days, blocks, geometry, viewport, actions });
   const [more, setMore] = useState(null);
 
+  const pinch = pinchOver(viewport);
   const gesture = Gesture.Race(
-    drag.holdGesture((point) => pickUpBlock(point, days, blocksByDay, geometry)),
-    pinchOver(viewport),
+    drag.holdGesture((point) => pickUpBlock(point, days, blocks, geometry)),
+    pinch,
   );
   const presses = {
     addEvent: drag.unlessHeld(actions.addEvent),
@@ -73,6 +74,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, hourHeight,
     showMore: drag.unlessHeld(setMore),
   };
   const look = { geometry, colorOf, scheme };
+  const sight = { blocks, viewport, ...look };
 
   return (
     <>
@@ -80,11 +82,7 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, hourHeight,
         <AllDayStrip bars={bars} days={days} drag={drag} onPress={presses.openEvent} {...look} />
       )}
       <View style={styles.hours}>
-        <ScrollView
-          contentContainerStyle={{ paddingBottom: clearance }}
-          showsVerticalScrollIndicator={false}
-          {...scrollProps}
-        >
+        <PinchableScroll pinch={pinch} {...scrollProps}>
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <TouchGrid style={{ height: gridHeight(geometry) }}>
               <HourRows {...look} />
@@ -99,12 +97,16 @@ function Timeline({ firstDay, dayCount, occurrences, colorOf, today, hourHeight,
                   {...look}
                 />
               ))}
+              {EDGES.map((edge) => (
+                <EdgeCount key={edge} edge={edge} {...sight} />
+              ))}
               <DragGhost drag={drag} geometry={geometry} />
             </TouchGrid>
           </GestureDetector>
-        </ScrollView>
-        <PinnedTitles blocksByDay={blocksByDay} viewport={viewport} {...look} />
-        <EdgeMarks blocksByDay={blocksByDay} viewport={viewport} {...look} />
+        </PinchableScroll>
+        <PinnedTitles {...sight} />
+        {days.length > 1 &&
+          EDGES.map((edge) => <EdgeArrows key={edge} edge={edge} covered={covered} {...sight} />)}
         <LandingTime drag={drag} days={days} />
       </View>
       {more && (

@@ -1,12 +1,13 @@
-import { memo } from 'react';
+/** @jsxImportSource react */
+import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import ReadError from '../../../components/ui/ReadError';
-import { useEventColors } from '../../../hooks/queries/labels';
-import { addDays, toMonthNumber } from '../../../utils/days';
+import { listDays, toMonthNumber } from '../../../utils/days';
 import { weekRow } from '../../../utils/monthWeeks';
 import { useMonthOccurrences } from '../month/useMonthOccurrences';
 import { gutterWidth } from './utils/timelineGeometry';
 import DayGrid from '../month/DayGrid';
+import DueActions from './DueActions';
 import Timeline from './Timeline';
 
 /**
@@ -16,17 +17,17 @@ import Timeline from './Timeline';
 function TimelinePage({
   firstDay,
   dayCount,
-  weekStart,
   today,
   selectedDay,
   hourHeight,
+  colorOf,
   focus,
   actions,
 }) {
-  const { fontScale } = useWindowDimensions();
-  const colorOf = useEventColors();
-  const month = toMonthNumber(addDays(firstDay, Math.floor(dayCount / 2)));
-  const occurrences = useMonthOccurrences(month, weekStart, selectedDay !== null);
+  const gutter = gutterWidth(useWindowDimensions().fontScale);
+  const days = useMemo(() => listDays(firstDay, dayCount), [firstDay, dayCount]);
+  const month = toMonthNumber(days[Math.floor(dayCount / 2)]);
+  const occurrences = useMonthOccurrences(month);
   if (occurrences.isError) return <ReadError query={occurrences} />;
   return (
     <>
@@ -35,17 +36,23 @@ function TimelinePage({
           weeks={[weekRow(firstDay)]}
           today={today}
           selectedDay={selectedDay}
-          style={{ paddingLeft: gutterWidth(fontScale) }}
+          style={{ paddingLeft: gutter }}
           onPressDay={actions.openDay}
         />
       )}
+      <DueActions
+        month={month}
+        days={days}
+        today={today}
+        gutter={gutter}
+        onPressDay={actions.openDay}
+      />
       <Timeline
-        firstDay={firstDay}
-        dayCount={dayCount}
+        days={days}
         occurrences={occurrences.data}
         colorOf={colorOf}
         today={today}
-        hourHeight={hourHeight}
+        keptHeight={hourHeight}
         focus={focus}
         actions={actions}
       />

@@ -1,5 +1,7 @@
+/** @jsxImportSource react */
 import Pager from '../../../components/ui/Pager';
 import { keepHourHeight } from '../../../hooks/queries/hourHeight';
+import { useEventColors } from '../../../hooks/queries/labels';
 import { useOpen } from '../../../hooks/useOpen';
 import { targetOf } from '../../../services/occurrences/find';
 import { fromDayNumber } from '../../../utils/days';
@@ -18,6 +20,7 @@ export default function TimelineView({
   onPressDay,
 }) {
   const open = useOpen();
+  const colorOf = useEventColors();
   const { day, focus } = place;
   const isWeek = view === 'week';
   const actions = {
@@ -31,7 +34,13 @@ export default function TimelineView({
   return (
     <>
       {!isWeek && (
-        <WeekStrip day={day} today={today} weekStart={weekStart} onPressDay={onPressDay} />
+        <WeekStrip
+          day={day}
+          today={today}
+          weekStart={weekStart}
+          colorOf={colorOf}
+          onPressDay={onPressDay}
+        />
       )}
       <Pager
         {...paging}
@@ -39,11 +48,11 @@ export default function TimelineView({
           <TimelinePage
             firstDay={isWeek ? firstDayOfWeekPage(page, weekStart) : fromDayNumber(page)}
             dayCount={isWeek ? 7 : 1}
-            weekStart={weekStart}
             today={today}
             selectedDay={page === paging.index ? day : null}
             focus={page === paging.index ? focus : null}
             hourHeight={hourHeight}
+            colorOf={colorOf}
             actions={actions}
           />
         )}

@@ -7,10 +7,11 @@ import { clamp } from '../../../utils/clamp';
 const HEIGHT_STEP = 4;
 
 /**
- * The height of an hour under a pinch, and `pinchOver(viewport)` for the gesture. The other pages
- * hear of it through `onPinched` when the fingers lift.
+ * The `hourHeight` under a pinch, whether it `isPinching`, and `pinchOver(viewport)` for the
+ * gesture. The other pages hear of it through `onPinched` when the fingers lift.
  */
 export function usePinch(keptHeight, onPinched) {
+  const [isPinching, setIsPinching] = useState(false);
   const [pinch, setPinch] = useState(null);
   // A pinch's height stands until the kept one has caught up, or another page has changed it.
   if (pinch && pinch.from !== keptHeight) setPinch(null);
@@ -25,12 +26,16 @@ export function usePinch(keptHeight, onPinched) {
   const pinchOver = (viewport) =>
     Gesture.Pinch()
       .runOnJS(true)
-      .onStart(({ focalY }) => viewport.holdStill(focalY - viewport.store.getState().y))
+      .onStart(({ focalY }) => {
+        viewport.holdStill(focalY);
+        setIsPinching(true);
+      })
       .onUpdate((event) => setPinch({ from: keptHeight, height: heightAt(event) }))
       .onEnd((event) => {
         setPinch({ from: keptHeight, height: heightAt(event) });
+        setIsPinching(false);
         onPinched(heightAt(event));
       });
 
-  return [pinch?.height ?? keptHeight, pinchOver];
+  return { hourHeight: pinch?.height ?? keptHeight, isPinching, pinchOver };
 }

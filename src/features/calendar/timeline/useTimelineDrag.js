@@ -13,13 +13,13 @@ const LONG_PRESS_MS = 350;
  * Holding, dragging and resizing on one page. `holdGesture(pickUp)` is for a grid, `handleGesture()`
  * for the handle of a held block, and `unlessHeld(action)` for the presses that a drag overrules.
  */
-export function useTimelineDrag({ days, blocksByDay, geometry, viewport, actions }) {
+export function useTimelineDrag({ days, blocks, geometry, viewport, actions }) {
   const [drag] = useState(() => createDrag(viewport));
   const isStill = useReducedMotion();
 
   useEffect(() => holdScrollWhile(drag.isFingerDown), [drag]);
   useEffect(() => drag.liftFinger, [drag]);
-  useEffect(() => drag.putDown(), [drag, blocksByDay]);
+  useEffect(() => drag.putDown(), [drag, blocks]);
 
   function handleDrop({ grip, occurrence, dayIndex, top }, shift) {
     if (grip === 'slot') return actions.addEvent(days[dayIndex + shift.days], top + shift.minutes);

@@ -1,11 +1,13 @@
 import { useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTabBarTop } from '../../../hooks/useLayout';
+import { HOUR_HEIGHT } from '../../../constants/layout';
+import { useTabBarClearance, useTabBarTop } from '../../../hooks/useLayout';
 import { lastTick } from '../../../store/clockStore';
+import { clamp } from '../../../utils/clamp';
 import { minuteAt } from '../../../utils/zones';
 import { openingMinute } from './utils/inView';
-import { yOf } from './utils/timelineGeometry';
+import { gridHeight, yOf } from './utils/timelineGeometry';
 import { createViewport } from './utils/viewport';
 
 // The toolbar, the switcher and the dates. A page opens before it can be measured.
@@ -14,23 +16,28 @@ const HEADER_HEIGHT = 170;
 const FOCUS_SHARE = 0.3;
 
 /**
- * The `viewport` and `scrollProps` of a timeline's ScrollView.
- * It scrolls to each new `focus`, and else once to the first `blocksByDay` that `isLoaded`, so that
+ * The `viewport` and `scrollProps` of a timeline's ScrollView, and how much of it is `covered`.
+ * It scrolls to each new `focus`, and else once to the first `blocks` that have loaded, so that
  * a later edit never moves the page.
  */
-export function useViewport({ days, blocksByDay, isLoaded, focus, geometry }) {
+export function useViewport({ days, blocks, isLoaded, focus, geometry, isPinching }) {
   const covered = useTabBarTop();
+  const clearance = useTabBarClearance();
   const height = useWindowDimensions().height - useSafeAreaInsets().top - HEADER_HEIGHT - covered;
 
   function takeAim() {
     const { now, zone, today } = lastTick();
-    const nowMinute = days.includes(today) ? minuteAt(now, zone) : null;
+    const dayIndex = days.indexOf(today);
+    const present = dayIndex < 0 ? null : { dayIndex, minute: minuteAt(now, zone) };
     const shownMinutes = height / geometry.minuteHeight;
     const hasMinute = focus?.minute !== undefined;
     const minute = hasMinute
       ? focus.minute - shownMinutes * FOCUS_SHARE
-      : openingMinute(blocksByDay.flat(), nowMinute, shownMinutes);
-    const offset = { x: 0, y: Math.max(0, yOf(minute, geometry)) };
+      : openingMinute(blocks, present, shownMinutes);
+    const offset = {
+      x: 0,
+      y: clamp(yOf(minute, geometry), 0, Math.max(0, gridHeight(geometry) - height)),
+    };
     return { focus, isFinal: isLoaded || hasMinute, offset };
   }
 
@@ -38,16 +45,26 @@ export function useViewport({ days, blocksByDay, isLoaded, focus, geometry }) {
   if ((focus && focus !== aim.focus) || (isLoaded && !aim.isFinal)) setAim(takeAim());
   const [viewport] = useState(() => createViewport({ y: aim.offset.y, height }));
 
-  useLayoutEffect(() => viewport.follow(geometry), [viewport, geometry]);
+  useLayoutEffect(() => viewport.follow(geometry, isPinching), [viewport, geometry, isPinching]);
   useLayoutEffect(() => viewport.scrollTo(aim.offset.y), [viewport, aim]);
 
+  // Android scrolls before it lays out, and no further than the old content. So a pinch has all its
+  // room from the start.
+  const tallest = gridHeight({ minuteHeight: (HOUR_HEIGHT.max * geometry.scale) / 60 });
   const scrollProps = {
     ref: viewport.attach,
     contentOffset: aim.offset,
-    scrollEventThrottle: 32,
+    contentContainerStyle: {
+      paddingBottom: clearance,
+      minHeight: isPinching ? tallest + clearance : 0,
+    },
+    scrollEnabled: !isPinching,
+    showsVerticalScrollIndicator: false,
+    // With more, Android leaves out the last event of a fling.
+    scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => viewport.store.setState({ y: nativeEvent.contentOffset.y }),
     onLayout: ({ nativeEvent }) =>
       viewport.store.setState({ height: nativeEvent.layout.height - covered }),
   };
-  return { viewport, scrollProps };
+  return { viewport, scrollProps, covered };
 }

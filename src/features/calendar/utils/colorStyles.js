@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { NO_CATEGORY_COLOR, PALETTES } from '../../../constants/colors';
+import { PALETTES } from '../../../constants/colors';
 
 const { light, dark } = PALETTES;
 const sheets = new Map();
@@ -19,18 +19,16 @@ function isBright(color) {
 }
 
 function createSheet(color) {
-  // A grey block would look cancelled.
-  const hue = color === NO_CATEGORY_COLOR ? light.accent : color;
   const block = (ground, share) => ({
-    backgroundColor: mix(hue, ground, share),
-    borderLeftColor: hue,
+    backgroundColor: mix(color, ground, share),
+    borderLeftColor: color,
   });
   return StyleSheet.create({
     dot: { backgroundColor: color },
     light: block(light.card, 0.18),
     // Darkened yellow is olive, so a bright colour stays bright, under dark text.
-    dark: block(dark.card, isBright(hue) ? 0.9 : 0.33),
-    ...(isBright(hue) && { text: { color: light.ink } }),
+    dark: block(dark.card, isBright(color) ? 0.9 : 0.33),
+    ...(isBright(color) && { text: { color: light.ink } }),
   });
 }
 

@@ -30,13 +30,12 @@ const sheetsFor = ({ fontSize, lineHeight }, isRoomy) =>
       textAlign: 'left',
       fontSize,
       lineHeight,
+      letterSpacing: isRoomy ? 0 : -0.25,
       fontWeight: isRoomy ? '600' : '500',
       color: colors.ink,
     },
     detail: { fontSize: fontSize * DETAIL_SCALE, fontWeight: '400', color: colors.mutedStrong },
-    mark: isRoomy
-      ? { position: 'absolute', right: 3, top: 1 }
-      : { position: 'absolute', right: 0, bottom: 0 },
+    mark: { position: 'absolute', right: isRoomy ? 3 : 0 },
   }));
 
 /** The styles of a block, by type and then by scheme. */

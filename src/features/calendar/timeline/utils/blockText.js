@@ -1,10 +1,11 @@
 import { formatTime, shownTimes, timesAcrossDays } from '../../../../services/wording';
-import { fitText, textWidth } from './fitText';
+import { cutLine, fitText, textWidth } from './fitText';
+import { isBar } from './layoutBlocks';
 import { TYPES } from './timelineGeometry';
 
 // Times are set smaller than the title.
 export const DETAIL_SCALE = 0.92;
-const NOTES_MARK_WIDTH = 14;
+export const MARK_SIZES = { roomy: 12, narrow: 10, tiny: 9 };
 
 // The ways to say when a block is, from the fullest to the shortest.
 function timesOf({ occurrence, isContinued }, isRoomy, is24Hour) {
@@ -24,41 +25,50 @@ function onOneLine(title, times, width, isRoomy) {
   const titleWidth = Math.min(textWidth(title), isRoomy ? width / 2 : Infinity);
   const fitting = times.find((each) => titleWidth + widthOf(each) <= width);
   const time = fitting ?? (isRoomy ? times.at(-1) : undefined);
-  const [line] = fitText(title, width - (time ? widthOf(time) : 0), 1, isRoomy);
-  return { title: line, detail: time ? `  ${time}` : '' };
+  const [line] = fitText(title, width - (time ? widthOf(time) : 0), 1);
+  return { title: line, detail: time ? `  ${time}` : '', lines: 1 };
+}
+
+/** The lines under a title: its time, and in the day view its location. */
+function detailLines({ event, firstDay, lastDay }, times, ems, spare, isRoomy) {
+  const wrapped = firstDay === lastDay ? [] : fitText(times[0], ems, Infinity);
+  const canWrap = wrapped.length > 1 && wrapped.length <= spare;
+  const time = times.find((each) => textWidth(each) <= ems) ?? (isRoomy && times.at(-1));
+  const lines = canWrap ? wrapped : [time].filter(Boolean);
+  if (!isRoomy || !event.location) return lines;
+  if (spare > lines.length) return [...lines, ...fitText(event.location, ems, 1)];
+  const canShare = !canWrap && textWidth(`${time} · Room`) < ems;
+  return canShare ? fitText(`${time} · ${event.location}`, ems, 1) : lines;
 }
 
 /**
- * What a block or bar says in `lineCount` lines of its `width`: `{ title, detail }`, where the
- * detail follows the title directly. In the day view the time always has its place. In a week it
- * gets the lines that the title leaves.
+ * What a block or bar says in `lineCount` lines of its `width`: `{ title, detail, lines }`, where the
+ * detail follows the title directly. In the day view and on a bar, the time always has its place.
+ * In a week's block it gets the lines that the title leaves. The mark for notes ends the first line
+ * in the day view, and the last in a week.
  */
 export function blockText(block, width, lineCount, { type, scale, is24Hour }) {
-  const { title, hasNotes, event, firstDay, lastDay } = block.occurrence;
+  const { occurrence } = block;
+  const { title, hasNotes, event } = occurrence;
   const { em, inset } = TYPES[type];
   const isRoomy = type === 'roomy';
-  const ems = (width - inset - (hasNotes && isRoomy ? NOTES_MARK_WIDTH : 0)) / (em * scale);
+  const mark = hasNotes ? MARK_SIZES[type] / (em * scale) : 0;
+  const ems = (width - inset) / (em * scale) - (isRoomy || lineCount === 1 ? mark : 0);
   const times = timesOf(block, isRoomy, is24Hour);
   // Two lines fill a half hour to its edges, so it takes one when that says everything.
   const isBrief =
     isRoomy && lineCount === 2 && !event.location && textWidth(`${title}  ${times[0]}`) <= ems;
   if (lineCount === 1 || isBrief) return onOneLine(title, times, ems, isRoomy);
 
-  const titleLines = fitText(title, ems, isRoomy ? lineCount - 1 : lineCount, isRoomy);
-  const spare = lineCount - titleLines.length;
-  const detailEms = ems / DETAIL_SCALE;
-  const wrapped = firstDay === lastDay ? [] : fitText(times[0], detailEms, Infinity, false);
-  const canWrap = wrapped.length > 1 && wrapped.length <= spare;
-  const time = times.find((each) => textWidth(each) <= detailEms) ?? (isRoomy && times.at(-1));
-  const details = canWrap ? wrapped : [time].filter(Boolean);
-  if (isRoomy && event.location) {
-    if (spare > details.length) details.push(...fitText(event.location, detailEms, 1, true));
-    else if (!canWrap && textWidth(`${time} · Room`) < detailEms) {
-      [details[0]] = fitText(`${time} · ${event.location}`, detailEms, 1, true);
-    }
-  }
+  const titles = fitText(title, ems, isRoomy || isBar(occurrence) ? lineCount - 1 : lineCount);
+  const spare = lineCount - titles.length;
+  const besideMark = isRoomy ? ems : ems - mark;
+  if (spare === 0) titles.push(cutLine(titles.pop(), besideMark));
+  const detailEms = (spare === 1 ? besideMark : ems) / DETAIL_SCALE;
+  const details = spare > 0 ? detailLines(occurrence, times, detailEms, spare, isRoomy) : [];
   return {
-    title: titleLines.join('\n'),
-    detail: spare > 0 && details.length > 0 ? `\n${details.join('\n')}` : '',
+    title: titles.join('\n'),
+    detail: details.length > 0 ? `\n${details.join('\n')}` : '',
+    lines: titles.length + details.length,
   };
 }

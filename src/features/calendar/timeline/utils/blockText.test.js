@@ -21,12 +21,12 @@ function textOf(title, dayCount, width, lineCount, fields) {
 test.each([
   ['Design review', 4, 'Design\nreview\n15:00'],
   ['Design review', 2, 'Design\nreview'],
-  ['Team standup', 1, 'Team stan'],
-  ['Unternehmensberatung call', 3, 'Unternehm\ncall\n15:00'],
+  ['Team standup', 1, 'Team s…'],
+  ['Unternehmensberatung call', 3, 'Untern…\ncall\n15:00'],
   ['四半期の予算会議', 3, '四半期の\n予算会議\n15:00'],
-  ['🎂🎂🎂🎂🎂🎂', 1, '🎂🎂'],
+  ['🎂🎂🎂🎂🎂🎂', 1, '🎂🎂…'],
 ])('in a week, "%s" in %d lines keeps its words whole', (title, lineCount, text) => {
-  expect(textOf(title, 7, 48, lineCount)).toBe(text);
+  expect(textOf(title, 7, 50, lineCount)).toBe(text);
 });
 
 test.each([
@@ -39,6 +39,10 @@ test.each([
   expect(textOf('Quarterly budget planning', 1, width, lineCount, { location: 'Room 4' })).toBe(
     text,
   );
+});
+
+test('in half a column a title keeps whole letters, and spends no room on "…"', () => {
+  expect(textOf('Swimming', 7, 24, 1)).toBe('Swi');
 });
 
 test('a narrow block says that its event goes on', () => {

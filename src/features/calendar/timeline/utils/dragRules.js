@@ -1,6 +1,8 @@
 import { briefDate, formatTime } from '../../../../services/wording';
 import { clamp } from '../../../../utils/clamp';
-import { DAY_MINUTES, addDays, isDay } from '../../../../utils/days';
+import { DAY_MINUTES, MINUTE_MS, addDays, isDay } from '../../../../utils/days';
+import { dayAt, minuteAt, toWall, wallToInstant } from '../../../../utils/zones';
+import { movedTimes, resizedTimes } from '../../../events';
 import { MIN_BLOCK_MINUTES, blockFrame, minuteOf, slotAt } from './timelineGeometry';
 
 const STEP_MINUTES = 15;
@@ -13,21 +15,27 @@ const NEW_EVENT_MINUTES = 60;
 const dayIndexAt = (x, { gutter, dayWidth }) => Math.floor((x - gutter) / dayWidth);
 
 /** What a hold at a point of the hours picks up, or null. */
-export function pickUpBlock({ x, y }, days, blocksByDay, geometry) {
+export function pickUpBlock({ x, y }, days, blocks, geometry) {
   const dayIndex = dayIndexAt(x, geometry);
   if (!isDay(days[dayIndex])) return null;
-  const block = blocksByDay[dayIndex].findLast((each) => {
-    const { top, height, left, width } = blockFrame(each, dayIndex, geometry);
-    return y >= top && y <= top + height + 1 && x >= left - 1 && x <= left + width + 1;
+  const block = blocks.findLast((each) => {
+    const { top, height, left, width } = blockFrame(each, geometry);
+    return (
+      each.dayIndex === dayIndex &&
+      y >= top &&
+      y <= top + height + 1 &&
+      x >= left - 1 &&
+      x <= left + width + 1
+    );
   });
   if (!block) {
     const top = slotAt(minuteOf(y, geometry));
     return { grip: 'slot', dayIndex, top, bottom: top + NEW_EVENT_MINUTES };
   }
   if (block.hidden) return null;
-  const { top, height } = blockFrame(block, dayIndex, geometry);
+  const { top, height } = blockFrame(block, geometry);
   const isAtEnd = !block.continues && y > top + Math.max(height - END_GRIP_HEIGHT, height * 0.75);
-  return { ...block, dayIndex, grip: isAtEnd ? 'end' : 'block' };
+  return { ...block, grip: isAtEnd ? 'end' : 'block' };
 }
 
 /** What a hold at a point of the strip's lanes picks up, or null. */
@@ -64,20 +72,16 @@ export function dragShift({ grip, dayIndex, top, bottom, isContinued }, { x, y }
   };
 }
 
-/** "Wed 13 Jan, 10:30 – 11:30": where what is held would land. */
-export function describeLanding(
-  { grip, occurrence, dayIndex, top, bottom },
-  shift,
-  days,
-  is24Hour,
-) {
-  const { firstDay, startMinute, endMinute, allDay } = occurrence ?? {
-    firstDay: days[dayIndex],
-    startMinute: top,
-    endMinute: bottom,
-  };
-  const start = startMinute + (grip === 'end' ? 0 : shift.minutes);
-  const date = briefDate(addDays(firstDay, shift.days + Math.floor(start / DAY_MINUTES)));
-  const time = (minute) => formatTime(minute + DAY_MINUTES, is24Hour);
-  return allDay ? date : `${date}, ${time(start)} – ${time(endMinute + shift.minutes)}`;
+function landingTimes({ grip, occurrence, dayIndex, top }, shift, days, zone) {
+  if (grip !== 'slot') return (grip === 'end' ? resizedTimes : movedTimes)(occurrence, shift, zone);
+  const start = wallToInstant(toWall(days[dayIndex + shift.days], top + shift.minutes), zone);
+  return { start, end: start + NEW_EVENT_MINUTES * MINUTE_MS };
+}
+
+/** "Wed 13 Jan, 10:30 – 11:30": what a drop would save, also where the clocks change. */
+export function describeLanding(held, shift, days, { zone, is24Hour }) {
+  if (held.occurrence?.allDay) return briefDate(addDays(held.occurrence.firstDay, shift.days));
+  const { start, end } = landingTimes(held, shift, days, zone);
+  const time = (instant) => formatTime(minuteAt(instant, zone), is24Hour);
+  return `${briefDate(dayAt(start, zone))}, ${time(start)} – ${time(end)}`;
 }

@@ -9,13 +9,13 @@ const MAX_INDENT_SHARE = 0.25;
 export const isBar = ({ allDay, start, end }) => allDay || end - start > DAY_MS;
 
 // Positions are minutes on the clock, so a day with a clock change stays true to its hour labels.
-function extentOn(day, occurrence) {
+function extentOn(day, dayIndex, occurrence) {
   const isContinued = occurrence.firstDay < day;
   const continues = occurrence.lastDay > day;
   const end = continues ? DAY_MINUTES : occurrence.endMinute;
   const top = isContinued ? Math.min(0, end - MIN_BLOCK_MINUTES) : occurrence.startMinute;
   const bottom = Math.max(end, top + MIN_BLOCK_MINUTES);
-  return { occurrence, isContinued, continues, top, bottom };
+  return { occurrence, dayIndex, isContinued, continues, top, bottom };
 }
 
 // Splits items, in order of their tops, wherever one starts after `endOf` all those before it.
@@ -43,7 +43,7 @@ export function assignLanes(items) {
 
 // Shares the column from `indent` on. What is too narrow to draw is gathered at the right.
 function placeSideBySide(items, indent, { dayWidth, minLaneWidth, moreWidth }) {
-  const room = dayWidth - 1 - indent;
+  const room = dayWidth - indent;
   const needed = assignLanes(items);
   const fits = needed <= Math.max(2, room / minLaneWidth);
   const shared = fits ? room : room - moreWidth;
@@ -54,6 +54,7 @@ function placeSideBySide(items, indent, { dayWidth, minLaneWidth, moreWidth }) {
   const overflow = items.filter(({ lane }) => lane >= lanes);
   const gathered = splitRuns(overflow, ({ bottom }) => bottom).map((run) => ({
     hidden: run.map(({ occurrence }) => occurrence),
+    dayIndex: run[0].dayIndex,
     top: run[0].top,
     bottom: Math.max(...run.map(({ bottom }) => bottom)),
     left: indent + shared,
@@ -66,15 +67,15 @@ const liesOver = (a, b) =>
   a.top < b.bottom && a.left < b.left + b.width - 0.5 && b.left < a.left + a.width - 0.5;
 
 /**
- * The blocks of one day, from the back to the front: `{ occurrence, top, bottom, left, width }`, in
- * minutes and in points within the column. Events that start within a line of each other stand side
- * by side. One that starts later `isRaised` over the others, which stay uncovered down to
- * `clearUntil`. A block with `hidden` occurrences in place of one counts those that have no room.
+ * The blocks of one day, from the back to the front: `{ occurrence, dayIndex, top, bottom, left,
+ * width }`, in minutes and in points within the column. Events that start within a line of each
+ * other stand side by side. One that starts later `isRaised` over the others, which stay uncovered
+ * down to `clearUntil`. A block with `hidden` occurrences counts those that have no room.
  */
-export function layoutBlocks(occurrences, day, geometry) {
+export function layoutBlocks(occurrences, day, geometry, dayIndex = 0) {
   const items = occurrences
     .filter((each) => each.firstDay <= day && day <= each.lastDay && !isBar(each))
-    .map((occurrence) => extentOn(day, occurrence))
+    .map((occurrence) => extentOn(day, dayIndex, occurrence))
     .sort(
       (a, b) =>
         a.top - b.top || b.bottom - a.bottom || compareOccurrences(a.occurrence, b.occurrence),

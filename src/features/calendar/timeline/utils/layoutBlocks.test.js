@@ -63,7 +63,7 @@ test('every event is drawn or counted, with its first line clear and no false ov
     seen.raised += blocks.some(({ isRaised }) => isRaised);
     seen.gathered += blocks.some(({ hidden }) => hidden);
 
-    const drawn = blocks.map((block) => ({ ...block, ...blockFrame(block, 0, geometry) }));
+    const drawn = blocks.map((block) => ({ ...block, ...blockFrame(block, geometry) }));
     const sharesRows = (a, b, height = a.height) =>
       a.top < b.top + b.height && b.top < a.top + height;
     const sharesColumns = (a, b) => a.left < b.left + b.width && b.left < a.left + a.width;
@@ -80,7 +80,7 @@ test('every event is drawn or counted, with its first line clear and no false ov
       width < 9 ||
       top < 0 ||
       top + height > gridHeight(geometry) ||
-      left + width > columnLeft(1, geometry);
+      left + width > columnLeft(1, geometry) + 0.01;
     expect(drawn.filter(isMisplaced)).toEqual([]);
   }
 
@@ -92,7 +92,7 @@ test('every event is drawn or counted, with its first line clear and no false ov
 test('four quarters of an hour in a row each have the whole column', () => {
   const blocks = layout(['09:00', '09:15', '09:30', '09:45'].map((time) => timed(time, 15)));
   expect(blocks.map(({ top, bottom, width }) => [bottom - top, width])).toEqual(
-    Array(4).fill([15, WEEK.dayWidth - 1]),
+    Array(4).fill([15, WEEK.dayWidth]),
   );
 });
 

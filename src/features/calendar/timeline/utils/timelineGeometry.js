@@ -1,4 +1,5 @@
 import { DENSE_FONT_SCALE } from '../../../../constants/layout';
+import { FONT_WIDTH } from '../../../../services/device/systemFont';
 import { clamp } from '../../../../utils/clamp';
 import { DAY_MINUTES } from '../../../../utils/days';
 
@@ -8,24 +9,27 @@ export const MIN_BLOCK_MINUTES = 15;
 /** A slot is an empty half hour of the timeline. */
 const SLOT_MINUTES = 30;
 
+const DAY_MARGIN = 4;
+
 // A block's text in the day view, in a week, and in a week on a small phone. `inset` is what its
-// left edge and padding take from the text, and `em` is the width that `fitText` reckons with.
+// left edge and padding take from the text, and `em` is the width that `fitText` reckons with, which
+// allows for the weight and the spacing.
 export const TYPES = {
-  roomy: { fontSize: 13, lineHeight: 14.5, inset: 11, em: 13.6 },
-  narrow: { fontSize: 11, lineHeight: 13, inset: 3, em: 10.8 },
-  tiny: { fontSize: 10, lineHeight: 12, inset: 3, em: 9.4 },
+  roomy: { fontSize: 13, lineHeight: 14.5, inset: 11, em: 14.2 * FONT_WIDTH },
+  narrow: { fontSize: 11, lineHeight: 13, inset: 3, em: 10.6 * FONT_WIDTH },
+  tiny: { fontSize: 10, lineHeight: 12, inset: 3, em: 9.6 * FONT_WIDTH },
 };
 
 export const textScale = (fontScale) => clamp(fontScale, 1, DENSE_FONT_SCALE);
 
-export const gutterWidth = (fontScale) => Math.round(38 * textScale(fontScale));
+export const gutterWidth = (fontScale) => Math.round(36 * textScale(fontScale));
 
 /** Sizes for a timeline of `dayCount` columns. Hours grow with the system's text size. */
 export function measureTimeline(width, dayCount, fontScale, hourHeight) {
   const scale = textScale(fontScale);
   const gutter = gutterWidth(fontScale);
-  const dayWidth = (width - gutter) / dayCount;
   const isDay = dayCount === 1;
+  const dayWidth = isDay ? width - gutter - DAY_MARGIN : (width - gutter) / dayCount;
   const weekType = dayWidth < 46 * scale ? 'tiny' : 'narrow';
   const type = isDay ? 'roomy' : weekType;
   return {
@@ -49,7 +53,7 @@ export const gridHeight = (geometry) => yOf(DAY_MINUTES + MIN_BLOCK_MINUTES, geo
 
 export const columnLeft = (dayIndex, { gutter, dayWidth }) => gutter + dayIndex * dayWidth;
 
-export const blockFrame = ({ top, bottom, left, width }, dayIndex, geometry) => ({
+export const blockFrame = ({ dayIndex, top, bottom, left, width }, geometry) => ({
   top: yOf(top, geometry),
   height: (bottom - top) * geometry.minuteHeight - 1,
   left: columnLeft(dayIndex, geometry) + 1 + left,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { clamp } from '../../../../utils/clamp';
-import { gridHeight } from './timelineGeometry';
+import { gridHeight, minuteOf, yOf } from './timelineGeometry';
 
 /**
  * A timeline's scroll position. Its `store` holds `y` and the `height` that is clear of the tab bar,
@@ -10,12 +10,17 @@ export function createViewport(opening) {
   const store = createStore(() => opening);
   let scroller = null;
   let geometry = null;
-  let pinchY = 0;
+  let anchor = null;
 
   function scrollTo(wanted, animated = false) {
     const y = clamp(wanted, 0, Math.max(0, gridHeight(geometry) - store.getState().height));
     if (!animated) store.setState({ y });
     scroller?.scrollTo({ y, animated });
+  }
+
+  /** Keeps a point of the hours in its place on the screen while they change their height. */
+  function holdStill(y) {
+    anchor = { minute: minuteOf(y, geometry), screenY: y - store.getState().y };
   }
 
   return {
@@ -24,14 +29,14 @@ export function createViewport(opening) {
     attach(scrollView) {
       scroller = scrollView;
     },
-    /** The point of the screen that stays on its minute while the hours change their height. */
-    holdStill(y) {
-      pinchY = y;
-    },
-    follow(next) {
-      const growth = geometry ? next.minuteHeight / geometry.minuteHeight : 1;
+    holdStill,
+    /** A pinch keeps its anchor to the end, since the reports of its own scrolls come late. */
+    follow(next, isPinching) {
+      const hasGrown = geometry !== null && next.minuteHeight !== geometry.minuteHeight;
+      if (hasGrown && !anchor) holdStill(store.getState().y);
       geometry = next;
-      if (growth !== 1) scrollTo((store.getState().y + pinchY) * growth - pinchY);
+      if (hasGrown) scrollTo(yOf(anchor.minute, geometry) - anchor.screenY);
+      if (!isPinching) anchor = null;
     },
   };
 }

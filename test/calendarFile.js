@@ -10,10 +10,11 @@ import { disk, pathOf } from './fakes/fileSystem';
 import { media } from './fakes/media';
 import { storedRows } from './store';
 
-/** The preview of a picked file with this text, or these bytes. */
+/** The preview of a picked file with this text or these bytes, together with its summary. */
 export async function previewText(content) {
   media.document = Buffer.from(content);
-  return previewImport(await pickIncomingFile(), () => {});
+  const preview = await previewImport(await pickIncomingFile(), () => {});
+  return { ...preview, ...preview.summarize() };
 }
 
 /** Imports such a file, and resolves to its preview with the change's `undo`. */
@@ -37,10 +38,13 @@ export async function shownDates(from, to) {
   return dates.sort((a, b) => compareText(JSON.stringify(a), JSON.stringify(b)));
 }
 
+/** Every row but those that remember what files said. */
+export const storedEvents = async () => ({ ...(await storedRows()), importedMeetings: [] });
+
 export const textOfFile = ({ uri }) => disk.get(pathOf(uri)).toString();
 
 export const exportText = async () => textOfFile(await exportCalendar(() => {}));
 
-/** A preview's `leftOut` or `changed`, as the titles for each reason. */
+/** A summary's notices of one kind, as the titles for each reason. */
 export const byReason = (notices) =>
-  Object.fromEntries(notices.map(({ reason, titles }) => [reason, titles]));
+  Object.fromEntries(notices.map(({ reason, items }) => [reason, items.map(({ title }) => title)]));

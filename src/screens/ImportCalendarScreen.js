@@ -14,9 +14,9 @@ export default function ImportCalendarScreen({ navigation }) {
   const { preview, id } = usePreviewStore();
   useEffect(() => dropPreview, []);
 
-  const handleImport = useSingleFlight((choices) => {
+  const handleImport = useSingleFlight((choices, count) => {
     navigation.goBack();
-    return attempt(importPreviewed(preview, choices), t('calendarFiles.importFailed'));
+    return attempt(importPreviewed(preview, choices, count), t('calendarFiles.importFailed'));
   });
 
   return (

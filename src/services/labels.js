@@ -1,3 +1,4 @@
+import { CATEGORY_SWATCHES } from '../constants/colors';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { t } from '../locales';
 import { isBlank, isLongerThan, nameKey } from '../utils/text';
@@ -21,6 +22,13 @@ export const deleteLabel = (kind, id) =>
     await (kind === 'tag' ? removeTag : removeCategory)(db, id);
     if (kind === 'event') await pruneHiddenCategories(db);
   });
+
+export function leastUsedColor(categories) {
+  const usesOf = (hex) => categories.filter(({ color }) => color === hex).length;
+  return Object.values(CATEGORY_SWATCHES).reduce((best, hex) =>
+    usesOf(hex) < usesOf(best) ? hex : best,
+  );
+}
 
 // Categories and tags share their naming rules.
 async function saveLabel(db, table, siblings, { id = newId(), name: typed, ...rest }) {

@@ -8,11 +8,11 @@ import { areSameRows, countWritesNear, hasParents, replaceRows } from './db/rowC
  * as an array for each table's name, and `plan(rows, db)` gives `{ rows, ...result }` with what they
  * become. Resolves to the result, with `undo()` and `canUndo()`.
  */
-export const changeRows = ({ readRows, plan, onProgress }) =>
+export const changeRows = ({ readRows, plan }) =>
   write(async (db) => {
     const before = await readRows(db);
     const { rows, ...result } = await plan(before, db);
-    await replaceRows(db, before, rows, onProgress);
+    await replaceRows(db, before, rows);
     const after = await readRows(db);
     let checked = { writes: countWritesNear(after), canUndo: true };
 

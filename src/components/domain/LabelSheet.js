@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { CATEGORY_SWATCHES } from '../../constants/colors';
 import { storeLabel, useLabels } from '../../hooks/queries/labels';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { leastUsedColor } from '../../services/labels';
 import { messageOf } from '../../store/toast';
 import { cn } from '../../utils/cn';
 import Button from '../ui/Button';
@@ -11,13 +12,6 @@ import Dot from '../ui/Dot';
 import Sheet from '../ui/Sheet';
 import Tap from '../ui/Tap';
 import TextField from '../ui/TextField';
-
-function leastUsedColor(categories) {
-  const usesOf = (hex) => categories.filter(({ color }) => color === hex).length;
-  return Object.values(CATEGORY_SWATCHES).reduce((best, hex) =>
-    usesOf(hex) < usesOf(best) ? hex : best,
-  );
-}
 
 /** Makes or edits a category or a tag, over whatever form is open. */
 export default function LabelSheet({ kind, label, onSaved, onDelete, onClose }) {

@@ -34,6 +34,7 @@ const streamEntry = (entry, onChunk) =>
 async function readEntry(entry) {
   const { crc32 } = await loadLibrary();
   const bytes = new Uint8Array(sizeOf(entry));
+  if (bytes.length === 0) return bytes;
   await streamEntry(entry, (chunk, offset) => bytes.set(chunk, offset));
   if (crc32(bytes) !== entry._data.crc32) throw new Error(`${entry.name} is damaged`);
   return bytes;

@@ -62,11 +62,10 @@ const isOverrides = fieldsBy(OVERRIDE_RULES);
 
 const REMEMBERED_DATE_RULES = new Map([
   ...['title', 'location', 'description'].map((field) => [field, isText]),
-  ...['start', 'end', 'allDay', 'timeZone', 'reminderOffsets'].map((field) => [
-    field,
-    OVERRIDE_RULES.get(field),
-  ]),
-  ['tags', listOf(isText)],
+  ['start', isStart],
+  ['end', isStart],
+  ...['allDay', 'timeZone', 'reminderOffsets'].map((field) => [field, OVERRIDE_RULES.get(field)]),
+  ['tagIds', listOf(filledUpTo(MAX_NAME_LENGTH))],
 ]);
 const isRememberedDate = orNull(fieldsBy(REMEMBERED_DATE_RULES));
 const REMEMBERED_PART_RULES = new Map([
@@ -142,6 +141,6 @@ export const ROW_RULES = {
     uid: isId,
     sourceId: orNull(isId),
     sequences: objectOf((_, sequence) => Number.isFinite(sequence)),
-    parts: listOf(isRememberedPart),
+    parts: orNull(listOf(isRememberedPart)),
   },
 };

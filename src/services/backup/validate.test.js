@@ -15,7 +15,7 @@ test.each([
   { start: 'soon' },
   { timeZone: undefined },
   { recurrenceRule: { byDay: ['XX'] } },
-  { dates: { '2027-01-11': { tags: 'one' } } },
+  { dates: { '2027-01-11': { tagIds: 'one' } } },
 ])('a remembered part with %j is refused', async (fields) => {
   const withPart = (part) => ({
     importedMeetings: [

@@ -58,22 +58,11 @@ export async function hasParents(db, rows) {
   return true;
 }
 
-const ROWS_PER_STEP = 500;
-
 /** Writes what turns the rows `before` into those `after`. Call it inside one transaction. */
-export async function replaceRows(db, before, after, onProgress) {
+export async function replaceRows(db, before, after) {
   const changes = differences(before, after);
   for (const { table, leaving } of [...changes].reverse()) {
     if (leaving.length > 0) await table.removeRows(db, leaving);
   }
-  const total = changes.reduce((sum, { coming }) => sum + coming.length, 0);
-  let written = 0;
-  for (const { table, coming } of changes) {
-    for (let start = 0; start < coming.length; start += ROWS_PER_STEP) {
-      const rows = coming.slice(start, start + ROWS_PER_STEP);
-      await table.put(db, rows);
-      written += rows.length;
-      await onProgress?.(written / total);
-    }
-  }
+  for (const { table, coming } of changes) if (coming.length > 0) await table.put(db, coming);
 }

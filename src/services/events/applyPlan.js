@@ -10,7 +10,7 @@ const EVENT_CHILDREN = ['eventExceptions', 'eventTags', 'reminders'];
 const LEAST_STEP_MS = 1000;
 
 /** The planned rows, with timestamps on each event that is new or changed. */
-function stampEvents(before, planned) {
+export function stampEvents(before, planned) {
   const changedIds = new Set([
     ...listDifferingRows('events', before, planned).map(({ id }) => id),
     ...EVENT_CHILDREN.flatMap((name) => listDifferingRows(name, before, planned)).map(
@@ -30,25 +30,25 @@ function stampEvents(before, planned) {
 }
 
 /**
- * The one way in which events change: it stores a plan as `changeRows` does, and rebuilds the alarms
- * after that and after an undo. A plan that brings reminders says `hasReminders`, and names the
- * `eventId` whose reminder of a minute ago should fire at once. No screen waits for the alarms, so
- * `alarmsSet` tells when they are set.
+ * Rebuilds the alarms after a `change`, and after its undo. One that brings reminders says `hasReminders`,
+ * and names the `eventId` whose reminder of a minute ago should fire at once. No screen waits for the
+ * alarms, so `alarmsSet` tells when they are set.
  */
-export async function applyPlan({ plan, ...options }) {
-  const change = await changeRows({
-    ...options,
+export const withAlarms = (change) => ({
+  ...change,
+  alarmsSet: change.hasReminders ? startReminding(change.eventId) : updateReminders(),
+  async undo() {
+    await change.undo();
+    return { alarmsSet: updateReminders() };
+  },
+});
+
+/** Stores a plan for events as `changeRows` does, and resolves as `withAlarms`. */
+export const applyPlan = ({ readRows, plan }) =>
+  changeRows({
+    readRows,
     async plan(before, db) {
       const planned = await plan(before, db);
       return { ...planned, rows: stampEvents(before, planned.rows) };
     },
-  });
-  return {
-    ...change,
-    alarmsSet: change.hasReminders ? startReminding(change.eventId) : updateReminders(),
-    async undo() {
-      await change.undo();
-      return { alarmsSet: updateReminders() };
-    },
-  };
-}
+  }).then(withAlarms);

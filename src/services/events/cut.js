@@ -1,6 +1,7 @@
 import { fromDayNumber, toDayNumber } from '../../utils/days';
 import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
+import { extraDateUid } from '../ical/format';
 import { ruleFields } from '../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, seriesDays } from '../occurrences/series';
 import { cancelDates, exceptionOf } from './exceptionStep';
@@ -28,11 +29,12 @@ function withoutStrays(part, strays) {
   if (strays.length === 0) return [part];
   const event = { ...part.event, meetingId: meetingIdOf(part.event) };
   const lone = strays.map((day) => {
+    const id = newId();
     const own = {
       ...eventOn(event, day, exceptionOf(part, day)?.overrides),
       ...ruleFields(null),
-      id: newId(),
-      uid: null,
+      id,
+      uid: extraDateUid(id, day),
     };
     const links = part.links.filter((link) => link.day === day);
     return {

@@ -114,11 +114,11 @@ test('the category goes to all, and the default reminder to upcoming events with
     named('Yearly', 'DTSTART:20260101', 'RRULE:FREQ=YEARLY'),
     named('Own', TIMED, valarm(':-PT5M')),
   );
-  const { unreminded } = await importText(file, { categoryId: 'work', reminder: 0 });
+  const { counts } = await importText(file, { categoryId: 'work', reminder: 0 });
   const { events, reminders } = await storedRows();
   const offsetsOf = ({ id }) =>
     reminders.filter((row) => row.eventId === id).map((row) => row.offsetMinutes);
-  expect(unreminded).toBe(1);
+  expect(counts.unreminded).toBe(1);
   expect(events.map((event) => [event.categoryId, ...offsetsOf(event)])).toEqual([
     ['work'],
     ['work', 0],

@@ -2,29 +2,30 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
-import { readEventRows } from '../db/eventRows';
 import { eventTable, meetingIdOf } from '../db/events';
-import { tagTable } from '../db/tags';
 import { startOutgoingFile } from '../device/outbox';
-import { toParts } from '../events/parts';
 import { exportName } from '../exportName';
 import { fileNameFor } from '../sharing/fileName';
-import { MAX_CALENDAR_BYTES } from './format';
-import { writeCalendar } from './write';
+import { readStored } from './meetings';
+import { inBatches, shareOf } from './steps';
+import { startCalendar } from './write';
 import { dateToVevent, partToVevents } from './write/vevents';
 
-async function readParts(db, meetingIds) {
-  const tagNames = new Map((await tagTable.list(db)).map(({ id, name }) => [id, name]));
-  const parts = toParts(await readEventRows(db, meetingIds));
-  return { parts, context: { tagNames, now: readClock().now } };
-}
-
-function toFile(name, text) {
-  const bytes = new TextEncoder().encode(text);
-  if (bytes.length > MAX_CALENDAR_BYTES) throw new UserError(t('calendarFiles.tooLarge'));
+async function toFile(name, meetingIds, toVevents, onProgress) {
+  const [calendar, { now }] = [startCalendar(), readClock()];
+  let count = 0;
+  await inBatches(meetingIds, async (batch, done) => {
+    await onProgress(0.9 * done);
+    const meetings = await read((db) => readStored(db, batch));
+    const vevents = [...meetings.values()].flat().flatMap((part) => toVevents(part, now));
+    vevents.forEach(calendar.add);
+    count += vevents.length;
+  });
+  if (count === 0) return null;
+  const pieces = await calendar.finish(shareOf(onProgress, 0.9, 1));
   const output = startOutgoingFile(name);
   try {
-    output.write(bytes);
+    for (const piece of pieces) output.write(piece);
   } catch (error) {
     output.abandon();
     throw error;
@@ -34,24 +35,28 @@ function toFile(name, text) {
 
 /** Writes every event to a temporary file, and resolves to it. */
 export async function exportCalendar(onProgress) {
-  const { parts, context } = await read(async (db) =>
-    readParts(
-      db,
-      (await eventTable.list(db, '', [], ['id'])).map(({ id }) => id),
-    ),
+  const events = await read((db) => eventTable.list(db, '', [], ['id', 'meetingId']));
+  const file = await toFile(
+    exportName('ics'),
+    [...new Set(events.map(meetingIdOf))],
+    partToVevents,
+    onProgress,
   );
-  if (parts.length === 0) throw new UserError(t('calendarFiles.nothingToExport'));
-  const text = await writeCalendar(parts, (part) => partToVevents(part, context), onProgress);
-  return toFile(exportName('ics'), text);
+  if (!file) throw new UserError(t('calendarFiles.nothingToExport'));
+  return file;
 }
 
 /** As `exportCalendar`, for an occurrence alone if `scope` is 'one', or with its series if 'all'. */
 export async function exportEvent({ event, day, title, firstDay }, scope, onProgress) {
-  const { parts, context } = await read((db) => readParts(db, [meetingIdOf(event)]));
-  const own = parts.find((part) => part.event.id === event.id);
-  if (!own) throw new UserError(t('events.gone'));
-  const text = await (scope === 'one'
-    ? writeCalendar([own], (part) => [dateToVevent(part, day, context)], onProgress)
-    : writeCalendar(parts, (part) => partToVevents(part, context), onProgress));
-  return toFile(fileNameFor(`${title} ${firstDay}`, 'ics'), text);
+  const onlyDate = (part, now) =>
+    part.event.id === event.id ? [dateToVevent(part, day, now)] : [];
+  const name = fileNameFor(`${title} ${firstDay}`, 'ics');
+  const file = await toFile(
+    name,
+    [meetingIdOf(event)],
+    scope === 'one' ? onlyDate : partToVevents,
+    onProgress,
+  );
+  if (!file) throw new UserError(t('events.gone'));
+  return file;
 }

@@ -35,3 +35,19 @@ export const loneDateUid = (uid, original) => `${uid}_on_${original}`;
 
 /** The original day in such a name, or undefined for any other name. */
 export const dayInUid = (uid) => /_on_(\d{4}-\d\d-\d\d)(T\d\d:\d\d:00)?$/.exec(uid)?.[1];
+
+/** The name of a date that no rule gives. It holds the start by which the date is known after a move. */
+export const extraDateUid = (uid, start) => `${uid}_at_${start.slice(0, 16)}`;
+
+const ORIGIN = /_(?:on|at)_(\d{4}-\d\d-\d\d(?:T\d\d:\d\d)?)(?::00)?$/;
+
+/** Where an event that does not repeat first was: a day, and for most a clock time. */
+export const originOf = ({ uid, start }) => ORIGIN.exec(uid)?.[1] ?? start.slice(0, 16);
+
+/** The name of the VEVENT that a part came from. */
+export const sourceUidOf = (event) => uidOf(event).replace(/_at_[\dT:-]{10,16}$/, '');
+
+// The format allows no control character, and a name must come back from an export as it was.
+export const toWrittenName = (name) => name.replace(/[\0-\x1f\x7f]/g, encodeURIComponent);
+export const fromWrittenName = (name) =>
+  name.replace(/%(?:0[1-9A-F]|1[\dA-F]|7F)/g, decodeURIComponent);

@@ -1,5 +1,6 @@
+import { splitPart } from '../events/split';
 import { firstDayOf, isSeries } from '../occurrences/series';
-import { uidOf } from './format';
+import { sourceUidOf } from './format';
 
 // After "This and following", Google names the later part after the first: abc_R20270315T120000@google.com.
 const LATER_PART = /_R\d{8}(T\d{6}Z?)?(?=@google\.com$)/;
@@ -11,18 +12,25 @@ const endsBefore = (event, day) =>
   isSeries(event) ? event.recurrenceUntil && event.recurrenceUntil < day : firstDayOf(event) < day;
 
 /**
- * The stored parts that `arrivals` do not replace. Google sends the parts of a split series one by
- * one, so such a file speaks only for the parts that it names and the days that it spans.
+ * What `whole` arrivals leave of the `earlier` parts of the meeting `name`. Google sends the parts of a
+ * split series one by one, so such a file speaks only for those that it names and the days that it spans.
  */
-export function partsBeyond(arrivals, stored) {
-  const uids = [...arrivals.map(({ uid }) => uid), ...stored.map(({ event }) => uidOf(event))];
-  if (!uids.some((uid) => LATER_PART.test(uid))) return [];
-  const parts = arrivals.flatMap((arrival) => (arrival.dayIn ? [] : arrival.parts));
-  const isSpanned = (day) =>
-    parts.some(({ event }) => firstDayOf(event) <= day) &&
-    parts.some(({ event }) => !endsBefore(event, day));
-  return stored.filter(({ event }) => {
-    const namesake = arrivals.find(({ uid }) => uid === uidOf(event));
-    return namesake ? namesake.dayIn : !isSpanned(firstDayOf(event));
+export function partsBeyond(name, whole, earlier) {
+  if (earlier.length === 0 || whole.length === 0) return earlier;
+  if (whole[0].calendar.isOwnExport) return [];
+  const uids = new Set(whole.map(({ uid }) => uid));
+  const unnamed = earlier.filter(({ event }) => !uids.has(sourceUidOf(event)));
+  const isSplitByGoogle = [...uids, ...unnamed.map(({ event }) => sourceUidOf(event))].some((uid) =>
+    LATER_PART.test(uid),
+  );
+  if (!isSplitByGoogle) return uids.has(name) ? [] : unnamed;
+
+  const events = whole.flatMap(({ parts }) => parts.map(({ event }) => event));
+  const [from] = events.map(firstDayOf).sort();
+  if (!from) return unnamed;
+  return unnamed.flatMap((part) => {
+    const day = firstDayOf(part.event);
+    if (day < from) return splitPart(part, from).head ?? [];
+    return events.every((event) => endsBefore(event, day)) ? part : [];
   });
 }

@@ -1,4 +1,4 @@
-import { exportText, importText } from '../../../test/calendarFile';
+import { exportText, importText, storedEvents } from '../../../test/calendarFile';
 import { vcalendar, vevent } from '../../../test/data/calendarText';
 import { noteRow } from '../../../test/data/rows';
 import { edit } from '../../../test/edit';
@@ -43,9 +43,8 @@ test.each([
 
   expect(await importText(vcalendar(...after))).toMatchObject({
     count: 1,
-    updates: 1,
-    undated: 0,
-    changed: [{ reason: 'guests', titles: ['Sync'] }],
+    counts: { new: 0 },
+    changed: [{ reason: 'guests', items: [{ title: 'Sync' }] }],
   });
   const { actions } = await loadOpenActions(await targetOn('2027-01-25'), 5, readClock());
   expect(actions).toMatchObject([{ day: '2027-01-18', words: 'Call Bob' }]);
@@ -57,9 +56,9 @@ test.each(['012', '021', '102', '120', '201', '210'])(
     const parts = [FIRST, second('17'), THIRD];
     for (const place of order) await importText(vcalendar(parts[place]));
     expect(await january()).toEqual(DATES);
-    const before = await storedRows();
+    const before = await storedEvents();
     for (const file of [vcalendar(...parts), await exportText()]) await importText(file);
-    expect(await storedRows()).toEqual(before);
+    expect(await storedEvents()).toEqual(before);
   },
 );
 

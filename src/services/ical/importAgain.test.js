@@ -33,19 +33,28 @@ async function importWithNote(file, day) {
 
 test('a series that was split here, and lost its first part, is found again', async () => {
   await importWithNote(MONDAYS, '2027-01-18');
-  const [first, dates] = [await idOn('2027-01-04'), await january()];
+  const first = await idOn('2027-01-04');
   await edit(first, '2027-01-11', 'following', { startMinute: 600, reminderOffsets: [30] });
   await remove(first, '2027-01-04', 'one');
 
-  expect(await importText(MONDAYS)).toMatchObject({ count: 1, updates: 1, undated: 0 });
-  expect(await january()).toEqual(dates);
-  expect(await links()).toMatchObject([{ occurrenceStart: '2027-01-18T09:00:00+01:00' }]);
+  expect(await importText(MONDAYS)).toMatchObject({ counts: { unchanged: 1 }, updates: [] });
+  expect(await importText(MONDAYS.replace('Sync', 'Review'))).toMatchObject({
+    counts: { changed: 1 },
+    conflicts: [],
+  });
+  expect(await january()).toEqual([
+    '2027-01-11 10:00 – 11:00 Review',
+    '2027-01-18 10:00 – 11:00 Review',
+  ]);
+  expect(await links()).toMatchObject([{ occurrenceStart: '2027-01-18T10:00:00+01:00' }]);
   expect((await storedRows()).reminders).toMatchObject([{ offsetMinutes: 30 }]);
 });
 
 test('a note whose date is gone links to the series, as the preview says', async () => {
   await importWithNote(MONDAYS, '2027-01-11');
-  expect((await importText(vcalendar(sync('05T0900', 'RRULE:FREQ=WEEKLY')))).undated).toBe(1);
+  const { updates, removals } = await importText(vcalendar(sync('05T0900', 'RRULE:FREQ=WEEKLY')));
+  expect([byReason(updates), removals]).toEqual([{ changed: ['Sync'], undated: ['Sync'] }, []]);
+  expect((await storedRows()).events).toMatchObject([{ start: '2027-01-05T09:00:00+01:00' }]);
   expect(await links()).toMatchObject([
     { eventId: await idOn('2027-01-12'), occurrenceStart: null },
   ]);
@@ -53,7 +62,9 @@ test('a note whose date is gone links to the series, as the preview says', async
 
 test('a single event that moved takes its note along', async () => {
   await importWithNote(vcalendar(sync('04T0900')), '2027-01-04');
-  expect((await importText(vcalendar(sync('20T1000')))).undated).toBe(0);
+  expect(byReason((await importText(vcalendar(sync('20T1000')))).updates)).toEqual({
+    changed: ['Sync'],
+  });
   expect(await january()).toEqual(['2027-01-20 10:00 – 11:00 Sync']);
   expect(await links()).toMatchObject([{ eventId: await idOn('2027-01-20') }]);
 });
@@ -61,16 +72,15 @@ test('a single event that moved takes its note along', async () => {
 test('two extra dates on one day each keep their own notes', async () => {
   const file = vcalendar(sync('04T0900', 'RDATE:20270111T090000,20270111T150000'));
   await importWithNote(file, '2027-01-11');
-  const before = await storedRows();
-  await importText(file);
-  expect(await storedRows()).toEqual(before);
+  const before = await links();
+  await importText(file.replace('Sync', 'Review'));
+  expect([await links(), (await january()).length]).toEqual([before, 3]);
 });
 
-test('a file with one edited date changes that date alone, and a cancellation removes nothing', async () => {
+test('a file with one edited date changes that date alone', async () => {
   await importWithNote(MONDAYS, '2027-01-11');
   const before = await links();
   await importText(vcalendar(sync('12T1400', 'RECURRENCE-ID:20270111T080000Z')));
-  await importText(vcalendar('METHOD:CANCEL', sync('04T0900')));
   expect(await january()).toEqual([
     '2027-01-04 09:00 – 10:00 Sync',
     '2027-01-12 14:00 – 15:00 Sync',
@@ -107,7 +117,7 @@ test('a shared date comes back, even in the receiver’s export, and doubles or 
 test('events with no UID are known again', async () => {
   const file = vcalendar(vevent('DTSTART:20270104'), vevent('DTSTART:20270105'));
   await importText(file);
-  expect(await previewText(file)).toMatchObject({ count: 2, updates: 2 });
+  expect(await previewText(file)).toMatchObject({ count: 2, counts: { unchanged: 2 } });
 });
 
 test('Undo takes back new events, updates, tags and alarms', async () => {
@@ -120,14 +130,6 @@ test('Undo takes back new events, updates, tags and alarms', async () => {
   expect(pending()).toHaveLength(1);
   await settled(undo());
   expect([await storedRows(), pending()]).toEqual([before, []]);
-});
-
-test('the preview says that an event cancelled since the last import stays', async () => {
-  const cancelled = vcalendar(sync('04T0900', 'STATUS:CANCELLED'));
-  const leftOut = async () => byReason((await previewText(cancelled)).leftOut);
-  expect(await leftOut()).toEqual({ cancelled: ['Sync'] });
-  await importText(MONDAYS);
-  expect(await leftOut()).toEqual({ cancelledButHere: ['Sync'] });
 });
 
 test('the preview names a changed series once, however many dates are edited', async () => {

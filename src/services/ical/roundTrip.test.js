@@ -116,13 +116,20 @@ test('an export gives the same calendar in an empty app, and doubles nothing in 
 
     async function expectNoChange() {
       const links = await readLinks();
-      expect(await importText(text)).toMatchObject({ updates: facts.meetings, undated: 0 });
+      expect(await importText(text)).toMatchObject({
+        counts: { unchanged: facts.meetings },
+        updates: [],
+      });
       expect([await readFacts(), await readLinks()]).toEqual([facts, links]);
     }
     await expectNoChange();
 
     await storeRows({ notes: rows.notes });
-    expect(await importText(text)).toMatchObject({ updates: 0, leftOut: [], changed: [] });
+    expect(await importText(text)).toMatchObject({
+      counts: { new: facts.meetings },
+      leftOut: [],
+      changed: [],
+    });
     expect(await readFacts()).toEqual(facts);
     for (const id of NOTES) await linkNote(id, targetOf(random.pick(await occurrences())));
     await expectNoChange();

@@ -21,3 +21,17 @@ export function spanOfParts(parts, zone) {
   }
   return { firstDay, lastDay: isEndless ? null : lastDay };
 }
+
+export const NO_SPAN = spanOfParts([]);
+
+export const joinSpans = (a, b) => ({
+  firstDay: a.firstDay < b.firstDay ? a.firstDay : b.firstDay,
+  lastDay: a.lastDay && b.lastDay && (a.lastDay > b.lastDay ? a.lastDay : b.lastDay),
+});
+
+/** Whether a new part is upcoming, and brings no reminder. */
+export function wantsReminder(part, { today, zone }) {
+  if (part.event.reminderOffsets.length > 0) return false;
+  const { lastDay } = spanOfParts([part], zone);
+  return lastDay === null || lastDay >= today;
+}

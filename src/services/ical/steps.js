@@ -10,3 +10,16 @@ export async function inSteps(items, onProgress, visit) {
     items.slice(start, start + ITEMS_PER_STEP).forEach(visit);
   }
 }
+
+const MEETINGS_PER_BATCH = 200;
+
+/** Awaits `visit(batch, done)` for a few meetings at a time, so that their rows are never all in memory. */
+export async function inBatches(items, visit) {
+  for (let start = 0; start < items.length; start += MEETINGS_PER_BATCH) {
+    await visit(items.slice(start, start + MEETINGS_PER_BATCH), start / items.length);
+  }
+}
+
+/** The share of a progress bar for one of `count` equal steps. */
+export const stepOf = (onProgress, index, count) =>
+  shareOf(onProgress, index / count, (index + 1) / count);

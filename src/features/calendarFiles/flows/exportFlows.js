@@ -1,8 +1,15 @@
 import { ask } from '../../../components/ui/dialog';
 import { t } from '../../../locales';
-import { pickFolder, saveFileToFolder, shareFile } from '../../../services/device/outbox';
+import { readClock } from '../../../services/clock';
+import {
+  pickFolder,
+  saveFileToFolder,
+  shareFile,
+  shareText,
+} from '../../../services/device/outbox';
 import { shortDate } from '../../../services/wording';
 import { showToast } from '../../../store/toast';
+import { eventAsText } from '../utils/eventAsText';
 import { withService } from './withService';
 
 const ICS = 'text/calendar';
@@ -18,20 +25,38 @@ export async function saveCalendarToFolder() {
 
 export const shareCalendar = async () => shareFile(await build(), ICS);
 
-const askForScope = ({ firstDay }) =>
-  ask({
-    title: t('calendarFiles.share.title'),
-    message: t('calendarFiles.share.message'),
-    choices: [
-      { value: 'one', label: t('changes.scope.one'), detail: shortDate(firstDay) },
-      { value: 'all', label: t('changes.scope.all'), detail: t('calendarFiles.share.all') },
-    ],
+function askForForm({ occurrence, previous, next }) {
+  const say = (key, values) => t(`calendarFiles.share.${key}`, values);
+  const files =
+    previous || next
+      ? [
+          {
+            value: 'one',
+            label: t('changes.scope.one'),
+            detail: say('one', { date: shortDate(occurrence.firstDay) }),
+          },
+          { value: 'all', label: t('changes.scope.all'), detail: say('all') },
+        ]
+      : [{ value: 'all', label: say('file'), detail: say('fileDetail') }];
+  return ask({
+    title: say('title'),
+    message: say('message'),
+    choices: [{ value: 'text', label: say('text'), detail: say('textDetail') }, ...files],
   });
+}
 
-/** Takes an event's detail, and asks whether the date or its series is meant. */
-export async function shareEvent({ occurrence, previous, next }) {
-  const scope = previous || next ? await askForScope(occurrence) : 'all';
-  if (!scope) return;
+async function shareAsText(occurrence) {
+  if ((await shareText(eventAsText(occurrence, readClock()))) === 'copied') {
+    showToast('success', t('calendarFiles.share.copied'), t('sharing.copiedHint'));
+  }
+}
+
+/** Takes an event's detail, and asks whether to send it as text, or its date or series as a file. */
+export async function shareEvent(detail) {
+  const { occurrence } = detail;
+  const scope = await askForForm(detail);
+  if (scope === 'text') await shareAsText(occurrence);
+  if (!scope || scope === 'text') return;
   const file = await withService('exporting', (ical, onProgress) =>
     ical.exportEvent(occurrence, scope, onProgress),
   );

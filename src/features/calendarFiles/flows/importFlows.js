@@ -31,12 +31,12 @@ export const previewOfferedFile = (uri) =>
   previewOnceOpen(whileCopying(() => openOfferedFile(uri)));
 
 // Not a `mutation`, which would rehearse the undo of a large import as soon as it is offered.
-export async function importPreviewed(previewed, choices) {
+export async function importPreviewed(previewed, choices, count) {
   const change = await withService('importing', async (ical, onProgress) => {
     const stored = await ical.importCalendar(previewed, choices, onProgress);
     await refresh([TOPICS.events, TOPICS.notes, TOPICS.labels]);
     return stored;
   });
   const undo = () => withProgress(t('calendarFiles.undoing'), change.undo);
-  offerUndo(t('calendarFiles.imported', { count: previewed.count }), { ...change, undo });
+  offerUndo(t('calendarFiles.imported', { count }), { ...change, undo });
 }

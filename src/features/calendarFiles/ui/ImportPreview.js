@@ -1,18 +1,22 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import LabelChips from '../../../components/domain/LabelChips';
 import Button from '../../../components/ui/Button';
 import ChipGroup from '../../../components/ui/ChipGroup';
+import ChoiceRow from '../../../components/ui/ChoiceRow';
 import ScrollBody from '../../../components/ui/ScrollBody';
+import SectionLabel from '../../../components/ui/SectionLabel';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import Txt from '../../../components/ui/Txt';
 import { usePreferences } from '../../../hooks/queries/settings';
+import { t } from '../../../locales';
 import { describeReminder } from '../../../services/events/describe';
 import { shortDate } from '../../../services/wording';
 import Notices from './Notices';
 
-function describeSpan({ firstDay, lastDay }, t) {
+const say = (key, values) => t(`calendarFiles.preview.${key}`, values);
+
+function describeSpan({ firstDay, lastDay }) {
   const first = shortDate(firstDay);
   if (!lastDay) return t('changes.outcome.endless', { first });
   return firstDay === lastDay
@@ -20,18 +24,16 @@ function describeSpan({ firstDay, lastDay }, t) {
     : t('changes.outcome.span', { first, last: shortDate(lastDay) });
 }
 
-function Summary({ preview: { count, span, updates, undated } }) {
-  const { t } = useTranslation();
-  const lines = [
-    describeSpan(span, t),
-    t('calendarFiles.preview.updates', { count: updates }),
-    undated > 0 && t('changes.outcome.undated', { count: undated }),
-  ];
+function Summary({ count, counts, span, hasWork }) {
+  const outcomes = ['new', 'changed', 'unchanged']
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) => say(`counts.${kind}`, { count: counts[kind] }));
+  if (count === 0 && hasWork) return null;
   return (
     <View className="gap-1 px-4 pb-2 pt-4">
-      <Txt className="text-xl font-extrabold">{t('calendarFiles.preview.count', { count })}</Txt>
+      <Txt className="text-xl font-extrabold">{say('count', { count })}</Txt>
       {count > 0 &&
-        lines.filter(Boolean).map((line) => (
+        [outcomes.join(', '), describeSpan(span)].map((line) => (
           <Txt key={line} className="text-sm text-muted">
             {line}
           </Txt>
@@ -40,45 +42,110 @@ function Summary({ preview: { count, span, updates, undated } }) {
   );
 }
 
+function Calendars({ calendars, skipped, onChange }) {
+  return (
+    <>
+      <SectionLabel className="pb-0 pt-4">{say('calendars')}</SectionLabel>
+      {calendars.map(({ name, count }, source) => (
+        <SwitchRow
+          key={source}
+          label={name}
+          detail={say('calendarCount', { count })}
+          value={!skipped.includes(source)}
+          onChange={(isOn) =>
+            onChange(isOn ? skipped.filter((each) => each !== source) : [...skipped, source])
+          }
+        />
+      ))}
+    </>
+  );
+}
+
 export default function ImportPreview({ preview, onImport }) {
-  const { t } = useTranslation();
   const { defaultReminder } = usePreferences();
-  const [categoryId, setCategoryId] = useState(null);
-  const [reminds, setReminds] = useState(true);
-  const { count, unreminded } = preview;
+  const [choices, setChoices] = useState(() => ({
+    skipped: [],
+    takesFile: false,
+    removes: true,
+    // Whoever opens a file of nothing but what they deleted wants it back.
+    restores: preview.summarize().count === 0,
+    namesCategories: preview.isZip,
+    categoryId: null,
+    reminds: true,
+  }));
+  const { skipped, takesFile, restores, namesCategories, categoryId, reminds } = choices;
+  const choose = (name, value) => setChoices({ ...choices, [name]: value });
+  const switchOf = (name) => ({
+    label: say(name),
+    value: choices[name],
+    onChange: (value) => choose(name, value),
+  });
+
+  const summary = useMemo(() => preview.summarize(skipped), [preview, skipped]);
+  const { counts } = summary;
+  const newCount = counts.new + (restores ? counts.deleted : 0);
+  const unreminded = counts.unreminded + (restores ? counts.deletedUnreminded : 0);
+  const hasWork = summary.count + counts.deleted + summary.removals.length > 0;
+  const handleImport = () =>
+    onImport({ ...choices, reminder: reminds ? defaultReminder : null }, newCount + counts.changed);
+
   return (
     <>
       <ScrollBody clearance={16}>
-        <Summary preview={preview} />
+        <Summary {...summary} hasWork={hasWork} />
+        {preview.isZip && (
+          <Calendars
+            calendars={preview.calendars}
+            skipped={skipped}
+            onChange={(next) => choose('skipped', next)}
+          />
+        )}
+        {preview.isZip && newCount > 0 && <SwitchRow {...switchOf('namesCategories')} />}
+        <Notices summary={summary} kind="conflicts">
+          <View role="radiogroup" aria-label={say('conflicts')}>
+            <ChoiceRow
+              label={say('keepMine')}
+              isChosen={!takesFile}
+              onPress={() => choose('takesFile', false)}
+            />
+            <ChoiceRow
+              label={say('takeFile')}
+              isChosen={takesFile}
+              onPress={() => choose('takesFile', true)}
+            />
+          </View>
+        </Notices>
+        <Notices summary={summary} kind="removals">
+          <SwitchRow {...switchOf('removes')} detail={say('removesDetail')} />
+        </Notices>
+        <Notices summary={summary} kind="deleted">
+          <SwitchRow {...switchOf('restores')} />
+        </Notices>
+        <Notices summary={summary} kind="updates" />
         {unreminded > 0 && defaultReminder !== null && (
           <SwitchRow
-            label={t('calendarFiles.preview.remind')}
-            detail={t('calendarFiles.preview.unreminded', {
+            {...switchOf('reminds')}
+            detail={say('unreminded', {
               count: unreminded,
               reminder: describeReminder(defaultReminder),
             })}
-            value={reminds}
-            onChange={setReminds}
           />
         )}
-        {count > 0 && (
-          <ChipGroup label={t('events.fields.categoryId')}>
+        {newCount > 0 && !namesCategories && (
+          <ChipGroup label={say('category')}>
             <LabelChips
               kind="event"
               chosenIds={[categoryId]}
-              onToggle={(id) => setCategoryId(id === categoryId ? null : id)}
+              onToggle={(id) => choose('categoryId', id === categoryId ? null : id)}
             />
           </ChipGroup>
         )}
-        <Notices kind="leftOut" notices={preview.leftOut} />
-        <Notices kind="changed" notices={preview.changed} />
+        <Notices summary={summary} kind="leftOut" />
+        <Notices summary={summary} kind="changed" />
       </ScrollBody>
-      {count > 0 && (
+      {hasWork && (
         <View className="border-t border-input px-4 py-3">
-          <Button
-            label={t('calendarFiles.preview.confirm')}
-            onPress={() => onImport({ categoryId, reminder: reminds ? defaultReminder : null })}
-          />
+          <Button label={say('confirm')} onPress={handleImport} />
         </View>
       )}
     </>

@@ -4,48 +4,75 @@ import { View } from 'react-native';
 import Button from '../../../components/ui/Button';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Txt from '../../../components/ui/Txt';
+import { shortDate } from '../../../services/wording';
 
-const FIRST_TITLES = 3;
-const MORE_TITLES = 50;
+const FIRST_ITEMS = 3;
+const MORE_ITEMS = 50;
 
-function Notice({ label, titles }) {
+function describeField([name, days], t) {
+  const field = t(`calendarFiles.fields.${name}`);
+  if (days.includes(null)) return field;
+  const values = { field, date: shortDate(days[0]), count: days.length - 1 };
+  return t(`calendarFiles.fields.${days.length > 1 ? 'onSeveral' : 'on'}`, values);
+}
+
+function Item({ title, fields, day }) {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_TITLES);
+  const detail = day ? shortDate(day) : fields?.map((field) => describeField(field, t)).join(' · ');
+  return (
+    <View className={detail && 'pt-1'}>
+      <Txt
+        numberOfLines={1}
+        className={detail ? 'text-[13px] font-medium' : 'text-[13px] text-muted'}
+      >
+        {title}
+      </Txt>
+      {detail && (
+        <Txt className="text-[13px] text-muted">
+          {day ? t('calendarFiles.preview.from', { date: detail }) : detail}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+function Notice({ label, items }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_ITEMS);
   return (
     <View className="ml-4 border-b border-input py-2 pr-4">
       <View className="flex-row gap-3">
         <Txt className="flex-1">{label}</Txt>
-        <Txt className="text-muted">{titles.length}</Txt>
+        <Txt className="text-muted">{items.length}</Txt>
       </View>
-      {titles.slice(0, shown).map((title, index) => (
-        <Txt key={index} numberOfLines={1} className="text-[13px] text-muted">
-          {title}
-        </Txt>
+      {items.slice(0, shown).map((item, index) => (
+        <Item key={index} {...item} />
       ))}
-      {titles.length > shown && (
+      {items.length > shown && (
         <Button
           look="plain"
           label={t('calendarFiles.preview.more', {
-            count: Math.min(MORE_TITLES, titles.length - shown),
+            count: Math.min(MORE_ITEMS, items.length - shown),
           })}
           className="self-start px-0"
-          onPress={() => setShown(shown + MORE_TITLES)}
+          onPress={() => setShown(shown + MORE_ITEMS)}
         />
       )}
     </View>
   );
 }
 
-/** The `{ reason, titles }` of a preview, of the `kind` 'leftOut' or 'changed'. */
-export default function Notices({ kind, notices }) {
+/** A summary's notices of one `kind`, followed by the choice that they call for, if there are any. */
+export default function Notices({ summary, kind, children }) {
   const { t } = useTranslation();
-  if (notices.length === 0) return null;
+  if (summary[kind].length === 0) return null;
   return (
     <>
       <SectionLabel className="pb-0 pt-4">{t(`calendarFiles.preview.${kind}`)}</SectionLabel>
-      {notices.map(({ reason, titles }) => (
-        <Notice key={reason} label={t(`calendarFiles.${kind}.${reason}`)} titles={titles} />
+      {summary[kind].map(({ reason, items }) => (
+        <Notice key={reason} label={t(`calendarFiles.${kind}.${reason}`)} items={items} />
       ))}
+      {children}
     </>
   );
 }

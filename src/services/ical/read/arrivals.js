@@ -1,50 +1,68 @@
 import { groupBy } from '../../../utils/groupBy';
 import { LeftOut, clockText, loneDateUid } from '../format';
 import { unsplitUid } from '../googleParts';
-import { dayIn } from './dates';
+import { namedDay } from './dates';
 import { lonePart, orLeaveOut, partsOf } from './meeting';
 import { instantOf, timesOf, wallIn } from './times';
 
-// An arrival is what a file says under one name: `{ uid, meetingId, parts }`. If it is one date of
-// a series that the file lacks, `dayIn(series)` gives that date's original day.
+// An arrival is what a file says under one name: `{ uid, meetingId, title, sequence, calendar, parts }`,
+// with no parts if it is cancelled. `sources` are the zip's calendars that hold it.
+// A date is `{ sequence, dayIn(series) }`, which gives its original day. A whole event lists its edited
+// `dates`. An arrival for one date of a series that the file lacks is such a date itself.
 
-function toArrival(uid, meetingId, parts) {
-  parts[0].event.uid = uid;
-  return { uid, meetingId, parts };
-}
+const CANCELLATIONS = ['cancelled', 'noDates'];
+
+const dateOf = ({ sequence, original, calendar }) => ({
+  sequence,
+  dayIn: (series) => namedDay(series, original, calendar.zones),
+});
+
+const toArrival = ({ meetingId, title, sequence, calendar }, uid, parts, meetingName = uid) => ({
+  uid,
+  meetingId: meetingId || unsplitUid(meetingName),
+  title,
+  sequence,
+  calendar,
+  sources: [calendar.source],
+  parts,
+});
 
 function loneDates(edits) {
   const seen = new Set();
-  function arrive({ uid: seriesUid, hasOwnUid, meetingId, original, zones, content, reason }) {
+  function arrive(edit) {
+    const { original, calendar, content, reason, reachesLater } = edit;
     const instant = instantOf(original, 'UTC');
-    const wall = wallIn(original, original.zone ?? zones.own ?? 'UTC');
-    const uid = hasOwnUid ? seriesUid : loneDateUid(seriesUid, clockText(wall));
+    const wall = wallIn(original, original.zone ?? calendar.zones.own ?? 'UTC');
+    const uid = edit.hasOwnUid ? edit.uid : loneDateUid(edit.uid, clockText(wall));
     if (seen.has(instant) || seen.has(uid)) throw new LeftOut('older');
     seen.add(instant).add(uid);
-    if (reason) return null;
-    const parts = [lonePart(content.details, timesOf(content.period, content.zone))];
-    return {
-      ...toArrival(uid, meetingId || unsplitUid(seriesUid), parts),
-      dayIn: (series) => dayIn(series, original, zones),
-    };
+    if (reason && reason !== 'cancelled') return null;
+    const parts = reason
+      ? []
+      : [lonePart(uid, content.details, timesOf(content.period, content.zone))];
+    const unsaid = content?.unsaid ?? [];
+    return { ...toArrival(edit, uid, parts, edit.uid), ...dateOf(edit), unsaid, reachesLater };
   }
   return edits.map((edit) => edit.original && orLeaveOut(edit, () => arrive(edit))).filter(Boolean);
 }
 
-const wholeEvent = (entry, uid, edits) =>
-  entry.reason
-    ? null
-    : orLeaveOut(entry, () =>
-        toArrival(uid, entry.meetingId || unsplitUid(uid), partsOf(entry, edits)),
-      );
+function wholeEvent(entry, uid, edits, countCopies) {
+  const parts =
+    !entry.reason &&
+    orLeaveOut(entry, () => {
+      const found = partsOf(entry, uid, edits);
+      countCopies(found);
+      return found;
+    });
+  if (!parts) return null;
+  const dates = edits.filter(({ original, sequence }) => original && sequence > entry.sequence);
+  return Object.assign(toArrival(entry, uid, parts), { dates: dates.map(dateOf) });
+}
+
+const cancellationOf = (entry, uid) =>
+  CANCELLATIONS.includes(entry.reason) ? [{ ...toArrival(entry, uid, []), dates: [] }] : [];
 
 const nameByContent = ({ uid, writtenStart, title }) => `${uid}/${writtenStart}/${title}`;
-
-// With no UID, an event is known again by its start and title.
-const unnamedEvents = (entries) =>
-  entries.flatMap(
-    (entry, index) => wholeEvent(entry, `${nameByContent(entry)}/${index}`, []) ?? [],
-  );
 
 // Of entries in the order of their SEQUENCE, those with the highest, and one for each start.
 function latestOf(entries) {
@@ -63,18 +81,27 @@ export const groupEntries = (entries) => [
 ];
 
 /** The arrivals of one group. Each entry that is left out gets its `reason`. */
-export function arrivalsOf(entries) {
+export function arrivalsOf(entries, countCopies) {
+  const arrive = (entry, uid, edits = []) =>
+    wholeEvent(entry, uid, edits, countCopies) ?? [
+      ...cancellationOf(entry, uid),
+      ...loneDates(edits),
+    ];
   const { uid, isEdit } = entries[0];
-  if (!uid) return unnamedEvents(entries);
-  if (entries.length === 1 && !isEdit) return [wholeEvent(entries[0], uid, [])].filter(Boolean);
+  // With no UID, an event is known again by its start and title.
+  if (!uid)
+    return entries.flatMap((entry, index) => arrive(entry, `${nameByContent(entry)}/${index}`));
+  if (entries.length === 1 && !isEdit) return arrive(entries[0], uid);
 
   entries.sort((a, b) => b.sequence - a.sequence);
   const edits = entries.filter((entry) => entry.isEdit);
   const current = latestOf(entries.filter((entry) => !entry.isEdit));
+  if (current.length === 0) return loneDates(edits);
   // Some sites give one UID to all their events. Those are no versions of each other.
-  const [series, ...others] = current.map((entry, index) => {
+  const arrivals = current.flatMap((entry, index) => {
     const ownsUid = index === 0 && (current.length === 1 || edits.length > 0);
-    return ownsUid ? wholeEvent(entry, uid, edits) : wholeEvent(entry, nameByContent(entry), []);
+    return ownsUid ? arrive(entry, uid, edits) : arrive(entry, nameByContent(entry));
   });
-  return [...(series ? [series] : loneDates(edits)), ...others.filter(Boolean)];
+  const sources = [...new Set(entries.map(({ calendar }) => calendar.source))];
+  return current.length === 1 ? arrivals.map((arrival) => ({ ...arrival, sources })) : arrivals;
 }

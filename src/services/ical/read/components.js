@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
-import { invalidCalendar } from '../format';
+import { isRealDate } from '../../../utils/days';
+import { clockText } from '../format';
 
 // ical.js gives jCal: a component is `[name, properties, components]`, and a property is
 // `[name, parameters, type, ...values]`.
@@ -7,35 +8,25 @@ import { invalidCalendar } from '../format';
 // Real files give dates that do not say VALUE=DATE, and times that do.
 ICAL.design.strict = false;
 
-const BOUNDARY = /\n\ufeff?(BEGIN|END):(VCALENDAR|VEVENT|VTODO|VJOURNAL|VTIMEZONE)(?=\n|$)/gi;
-const SCHEDULE_LINE = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]/i;
+const SCHEDULE = '(?:DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]';
+const SCHEDULE_LINE = new RegExp(`^${SCHEDULE}`, 'i');
 
-/**
- * Cuts a text into calendars, each with the text of its own `header` and of its components by kind.
- * ical.js then reads one at a time, so that a bad one stops no other and the screen can draw.
- */
-export function cutCalendars(text) {
-  const calendars = [];
-  let calendar = null;
-  let open = null;
-  let position = 0;
-  for (const match of text.matchAll(BOUNDARY)) {
-    const begins = match[1].length === 'BEGIN'.length;
-    const kind = match[2].toLowerCase();
-    const lines = text.slice(position, match.index);
-    position = match.index + match[0].length;
-    if (calendar && open) calendar[open].push(lines);
-    else if (calendar) calendar.header += lines;
-    open = begins && kind !== 'vcalendar' ? kind : null;
-    if (open && !calendar) throw invalidCalendar('cutOff');
-    if (kind !== 'vcalendar') continue;
-    if (begins && calendar) throw invalidCalendar('cutOff');
-    calendar = begins ? { header: '', vevent: [], vtodo: [], vjournal: [], vtimezone: [] } : null;
-    if (calendar) calendars.push(calendar);
-  }
-  if (calendar) throw invalidCalendar('cutOff');
-  if (calendars.length === 0) throw invalidCalendar('notCalendar');
-  return calendars;
+// Home-made files write times as ISO 8601 allows: with dashes, colons, fractions or an offset.
+const ISO_LINE = new RegExp(`\n${SCHEDULE}.*?(?:\\d{4}[-+.]\\d|T\\d\\d:\\d).*`, 'gi');
+const ISO_TIME =
+  /([:,/=]\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(?:([+-]\d\d):?(\d\d)?)?)?/g;
+
+function compactTime(_, opening, month, day, hour, minute, second = '00', ...offset) {
+  const [hoursAhead, minutesAhead = '00'] = offset;
+  if (!hoursAhead) return opening + month + day + (hour ? `T${hour}${minute}${second}` : '');
+  const date = `${opening.slice(1)}-${month}-${day}`;
+  const time = `${hour}:${minute}:${second}${hoursAhead}:${minutesAhead}`;
+  const isReal =
+    isRealDate(date) && /^([01]\d|2[0-3])(:[0-5]\d){2}.(0\d|1[0-4]):[0-5]\d$/.test(time);
+  return (
+    opening[0] +
+    (isReal ? `${clockText(Date.parse(`${date}T${time}`)).replace(/[-:]/g, '')}Z` : '0')
+  );
 }
 
 const parseLines = (lines) => {
@@ -83,7 +74,8 @@ function toComponent([name, properties, children]) {
  * `{ first, properties, children, damage }`, where `first` has the first property of each name. If
  * lines could not be read, `damage` says whether they held the 'schedule' or only 'text'.
  */
-export function parseComponent(lines) {
+export function parseComponent(written) {
+  const lines = written.replace(ISO_LINE, (line) => line.replace(ISO_TIME, compactTime));
   try {
     return toComponent(parseLines(lines));
   } catch {
@@ -92,6 +84,9 @@ export function parseComponent(lines) {
 }
 
 export const textOf = (property) => (property ? String(property[3]).trim() : '');
+
+/** ical.js leaves a property that it does not know as it was written. */
+export const unescapeText = (text) => ICAL.design.icalendar.value.text.fromICAL(text);
 
 const NONE = [];
 

@@ -15,6 +15,7 @@ import { toRule } from './repeat';
 import { instantOf, timesOf, toMoment, wallIn, wholeDayOf } from './times';
 
 const NO_RULE = ruleFields(null);
+const HOUR_MS = DAY_MS / 24;
 const MAX_RULES = 10;
 // Where an event's rules overlap, each shared date costs a row.
 const MAX_SHARED_DAYS = 1000;
@@ -26,12 +27,35 @@ export const allDaysOf = (event) => seriesDays(event, -Infinity, toDayNumber(LAS
 export const dayIn = (event, moment, zones) =>
   event.allDay ? wholeDayOf(moment, zones) : dayOfWall(wallIn(moment, event.timeZone));
 
+/** The day that a moment names if it is a midnight, and so no start of this timed series. */
+export function midnightDay(event, moment) {
+  const [wall, instant] = [wallIn, instantOf].map((read) => read(moment, event.timeZone));
+  // A start that is an hour off was written for the other half of the year.
+  const isStart =
+    Math.abs(Date.parse(originalStartOf(event, dayOfWall(wall))) - instant) <= HOUR_MS;
+  const midnight = isStart ? undefined : [wall, moment.wall].find((each) => each % DAY_MS === 0);
+  return midnight === undefined ? null : dayOfWall(midnight);
+}
+
+/** The original day of the date that a RECURRENCE-ID names. */
+export const namedDay = (event, moment, zones) =>
+  (!event.allDay && midnightDay(event, moment)) || dayIn(event, moment, zones);
+
+/** The fields and times of an edited date: its `own`, but for those that it leaves `unsaid`. */
+export function withUnsaid(own, unsaid, series) {
+  const values = { ...own };
+  for (const field of unsaid) if (field !== 'end') values[field] = series[field];
+  if (!unsaid.includes('end') || own.allDay !== series.allDay) return values;
+  const { duration } = timingOf(series);
+  return { ...values, ...timesOn(firstDayOf(own), { ...timingOf(own), duration }) };
+}
+
 export function toEvent(details, times, rule = NO_RULE) {
   // A year past 9999 is written with a sign, which sorts before any digit.
   const isCovered =
     times.start >= FIRST_DAY && times.end >= FIRST_DAY && times.end.slice(0, 10) <= LAST_DAY;
   if (!isCovered) throw new LeftOut('range');
-  return { uid: null, ...details, ...times, ...rule };
+  return { ...details, ...times, ...rule };
 }
 
 function lastDayBy(until, times, { period }, zones) {
@@ -41,7 +65,7 @@ function lastDayBy(until, times, { period }, zones) {
   return start <= instantOf(until, times.timeZone) + until.seconds * 1000 ? day : addDays(day, -1);
 }
 
-function seriesOf(recur, times, { content, zones }) {
+function seriesOf(recur, times, { content, calendar: { zones } }, details) {
   const firstDay = firstDayOf(times);
   const end = recur.until && toMoment(recur.until);
   const hasEnd = end && end.wall < Date.parse(LAST_DAY) + 2 * DAY_MS;
@@ -54,20 +78,20 @@ function seriesOf(recur, times, { content, zones }) {
   if (endsBeforeStart(rule.until, firstDay)) throw new LeftOut('noDates');
   // Calendars differ on whether a start that the rule would not give is counted, so no date is dropped.
   if (rule.count && firstRuleDay(rule, firstDay) !== firstDay) rule.count += 1;
-  if (firstDay >= FIRST_DAY) return toEvent(content.details, times, ruleFields(rule, firstDay));
+  if (firstDay >= FIRST_DAY) return toEvent(details, times, ruleFields(rule, firstDay));
 
   // Apple starts a birthday of unknown year in 1604.
   const covered = { ...rule, until: endOfRule(rule, firstDay), count: null };
   const [day] = nextPatternDays(rule, firstDay, FIRST_DAY, 1);
   if (!day || endsBeforeStart(covered.until, day)) throw new LeftOut('range');
-  return toEvent(content.details, timesOn(day, timingOf(times)), ruleFields(covered, day));
+  return toEvent(details, timesOn(day, timingOf(times)), ruleFields(covered, day));
 }
 
 /** A part for each rule of an entry. A date that two of them give is cancelled in the later. */
-export function ruleParts(entry, times) {
+export function ruleParts(entry, times, details) {
   if (entry.content.recurs.length > MAX_RULES) throw new LeftOut('rule');
   const recurs = new Map(entry.content.recurs.map((recur) => [JSON.stringify(recur), recur]));
-  const events = [...recurs.values()].map((recur) => seriesOf(recur, times, entry));
+  const events = [...recurs.values()].map((recur) => seriesOf(recur, times, entry, details));
   return events.map((event, index) => {
     const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
     const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];

@@ -1,4 +1,3 @@
-import ICAL from 'ical.js';
 import { ALL_DAY_REMINDER_MINUTE } from '../../../constants/events';
 import {
   MAX_LOCATION_LENGTH,
@@ -10,7 +9,7 @@ import {
 import { t } from '../../../locales';
 import { DAY_MS, MINUTE_MS } from '../../../utils/days';
 import { isBlank, isLongerThan, takeStart } from '../../../utils/text';
-import { listOf, textOf } from './components';
+import { listOf, textOf, unescapeText } from './components';
 import { readableText } from './htmlText';
 import { instantOf, spanOf, toLength, toMoment, wallIn } from './times';
 
@@ -26,9 +25,6 @@ const oneLine = (text, joint) =>
         .join(joint)
     : text;
 
-// ical.js leaves a property that it does not know as it was written.
-const unescapeText = (text) => ICAL.design.icalendar.value.text.fromICAL(text);
-
 function fit(text, limit, change, changes) {
   if (text.includes('\ufffd')) changes.push('encoding');
   if (!isLongerThan(text, limit)) return text;
@@ -36,9 +32,9 @@ function fit(text, limit, change, changes) {
   return takeStart(text, limit).trim();
 }
 
-function descriptionOf({ first }, isOurs) {
+function descriptionOf({ first }, isOwnExport) {
   // What a user typed here stays as typed, even if it looks like HTML.
-  if (isOurs) return String(first.description?.[3] ?? '');
+  if (isOwnExport) return String(first.description?.[3] ?? '');
   const text = readableText(textOf(first.description) || unescapeText(textOf(first['x-alt-desc'])));
   const link = textOf(first.url);
   return text.includes(link) ? text : `${text}\n\n${link}`.trim();
@@ -81,16 +77,41 @@ export function titleOf({ first }, changes = []) {
  * A VEVENT's fields that are neither time nor rule. Until they are stored, `tagIds` holds the tags'
  * names. What had to change is added to `changes`, as keys under `calendarFiles.changed`.
  */
-export function readDetails(component, { period, zone, isOurs }, changes) {
+export function readDetails(component, { period, zone, isOwnExport }, changes) {
   const location = oneLine(textOf(component.first.location), ', ');
   return {
     title: titleOf(component, changes),
     location: fit(location, MAX_LOCATION_LENGTH, 'location', changes),
-    description: fit(descriptionOf(component, isOurs), MAX_TEXT_LENGTH, 'description', changes),
+    description: fit(
+      descriptionOf(component, isOwnExport),
+      MAX_TEXT_LENGTH,
+      'description',
+      changes,
+    ),
     tagIds: listOf(component, 'categories')
       .filter((category) => !textOf(category).startsWith(GOOGLE_KIND))
       .map((category) => fit(oneLine(textOf(category), ' '), MAX_NAME_LENGTH, 'tag', changes))
       .filter((name) => !isBlank(name)),
     reminderOffsets: reminderOffsetsOf(component, period, zone, changes),
   };
+}
+
+const PROPERTIES = {
+  title: ['summary'],
+  location: ['location'],
+  description: ['description', 'x-alt-desc', 'url'],
+  tagIds: ['categories'],
+  end: ['dtend', 'duration'],
+};
+
+/** The fields that an edited date leaves to its series. Most calendars repeat them all. */
+export function listUnsaid({ first, children }, { omitsUnchanged }) {
+  const hasTitle = !isBlank(textOf(first.summary));
+  if (hasTitle && !omitsUnchanged) return [];
+  return [
+    ...Object.keys(PROPERTIES).filter((field) =>
+      field === 'title' ? !hasTitle : !PROPERTIES[field].some((name) => first[name]),
+    ),
+    ...(children.some(({ name }) => name === 'valarm') ? [] : ['reminderOffsets']),
+  ];
 }

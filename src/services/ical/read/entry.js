@@ -1,11 +1,16 @@
-import { DAY_MS, isDay } from '../../../utils/days';
-import { DAY_PROPERTY, LeftOut, MEETING_PROPERTY } from '../format';
+import { clamp } from '../../../utils/clamp';
+import { DAY_MS, MINUTE_MS, isDay } from '../../../utils/days';
+import { DAY_PROPERTY, LeftOut, MEETING_PROPERTY, fromWrittenName } from '../format';
 import { listOf, textOf } from './components';
-import { readDetails, titleOf } from './details';
+import { listUnsaid, readDetails, titleOf } from './details';
 import { hasParts } from './repeat';
-import { isFilled, readMoment, spanOf, toLength, toMoment } from './times';
+import { isFilled, readMoment, spanOf, toLength, toMoment, wallIn } from './times';
 
-const nameIn = (property) => textOf(property).replaceAll('\0', '');
+const ALL_DAY_MARKS = [
+  'x-microsoft-cdo-alldayevent',
+  'x-microsoft-msncalendar-alldayevent',
+  'x-funambol-allday',
+];
 
 function readExtraDate([name, parameters, type, value], zones) {
   const [start, end] = [value].flat();
@@ -21,25 +26,40 @@ function readExtraDate([name, parameters, type, value], zones) {
 const readOriginal = (property, zones, isAllDay) =>
   isAllDay && /T00:00:00$/.test(property[3]) ? toMoment(property[3]) : readMoment(property, zones);
 
-function readContent(component, { zones, isOurs }) {
+// Some calendars give whole days their midnights, local or in UTC, and mark them as all-day beside that.
+function readMarkedDays(first, dtstart, length, zones, isAlone) {
+  const isMarked =
+    dtstart[2] === 'date' || ALL_DAY_MARKS.some((name) => /^(true|1)$/i.test(textOf(first[name])));
+  if (!isMarked) return null;
+  const [start, end] = [dtstart, first.dtend].map((each) => isFilled(each) && toMoment(each[3]));
+  if (start.isDate || length?.time % DAY_MS) return null;
+  const clocks = start.isUtc ? [...zones.all(dtstart[3].slice(0, 4)), isAlone && zones.device] : [];
+  for (const zone of ['UTC', ...clocks.filter(Boolean)]) {
+    const [from, to] = [start, end || start].map((moment) => wallIn(moment, zone));
+    if (from % DAY_MS || (to % DAY_MS && (to + MINUTE_MS) % DAY_MS)) continue;
+    const toDate = (wall) => ({ ...start, wall, isDate: true, isUtc: false });
+    return { start: toDate(from), end: end && toDate(to), length };
+  }
+  return null;
+}
+
+function readContent(component, calendar) {
   const { first, damage } = component;
+  const { zones } = calendar;
   const dtstart = first.dtstart ?? first['recurrence-id'];
-  if (damage === 'schedule' || !dtstart) throw new LeftOut('broken');
+  if (damage === 'schedule' || !isFilled(dtstart)) throw new LeftOut('broken');
   if (first.exrule && hasParts(first.exrule[3])) throw new LeftOut('rule');
   const recurs = listOf(component, 'rrule')
     .map((property) => property[3])
     .filter(hasParts);
   const isAlone = recurs.length === 0;
-  const period = {
+  const length = isFilled(first.duration) ? toLength(first.duration[3]) : null;
+  const period = readMarkedDays(first, dtstart, length, zones, isAlone) ?? {
     start: readMoment(dtstart, zones, isAlone),
     end: isFilled(first.dtend) ? readMoment(first.dtend, zones, isAlone) : null,
-    length: isFilled(first.duration) ? toLength(first.duration[3]) : null,
+    length,
   };
-  // Some calendars write a whole day as VALUE=DATE, and give it midnights all the same.
-  if (dtstart[2] === 'date' && [period.start, period.end].every((each) => !(each?.wall % DAY_MS))) {
-    period.start.isDate = true;
-  }
-  const staysInUtc = period.start.isUtc && !isAlone;
+  const staysInUtc = period.start.isUtc && !isAlone && !calendar.repeatsInDeviceZone;
   const zone = period.start.zone ?? zones.own ?? (staysInUtc ? 'UTC' : zones.device);
   const changes = damage ? ['lines'] : [];
   const { from, to } = spanOf(period, zone);
@@ -55,7 +75,8 @@ function readContent(component, { zones, isOurs }) {
     excluded: listOf(component, 'exdate')
       .filter(isFilled)
       .map((each) => readOriginal(each, zones, period.start.isDate)),
-    details: readDetails(component, { period, zone, isOurs }, changes),
+    details: readDetails(component, { period, zone, isOwnExport: calendar.isOwnExport }, changes),
+    unsaid: first['recurrence-id'] ? listUnsaid(component, calendar) : [],
     changes,
   };
 }
@@ -67,13 +88,14 @@ function readContent(component, { zones, isOurs }) {
 export function readEntry(component, calendar) {
   const { first } = component;
   const original = first['recurrence-id'] ?? first[DAY_PROPERTY];
+  const nameIn = (property) => (calendar.isOwnExport ? fromWrittenName : String)(textOf(property));
   const entry = {
     uid: nameIn(first.uid),
     meetingId: nameIn(first[MEETING_PROPERTY]),
-    sequence: Number(first.sequence?.[3]) || 0,
+    sequence: clamp(Number(first.sequence?.[3]) || 0, 0, Number.MAX_SAFE_INTEGER),
     writtenStart: textOf(first.dtstart),
     title: '',
-    zones: calendar.zones,
+    calendar,
     isEdit: isFilled(original),
     hasOwnUid: DAY_PROPERTY in first,
     reachesLater: original?.[1].range?.toUpperCase() === 'THISANDFUTURE',
@@ -85,7 +107,7 @@ export function readEntry(component, calendar) {
     if (entry.isEdit)
       entry.original = readOriginal(original, calendar.zones, isDay(entry.writtenStart));
     const isCancelled =
-      calendar.isCancellation || textOf(first.status).toUpperCase() === 'CANCELLED';
+      calendar.method === 'CANCEL' || textOf(first.status).toUpperCase() === 'CANCELLED';
     if (isCancelled) entry.reason = 'cancelled';
     else entry.content = readContent(component, calendar);
   } catch (error) {

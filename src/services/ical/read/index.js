@@ -1,61 +1,134 @@
+import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { t } from '../../../locales';
+import { isBlank, takeStart } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
-import { PRODUCT_ID } from '../format';
+import { PRODUCT_ID, invalidCalendar } from '../format';
 import { unsplitUid } from '../googleParts';
-import { inSteps, shareOf } from '../steps';
+import { inSteps, stepOf } from '../steps';
 import { arrivalsOf, groupEntries } from './arrivals';
-import { cutCalendars, parseComponent, textOf } from './components';
+import { parseComponent, textOf, unescapeText } from './components';
+import { limitCopies } from './copies';
+import { cutCalendars, linesOf } from './cut';
 import { titleOf } from './details';
 import { readEntry } from './entry';
-import { readTexts } from './texts';
+import { listFiles } from './files';
 import { readZones } from './zones';
 
-// For each event, task and journal entry of a calendar, a function that reads it.
-function readersOf({ header, vevent, vtodo, vjournal, vtimezone }, clock) {
+const BATCH = { items: 500, bytes: 2 ** 20 };
+// A larger file is read again for the import, so that its events are never all in memory.
+const MAX_BYTES_READ_ONCE = 10 * 2 ** 20;
+
+const SKIPPED = { vtodo: 'task', vjournal: 'journal' };
+
+/** What a calendar says that bears on all its events. `source` is the place of its file in the zip. */
+function readHeader({ header, items }, source, clock) {
   const { first } = parseComponent(header);
-  const calendar = {
-    zones: readZones(vtimezone, textOf(first['x-wr-timezone']), clock),
-    isOurs: textOf(first.prodid) === PRODUCT_ID,
-    isCancellation: textOf(first.method).toUpperCase() === 'CANCEL',
+  const writer = textOf(first.prodid);
+  const zoneTexts = items.filter(({ kind }) => kind === 'vtimezone').map(linesOf);
+  const method = textOf(first.method).toUpperCase();
+  return {
+    source,
+    name: unescapeText(textOf(first['x-wr-calname'] ?? first.name)),
+    zones: readZones(zoneTexts, textOf(first['x-wr-timezone']), clock),
+    method,
+    isMessage: method !== '' && method !== 'PUBLISH',
+    isOwnExport: writer === PRODUCT_ID,
+    omitsUnchanged: /microsoft|outlook|exchange/i.test(writer),
+    repeatsInDeviceZone: /simple mobile tools|simple calendar|fossify/i.test(writer),
   };
-  const skip = (reason) => (lines) => () => ({ reason, title: titleOf(parseComponent(lines)) });
-  return [
-    ...vevent.map((lines) => () => readEntry(parseComponent(lines), calendar)),
-    ...vtodo.map(skip('task')),
-    ...vjournal.map(skip('journal')),
-  ];
+}
+
+function toSource(headers, fileName) {
+  const name = [headers[0].name, fileName, t('calendarFiles.unnamed')]
+    .map((each) => takeStart(each.replace(/[\0-\x20]+/g, ' ').trim(), MAX_NAME_LENGTH).trim())
+    .find((each) => !isBlank(each));
+  return { name, isMessage: headers.every(({ isMessage }) => isMessage) };
+}
+
+// All that a file says of one meeting is in one batch, however its name is escaped.
+function toBatches(items) {
+  const [batches, batchByName] = [[[]], new Map()];
+  let bytes = 0;
+  for (const item of items) {
+    if (batches.at(-1).length >= BATCH.items || bytes >= BATCH.bytes) {
+      batches.push([]);
+      bytes = 0;
+    }
+    const name = unsplitUid(item.name.replace(/[\\\0-\x20]/g, ''));
+    const batch = batchByName.get(name) ?? batches.at(-1);
+    if (name) batchByName.set(name, batch);
+    batch.push(item);
+    bytes += item.to - item.from;
+    item.name = '';
+  }
+  return batches;
 }
 
 // The edited dates and later parts of a series repeat its text and guests, and are not counted again.
 function changesOf(entries) {
   const changes = new Map();
-  for (const { uid, writtenStart, title, content } of entries.filter(({ reason }) => !reason)) {
-    for (const reason of content.changes) {
-      changes.set(reason + title + (unsplitUid(uid) || writtenStart), { reason, title });
+  for (const { uid, writtenStart, title, content, calendar, reason: leftOut } of entries) {
+    for (const reason of leftOut ? [] : content.changes) {
+      const change = { reason, title, source: calendar.source };
+      changes.set(reason + title + (unsplitUid(uid) || writtenStart), change);
     }
   }
   return [...changes.values()];
 }
 
-/**
- * Reads a picked file, and touches no data. Resolves to its `arrivals`, the entries that are
- * `leftOut`, and a `{ reason, title }` for whatever comes `changed`.
- */
-export async function readCalendarFile(file, clock, onProgress) {
-  const texts = await readTexts(file, shareOf(onProgress, 0, 0.2));
-  const readers = texts.flatMap(cutCalendars).flatMap((calendar) => readersOf(calendar, clock));
-  if (readers.length === 0) throw new UserError(t('calendarFiles.noEvents'));
+function readItem(item) {
+  const [component, calendar] = [parseComponent(linesOf(item)), item.calendar.facts];
+  return item.kind in SKIPPED
+    ? { reason: SKIPPED[item.kind], title: titleOf(component), calendar }
+    : readEntry(component, calendar);
+}
 
+async function readBatch(items, countCopies, onProgress) {
   const entries = [];
-  await inSteps(readers, shareOf(onProgress, 0.2, 0.7), (read) => entries.push(read()));
-  const arrivals = [];
-  await inSteps(groupEntries(entries), shareOf(onProgress, 0.7, 1), (group) =>
-    arrivals.push(arrivalsOf(group)),
-  );
+  await inSteps(items, onProgress, (item) => entries.push(readItem(item)));
+  const arrivals = groupEntries(entries).flatMap((group) => arrivalsOf(group, countCopies));
+  const leftOut = entries
+    .filter(({ reason }) => reason)
+    .map(({ reason, title, uid, calendar }) => ({ reason, title, uid, source: calendar.source }));
+  return { arrivals, leftOut, changed: changesOf(entries) };
+}
 
-  return {
-    arrivals: arrivals.flat(),
-    leftOut: entries.filter(({ reason }) => reason),
-    changed: changesOf(entries),
-  };
+/**
+ * Opens a picked file, and touches no data. `sources` has a `{ name, isMessage }` for it, or for each
+ * calendar file in it if it `isZip`, and `emptyFiles` names the others. Each of `batches` is a function
+ * that resolves to some `arrivals`, and a `{ reason, title, source }` for all that is `leftOut` or `changed`.
+ */
+export async function openCalendarFile(file, clock, onProgress) {
+  const { isZip, size, files } = await listFiles(file);
+  const [sources, emptyFiles, itemLists] = [[], [], []];
+  for (const [index, { name, read }] of files.entries()) {
+    const onShare = stepOf(onProgress, index, files.length);
+    const calendars = await cutCalendars(await read(), onShare);
+    for (const calendar of calendars) {
+      calendar.facts = readHeader(calendar, sources.length, clock);
+      itemLists.push(calendar.items.filter(({ kind }) => kind !== 'vtimezone'));
+    }
+    if (calendars.length === 0) emptyFiles.push(name);
+    else
+      sources.push(
+        toSource(
+          calendars.map(({ facts }) => facts),
+          name,
+        ),
+      );
+  }
+  if (sources.length === 0) throw invalidCalendar('notCalendar');
+  const items = itemLists.flat();
+  if (items.length === 0) throw new UserError(t('calendarFiles.noEvents'));
+
+  const copiesIn = limitCopies();
+  const batches = toBatches(items).map((batch, index) => {
+    let kept;
+    return async (onBatchProgress) => {
+      const found = kept ?? (await readBatch(batch, copiesIn(index), onBatchProgress));
+      if (size <= MAX_BYTES_READ_ONCE) kept = found;
+      return found;
+    };
+  });
+  return { isZip, sources, emptyFiles, batches };
 }

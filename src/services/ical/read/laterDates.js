@@ -9,14 +9,14 @@ import { allDaysOf, toEvent } from './dates';
 
 const startWallOf = ({ allDay, start }) => (allDay ? Date.parse(start) : isoToWall(start));
 
-function movePart({ event, exceptions }, shift, details, timing) {
+function movePart({ event, exceptions }, shift, values, uid) {
   const wall = startWallOf(event) + shift;
   const [from, to] = [firstDayOf(event), dayOfWall(wall)];
   const days = daysBetween(from, to);
   const rule = shiftRule(ruleOf(event), from, to);
   const moved = toEvent(
-    details,
-    timesOn(to, { ...timing, startMinute: minuteOfWall(wall) }),
+    { ...values, uid: event.uid ?? uid },
+    timesOn(to, { ...timingOf(values), startMinute: minuteOfWall(wall) }),
     ruleFields(rule && { ...rule, until: rule.until && clampDay(addDays(rule.until, days)) }, to),
   );
   // No rule says "the day after each first Monday".
@@ -32,18 +32,18 @@ function movePart({ event, exceptions }, shift, details, timing) {
 }
 
 /**
- * Applies the edits that say RANGE=THISANDFUTURE, each `{ day, details, times }`, as "This and
+ * Applies the edits that say RANGE=THISANDFUTURE, each `{ day, values }`, as "This and
  * following" would. `firstTimes` are those of the series' first date.
  */
 export function changeLaterDates(parts, changes, firstTimes) {
   let earlier = parts;
   let later = [];
-  for (const { day, details, times } of [...changes].sort((a, b) => daysBetween(a.day, b.day))) {
-    const shift = startWallOf(times) - startWallOf(timesOn(day, timingOf(firstTimes)));
+  for (const { day, values } of [...changes].sort((a, b) => daysBetween(a.day, b.day))) {
+    const shift = startWallOf(values) - startWallOf(timesOn(day, timingOf(firstTimes)));
     const halves = earlier.map((part) => splitPart(part, day));
     const tails = halves.flatMap(({ tail }) => tail ?? []);
     earlier = halves.flatMap(({ head }) => head ?? []);
-    later = [...tails.map((part) => movePart(part, shift, details, timingOf(times))), ...later];
+    later = [...tails.map((part) => movePart(part, shift, values, parts[0].event.uid)), ...later];
   }
   return [...earlier, ...later];
 }

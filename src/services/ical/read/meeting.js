@@ -1,13 +1,23 @@
+import { instantToIso } from '../../../utils/zones';
 import { trimExceptions } from '../../events/exceptionStep';
 import { hasDates } from '../../events/parts';
 import { firstDayOf, isSeriesDay, originalStartOf } from '../../occurrences/series';
-import { LeftOut } from '../format';
-import { cancelledOn, dayIn, extraTimes, ruleParts, toEvent } from './dates';
+import { LeftOut, extraDateUid } from '../format';
+import { MAX_EXTRA_DATES } from './copies';
+import {
+  cancelledOn,
+  dayIn,
+  extraTimes,
+  midnightDay,
+  ruleParts,
+  toEvent,
+  withUnsaid,
+} from './dates';
 import { changeLaterDates } from './laterDates';
 import { instantOf, timesOf } from './times';
 
-export const lonePart = (details, times) => ({
-  event: toEvent(details, times),
+export const lonePart = (uid, details, times) => ({
+  event: toEvent({ ...details, uid }, times),
   exceptions: [],
   links: [],
 });
@@ -24,20 +34,28 @@ export function orLeaveOut(entry, task) {
 
 // The dates of one event while its RDATEs, EXDATEs and edits are applied. A date is
 // `{ day, start }`: a date's original day, and its original start as a number.
-function collectDates(entry, times) {
-  const series = ruleParts(entry, times).map(({ event, exceptions }) => ({
+function collectDates(entry, times, details) {
+  const series = ruleParts(entry, times, details).map(({ event, exceptions }) => ({
     event,
     exceptions: new Map(exceptions.map((each) => [each.day, each])),
   }));
   const usualStart = (day) => Date.parse(originalStartOf(times, day));
+  const extras = new Map(series.length === 0 ? [[Date.parse(times.start), times]] : []);
+  function dateOf(moment, { zones }) {
+    const day = dayIn(times, moment, zones);
+    const isWholeDay = times.allDay || moment.isDate;
+    return { day, start: isWholeDay ? usualStart(day) : instantOf(moment, times.timeZone) };
+  }
   return {
     series,
+    extras,
+    dateOf,
     seriesAt: ({ day, start }) =>
       start === usualStart(day) ? series.find(({ event }) => isSeriesDay(event, day)) : undefined,
-    dateOf(moment, zones) {
-      const day = dayIn(times, moment, zones);
-      const isWholeDay = times.allDay || moment.isDate;
-      return { day, start: isWholeDay ? usualStart(day) : instantOf(moment, times.timeZone) };
+    namedDate(moment, calendar) {
+      const date = dateOf(moment, calendar);
+      const day = !times.allDay && !extras.has(date.start) && midnightDay(times, moment);
+      return day ? { day, start: usualStart(day) } : date;
     },
   };
 }
@@ -51,20 +69,29 @@ const keepsADate = (part) =>
  * The parts of an entry and of the `editEntries` of its dates, which come with the highest SEQUENCE
  * first. Each rule is a part, and so is each date that no rule gives.
  */
-export function partsOf(entry, editEntries) {
+export function partsOf(entry, uid, editEntries) {
   const { period, zone, details, recurs, extraDates, excluded } = entry.content;
   const times = timesOf(period, zone);
   if (recurs.length + extraDates.length + excluded.length + editEntries.length === 0) {
-    return [lonePart(details, times)];
+    return [lonePart(uid, details, times)];
   }
-  const { series, seriesAt, dateOf } = collectDates(entry, times);
+  if (extraDates.length > MAX_EXTRA_DATES) throw new LeftOut('extraDates');
+  const { calendar } = entry;
+  const { series, extras, seriesAt, dateOf, namedDate } = collectDates(entry, times, {
+    ...details,
+    uid,
+  });
+  const nameAt = (start) =>
+    extraDateUid(
+      uid,
+      instantToIso(start, times.allDay ? 'UTC' : zone).slice(0, times.allDay ? 10 : 16),
+    );
   const modify = (part, day, overrides) =>
     part.exceptions.set(day, { day, kind: 'modified', overrides });
 
-  const extras = new Map(series.length === 0 ? [[Date.parse(times.start), times]] : []);
   for (const extra of extraDates) {
-    const date = dateOf(extra.start, entry.zones);
-    const [part, own] = [seriesAt(date), extraTimes(extra, times, entry.zones)];
+    const date = dateOf(extra.start, calendar);
+    const [part, own] = [seriesAt(date), extraTimes(extra, times, calendar.zones)];
     if (!part) extras.set(date.start, own);
     else if (extra.end || extra.length) modify(part, date.day, own);
   }
@@ -76,11 +103,11 @@ export function partsOf(entry, editEntries) {
     extras.delete(date.start);
     settled.set(date.start, reason);
   }
-  for (const moment of excluded) remove(dateOf(moment, entry.zones), 'cancelled');
+  for (const moment of excluded) remove(namedDate(moment, calendar), 'cancelled');
 
   const [edited, laterChanges] = [[], []];
   function applyEdit(edit) {
-    const date = dateOf(edit.original, edit.zones);
+    const date = namedDate(edit.original, edit.calendar);
     const part = seriesAt(date);
     if (settled.has(date.start)) throw new LeftOut(settled.get(date.start));
     if (edit.reason === 'cancelled') remove(date, 'older');
@@ -89,13 +116,16 @@ export function partsOf(entry, editEntries) {
     // Confluence keeps earlier versions of a series, marked as exceptions of dates that are gone.
     if (!part && content.recurs.length > 0 && edit.sequence < entry.sequence)
       throw new LeftOut('older');
-    const own = timesOf(content.period, content.period.start.zone ?? zone);
-    const alone = lonePart(content.details, own);
+    const own = {
+      ...content.details,
+      ...timesOf(content.period, content.period.start.zone ?? zone),
+    };
+    const values = withUnsaid(own, content.unsaid, { ...details, ...times });
+    const alone = lonePart(nameAt(date.start), values, values);
     remove(date, 'older');
-    if (part) modify(part, date.day, { ...content.details, ...own });
+    if (part) modify(part, date.day, values);
     else edited.push(alone);
-    if (edit.reachesLater)
-      laterChanges.push({ day: date.day, details: content.details, times: own });
+    if (edit.reachesLater) laterChanges.push({ day: date.day, values });
   }
   for (const edit of editEntries) if (edit.original) orLeaveOut(edit, () => applyEdit(edit));
 
@@ -105,7 +135,7 @@ export function partsOf(entry, editEntries) {
       exceptions: [...exceptions.values()],
       links: [],
     })),
-    ...[...extras.values()].map((own) => lonePart(details, own)),
+    ...[...extras].map(([start, own]) => lonePart(nameAt(start), details, own)),
   ];
   const parts = [...changeLaterDates(usual, laterChanges, times), ...edited]
     .map((part) => ({ ...part, exceptions: trimExceptions(part.event, part.exceptions) }))

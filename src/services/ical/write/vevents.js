@@ -19,6 +19,7 @@ import {
   clockText,
   dayInUid,
   loneDateUid,
+  toWrittenName,
   uidOf,
 } from '../format';
 
@@ -71,11 +72,11 @@ function toValarm({ allDay, title }, offset) {
   return ['valarm', [toText('action', 'DISPLAY'), toText('description', title), trigger], []];
 }
 
-function toVevent(event, further, { tagNames, now }) {
+function toVevent(event, further, now) {
   const [createdAt, updatedAt] = [event.createdAt, event.updatedAt].map(Date.parse);
   const meetingId = meetingIdOf(event);
   const properties = [
-    toText('uid', uidOf(event)),
+    toText('uid', toWrittenName(uidOf(event))),
     toUtc('dtstamp', now),
     // It grows with each edit, so a calendar that has the event already takes the newer one.
     ['sequence', {}, 'integer', Math.max(0, Math.ceil((updatedAt - createdAt) / 1000))],
@@ -84,10 +85,8 @@ function toVevent(event, further, { tagNames, now }) {
     ...further,
     event.location && toText('location', event.location),
     event.description && toText('description', event.description),
-    ...event.tagIds
-      .filter((id) => tagNames.has(id))
-      .map((id) => toText('categories', tagNames.get(id))),
-    meetingId !== uidOf(event) && toText(MEETING_PROPERTY, meetingId),
+    ...event.tagIds.map((name) => toText('categories', name)),
+    meetingId !== uidOf(event) && toText(MEETING_PROPERTY, toWrittenName(meetingId)),
   ];
   return [
     'vevent',
@@ -96,25 +95,25 @@ function toVevent(event, further, { tagNames, now }) {
   ];
 }
 
-/** A part as jCal VEVENTs: itself, and each edited date. `context` is `{ tagNames, now }`. */
-export function partToVevents({ event, exceptions }, context) {
+/** A part as jCal VEVENTs: itself, and each edited date. Its `tagIds` are the tags' names. */
+export function partToVevents({ event, exceptions }, now) {
   if (!isSeries(event)) {
     const day = dayInUid(event.uid);
-    return [toVevent(event, [day && toDate(DAY_PROPERTY, day)], context)];
+    return [toVevent(event, [day && toDate(DAY_PROPERTY, day)], now)];
   }
   const ofKind = (kind) =>
     exceptions.filter((each) => each.kind === kind && isSeriesDay(event, each.day));
   const exdates = ofKind('cancelled').map(({ day }) => toOriginal('exdate', event, day));
   return [
-    toVevent(eventOn(event, firstDayOf(event)), [toRrule(event), ...exdates], context),
+    toVevent(eventOn(event, firstDayOf(event)), [toRrule(event), ...exdates], now),
     ...ofKind('modified').map(({ day, overrides }) =>
-      toVevent(eventOn(event, day, overrides), [toOriginal('recurrence-id', event, day)], context),
+      toVevent(eventOn(event, day, overrides), [toOriginal('recurrence-id', event, day)], now),
     ),
   ];
 }
 
 /** One date of a meeting as an event of its own, which needs no series to be understood. */
-export function dateToVevent(part, day, context) {
+export function dateToVevent(part, day, now) {
   const { event } = part;
   const shown = isSeries(event)
     ? {
@@ -122,5 +121,5 @@ export function dateToVevent(part, day, context) {
         uid: loneDateUid(uidOf(event), day),
       }
     : event;
-  return toVevent(shown, [toDate(DAY_PROPERTY, dayInUid(shown.uid) ?? day)], context);
+  return toVevent(shown, [toDate(DAY_PROPERTY, dayInUid(shown.uid) ?? day)], now);
 }

@@ -6,7 +6,7 @@ export const IMPORT_MEMORY = `
     uid TEXT NOT NULL,
     source_id TEXT,
     sequences TEXT NOT NULL,
-    parts TEXT NOT NULL,
+    parts TEXT,
     PRIMARY KEY (meeting_id, is_own_export)
   );
   CREATE INDEX imported_meetings_by_uid ON imported_meetings (uid);

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import { Text, View } from 'react-native';
+import { PixelRatio, Text, View } from 'react-native';
 import { useClock } from '../../hooks/useClock';
 import { themedSheets, useScheme } from '../../hooks/useColors';
 import { t } from '../../locales';
@@ -58,7 +58,7 @@ export default function OccurrenceRow({
         style={styles.button}
         onPress={onPress}
       >
-        <Text style={[styles.detail, is24Hour ? styles.times : styles.longTimes]}>
+        <Text style={[styles.times, { minWidth: (is24Hour ? 46 : 62) * PixelRatio.getFontScale() }]}>
           {renderTimes(occurrence, day, is24Hour, styles)}
         </Text>
         <View style={[styles.edge, { backgroundColor: color }]} />
@@ -82,8 +82,7 @@ export default function OccurrenceRow({
 const SHEETS = themedSheets((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
-  times: { minWidth: 46, lineHeight: 17 },
-  longTimes: { minWidth: 62, lineHeight: 17 },
+  times: { fontSize: 12, lineHeight: 17, color: colors.muted },
   start: { fontSize: 13, fontWeight: '600', color: colors.ink },
   edge: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   words: { flex: 1 },

@@ -59,7 +59,6 @@ export default function Agenda({ place, gridHeight, children }) {
   const focused = rows.findLastIndex(
     (row) => row.day === day && row.kind === 'event' && isFocused(row.occurrence),
   );
-  const shown = rows.slice(0, Math.max(count, focused + 3));
   const focusBottom = gridHeight + (focused + 1.5) * USUAL_ROW_HEIGHT * fontScale + covered;
 
   const hasFocus = focused >= 0;
@@ -70,6 +69,8 @@ export default function Agenda({ place, gridHeight, children }) {
     list.current.scrollToOffset({ offset, animated: offset > 0 });
   });
   useEffect(() => scrollToStart(), [place, hasFocus]);
+
+  const shown = rows.slice(0, Math.max(count, focused + 3));
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     scrolledTo.current = contentOffset.y;

@@ -1,4 +1,5 @@
 /** @jsxImportSource react */
+import { useMemo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
@@ -28,9 +29,11 @@ export default function DayGrid({
   const styles = SHEETS[scheme];
   const geometry = measureMonth(weeks.length, useWindowDimensions());
   const isStrip = weeks.length === 1;
-  const rows = occurrences
-    ? markWeeks(weeks, occurrences, colorOf, isStrip ? 0 : geometry.laneCount)
-    : weeks.map((cells) => ({ cells, bars: [] }));
+  const laneCount = isStrip ? 0 : geometry.laneCount;
+  // Kept apart from the cells, which the end of a swipe draws again for the selected day.
+  const rows = useMemo(() => occurrences
+    ? markWeeks(weeks, occurrences, colorOf, laneCount)
+    : weeks.map((cells) => ({ cells, bars: [] })), [weeks, occurrences, colorOf, laneCount]);
 
   function renderCell(cell, column) {
     if (!cell) return <View key={column} style={styles.gap} />;

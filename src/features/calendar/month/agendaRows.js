@@ -7,7 +7,7 @@ import { groupByDay } from './groupByDay';
  * `kind`: 'heading', 'empty', 'event' with its `occurrence`, or 'action' with its `action`. An event
  * that `isFolded` has no row, and adds to its heading's `foldedCount`.
  */
-export function agendaRows({ stretches, actions, isFolded, count }) {
+export function agendaRows(stretches, { actions, isFolded, count }) {
   const [{ from }] = stretches;
   const { to } = stretches.at(-1);
   const eventsOn = new Map(stretches.flatMap((stretch) => [...groupByDay(stretch)]));

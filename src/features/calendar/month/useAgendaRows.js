@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { LAST_DAY } from '../../../constants/limits';
 import { useDueActions } from '../../../hooks/queries/actions';
 import { useAgendaStretches } from '../../../hooks/queries/agenda';
@@ -20,14 +20,15 @@ export function useAgendaRows({ day, today, isFolded, count }) {
   // One read serves every coming month.
   const due = useDueActions(day < today ? day : today, LAST_DAY);
   const actions = due.data?.length > 0 ? due.data : NONE;
-  const rowsWith = (later) =>
-    agendaRows({ stretches: [{ from: day, to, occurrences }, ...later], actions, isFolded, count });
+  // The compiler cannot keep these, since a hook comes between them.
+  const own = useMemo(() => ({ from: day, to, occurrences }), [day, to, occurrences]);
+  const listing = useMemo(() => ({ actions, isFolded, count }), [actions, isFolded, count]);
+  const ownRows = useMemo(() => (own.occurrences ? agendaRows([own], listing) : NONE), [own, listing]);
 
-  const ownRows = occurrences ? rowsWith([]) : [];
   const runsOut = Boolean(occurrences) && ownRows.length < count;
   const later = useAgendaStretches(addDays(to, 1), runsOut);
   const stretches = runsOut ? later.data?.pages : undefined;
-  const rows = stretches ? rowsWith(stretches) : ownRows;
+  const rows = stretches ? agendaRows([own, ...stretches], listing) : ownRows;
 
   const isShort = Boolean(stretches) && rows.length < count;
   const needsMore = isShort && later.hasNextPage && !later.isFetching && !later.isError;

@@ -27,8 +27,9 @@ export function usePrefetchAround(month) {
  * list draw from this one read, so most taps need no other.
  */
 export function useMonthOccurrences(month) {
+  const [from, to] = monthRange(month);
   const hidden = useHiddenCategories();
-  const found = useOccurrences(...monthRange(month));
+  const found = useOccurrences(from, to);
   const { isError, error, refetch } = hidden.isError ? hidden : found;
   const data = found.data && hidden.data && withoutHidden(found.data, hidden.data);
   return { data, isError, error, refetch };

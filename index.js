@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './src/App';
-import { prefetchThisMonth } from './src/features/calendar/month/useMonthOccurrences';
 import { prefetchHiddenCategories } from './src/hooks/queries/calendarFilter';
 import { prefetchLabels } from './src/hooks/queries/labels';
+import { prefetchThisMonth } from './src/hooks/queries/months';
 import { prefetchPreferences } from './src/hooks/queries/settings';
 import { listenToReminders } from './src/services/reminders';
 

@@ -118,6 +118,24 @@ test('the list under the month scrolls on through the weeks', async ({ page, app
   }).toPass({ intervals: [50], timeout: 30_000 });
 });
 
+test('on a short phone the grid gives way to the list, whose heading stays', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.seed(CROWDED_DAY, '/calendar/month/2027-01-13');
+  const heading = app.control('heading', 'Wednesday 13 January');
+  await heading.hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(app.button(/, all day$/).last()).not.toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(app.button(/^Sunday 31 January 2027, /)).not.toBeInViewport();
+  await expect(heading).toBeInViewport({ ratio: 1 });
+  await app.press('Today');
+  await expect(app.button(/^Friday 1 January 2027, /)).toBeInViewport();
+});
+
 test('the header opens the search', async ({ page, app }) => {
   await page.goto('/');
   await app.press('Search events');

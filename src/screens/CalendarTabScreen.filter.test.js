@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { backupZip } from '../../test/data/backupZip';
 import { FAMILY_FEBRUARY } from '../../test/data/familyFebruary';
 import { reminderRow } from '../../test/data/rows';
+import { system } from '../../test/fakes/notifeeNative';
 import {
   answer,
   eventually,
@@ -95,12 +96,13 @@ test('the list ends, though hidden events go on for ever', async () => {
 });
 
 test('a hidden category still reminds, and is on the Today card and in search', async () => {
+  system.permission = 'granted';
   await hide('Medication');
   await relaunch('/notes');
   await find(/^Evening dose, /);
   await relaunch('/event-search?query=evening');
   await eventually(() => screen.getAllByLabelText(/^Evening dose, /));
-  expect((await storedRows()).scheduledAlarms).toHaveLength(30);
+  await eventually(async () => expect((await storedRows()).scheduledAlarms).toHaveLength(30));
 });
 
 test('saving an event of a hidden category shows that category, and no other', async () => {

@@ -6,6 +6,7 @@ import { eventRow } from '../../test/data/rows';
 import { device } from '../../test/fakes/device';
 import { eventually, find, findText, launch, press } from '../../test/launch';
 import { settle, storeRows } from '../../test/store';
+import { queryClient } from '../hooks/queries/client';
 import { read } from '../services/db/connection';
 import { tickClock } from '../store/clockStore';
 
@@ -58,6 +59,14 @@ describe('paging', () => {
     await findHeading('Sunday 28 February');
     await press(button);
     expect(await findHeading(selected)).toBeTruthy();
+  });
+
+  test('only the months nearby stay in memory', async () => {
+    launch('/calendar/month/2027-01-06');
+    await findHeading('Wednesday 6 January');
+    for (let count = 0; count < 5; count += 1) swipe(1);
+    await findHeading('Sunday 6 June');
+    expect(queryClient.getQueriesData({ queryKey: ['events', 'month'] })).toHaveLength(5);
   });
 
   test('the week over New Year names both years', async () => {

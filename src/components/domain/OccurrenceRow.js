@@ -58,7 +58,9 @@ export default function OccurrenceRow({
         style={styles.button}
         onPress={onPress}
       >
-        <Text style={[styles.times, { minWidth: (is24Hour ? 46 : 62) * PixelRatio.getFontScale() }]}>
+        <Text
+          style={[styles.times, { minWidth: (is24Hour ? 46 : 62) * PixelRatio.getFontScale() }]}
+        >
           {renderTimes(occurrence, day, is24Hour, styles)}
         </Text>
         <View style={[styles.edge, { backgroundColor: color }]} />

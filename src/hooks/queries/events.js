@@ -1,28 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as events from '../../services/events';
-import { loadOccurrencesWithNotes } from '../../services/occurrences/load';
-import { lastTick } from '../../store/clockStore';
-import { MINUTE_MS, isDay } from '../../utils/days';
+import { isDay } from '../../utils/days';
 import { useClock } from '../useClock';
 import { showCategory } from './calendarFilter';
-import { TOPICS, attempt, mutation, queryClient } from './client';
-
-// Long enough for the next swipe.
-const KEEP_PREFETCHED_MS = 10 * MINUTE_MS;
-
-const occurrencesOf = (from, to, { zone }) => ({
-  queryKey: [TOPICS.events, 'range', from, to, zone],
-  queryFn: () => loadOccurrencesWithNotes(from, to, zone),
-  structuralSharing: false,
-});
-
-export const useOccurrences = (from, to) => useQuery(occurrencesOf(from, to, useClock()));
-
-export const prefetchOccurrences = (from, to) =>
-  queryClient.prefetchQuery({
-    ...occurrencesOf(from, to, lastTick()),
-    gcTime: KEEP_PREFETCHED_MS,
-  });
+import { TOPICS, attempt, mutation } from './client';
 
 /** Takes an address's `{ id, day }`. */
 export function useEventDetail({ id, day }, topic = TOPICS.events) {

@@ -31,9 +31,13 @@ export default function DayGrid({
   const isStrip = weeks.length === 1;
   const laneCount = isStrip ? 0 : geometry.laneCount;
   // Kept apart from the cells, which the end of a swipe draws again for the selected day.
-  const rows = useMemo(() => occurrences
-    ? markWeeks(weeks, occurrences, colorOf, laneCount)
-    : weeks.map((cells) => ({ cells, bars: [] })), [weeks, occurrences, colorOf, laneCount]);
+  const rows = useMemo(
+    () =>
+      occurrences
+        ? markWeeks(weeks, occurrences, colorOf, laneCount)
+        : weeks.map((cells) => ({ cells, bars: [] })),
+    [weeks, occurrences, colorOf, laneCount],
+  );
 
   function renderCell(cell, column) {
     if (!cell) return <View key={column} style={styles.gap} />;

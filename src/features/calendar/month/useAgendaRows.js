@@ -2,9 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { LAST_DAY } from '../../../constants/limits';
 import { useDueActions } from '../../../hooks/queries/actions';
 import { useAgendaStretches } from '../../../hooks/queries/agenda';
+import { monthRange } from '../../../hooks/queries/months';
 import { addDays, toMonthNumber } from '../../../utils/days';
 import { agendaRows } from './agendaRows';
-import { monthRange, useMonthOccurrences } from './useMonthOccurrences';
+import { useMonthOccurrences } from './useMonthOccurrences';
 
 // The same list before and after a read that finds none, so that no row is drawn again.
 const NONE = [];
@@ -23,7 +24,10 @@ export function useAgendaRows({ day, today, isFolded, count }) {
   // The compiler cannot keep these, since a hook comes between them.
   const own = useMemo(() => ({ from: day, to, occurrences }), [day, to, occurrences]);
   const listing = useMemo(() => ({ actions, isFolded, count }), [actions, isFolded, count]);
-  const ownRows = useMemo(() => (own.occurrences ? agendaRows([own], listing) : NONE), [own, listing]);
+  const ownRows = useMemo(
+    () => (own.occurrences ? agendaRows([own], listing) : NONE),
+    [own, listing],
+  );
 
   const runsOut = Boolean(occurrences) && ownRows.length < count;
   const later = useAgendaStretches(addDays(to, 1), runsOut);

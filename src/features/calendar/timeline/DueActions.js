@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import ReadError from '../../../components/ui/ReadError';
 import { useDueActions } from '../../../hooks/queries/actions';
-import { monthRange } from '../month/useMonthOccurrences';
+import { monthRange } from '../../../hooks/queries/months';
 import DueCounts from './DueCounts';
 import DueOnDay from './DueOnDay';
 

@@ -1,11 +1,12 @@
+import { useEffect } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import WeekdayLabels from '../../../components/domain/WeekdayLabels';
 import { useHourHeight } from '../../../hooks/queries/hourHeight';
+import { prefetchAround } from '../../../hooks/queries/months';
 import { useClock } from '../../../hooks/useClock';
 import { useCalendarStore } from '../../../store/calendarStore';
 import { toMonthNumber } from '../../../utils/days';
 import MonthView from '../month/MonthView';
-import { usePrefetchAround } from '../month/useMonthOccurrences';
 import { goToDay, goToPage } from '../moves';
 import TimelineView from '../timeline/TimelineView';
 import { gutterWidth } from '../timeline/utils/timelineGeometry';
@@ -18,7 +19,8 @@ export default function CalendarBody({ weekStart }) {
   // Read here, so that it is known before the first week is asked for.
   const hourHeight = useHourHeight();
   const { view, day } = place;
-  usePrefetchAround(toMonthNumber(day));
+  const month = toMonthNumber(day);
+  useEffect(() => prefetchAround(month), [month]);
 
   const Body = view === 'month' ? MonthView : TimelineView;
   const paging = {

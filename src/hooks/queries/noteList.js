@@ -4,6 +4,8 @@ import { loadNotePage } from '../../services/notes/list';
 import { useClock } from '../useClock';
 import { TOPICS, queryClient } from './client';
 
+const keyOfList = (id) => [TOPICS.notes, 'list', id];
+
 const joinPages = ({ pages }) => ({
   rows: pages.flatMap((page) => page.rows),
   isSearch: pages[0].isSearch,
@@ -16,10 +18,10 @@ const firstPageOf = (data) => data && { pages: data.pages.slice(0, 1), pageParam
  * part of its key, so a letter that leaves the same notes draws nothing.
  */
 export function useNoteSearch(categoryId = null) {
-  const list = { queryKey: [TOPICS.notes, 'list', useId()] };
+  const id = useId();
   const words = useRef('');
   const notes = useInfiniteQuery({
-    queryKey: [...list.queryKey, categoryId, useClock().zone],
+    queryKey: [...keyOfList(id), categoryId, useClock().zone],
     queryFn: ({ pageParam }) =>
       loadNotePage({ query: words.current, categoryId, before: pageParam }),
     initialPageParam: null,
@@ -30,6 +32,7 @@ export function useNoteSearch(categoryId = null) {
   async function search(text) {
     if (text.trim() === words.current) return;
     words.current = text.trim();
+    const list = { queryKey: keyOfList(id) };
     await queryClient.cancelQueries(list);
     queryClient.setQueriesData(list, firstPageOf);
     await queryClient.refetchQueries(list);

@@ -36,6 +36,20 @@ test("a one-off meeting's action alerts on its morning, and is ticked from there
   await expect(app.chip(/^Send the scorecard/)).toBeChecked();
 });
 
+test('a tick in the month or the day reaches the week and the Today card', async ({ app }) => {
+  const body = ['Pay', 'Call', 'Write'].map((words) => `- [ ] ${words} due:2027-01-06`).join('\n');
+  await app.seed({ notes: [noteRow('Plan', { body })] }, '/calendar/month/2027-01-06');
+  await app.chip('Pay').click();
+  await expect(app.chip('Pay')).toBeChecked();
+  await app.tab('Week');
+  await app.press('2 actions due on Wednesday 6 January 2027');
+  await app.chip('Call').click();
+  await expect(app.chip('Call')).toBeChecked();
+  await app.tab('Notes');
+  await expect(app.button('Actions, 1 due')).toBeVisible();
+  await expect(app.control('region', 'Today').getByRole('checkbox')).toHaveCount(1);
+});
+
 test('a row opens a long note at its line', async ({ app }) => {
   const filler = Array.from({ length: 150 }, (_, index) => `Line ${index}`).join('\n');
   const body = `${filler}\n- [ ] Pay due:2027-01-07\n${filler}`;

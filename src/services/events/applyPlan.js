@@ -1,4 +1,5 @@
 import { timestampNow } from '../clock';
+import { meetingIdOf } from '../db/events';
 import { listDifferingRows } from '../db/rowChanges';
 import { startReminding, updateReminders } from '../reminders';
 import { changeRows } from '../undoable';
@@ -17,6 +18,11 @@ export function stampEvents(before, planned) {
       ({ eventId }) => eventId,
     ),
   ]);
+  // A part that has gone leaves no row to stamp, so another of its meeting takes that on.
+  const plannedIds = new Set(planned.events.map(({ id }) => id));
+  const shrunk = new Set(before.events.filter(({ id }) => !plannedIds.has(id)).map(meetingIdOf));
+  for (const event of planned.events)
+    if (shrunk.delete(meetingIdOf(event))) changedIds.add(event.id);
   const now = timestampNow();
   const stored = new Map(before.events.map(({ id, updatedAt }) => [id, Date.parse(updatedAt)]));
   function stamp(event) {

@@ -169,12 +169,13 @@ describe('SEQUENCE', () => {
       () => removeOn('11', 'one'),
       () => editOn('18', 'following', { startMinute: 600 }),
       () => editOn('04', 'one', { title: 'Kick-off' }),
+      () => removeOn('18', 'following'),
     ]) {
       await change();
       files.push(textOfFile(await exportEvent(await dateOn('04'), 'all', () => {})));
       dates.push(await january(99));
     }
-    expect(files.map((text) => /SEQUENCE:(\d+)/.exec(text)[1])).toEqual(['0', '1', '2', '3']);
+    expect(files.map((text) => /SEQUENCE:(\d+)/.exec(text)[1])).toEqual(['0', '1', '2', '3', '4']);
     await storeRows({});
     for (const [index, text] of files.entries()) {
       expect([(await importText(text)).conflicts, await january(99)]).toEqual([[], dates[index]]);

@@ -20,12 +20,12 @@ export async function previewText(content) {
 /** Imports such a file, and resolves to its preview with the change's `undo`. */
 export async function importText(content, choices = {}) {
   const preview = await previewText(content);
-  const { alarmsSet, undo } = await importCalendar(preview, choices, () => {});
+  const { alarmsSet, undo, canUndo } = await importCalendar(preview, choices, () => {});
   await alarmsSet;
   // Whatever comes in must be fit for a backup.
   const rows = await storedRows();
   validateData(rows, countsOf(rows));
-  return { ...preview, undo };
+  return { ...preview, undo, canUndo };
 }
 
 /** The `{ title, start, end }` of each stored occurrence in the device's zone, the earliest first. */

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { loadHiddenCategories } from '../src/services/calendarFilter';
+import { importText } from './calendarFile';
 import { backupZip } from './data/backupZip';
 import { vcalendar, vevent } from './data/calendarText';
 import { createRandom } from './data/random';
@@ -210,10 +211,24 @@ export const ACTIONS = {
     };
   },
   async importCalendar({ name }) {
+    const club = (title, ...lines) =>
+      vcalendar(
+        vevent(
+          'UID:club',
+          'SUMMARY:Club',
+          'DTSTART:20270101T100000',
+          'RRULE:FREQ=WEEKLY;BYDAY=FR,SA',
+          ...lines,
+        ),
+        vevent(`UID:${title}`, `SUMMARY:${title}`, 'DTSTART:20270120T100000'),
+      );
+    // Other steps may have changed the series. Now the file changes it too, and drops an event.
+    await importText(club(`before ${name}`));
     launch('/settings');
-    const lines = ['DTSTART:20270101T100000', 'RRULE:FREQ=WEEKLY;BYDAY=FR,SA', `SUMMARY:${name}`];
-    await pickFile('Import calendar', vcalendar(vevent(`UID:${random.int(1, 2)}`, ...lines)));
+    await pickFile('Import calendar', club(name, `LOCATION:${name}`, 'EXDATE:20270108T100000'));
     await find('Import');
+    const takeFile = screen.queryByRole('radio', { name: 'Take the file’s' });
+    if (takeFile && random.chance(0.5)) fireEvent.press(takeFile);
     return {
       commit: () => press('Import'),
       isDone: ({ events }) => events.some(({ title }) => title === name),

@@ -38,7 +38,7 @@ const AGENDA =
 const HTML_AGENDA =
   '<b>Agenda</b><br><ul><li>Last week’s actions</li><li>Budget &amp\\; figures</li></ul><a href="https://example.com/join">Join</a>';
 
-function workEvent(index) {
+export function workEvent(index) {
   // Of every 20, the first repeats and the second is an edited date of it.
   const kind = index % 20;
   const number = kind === 1 ? index - 1 : index;

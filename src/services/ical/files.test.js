@@ -9,6 +9,7 @@ import {
   workCalendar,
 } from '../../../test/data/calendarText';
 import { createRandom } from '../../../test/data/random';
+import { edit, settled } from '../../../test/edit';
 import { faults } from '../../../test/fakes/faults';
 import { storeRows, storedRows } from '../../../test/store';
 import { UserError } from '../../utils/UserError';
@@ -61,6 +62,24 @@ test('a zip gives every calendar in it', async () => {
     { file: ['Empty'] },
   ]);
   expect(await titles()).toEqual(['Café', 'One', 'Two']);
+});
+
+test("Undo takes back the categories of a zip's calendars", async () => {
+  const before = await storedRows();
+  const { undo } = await importText(await zipOf({ 'Work.ics': CAFE }), { namesCategories: true });
+  expect((await storedRows()).categories).toMatchObject([{ name: 'Work' }]);
+  await settled(undo());
+  expect(await storedRows()).toEqual(before);
+});
+
+test('an import is not undone over a later change to one of its events', async () => {
+  const { undo, canUndo } = await importText(workCalendar(600));
+  const [{ id, start }] = (await storedRows()).events;
+  await edit(id, start.slice(0, 10), 'one', { title: 'Mine' });
+  const rows = await storedRows();
+  expect(await canUndo()).toBe(false);
+  await expect(undo()).rejects.toThrow('can no longer be undone');
+  expect(await storedRows()).toEqual(rows);
 });
 
 test.each([

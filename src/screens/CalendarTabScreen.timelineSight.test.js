@@ -1,14 +1,23 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
-import { currentPage, geometryOf, hours, scrolledTo, scrollHoursTo } from '../../test/calendar';
+import {
+  currentPage,
+  geometryOf,
+  hours,
+  scrolledTo,
+  scrollHoursTo,
+  swipe,
+} from '../../test/calendar';
 import { MEETING_WEEK } from '../../test/data/meetingWeek';
 import { eventRow, linkRow, noteRow } from '../../test/data/rows';
 import { device } from '../../test/fakes/device';
 import { eventually, findField as find, launch, press } from '../../test/launch';
 import { storeRows, storedRows } from '../../test/store';
 import { NO_CATEGORY_COLOR } from '../constants/colors';
+import * as layout from '../features/calendar/timeline/utils/layoutBlocks';
 import { minuteOf, yOf } from '../features/calendar/timeline/utils/timelineGeometry';
 import { saveHiddenCategories } from '../services/calendarFilter';
+import { listDays } from '../utils/days';
 
 const [WEEK, DAY] = [geometryOf(7), geometryOf(1)];
 const HIDDEN = { includeHiddenElements: true };
@@ -133,6 +142,14 @@ describe('blocks', () => {
     await find(/^Club/);
     expect(screen.queryAllByLabelText(/^Dose/)).toEqual([]);
   });
+});
+
+test('a swipe lays the coming week out once, and the week that it leaves not at all', async () => {
+  await open([eventRow('Sync', '2027-01-12T09:00', { recurrence: 'weekly' })]);
+  const layOut = jest.spyOn(layout, 'layoutBlocks');
+  swipe(1);
+  await find('Add an event on Monday 18 January 2027');
+  expect(layOut.mock.calls.map(([, day]) => day)).toEqual(listDays('2027-01-18', 7));
 });
 
 test('the week counts due actions, and a count opens the day, where they tick', async () => {

@@ -3,6 +3,8 @@ import { expandEvents } from '../../../../services/occurrences/expand';
 import { blockText } from './blockText';
 import { measureTimeline } from './timelineGeometry';
 
+jest.mock('../../../../services/device/systemFont', () => ({ FONT_WIDTH: 1 }));
+
 function textOf(title, dayCount, width, lineCount, fields) {
   const events = [eventRow(title, '2027-01-06T15:00', fields)];
   const [occurrence] = expandEvents(

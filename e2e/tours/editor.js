@@ -44,7 +44,8 @@ export default async function tour({ page, app, stop }) {
   await stop('offers', app.button(/^Use /));
   await app.button(/^Use /).first().click();
   await stop('clashes', app.text(/ in 8 weeks: /));
-  await app.field('Title').fill('Ven');
+  await page.goto('/event-editor');
+  await app.field('Title').fill('De');
   await stop('like-last-time', app.button(/^Like last time/));
 
   // What a keyboard leaves of a phone of 375 × 667.
@@ -52,5 +53,9 @@ export default async function tour({ page, app, stop }) {
   await page.setViewportSize({ width: 375, height: 387 });
   await app.field('Title').fill('Dentist tomorrow at 3');
   await stop('offers-above-keyboard', app.button(/^Use /));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.field('Title').fill('Night shift every Mon and Thu 22:00-06:00 until 1 March');
+  await stop('offers-narrow', app.button(/^Use Night/));
   await page.setViewportSize(size);
+  await stop('event-search', app.text('Upcoming'), '/event-search?query=e');
 }

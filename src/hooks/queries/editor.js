@@ -1,17 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { loadClashes } from '../../services/editor/clashes';
-import { MAX_EARLIER, loadEarlierEvents } from '../../services/editor/earlier';
+import { loadEarlierEvents } from '../../services/editor/earlier';
 import { loadComingDates } from '../../services/events/comingDates';
 import { TIME_FIELDS } from '../../services/events/draft';
-import { loadSentenceReader, mayBeSentence } from '../../services/sentences';
+import { loadSentenceReader } from '../../services/sentences';
 import { loadRecentZones } from '../../services/timeZones/recent';
-import { foldText } from '../../utils/text';
 import { useClock } from '../useClock';
 import { TOPICS } from './client';
-
-// One letter starts too many titles to mean any of them.
-const SHORTEST_START = 2;
 
 // Only a draft's times and rule are in the key, so its other fields read nothing.
 function aboutSchedule(name, load, draft, target, clock) {
@@ -33,31 +28,19 @@ export const useComingDates = (draft, target) =>
 export const useClashes = (draft, edited) =>
   useQuery(aboutSchedule('clashes', loadClashes, draft, edited, useClock()));
 
-/** `readSentence`, once it is loaded and if the title may need it. */
-export function useSentenceReader(title) {
-  const enabled = mayBeSentence(title);
-  const queryKey = [TOPICS.readOnce, 'sentenceReader'];
-  const { data } = useQuery({ queryKey, queryFn: loadSentenceReader, enabled });
-  return enabled ? data : undefined;
-}
+/** Gives `readSentence`, which is loaded when it is first `enabled`. */
+export const useSentenceReader = (enabled) =>
+  useQuery({ queryKey: [TOPICS.readOnce, 'sentenceReader'], queryFn: loadSentenceReader, enabled });
 
-/** The earlier events whose titles start so. More letters read nothing once every one is known. */
-export function useEarlierEvents(title) {
-  const folded = foldText(title).trimStart();
-  const start = folded.length < SHORTEST_START ? null : folded;
-  const [asked, setAsked] = useState(start);
-  const { data = [], isPlaceholderData } = useQuery({
-    queryKey: [TOPICS.readOnce, 'earlier', asked],
-    queryFn: () => loadEarlierEvents(asked),
-    enabled: asked !== null,
+/** Takes the folded start of a title, or null. */
+export const useEarlierEvents = (start) =>
+  useQuery({
+    queryKey: [TOPICS.readOnce, 'earlier', start],
+    queryFn: () => loadEarlierEvents(start),
+    enabled: start !== null,
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
-  const isCovered =
-    asked !== null && start?.startsWith(asked) && (isPlaceholderData || data.length < MAX_EARLIER);
-  if (start !== asked && !isCovered) setAsked(start);
-  return start === null ? [] : data.filter((event) => foldText(event.title).startsWith(start));
-}
 
 async function loadZoneChoices(query, firstZones) {
   const [{ findZones }, recent] = await Promise.all([

@@ -18,6 +18,7 @@ import Offers from './Offers';
 import ReminderFields from './ReminderFields';
 import RepeatFields from '../repeat/RepeatFields';
 import TimeFields from './TimeFields';
+import ZoneNote from './ZoneNote';
 import ZoneRow from './ZoneRow';
 
 export default function EventForm({ initial, occurrence }) {
@@ -43,6 +44,7 @@ export default function EventForm({ initial, occurrence }) {
     onInvalid: showFirstError,
   });
   const change = store.setState;
+  const hasTimes = !draft.allDay && !errors.end;
   const form = { draft, errors, change, rows, target: occurrence && targetOf(occurrence) };
 
   const toggleIn = (field) => (item) => change((now) => ({ [field]: toggled(now[field], item) }));
@@ -82,9 +84,8 @@ export default function EventForm({ initial, occurrence }) {
           <DraftField store={store} field="location" icon="location-outline" />
         </View>
         <TimeFields {...form} onUnreadable={setIsUnreadable} />
-        {!draft.allDay && !errors.end && !errors.rule && (
-          <ClashLine draft={draft} occurrence={occurrence} />
-        )}
+        {hasTimes && <ZoneNote draft={draft} />}
+        {hasTimes && !errors.rule && <ClashLine draft={draft} occurrence={occurrence} />}
         {!draft.allDay && <LengthChoices {...form} />}
         <RepeatFields {...form} initial={initial} />
         <ReminderFields {...form} onToggle={toggleIn('reminderOffsets')} />
@@ -110,7 +111,7 @@ export default function EventForm({ initial, occurrence }) {
             field="description"
             keepsLabel
             multiline
-            placeholder={t('events.hints.description')}
+            placeholder={t('editor.descriptionExample')}
             textAlignVertical="top"
             className={initial.description ? 'h-36 py-3' : 'h-16 py-2.5'}
           />

@@ -14,8 +14,11 @@ const LONGEST_TEXT = 28;
 export default function OfferCard({ kind, draft, onPress }) {
   const { t } = useTranslation();
   const [when, ...repeat] = describeOffer(draft, useClock());
-  const texts = [draft.title, kind === 'earlier' && draft.location].filter(Boolean);
+  const isEarlier = kind === 'earlier';
+  const texts = [draft.title, isEarlier && draft.location].filter(Boolean);
   const what = [...texts.map((text) => shorten(text, LONGEST_TEXT)), ...repeat].join(' · ');
+  // First comes what tells this offer from the next.
+  const [first, second] = isEarlier ? [what, when] : [when, what];
   const result = [...texts, when, ...repeat].join(', ');
   return (
     <Tap
@@ -23,13 +26,17 @@ export default function OfferCard({ kind, draft, onPress }) {
       className="flex-row items-center gap-1.5 rounded-xl bg-accent-tint py-1 pl-2 pr-3"
       onPress={onPress}
     >
-      <Icon name={kind === 'earlier' ? 'refresh' : 'checkmark'} size={16} color="onAccentTint" />
+      <Icon
+        name={isEarlier ? 'refresh-circle' : 'arrow-down-circle'}
+        size={18}
+        color="onAccentTint"
+      />
       <View>
         <Txt numberOfLines={1} className={`${LINE} font-semibold`}>
-          {when}
+          {first}
         </Txt>
         <Txt numberOfLines={1} className={LINE}>
-          {what}
+          {second}
         </Txt>
       </View>
     </Tap>

@@ -8,6 +8,20 @@ import { useOffers } from './useOffers';
 
 const LINE = 'text-[13px] leading-[18px] text-muted';
 
+function Hint() {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-11 px-5 py-1">
+      <Txt numberOfLines={1} className={LINE}>
+        {t('editor.offers.hint')}
+      </Txt>
+      <Txt numberOfLines={1} className={LINE}>
+        {t('editor.offers.hintEarlier')}
+      </Txt>
+    </View>
+  );
+}
+
 /** The place under a new event's title. Its hint is as high as an offer, so the form stays still. */
 export default function Offers({ store }) {
   const { t } = useTranslation();
@@ -26,18 +40,11 @@ export default function Offers({ store }) {
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="gap-2 px-4"
     >
-      {offers.map((offer, index) => (
-        <OfferCard key={`${offer.kind} ${index}`} {...offer} onPress={() => take(offer)} />
+      {offers.map((offer) => (
+        <OfferCard key={offer.id} {...offer} onPress={() => take(offer)} />
       ))}
     </ScrollView>
   ) : (
-    <View className="min-h-11 px-5 py-1">
-      <Txt numberOfLines={1} className={LINE}>
-        {t('editor.offers.hint')}
-      </Txt>
-      <Txt numberOfLines={1} className={LINE}>
-        {t('editor.offers.hintEarlier')}
-      </Txt>
-    </View>
+    <Hint />
   );
 }

@@ -170,7 +170,7 @@ describe('clashes', () => {
     launch('/event-editor?id=Football&day=2027-01-12');
     await pick('Start time', '2000-01-01T16:30');
     await findText('1 clash in 8 weeks: Dentist');
-    await pick('Start time', '2000-01-01T16:00');
+    await choose('15 min');
     await expectNone();
   });
 

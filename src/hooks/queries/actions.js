@@ -101,7 +101,7 @@ export function useNextMeetingDay(eventId) {
 }
 
 const findDayIn = async (words, calendar) =>
-  (await import('../../services/sentences/dueDay')).findDueDay(words, calendar)?.day ?? null;
+  (await import('../../services/sentences/readers')).findDueDay(words, calendar)?.day ?? null;
 
 /** The day that words such as "by Friday" name, or null. */
 export function useDayInWords(words) {

@@ -13,7 +13,7 @@ const TELLTALE = new RegExp(
 export const mayBeSentence = (title) => TELLTALE.test(plainly(title));
 
 /** Resolves to `readSentence`. */
-export const loadSentenceReader = async () => (await import('./read')).readSentence;
+export const loadSentenceReader = async () => (await import('./readers')).readSentence;
 
 /** A valid draft's first date and its repeat, as Save will store them. This year goes without saying. */
 export function describeOffer(draft, { today, is24Hour }) {

@@ -113,7 +113,7 @@ export default function EventForm({ initial, occurrence }) {
             multiline
             placeholder={t('editor.descriptionExample')}
             textAlignVertical="top"
-            className={initial.description ? 'h-36 py-3' : 'h-16 py-2.5'}
+            className={initial.description ? 'h-36 py-3' : 'h-14 py-2'}
           />
           {occurrence && <Button look="danger" label={t('common.delete')} onPress={remove} />}
         </View>

@@ -16,9 +16,9 @@ export default function OfferCard({ kind, draft, onPress }) {
   const [when, ...repeat] = describeOffer(draft, useClock());
   const isEarlier = kind === 'earlier';
   const texts = [draft.title, isEarlier && draft.location].filter(Boolean);
-  const what = [...texts.map((text) => shorten(text, LONGEST_TEXT)), ...repeat].join(' · ');
-  // First comes what tells this offer from the next.
-  const [first, second] = isEarlier ? [what, when] : [when, what];
+  const brief = texts.map((text) => shorten(text, LONGEST_TEXT));
+  // First comes what tells this offer from the next, and what the title's field does not show.
+  const [first, second] = isEarlier ? [brief, [when, ...repeat]] : [[when], [...repeat, ...brief]];
   const result = [...texts, when, ...repeat].join(', ');
   return (
     <Tap
@@ -33,10 +33,10 @@ export default function OfferCard({ kind, draft, onPress }) {
       />
       <View>
         <Txt numberOfLines={1} className={`${LINE} font-semibold`}>
-          {first}
+          {first.join(' · ')}
         </Txt>
         <Txt numberOfLines={1} className={LINE}>
-          {second}
+          {second.join(' · ')}
         </Txt>
       </View>
     </Tap>

@@ -1,5 +1,6 @@
 import { BUSY_MONTH } from '../../test/data/busyMonth';
 import { FAMILY_FEBRUARY } from '../../test/data/familyFebruary';
+import { noteRow } from '../../test/data/rows';
 
 export default async function tour({ page, app, stop }) {
   await stop('empty-calendar', app.button('Import a calendar'), '/');
@@ -9,7 +10,8 @@ export default async function tour({ page, app, stop }) {
   await app.press(/choose month and year/);
   await stop('jump', app.button('March 2027'));
 
-  await app.seed(FAMILY_FEBRUARY, '/calendar/month/2027-02-09');
+  const notes = [noteRow('Packing', { body: '- [ ] Find the passports due:2027-02-09' })];
+  await app.seed({ ...FAMILY_FEBRUARY, notes }, '/calendar/month/2027-02-09');
   await stop('long-events', app.button(/^Spring term/));
   await app.press('Filter by category');
   await app.chip('Medication').click();

@@ -6,6 +6,7 @@ import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useTabBarClearance, useTabBarTop } from '../../../hooks/useLayout';
 import { useOpen } from '../../../hooks/useOpen';
 import { useClockStore } from '../../../store/clockStore';
+import { isFinished } from '../../../utils/isFinished';
 import AgendaEnd from './AgendaEnd';
 import AgendaRow from './AgendaRow';
 import { useAgendaRows } from './useAgendaRows';
@@ -46,12 +47,11 @@ export default function Agenda({ place, gridHeight, children }) {
 
   // The focus is an event that was just saved. It comes into view, even if it was over by then.
   const isFocused = (occurrence) => occurrence.startMinute === focus?.minute;
-  const isOverBy = ({ allDay, end }, instant) => !allDay && end <= instant;
   const isFolded = (each) =>
     day === today &&
     !isUnfolded &&
-    isOverBy(each, now) &&
-    !(isFocused(each) && isOverBy(each, focus.madeAt));
+    isFinished(each, { now, today }) &&
+    !(isFocused(each) && isFinished(each, { now: focus.madeAt, today }));
 
   const screenful = Math.ceil(Math.max(windowHeight - gridHeight - covered, 1) / USUAL_ROW_HEIGHT);
   const count = screenful + steps * STEP.rows;

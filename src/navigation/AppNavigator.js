@@ -30,7 +30,8 @@ const NO_HEADER = { headerShown: false };
 const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 260 };
 
 // A question belongs to its screen, and a notification can open another under it.
-const LISTENERS = { blur: cancelQuestion };
+// Not on `blur`, which a screen that is closed never reports.
+const LISTENERS = { focus: cancelQuestion };
 
 // A restore is started from the empty calendar or from Settings, and ends there.
 function stateAfterRestore(route) {

@@ -17,7 +17,7 @@ import {
 import { newId } from '../device/ids';
 import { renderJpeg } from '../device/images';
 import { changeRows } from '../undoable';
-import { deleteFromSet, photoPath, thumbnailPath, withPhotoSet } from './store';
+import { deleteFromSet, loadPhotoSet, photoPath, thumbnailPath, withPhotoSet } from './store';
 
 const PHOTO_EDGE = 2048;
 const THUMBNAIL_EDGE = 320;
@@ -92,20 +92,22 @@ export const deleteUnusedPhotoFiles = (fileNames) =>
 
 export const loadPhotoUri = (fileName) => withPhotoSet((set) => fileUri(photoPath(set, fileName)));
 
-/** Thumbnails are made when first shown, so a backup need not hold them. */
-export const loadThumbnailUri = (fileName) =>
+const makeThumbnail = (fileName) =>
   withPhotoSet(async (set) => {
     const path = thumbnailPath(set, fileName);
-    if (!(await fileSize(path))) {
-      const photoUri = await fileUri(photoPath(set, fileName));
-      const { uri } = await renderJpeg(photoUri, THUMBNAIL_EDGE).finally(() =>
-        releaseUri(photoUri),
-      );
-      await deleteFile(path);
-      await adoptFile(uri, path);
-    }
-    return fileUri(path);
+    if (await fileSize(path)) return;
+    const photoUri = await fileUri(photoPath(set, fileName));
+    const { uri } = await renderJpeg(photoUri, THUMBNAIL_EDGE).finally(() => releaseUri(photoUri));
+    await deleteFile(path);
+    await adoptFile(uri, path);
   });
+
+/** Thumbnails are made when first shown, so a backup need not hold them. Only that takes a turn. */
+export async function loadThumbnailUri(fileName) {
+  const path = thumbnailPath(await loadPhotoSet(), fileName);
+  if (!(await fileSize(path))) await makeThumbnail(fileName);
+  return fileUri(path);
+}
 
 /** A photo as a base64 JPEG whose longest edge is at most `maxEdge`. */
 export const loadPhotoAsBase64 = ({ fileName, width, height }, maxEdge) =>

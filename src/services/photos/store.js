@@ -12,13 +12,24 @@ const folders = () => [currentGeneration().photos, currentGeneration().thumbnail
 export const photoPath = (set, fileName) => [currentGeneration().photos, set, fileName];
 export const thumbnailPath = (set, fileName) => [currentGeneration().thumbnails, set, fileName];
 
-export const switchPhotoSet = (db, set) => writeDeviceState(db, CURRENT_SET, set);
-const readPhotoSet = async (db) => (await readDeviceState(db, CURRENT_SET)) ?? 'first';
+// By connection. Every thumbnail asks.
+const knownSets = new WeakMap();
+
+export function switchPhotoSet(db, set) {
+  knownSets.delete(db);
+  return writeDeviceState(db, CURRENT_SET, set);
+}
+
+export const loadPhotoSet = () =>
+  read(async (db) => {
+    if (!knownSets.has(db)) knownSets.set(db, (await readDeviceState(db, CURRENT_SET)) ?? 'first');
+    return knownSets.get(db);
+  });
 
 /** Work on photo files takes turns, so that a sweep never meets a file that awaits its row. */
 export const inPhotoTurn = createQueue();
 
-export const withPhotoSet = (task) => inPhotoTurn(async () => task(await read(readPhotoSet)));
+export const withPhotoSet = (task) => inPhotoTurn(async () => task(await loadPhotoSet()));
 
 export async function deleteFromSet(set, fileName) {
   for (const folder of folders()) {

@@ -9,12 +9,12 @@ export const noteVersionTable = defineTable('note_versions', {
 export const listVersions = (db, noteId) =>
   noteVersionTable.list(db, 'WHERE note_id = ? ORDER BY rowid', [noteId]);
 
-/** The latest first, each with no more of its body than a row shows. */
-export const listVersionStarts = (db, noteId) =>
-  db.all(
-    `SELECT id, saved_at AS savedAt, title, substr(body, 1, 1000) AS body
-     FROM note_versions WHERE note_id = ? ORDER BY saved_at DESC, is_minor, rowid DESC`,
+export const listVersionTimes = (db, noteId) =>
+  noteVersionTable.list(
+    db,
+    'WHERE note_id = ? ORDER BY saved_at DESC, is_minor, rowid DESC',
     [noteId],
+    ['id', 'savedAt'],
   );
 
 /** It goes by the order of writing, since the clock can be set back. */

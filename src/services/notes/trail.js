@@ -3,6 +3,7 @@ import { FIELDS } from './draft';
 // The trail remembers every saved text of one visit, without a copy of each. A field is a row of
 // pieces, and a piece was in the saves numbered `from` up to, but not including, `until`.
 
+export const MAX_VERSIONS = 30;
 const LOSS_LENGTH = 20;
 
 const isIn = (piece, save) => piece.from <= save && save < piece.until;
@@ -26,21 +27,29 @@ function cutAt(pieces, place) {
 }
 
 /**
- * The stretches of a save that are gone by now. A few letters that are left do not part them: a patch
- * cannot tell which of two equal letters went, and new words share some with those they replace.
+ * The stretches in which a save has lost many letters by now. A few that are left do not part them: a
+ * patch cannot tell which of two equal letters went, and new words share some with those they replace.
  */
 function stretchesGoneFrom(pieces, save) {
-  const bounds = [];
+  const found = [];
   let lettersLeft = Infinity;
-  pieces.forEach((piece, index) => {
-    if (!isIn(piece, save)) return;
-    if (isGone(piece)) {
-      if (lettersLeft >= LOSS_LENGTH) bounds.push([index]);
-      bounds.at(-1)[1] = index + 1;
+  // An hour's typing leaves thousands of pieces, and each of its saves may be asked about.
+  for (let index = 0; index < pieces.length; index += 1) {
+    const { from, until, text } = pieces[index];
+    if (from > save || until <= save) continue;
+    if (until === Infinity) {
+      lettersLeft += text.length;
+      continue;
     }
-    lettersLeft = isGone(piece) ? 0 : lettersLeft + piece.text.length;
-  });
-  return bounds.map((range) => pieces.slice(...range));
+    if (lettersLeft >= LOSS_LENGTH) found.push({ start: index, lost: 0 });
+    const stretch = found[found.length - 1];
+    stretch.end = index + 1;
+    stretch.lost += text.length;
+    lettersLeft = 0;
+  }
+  return found
+    .filter(({ lost }) => lost >= LOSS_LENGTH)
+    .map(({ start, end }) => pieces.slice(start, end));
 }
 
 /** Follows the edits of a stored note, and tells which of its saved texts must become versions. */
@@ -66,16 +75,9 @@ export function createTrail(note) {
   function lossOf(save) {
     const isHeld = (stretch) =>
       kept.some((other) => stretch.every((piece) => isIn(piece, other) === isIn(piece, save)));
-    return FIELDS.flatMap((field) => stretchesGoneFrom(fields[field], save)).flatMap((stretch) => {
-      const lost = stretch.filter((piece) => isGone(piece) && isIn(piece, save));
-      return lengthOf(lost) >= LOSS_LENGTH && !isHeld(stretch) ? lost : [];
-    });
-  }
-
-  function keepIfNeeded({ save }) {
-    const lost = lossOf(save);
-    const onlyHere = lost.filter((piece) => !kept.some((other) => isIn(piece, other)));
-    return lost.length > 0 ? keep(save, lengthOf(onlyHere) < LOSS_LENGTH) : [];
+    return FIELDS.flatMap((field) => stretchesGoneFrom(fields[field], save))
+      .filter((stretch) => !isHeld(stretch))
+      .flatMap((stretch) => stretch.filter((piece) => isGone(piece) && isIn(piece, save)));
   }
 
   return {
@@ -101,15 +103,23 @@ export function createTrail(note) {
      */
     markSave(time, keepsLast) {
       const last = savedAt.length - 1;
-      const owed = keepsLast ? [keep(last, false)] : [];
+      const due = keepsLast ? [keep(last, false)] : [];
       // The fullest goes first, since it mostly holds what the others lost too.
       const candidates = [...shortenedSaves]
         .filter((save) => save >= oldestTouched)
         .map((save) => ({ save, length: lengthOf(lossOf(save)) }))
+        .filter(({ length }) => length > 0)
         .sort((a, b) => b.length - a.length || b.save - a.save);
+      for (const { save } of candidates) {
+        // The rest would not outlast this save, and there may be hundreds.
+        if (due.length >= MAX_VERSIONS && save !== last) continue;
+        const lost = lossOf(save);
+        const onlyHere = lost.filter((piece) => !kept.some((other) => isIn(piece, other)));
+        if (lost.length > 0) due.push(keep(save, lengthOf(onlyHere) < LOSS_LENGTH));
+      }
       oldestTouched = Infinity;
       savedAt.push(time);
-      return [...owed, ...candidates.flatMap(keepIfNeeded)];
+      return due;
     },
   };
 }

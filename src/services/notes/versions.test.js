@@ -47,7 +47,14 @@ test.each([
 
 test('so does a title', async () => {
   await writeNote('n', [{ title: PARAGRAPH }, { title: 'x' }]);
-  expect(await loadVersionRows('n')).toMatchObject([{ heading: PARAGRAPH }]);
+  expect(await loadVersionRows('n')).toMatchObject([{ excerpt: PARAGRAPH }]);
+});
+
+test('each version is listed by what went after it', async () => {
+  for (const body of [`${OLD}Roof\nDoor`, `${OLD}Door`, OLD, `${OLD}More`])
+    await writeNote('n', body);
+  const excerpts = (await loadVersionRows('n')).map(({ excerpt }) => excerpt);
+  expect(excerpts).toEqual([OLD.trim(), 'Door', 'Roof']);
 });
 
 test('an emptied new note is dropped, unless a version holds 100 characters', async () => {
@@ -68,10 +75,12 @@ test('ticks and mended typos make no version', async () => {
   expect(await versions()).toEqual([]);
 });
 
-test('versions that differ by a typo push out no other', async () => {
+test('versions that differ by a typo push out no other, and no more are written than stay', async () => {
   await storeRows({ notes: [noteRow('n', { body: OLD })] });
   const lines = Array.from({ length: 40 }, (_, count) => `${PARAGRAPH}\n`.repeat(count));
   await writeNote('n', [...lines.flatMap((text) => [`${text}tpyo`, text]), 'x']);
+  const writes = faults.steps.filter((step) => step.startsWith('sql INSERT INTO note_versions'));
+  expect(writes).toHaveLength(1 + 30);
   const kept = await versions();
   expect([kept.length, kept[0].startsWith(lines.at(-1)), kept.at(-1)]).toEqual([30, true, OLD]);
 });

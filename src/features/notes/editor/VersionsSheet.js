@@ -12,10 +12,13 @@ import { useVersion, useVersionRows } from '../../../hooks/queries/notes';
 import { useClock } from '../../../hooks/useClock';
 import { describeInstant } from '../../../services/wording';
 import { showToast } from '../../../store/toast';
-import { takeStart } from '../../../utils/text';
+import { isLongerThan, takeStart } from '../../../utils/text';
 import NoteReader from '../reader/NoteReader';
 
 const DETAIL_LENGTH = 80;
+
+const shortened = (text) =>
+  isLongerThan(text, DETAIL_LENGTH) ? `${takeStart(text, DETAIL_LENGTH).trimEnd()}…` : text;
 
 function VersionPage({ id, when, onBack, onBringBack }) {
   const { t } = useTranslation();
@@ -72,7 +75,7 @@ export default function VersionsSheet({ session, onClose }) {
             <Row
               key={row.id}
               label={whenOf(row)}
-              detail={takeStart(row.excerpt || row.heading, DETAIL_LENGTH)}
+              detail={shortened(row.excerpt)}
               onPress={() => setChosen(row)}
             />
           ))}

@@ -78,3 +78,47 @@ test("a Teams invitation's small print leaves the open actions in view", async (
   await expect(app.button('Read more')).toBeVisible();
   await expect(app.control('checkbox', 'Call Bob')).toBeInViewport();
 });
+
+test('the view follows the cursor through a tap, the keyboard, a new action and Undo', async ({
+  page,
+  app,
+}) => {
+  const paragraph = `First ${'and some more words '.repeat(90)}`;
+  const body = `- [ ] Pay\n${paragraph}\n${'Another line\n'.repeat(40)}End`;
+  await app.seed({ notes: [noteRow('Long', { body })] }, '/notes/Long');
+  const input = app.field('Note text');
+  const read = (name) => input.evaluate((element, key) => element[key], name);
+  const hiddenBelow = async () =>
+    (await read('scrollHeight')) - (await read('scrollTop')) - (await read('clientHeight'));
+  const expectEndInView = () => expect.poll(hiddenBelow).toBeLessThan(12);
+
+  await app.text(/^First/).click({ position: { x: 18, y: 10 } });
+  await expect(input).toBeFocused();
+  expect([await read('selectionEnd'), await read('scrollTop')]).toEqual([body.indexOf('First'), 0]);
+
+  await app.press('Done');
+  await app.press('Action');
+  await expectEndInView();
+  await page.setViewportSize({ width: 390, height: 461 });
+  await expect.poll(() => read('clientHeight')).toBeLessThan(300);
+  await expectEndInView();
+
+  await page.keyboard.press('Control+Home');
+  await expect.poll(() => read('scrollTop')).toBeLessThan(12);
+  await app.press('Undo edit');
+  await expect(input).toHaveValue(body);
+  await expectEndInView();
+});
+
+test('a picked date lands on the action, and typing goes on after it', async ({ page, app }) => {
+  await app.seed(MINUTES, '/notes/Minutes');
+  await app.press('Action');
+  await page.keyboard.type('Book the room');
+  await app.press('Pick a date');
+  await app.press(/^Wednesday 20 January/);
+  await expect(app.field('Note text')).toBeFocused();
+  await page.keyboard.type(' early\nNext');
+  await expect(app.field('Note text')).toHaveValue(
+    '- [ ] Call Bob\n- [ ] Book the room early due:2027-01-20\n- [ ] Next',
+  );
+});

@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { eventRow, linkRow, noteRow } from '../../test/data/rows';
+import { system } from '../../test/fakes/notifeeNative';
 import { eventually, find, findField, findText, launch, press, quit } from '../../test/launch';
 import { bodyInput, select, typeKeys } from '../../test/noteInput';
 import { settle, storeRows, storedRows } from '../../test/store';
 import { queryClient } from '../hooks/queries/client';
+import { reminderState } from '../services/reminders/state';
 
 const { blur, setSelection } = TextInput.prototype;
 const shownText = async () => (await bodyInput()).props.value;
@@ -111,6 +113,28 @@ test('the list underneath is not read for a look at a note or for an autosave', 
   await find('Plan, !');
   await settle();
   expect(listReads()).toBe(before + 1);
+});
+
+test('the first due day asks for permission, and other typing leaves the reminders alone', async () => {
+  async function saved(ending) {
+    await eventually(async () => expect((await storedRows()).notes[0].body).toMatch(ending));
+    await act(settle);
+  }
+  await openNote({ body: '- [ ] Pay' });
+  await typeKeys('!');
+  await saved(/!$/);
+  expect(system.timesAsked).toBe(0);
+  await press('Tomorrow', 'radio');
+  await eventually(() => expect([system.timesAsked, system.triggers.size]).toEqual([1, 1]));
+  await act(settle);
+
+  const rebuilt = jest.fn();
+  const stop = reminderState.subscribe(rebuilt);
+  await select((await shownText()).length);
+  await typeKeys(['\n', 'Another, with no day']);
+  await saved(/no day$/);
+  stop();
+  expect(rebuilt).not.toHaveBeenCalled();
 });
 
 describe('on a phone', () => {

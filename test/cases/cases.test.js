@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { loadNotePage } from '../../src/services/notes';
+import { loadNotePage } from '../../src/services/notes/list';
 import { loadOccurrences } from '../../src/services/occurrences/load';
 import { originalStartOf } from '../../src/services/occurrences/series';
 import { refreshReminders } from '../../src/services/reminders';

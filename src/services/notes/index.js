@@ -6,8 +6,6 @@ import { noteTable, setNoteCategoryId, setNotePinnedAt } from '../db/notes';
 import { listVersions } from '../db/noteVersions';
 import { changeRows } from '../undoable';
 
-export { loadNotePage } from './list';
-
 export const pinNote = (id, pinned) =>
   write((db) => setNotePinnedAt(db, id, pinned ? timestampNow() : null));
 

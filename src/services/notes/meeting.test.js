@@ -3,7 +3,7 @@ import { storeRows } from '../../../test/store';
 import { loadOpenActionCounts, loadOpenActions } from '../actions';
 import { readClock } from '../clock';
 import { loadOccurrences, loadOccurrencesWithNotes } from '../occurrences/load';
-import { loadNotePage } from '.';
+import { loadNotePage } from './list';
 import { findLatestNoteId, linkNote, loadEventNotes, loadNoteLink } from './links';
 
 const at = (date, time = '09:00') => `2027-01-${date}T${time}:00+01:00`;

@@ -4,7 +4,8 @@ import { storeRows } from '../../../test/store';
 import { writeNote } from '../../../test/typing';
 import { readClock } from '../clock';
 import { searchOccurrences } from '../occurrences/search';
-import { loadNotePage, pinNote } from '.';
+import { pinNote } from '.';
+import { loadNotePage } from './list';
 import { findLatestNoteId, linkNote, loadEventNotes, loadNoteLink } from './links';
 
 const ids = (notes) => notes.map(({ id }) => id);

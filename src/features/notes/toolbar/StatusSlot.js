@@ -1,4 +1,6 @@
+/** @jsxImportSource react */
 import Chip from '../../../components/ui/Chip';
+import IconButton from '../../../components/ui/IconButton';
 import Tap from '../../../components/ui/Tap';
 import { useAppWidth } from '../../../hooks/useLayout';
 import { t } from '../../../locales';
@@ -11,23 +13,23 @@ const ROOMY_WIDTH = 360;
 export default function StatusSlot({ category, isChoosing, actionCount, onChoose, onShowActions }) {
   const isRoomy = useAppWidth() >= ROOMY_WIDTH;
   if (actionCount > 0) {
-    return (
-      <Tap aria-label={t('actions.count', { count: actionCount })} onPress={onShowActions}>
-        <OpenCount
-          count={actionCount}
-          className={isRoomy ? 'px-3 py-1.5 text-[13px]' : 'px-1 py-1.5 text-[10px]'}
-        />
+    const label = t('actions.count', { count: actionCount });
+    return isRoomy ? (
+      <Tap aria-label={label} onPress={onShowActions}>
+        <OpenCount count={actionCount} />
       </Tap>
+    ) : (
+      <IconButton icon="list-circle" color="warning" label={label} onPress={onShowActions} />
     );
   }
-  return (
-    <Chip
-      aria-label={[t('notes.category'), category?.name].filter(Boolean).join(', ')}
-      aria-expanded={isChoosing}
-      color={category?.color}
-      icon={!isRoomy && !category && 'folder-outline'}
-      label={isRoomy ? (category?.name ?? t('notes.category')) : undefined}
-      onPress={onChoose}
-    />
+  const chooser = {
+    'aria-label': [t('notes.category'), category?.name].filter(Boolean).join(', '),
+    'aria-expanded': isChoosing,
+    onPress: onChoose,
+  };
+  return isRoomy ? (
+    <Chip {...chooser} color={category?.color} label={category?.name ?? t('notes.category')} />
+  ) : (
+    <IconButton {...chooser} icon={category ? 'folder' : 'folder-outline'} size={22} color="link" />
   );
 }

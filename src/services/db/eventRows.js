@@ -20,11 +20,8 @@ export async function readEventRows(db, meetingIds) {
   const events = await eventTable.list(db, `WHERE id ${AMONG_IDS} OR meeting_id ${AMONG_IDS}`, [
     JSON.stringify(meetingIds),
   ]);
-  const children =
-    events.length > 0
-      ? await listTogether(db, CHILDREN, [JSON.stringify(events.map(({ id }) => id))])
-      : Object.fromEntries(Object.keys(CHILDREN).map((name) => [name, []]));
-  return { events, ...children };
+  const ids = JSON.stringify(events.map(({ id }) => id));
+  return { events, ...(await listTogether(db, CHILDREN, [ids])) };
 }
 
 /** A map from each of `noteIds` to what a list calls that note. */

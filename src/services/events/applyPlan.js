@@ -1,8 +1,10 @@
 import { timestampNow } from '../clock';
+import { write } from '../db/connection';
 import { meetingIdOf } from '../db/events';
-import { listDifferingRows } from '../db/rowChanges';
+import { listDifferingRows, replaceRows } from '../db/rowChanges';
 import { startReminding, updateReminders } from '../reminders';
 import { changeRows } from '../undoable';
+import { toRows } from './parts';
 
 // Besides its own row, these say what an event is. A link is the note's.
 const EVENT_CHILDREN = ['eventExceptions', 'eventTags', 'reminders'];
@@ -35,6 +37,9 @@ export function stampEvents(before, planned) {
   };
 }
 
+const setAlarms = ({ hasReminders, eventId }) =>
+  hasReminders ? startReminding(eventId) : updateReminders();
+
 /**
  * Rebuilds the alarms after a `change`, and after its undo. One that brings reminders says `hasReminders`,
  * and names the `eventId` whose reminder of a minute ago should fire at once. No screen waits for the
@@ -42,7 +47,7 @@ export function stampEvents(before, planned) {
  */
 export const withAlarms = (change) => ({
   ...change,
-  alarmsSet: change.hasReminders ? startReminding(change.eventId) : updateReminders(),
+  alarmsSet: setAlarms(change),
   async undo() {
     await change.undo();
     return { alarmsSet: updateReminders() };
@@ -58,3 +63,10 @@ export const applyPlan = ({ readRows, plan }) =>
       return { ...planned, rows: stampEvents(before, planned.rows) };
     },
   }).then(withAlarms);
+
+/** As `applyPlan`, for the plan of a new event. It has no undo, and so need not read anything. */
+export async function addPlan({ rows, ...result }) {
+  const none = toRows([]);
+  await write((db) => replaceRows(db, none, stampEvents(none, rows)));
+  return { ...result, alarmsSet: setAlarms(result) };
+}

@@ -16,7 +16,7 @@ import { compareOccurrences, findOccurrence, targetOf } from '../occurrences/fin
 import { loadOccurrences } from '../occurrences/load';
 import { makeRule, namesInMonth, ruleOf, weekdayCodeOf } from '../occurrences/rule';
 import { originalDayOf } from '../occurrences/series';
-import { createEvent, previewDelete, previewEdit, updateEvent } from '.';
+import { createEvent, previewDelete, previewEdit, restoreDate, updateEvent } from '.';
 import { TIME_FIELDS, changedFields, moveStart, setAllDay } from './draft';
 
 const random = createRandom(process.env.SEED ?? 'edits');
@@ -160,6 +160,17 @@ async function editDate(target, before) {
   return { scope, change, after };
 }
 
+/** Deletes a date and brings it back, unless its part went with it. Returns whether it did. */
+async function skipAndRestore(target) {
+  const factsOf = ({ dates }) => dates.map(({ facts }) => facts);
+  const before = await readState();
+  const { undo } = await remove(target.eventId, target.day, 'one');
+  const isKept = (await storedRows()).events.some(({ id }) => id === target.eventId);
+  await settled(isKept ? restoreDate(target) : undo());
+  expect(factsOf(await readState())).toEqual(factsOf(before));
+  return isKept;
+}
+
 async function deleteDate(target, before) {
   const scope = random.pick((await previewDelete(target))?.slice(0, -1) ?? ['all']);
   const change = await remove(target.eventId, target.day, scope);
@@ -174,7 +185,7 @@ async function deleteDate(target, before) {
 }
 
 test('random edits and deletes keep to their scope and question, keep notes, and can be undone', async () => {
-  const counts = { one: 0, following: 0, all: 0, refused: 0, undone: 0 };
+  const counts = { one: 0, following: 0, all: 0, refused: 0, undone: 0, restored: 0 };
   system.permission = 'granted';
   for (let run = 0; run < 30; run += 1) {
     faults.reset();
@@ -189,6 +200,8 @@ test('random edits and deletes keep to their scope and question, keep notes, and
     for (let step = 0; step < 10; step += 1) {
       const shown = (await readState()).occurrences.slice(0, 12).map(targetOf);
       if (shown.length === 0) break;
+      if (step % 3 === 0 && (await skipAndRestore(shown[step % shown.length])))
+        counts.restored += 1;
       const linked = random.pick(shown);
       await linkNote(random.pick(NOTES), random.chance(0.8) ? linked : { eventId: linked.eventId });
 

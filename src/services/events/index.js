@@ -2,10 +2,9 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
-import { readEventRows } from '../db/eventRows';
 import { newId } from '../device/ids';
 import { firstDayOf } from '../occurrences/series';
-import { applyPlan } from './applyPlan';
+import { addPlan, applyPlan } from './applyPlan';
 import { changedFields, redoChanges, validateDraft } from './draft';
 import { exceptionOf, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf } from './fields';
@@ -29,14 +28,11 @@ export async function createEvent(draft) {
   const event = { id: newId(), ...detailsOf(draft), ...scheduleOf(draft) };
   const part = startPart(event, draft);
   assertStorable(part);
-  const saved = {
+  return addPlan({
+    rows: toRows([part]),
     eventId: event.id,
     day: firstDayOf(event),
     hasReminders: draft.reminderOffsets.length > 0,
-  };
-  return applyPlan({
-    readRows: (db) => readEventRows(db, [event.id]),
-    plan: () => ({ rows: toRows([part]), ...saved }),
   });
 }
 

@@ -11,7 +11,7 @@ export default function SkipButton({ holiday }) {
       <Button
         look="plain"
         icon="pause-circle-outline"
-        label={t('changes.skip.title')}
+        label={t('changes.skip.open')}
         className="mx-4 mt-2.5 min-h-[50px] rounded-xl border border-border bg-card"
         onPress={() => setIsOpen(true)}
       />

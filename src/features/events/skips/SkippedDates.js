@@ -12,6 +12,7 @@ import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { briefDate, shownTimes } from '../../../services/wording';
 import { offerUndo } from '../../../store/undoStore';
 import { cn } from '../../../utils/cn';
+import { keepTimesWhole } from '../utils/keepTimesWhole';
 
 const PAGE_LENGTH = 14;
 
@@ -42,7 +43,9 @@ export default function SkippedDates({ dates }) {
             >
               <View className="flex-1">
                 <Txt className="font-medium">{date}</Txt>
-                <Txt className="text-[13px] text-muted">{shownTimes(occurrence, is24Hour)}</Txt>
+                <Txt className="text-[13px] text-muted">
+                  {keepTimesWhole(shownTimes(occurrence, is24Hour))}
+                </Txt>
               </View>
               <Button
                 look="plain"

@@ -45,13 +45,15 @@ test('a failed skip says so in the sheet, which keeps its ticks for another try'
   await findText('2 dates skipped');
 });
 
-test('a holiday with no series in it says so, and a short event offers no skip', async () => {
-  const [holiday] = FAMILY_CLUBS.events;
-  await storeRows({ events: [holiday, { ...holiday, id: 'day off', end: holiday.start }] });
+test('a holiday with no series in it says so', async () => {
+  await storeRows({ events: FAMILY_CLUBS.events.slice(0, 1) });
   launch('/events/holiday');
   await press(SKIP);
-  await findText('No repeating event has a date in these days');
-  launch('/events/day off');
+  expect(await findText('No repeating event has a date in these days')).toBeTruthy();
+});
+
+test('a short event offers no skip', async () => {
+  launch('/events/Dentist');
   await find('Duplicate');
   expect(screen.queryByText(SKIP)).toBeNull();
 });

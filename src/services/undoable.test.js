@@ -50,15 +50,15 @@ const deleteWith = (scope, fields) => async () => {
   await edit('sync', DAY, scope, fields);
   return remove('sync', DAY, scope);
 };
-const deleteTag = () => deleteLabel('tag', 'urgent');
-const deleteCategory = () => deleteLabel('event', 'work');
+const dropUrgentTag = () => deleteLabel('tag', 'urgent');
+const dropWorkCategory = () => deleteLabel('event', 'work');
 const deleteMinutes = () => deleteNote('minutes');
 
 test.each([
-  ['a date whose own tag', deleteWith('one', { tagIds: ['urgent'] }), deleteTag],
-  ['a date whose own category', deleteWith('one', { categoryId: 'work' }), deleteCategory],
-  ['a series whose tag', deleteWith('all', { tagIds: ['urgent'] }), deleteTag],
-  ['a series whose category', deleteWith('all', { categoryId: 'work' }), deleteCategory],
+  ['a date whose own tag', deleteWith('one', { tagIds: ['urgent'] }), dropUrgentTag],
+  ['a date whose own category', deleteWith('one', { categoryId: 'work' }), dropWorkCategory],
+  ['a series whose tag', deleteWith('all', { tagIds: ['urgent'] }), dropUrgentTag],
+  ['a series whose category', deleteWith('all', { categoryId: 'work' }), dropWorkCategory],
   ['a date whose note', deleteWith('one', {}), deleteMinutes],
   ['a note whose category', deleteMinutes, () => deleteLabel('note', 'ideas')],
   ['a note whose event', deleteMinutes, deleteWith('all', {})],

@@ -82,7 +82,7 @@ test('the preview names a conflict and a cancellation, and follows the answers',
     'Cup',
     'Location on Mon 1 Feb 2027',
     'Final',
-    'From Tue 2 Feb 2027',
+    'Tue 2 Feb 2027',
   ])
     await findText(text);
   fireEvent.press(screen.getByRole('radio', { name: 'Take the file’s' }));

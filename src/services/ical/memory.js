@@ -66,9 +66,9 @@ export function remember(parts, name) {
 
 /** The parts that were remembered. */
 export const recall = (remembered, name) =>
-  remembered.map(({ dates = {}, ...event }) => ({
-    event: { ...BLANK, uid: name, ...event },
-    exceptions: Object.entries(dates).map(([day, overrides]) => ({
+  remembered.map((part) => ({
+    event: Object.assign({ uid: name }, BLANK, part),
+    exceptions: Object.entries(part.dates ?? {}).map(([day, overrides]) => ({
       day,
       kind: overrides ? 'modified' : 'cancelled',
       overrides,

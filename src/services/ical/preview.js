@@ -30,7 +30,8 @@ function createTallies() {
   return { tallyOf, summarize: (skipped = []) => sumUp([...tallies.values()], skipped) };
 }
 
-// Each is `{ kind, reason, title }`. A conflict adds its `fields`, and a removal the `day` that it starts on.
+// Each is `{ kind, reason, title }`. A conflict adds its `fields`, and a removal its first
+// `day` and whether it `hasMore`.
 function noticesOf(meeting, outcome, answers) {
   const { kind, parts, conflicts, removedFrom: day } = outcome;
   const hasConflict = conflicts?.size > 0;
@@ -44,7 +45,12 @@ function noticesOf(meeting, outcome, answers) {
       reason: outcome.isRemembered ? 'both' : 'unknown',
       fields: [...conflicts],
     },
-    day && { kind: 'removals', reason: ['cancelled', 'gone'].includes(kind) ? kind : 'dates', day },
+    day && {
+      kind: 'removals',
+      reason: ['cancelled', 'gone'].includes(kind) ? kind : 'dates',
+      day,
+      hasMore: outcome.removedCount > 1,
+    },
     kind === 'deleted' && { kind: 'deleted', reason: 'deleted' },
     kind === 'changed' && !hasConflict && !day && { kind: 'updates', reason: 'changed' },
     meeting.reusesUid && { kind: 'updates', reason: 'reused' },

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import LabelChips from '../../../components/domain/LabelChips';
 import Button from '../../../components/ui/Button';
-import ChipGroup from '../../../components/ui/ChipGroup';
 import ChoiceRow from '../../../components/ui/ChoiceRow';
 import ScrollBody from '../../../components/ui/ScrollBody';
 import SectionLabel from '../../../components/ui/SectionLabel';
@@ -100,7 +99,6 @@ export default function ImportPreview({ preview, onImport }) {
             onChange={(next) => choose('skipped', next)}
           />
         )}
-        {preview.isZip && newCount > 0 && <SwitchRow {...switchOf('namesCategories')} />}
         <Notices summary={summary} kind="conflicts">
           <View role="radiogroup" aria-label={say('conflicts')}>
             <ChoiceRow
@@ -122,6 +120,7 @@ export default function ImportPreview({ preview, onImport }) {
           <SwitchRow {...switchOf('restores')} />
         </Notices>
         <Notices summary={summary} kind="updates" />
+        {newCount > 0 && <SectionLabel className="pb-0 pt-4">{say('newEvents')}</SectionLabel>}
         {unreminded > 0 && defaultReminder !== null && (
           <SwitchRow
             {...switchOf('reminds')}
@@ -131,14 +130,18 @@ export default function ImportPreview({ preview, onImport }) {
             })}
           />
         )}
+        {newCount > 0 && preview.isZip && <SwitchRow {...switchOf('namesCategories')} />}
         {newCount > 0 && !namesCategories && (
-          <ChipGroup label={say('category')}>
-            <LabelChips
-              kind="event"
-              chosenIds={[categoryId]}
-              onToggle={(id) => choose('categoryId', id === categoryId ? null : id)}
-            />
-          </ChipGroup>
+          <View role="group" aria-label={t('events.fields.categoryId')} className="px-4 pt-3">
+            <Txt>{t('events.fields.categoryId')}</Txt>
+            <View className="flex-row flex-wrap gap-x-2">
+              <LabelChips
+                kind="event"
+                chosenIds={[categoryId]}
+                onToggle={(id) => choose('categoryId', id === categoryId ? null : id)}
+              />
+            </View>
+          </View>
         )}
         <Notices summary={summary} kind="leftOut" />
         <Notices summary={summary} kind="changed" />

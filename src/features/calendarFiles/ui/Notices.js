@@ -16,9 +16,11 @@ function describeField([name, days], t) {
   return t(`calendarFiles.fields.${days.length > 1 ? 'onSeveral' : 'on'}`, values);
 }
 
-function Item({ title, fields, day }) {
+function Item({ title, fields, day, hasMore }) {
   const { t } = useTranslation();
-  const detail = day ? shortDate(day) : fields?.map((field) => describeField(field, t)).join(' · ');
+  const date = day && shortDate(day);
+  const dates = hasMore ? t('calendarFiles.preview.andMore', { date }) : date;
+  const detail = dates ?? fields?.map((field) => describeField(field, t)).join(' · ');
   return (
     <View className={detail && 'pt-1'}>
       <Txt
@@ -27,11 +29,7 @@ function Item({ title, fields, day }) {
       >
         {title}
       </Txt>
-      {detail && (
-        <Txt className="text-[13px] text-muted">
-          {day ? t('calendarFiles.preview.from', { date: detail }) : detail}
-        </Txt>
-      )}
+      {detail && <Txt className="text-[13px] text-muted">{detail}</Txt>}
     </View>
   );
 }

@@ -25,7 +25,8 @@ function judgeOf(mine, { takesFile, removes, clock }, report) {
       if (days[0] !== null && days.at(-1) !== day) days.push(day);
       return takesFile;
     },
-    removes(day) {
+    removes(day, count = 1) {
+      report.removedCount += count;
       if (!(report.removedFrom <= day)) report.removedFrom = day;
       return removes;
     },
@@ -67,10 +68,10 @@ function placeLinks(stored, loneKeys, parts) {
  * Merges the parts `{ base, mine, theirs }` of a meeting, field by field and date by date. With no `base`,
  * every difference is a conflict. The `answers` are `{ takesFile, removes, clock }`. Gives the `parts`, of
  * which the new ones have no id, the `conflicts` as a map from a field to its days (null for the series), and
- * `removedFrom`, the first coming day that the file removes.
+ * the `removedCount` of coming dates that the file removes, with the first as `removedFrom`.
  */
 export function mergeMeeting(versions, answers) {
-  const report = { conflicts: new Map(), removedFrom: undefined };
+  const report = { conflicts: new Map(), removedFrom: undefined, removedCount: 0 };
   const lanes = toSides(versions);
   const parts = lanes.flatMap((sides) => {
     const judge = judgeOf(sides.mine, answers, report);

@@ -63,7 +63,7 @@ function takesTheirDays({ from, old, own, said }, sides, isAllContested, judge) 
   if (isRemoval && from < toDayNumber(judge.comingFrom)) return false;
   if (isConflict) return judge.takesTheirs('rule');
   const shown = isRemoval && dropped.find((day) => sides.mine.dateAt(fromDayNumber(day)));
-  return typeof shown !== 'number' || judge.removes(fromDayNumber(shown));
+  return typeof shown !== 'number' || judge.removes(fromDayNumber(shown), dropped.length);
 }
 
 /** The events that a date on `day` takes after. A file with no series leaves them as they were. */

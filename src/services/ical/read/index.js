@@ -90,7 +90,8 @@ async function readBatch(items, countCopies, onProgress) {
   const leftOut = entries
     .filter(({ reason }) => reason)
     .map(({ reason, title, uid, calendar }) => ({ reason, title, uid, source: calendar.source }));
-  return { arrivals, leftOut, changed: changesOf(entries) };
+  // Copied, since a title that was sliced from its event's text would keep all of that in memory.
+  return { arrivals, ...JSON.parse(JSON.stringify({ leftOut, changed: changesOf(entries) })) };
 }
 
 /**

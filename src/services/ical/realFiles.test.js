@@ -80,6 +80,18 @@ test.each([
   expect(await january()).toEqual(['2027-01-11 09:00 – 10:00 Train']);
 });
 
+test('so are the end, the rule and the excluded dates of a series', async () => {
+  const lines = [
+    'DTSTART;TZID="(UTC+01:00) Amsterdam, Berlin":2027-01-04T09:00:00',
+    'DTEND:2027-01-04T10:00:00',
+  ];
+  const repeat = ['RRULE:FREQ=WEEKLY;UNTIL=2027-01-19', 'EXDATE:2027-01-11T09:00:00'];
+  await importText(vcalendar(vevent('SUMMARY:Train', lines, repeat)));
+  expect(await january()).toEqual(
+    ['04', '18'].map((date) => `2027-01-${date} 09:00 – 10:00 Train`),
+  );
+});
+
 test('an impossible time with an offset is left out', async () => {
   const { leftOut } = await previewText(
     vcalendar(vevent('SUMMARY:Train', 'DTSTART:2027-13-01T09:00:00+01:00')),

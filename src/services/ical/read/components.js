@@ -8,11 +8,12 @@ import { clockText } from '../format';
 // Real files give dates that do not say VALUE=DATE, and times that do.
 ICAL.design.strict = false;
 
-const SCHEDULE = '(?:DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]';
-const SCHEDULE_LINE = new RegExp(`^${SCHEDULE}`, 'i');
+const SCHEDULE_LINE = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]/i;
 
 // Home-made files write times as ISO 8601 allows: with dashes, colons, fractions or an offset.
-const ISO_LINE = new RegExp(`\n${SCHEDULE}.*?(?:\\d{4}[-+.]\\d|T\\d\\d:\\d).*`, 'gi');
+// A zone's name such as "(UTC+01:00)" hides where the value starts, so its line is looked at too.
+const ISO_LINE =
+  /\n(?:(?:DTSTART|DTEND|RDATE|EXDATE|RECURRENCE-ID)[^\n:]*:|RRULE.*UNTIL=)[\dTZ,/]*[-+.:)].*/gi;
 const ISO_TIME =
   /([:,/=]\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(?:([+-]\d\d):?(\d\d)?)?)?/g;
 

@@ -66,6 +66,21 @@ test('each day of a trip has its row, and the list runs on over empty months to 
   expect(screen.queryByText('Import a calendar')).toBeNull();
 });
 
+test('a term comes last on the selected day, and is otherwise listed where it starts and ends', async () => {
+  const events = [
+    eventRow('Spring', '2027-01-04', { end: '2027-03-26' }),
+    eventRow('Summer', '2027-04-12', { end: '2027-07-16' }),
+    eventRow('Lease', '2020-01-01', { end: '2099-12-31' }),
+    eventRow('Swim', '2027-01-08T16:00', { recurrence: 'weekly', recurrenceUntil: '2027-01-15' }),
+  ];
+  await storeRows({ events });
+  launch('/calendar/month/2027-01-08');
+  await findText('Nothing else in the year that follows.');
+  expect(listed().join(' ')).toBe(
+    '01-08 Swim Lease Spring 01-15 Swim 03-26 Spring 04-12 Summer 07-16 Summer',
+  );
+});
+
 test('the list ends with the year 2100', async () => {
   await storeRows({ events: [eventRow('Walk', '2027-01-01T09:00', { recurrence: 'daily' })] });
   launch('/calendar/month/2100-12-31');

@@ -1,19 +1,18 @@
 /** @jsxImportSource react */
-import { StyleSheet, Text } from 'react-native';
-import { PALETTES } from '../../../constants/colors';
+import { Text } from 'react-native';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { isBackground } from './markWeeks';
+import { themedSheets } from '../../../hooks/useColors';
+import { isBackground } from '../../../services/agenda';
+import { colorStyles } from '../utils/colorStyles';
 import { CELLS } from './monthGeometry';
-import { textColorOn } from './textColorOn';
-
-const FAINT = '24';
 
 const share = (columns) => `${(columns * 100) / 7}%`;
 
 /** A long event's name across its days of one week. The cells over it take the taps. */
 export default function LongBar({ bar, cells, color, geometry, scheme }) {
   const { occurrence, lane, first, last } = bar;
-  const isBold = !isBackground(occurrence);
+  const styles = SHEETS[scheme];
+  const { faint, solid } = colorStyles(color);
   return (
     <Text
       aria-hidden
@@ -21,7 +20,7 @@ export default function LongBar({ bar, cells, color, geometry, scheme }) {
       maxFontSizeMultiplier={DENSE_FONT_SCALE}
       style={[
         styles.bar,
-        isBold && styles.bold,
+        isBackground(occurrence) ? faint : [solid, styles.bold],
         cells[first].day === occurrence.firstDay && styles.start,
         cells[last].day === occurrence.lastDay && styles.end,
         {
@@ -29,8 +28,6 @@ export default function LongBar({ bar, cells, color, geometry, scheme }) {
           left: share(first),
           right: share(6 - last),
           lineHeight: CELLS[geometry.size].bar,
-          backgroundColor: isBold ? color : color + FAINT,
-          color: isBold ? textColorOn(color) : PALETTES[scheme].mutedStrong,
         },
       ]}
     >
@@ -39,9 +36,15 @@ export default function LongBar({ bar, cells, color, geometry, scheme }) {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { position: 'absolute', overflow: 'hidden', paddingHorizontal: 5, fontSize: 10 },
+const SHEETS = themedSheets((colors) => ({
+  bar: {
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingHorizontal: 5,
+    fontSize: 10,
+    color: colors.mutedStrong,
+  },
   bold: { fontSize: 11, fontWeight: '700' },
   start: { marginLeft: 3, borderTopLeftRadius: 4, borderBottomLeftRadius: 4 },
   end: { marginRight: 3, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
-});
+}));

@@ -1,3 +1,4 @@
+import { isBackground } from '../../../services/agenda';
 import { compareOccurrences } from '../../../services/occurrences/find';
 import { daysBetween } from '../../../utils/days';
 import { isBar } from '../timeline/utils/layoutBlocks';
@@ -6,12 +7,8 @@ import { groupByDay } from './groupByDay';
 // A night shift touches two days, and is not long.
 const isLong = (occurrence) => occurrence.firstDay !== occurrence.lastDay && isBar(occurrence);
 
-const lengthInDays = ({ firstDay, lastDay }) => daysBetween(firstDay, lastDay) + 1;
-
-/** What outlasts a month, such as a term, is the background to the rest. */
-export const isBackground = (occurrence) => isLong(occurrence) && lengthInDays(occurrence) > 31;
-
-const shortestFirst = (a, b) => lengthInDays(a) - lengthInDays(b) || compareOccurrences(a, b);
+const lengthOf = ({ firstDay, lastDay }) => daysBetween(firstDay, lastDay);
+const shortestFirst = (a, b) => lengthOf(a) - lengthOf(b) || compareOccurrences(a, b);
 
 // A lane holds an occurrence, or nothing, for each column. Each occurrence takes the lane in which
 // most of its days are still free.

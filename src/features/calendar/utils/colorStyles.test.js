@@ -23,6 +23,13 @@ test.each(['light', 'dark'])('every %s block is opaque, and its text can be read
   expect(faint).toEqual([]);
 });
 
+test('the name on every solid bar can be read', () => {
+  const bars = Object.values(CATEGORY_SWATCHES).map((color) => colorStyles(color).solid);
+  expect(
+    bars.filter(({ backgroundColor, color }) => contrast(backgroundColor, color) < 4.5),
+  ).toEqual([]);
+});
+
 test('yellow stays yellow in the dark', () => {
   const [red, green, blue] = channels(colorStyles(CATEGORY_SWATCHES.banana).dark.backgroundColor);
   expect([red > 200, green > 160, blue < 80]).toEqual([true, true, true]);

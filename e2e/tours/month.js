@@ -15,7 +15,7 @@ export default async function tour({ page, app, stop }) {
   await stop('long-events', app.button(/^Spring term/));
   await app.press('Filter by category');
   await app.chip('Medication').click();
-  await stop('filter', app.button('Show all'));
+  await stop('filter', app.button('Show only Mia'));
   await app.press('Close');
   await stop('filtered', app.button('Medication hidden'));
   await app.control('heading', 'Tuesday 9 February').hover();

@@ -28,6 +28,8 @@ test.each([
   ['restore a backup', restore],
 ])('an empty calendar offers to %s, until it has events', async (_, fill) => {
   launch('/calendar');
+  await find('Add an event');
+  expect(screen.queryByText(/^No events/)).toBeNull();
   await fill();
   await find('Wednesday 6 January 2027, 1 event');
   await eventually(() => screen.getByText('Nothing else in the year that follows.'));

@@ -17,8 +17,8 @@ export default function FilterSheet({ onClose }) {
   const { t } = useTranslation();
   const { all, hidden } = useCategoryFilter();
 
-  function hideAndClose(categories) {
-    hide(categories);
+  function showOnly(category) {
+    hide(without(all, category));
     onClose();
   }
 
@@ -45,21 +45,14 @@ export default function FilterSheet({ onClose }) {
           look="plain"
           label={t('calendar.filter.only')}
           aria-label={t('calendar.filter.showOnly', { name })}
-          onPress={() => hideAndClose(without(all, category))}
+          onPress={() => showOnly(category)}
         />
       </View>
     );
   }
 
-  const showAll = (
-    <Button look="plain" label={t('calendar.filter.showAll')} onPress={() => hideAndClose([])} />
-  );
   return (
-    <Sheet
-      title={t('calendar.filter.title')}
-      action={hidden.length > 0 && showAll}
-      onClose={onClose}
-    >
+    <Sheet title={t('calendar.filter.title')} onClose={onClose}>
       <ScrollView>
         {all.length > 1 && all.map(renderRow)}
         <Txt className="p-4 text-[13px] text-muted">

@@ -3,7 +3,7 @@ import { useHiddenCategories } from '../../../hooks/queries/calendarFilter';
 import { useLabels } from '../../../hooks/queries/labels';
 import { t } from '../../../locales';
 
-/** `all` the categories that can be hidden, "No category" last, and those `hidden` and `shown`. */
+/** `all` the categories that can be hidden, "Uncategorised" last, and those `hidden` and `shown`. */
 export function useCategoryFilter() {
   const hiddenIds = useHiddenCategories().data ?? [];
   const none = { id: null, name: t('calendar.filter.noCategory'), color: NO_CATEGORY_COLOR };

@@ -70,7 +70,10 @@ export default function Agenda({ place, gridHeight, children }) {
   });
   useEffect(() => scrollToStart(), [place, hasFocus]);
 
-  const shown = rows.slice(0, Math.max(count, focused + 3));
+  // An empty calendar offers its first steps in place of "No events".
+  const shown = end?.isEmpty
+    ? rows.filter(({ kind }) => kind !== 'empty')
+    : rows.slice(0, Math.max(count, focused + 3));
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     scrolledTo.current = contentOffset.y;

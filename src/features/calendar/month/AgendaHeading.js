@@ -1,18 +1,20 @@
 /** @jsxImportSource react */
-import { Text, View } from 'react-native';
+import { PixelRatio, Text, View } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import { formatDay } from '../../../utils/days';
 
+/** It keeps to one line, since a pinned heading must cover the one before it. */
 export default function AgendaHeading({ day, today, foldedCount: count, onUnfold }) {
   const styles = SHEETS[useScheme()];
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const year = day.slice(0, 4) === today.slice(0, 4) ? '' : ' YYYY';
+  const name = formatDay(day, `dddd D MMMM${year}`);
   return (
     <View style={styles.row}>
-      <Text role="heading" aria-level={2} style={styles.date}>
-        {formatDay(day, isThisYear ? 'dddd D MMMM' : 'dddd D MMMM YYYY')}
+      <Text role="heading" aria-level={2} aria-label={name} numberOfLines={1} style={styles.date}>
+        {PixelRatio.getFontScale() > 1 ? formatDay(day, `ddd D MMM${year}`) : name}
       </Text>
       {count > 0 && (
         <Tap aria-label={t('calendar.earlier', { count })} style={styles.fold} onPress={onUnfold}>

@@ -5,6 +5,7 @@ import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { useOpen } from '../../../hooks/useOpen';
+import { cn } from '../../../utils/cn';
 import { pickCalendarFile } from '../../calendarFiles';
 import { importBackup } from '../../settings';
 
@@ -22,11 +23,14 @@ export default function FirstSteps() {
     { name: 'restore', icon: 'archive-outline', start: importBackup },
   ];
   return (
-    <View className="flex-row gap-2 px-4 pt-2">
+    <View className="flex-row gap-2 px-4 pt-1">
       {steps.map(({ name, icon, start }) => (
         <Tap
           key={name}
-          className="flex-1 items-center justify-start gap-1 rounded-xl bg-accent-tint p-2"
+          className={cn(
+            'flex-1 items-center gap-1 rounded-xl bg-accent-tint p-2',
+            hasIcons && 'justify-start',
+          )}
           onPress={() => start()}
         >
           {hasIcons && <Icon name={icon} size={22} color="onAccentTint" />}

@@ -14,7 +14,8 @@ export function formatTime(minute, is24Hour) {
 /** "14:00" or "2 PM". */
 export const formatHour = (hour, is24Hour) => formatTime(hour * 60, is24Hour).replace(':00 ', ' ');
 
-export const fullDate = (day) => formatDay(day, 'dddd D MMMM YYYY');
+export { fullDate } from '../utils/monthWeeks';
+
 export const shortDate = (day) => formatDay(day, 'ddd D MMM YYYY');
 
 /** "Mon 4 Jan", with the year where it is not that of `nearDay`. */

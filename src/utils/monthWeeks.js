@@ -1,4 +1,13 @@
-import { dayInMonth, formatDay, isDay, listDays, monthLength, weekdayOf } from './days';
+import {
+  dayInMonth,
+  dayOfMonth,
+  formatDay,
+  isDay,
+  listDays,
+  monthLength,
+  toMonthNumber,
+  weekdayOf,
+} from './days';
 
 const A_SUNDAY = '2023-01-01';
 const weekdayNames = (pattern) => listDays(A_SUNDAY, 7).map((day) => formatDay(day, pattern));
@@ -6,12 +15,21 @@ const weekdayNames = (pattern) => listDays(A_SUNDAY, 7).map((day) => formatDay(d
 export const SHORT_WEEKDAYS = weekdayNames('ddd');
 export const LONG_WEEKDAYS = weekdayNames('dddd');
 
+const MONTHS = Array.from({ length: 12 }, (_, month) =>
+  formatDay(dayInMonth(2023 * 12 + month, 1), 'MMMM'),
+);
+const nameMonth = (month) => `${MONTHS[month % 12]} ${Math.floor(month / 12)}`;
+
+/** "Monday 15 March 2027". A page names many days, and dayjs is slow to format each. */
+export const fullDate = (day) =>
+  `${LONG_WEEKDAYS[weekdayOf(day)]} ${dayOfMonth(day)} ${nameMonth(toMonthNumber(day))}`;
+
 /** The rows of a month's grid. A cell is `{ day, name }`, or null outside the month. */
 export function monthWeeks(month, weekStart) {
   const first = dayInMonth(month, 1);
   const lead = (weekdayOf(first) - weekStart + 7) % 7;
   const length = monthLength(month);
-  const monthName = formatDay(first, 'MMMM YYYY');
+  const monthName = nameMonth(month);
   return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, row) =>
     LONG_WEEKDAYS.map((__, column) => {
       const date = row * 7 + column - lead + 1;
@@ -26,6 +44,4 @@ export function monthWeeks(month, weekStart) {
 
 /** The seven days from `firstDay` as one such row. Days beyond the app's range are null. */
 export const weekRow = (firstDay) =>
-  listDays(firstDay, 7).map((day) =>
-    isDay(day) ? { day, name: formatDay(day, 'dddd D MMMM YYYY') } : null,
-  );
+  listDays(firstDay, 7).map((day) => (isDay(day) ? { day, name: fullDate(day) } : null));

@@ -55,7 +55,7 @@ export default function DayColumn({ day, dayIndex, blocks, geometry, colorOf, sc
       {isDay(day) && (
         <GridButton
           name={`${ADD_ON} ${fullDate(day)}`}
-          style={[SHEETS[scheme].slots, frame]}
+          style={[frame, SHEETS[scheme].slots]}
           onPress={handlePressSlots}
         />
       )}

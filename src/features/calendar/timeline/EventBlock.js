@@ -37,13 +37,13 @@ function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
     <GridButton
       name={spokenOccurrence(occurrence, geometry.is24Hour)}
       style={[
+        frame,
         styles.block,
         tints[scheme],
         isBar ? styles.centred : hasRoomAbove && styles.padded,
         isRaised && (frame.height < 2 * lineHeight ? styles.ruled : styles.outlined),
         isContinued && styles.continued,
         continues && styles.continues,
-        frame,
       ]}
       onPress={() => onPress(occurrence)}
     >

@@ -25,7 +25,7 @@ export default function HourRows({ geometry, scheme }) {
 
 const SHEETS = themedSheets((colors) => ({
   hour: {
-    flex: 1,
+    height: `${100 / HOURS.length}%`,
     paddingLeft: 3,
     paddingTop: 2,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -3,7 +3,7 @@ import { cutLine, fitText, textWidth } from './fitText';
 import { isBar } from './layoutBlocks';
 import { TYPES } from './timelineGeometry';
 
-// Times are set smaller than the title.
+// The day view sets times smaller than the title. A week has too many blocks for a second style.
 export const DETAIL_SCALE = 0.92;
 export const MARK_SIZES = { roomy: 12, narrow: 10, tiny: 9 };
 
@@ -20,13 +20,16 @@ function timesOf({ occurrence, isContinued }, isRoomy, is24Hour) {
   return [timesAcrossDays(occurrence, is24Hour), both, ...arrowed];
 }
 
+const toText = (title, detail, lines, isRoomy) =>
+  isRoomy ? { title, detail, lines } : { title: title + detail, detail: '', lines };
+
 function onOneLine(title, times, width, isRoomy) {
-  const widthOf = (time) => textWidth(`  ${time}`) * DETAIL_SCALE;
+  const widthOf = (time) => textWidth(`  ${time}`) * (isRoomy ? DETAIL_SCALE : 1);
   const titleWidth = Math.min(textWidth(title), isRoomy ? width / 2 : Infinity);
   const fitting = times.find((each) => titleWidth + widthOf(each) <= width);
   const time = fitting ?? (isRoomy ? times.at(-1) : undefined);
   const [line] = fitText(title, width - (time ? widthOf(time) : 0), 1);
-  return { title: line, detail: time ? `  ${time}` : '', lines: 1 };
+  return toText(line, time ? `  ${time}` : '', 1, isRoomy);
 }
 
 /** The lines under a title: its time, and in the day view its location. */
@@ -62,13 +65,9 @@ export function blockText(block, width, lineCount, { type, scale, is24Hour }) {
 
   const titles = fitText(title, ems, isRoomy || isBar(occurrence) ? lineCount - 1 : lineCount);
   const spare = lineCount - titles.length;
-  const besideMark = isRoomy ? ems : ems - mark;
-  if (spare === 0) titles.push(cutLine(titles.pop(), besideMark));
-  const detailEms = (spare === 1 ? besideMark : ems) / DETAIL_SCALE;
+  if (spare === 0 && hasNotes) titles.push(cutLine(titles.pop(), ems - mark));
+  const detailEms = isRoomy ? ems / DETAIL_SCALE : ems - (spare === 1 ? mark : 0);
   const details = spare > 0 ? detailLines(occurrence, times, detailEms, spare, isRoomy) : [];
-  return {
-    title: titles.join('\n'),
-    detail: details.length > 0 ? `\n${details.join('\n')}` : '',
-    lines: titles.length + details.length,
-  };
+  const detail = details.map((line) => `\n${line}`).join('');
+  return toText(titles.join('\n'), detail, titles.length + details.length, isRoomy);
 }

@@ -1,9 +1,9 @@
 /** @jsxImportSource react */
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
 import { dayOfMonth } from '../../../utils/days';
+import { remember } from '../../../utils/remember';
 import { colorStyles } from '../utils/colorStyles';
 import GridButton from '../ui/GridButton';
 import { CELLS } from './monthGeometry';
@@ -13,21 +13,15 @@ const DOT_STEP = 9;
 
 // Its props are plain values, `colors` too, so a cell redraws only for its own day.
 function DateButton({ day, name, colors, isToday, isSelected, size, scale, scheme, onPress }) {
-  const styles = SHEETS[size][scheme];
+  const styles = sheetsAt(scale)[size][scheme];
   const dots = colors ? colors.split(',') : [];
   const count = Math.min(dots.length, MAX_DOTS + 1);
   const placeOf = (index) => PLACES[2 * index - count];
   return (
     <GridButton name={name} isToday={isToday} style={styles.cell} onPress={() => onPress(day)}>
       <Text
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={
-          isSelected
-            ? [styles.selected, { minWidth: CELLS[size].circle * scale }]
-            : isToday
-              ? styles.today
-              : styles.number
-        }
+        allowFontScaling={false}
+        style={isSelected ? styles.selected : isToday ? styles.today : styles.number}
       >
         {dayOfMonth(day)}
       </Text>
@@ -52,16 +46,16 @@ const PLACES = StyleSheet.create(
   ),
 );
 
-const sheetsFor = ({ padding, circle, dot }) =>
+const sheetsFor = ({ padding, circle, dot }, scale) =>
   themedSheets((colors) => {
     const number = {
-      minWidth: circle,
+      minWidth: circle * scale,
       marginBottom: 1,
-      lineHeight: circle,
+      lineHeight: circle * scale,
       borderRadius: 20,
       overflow: 'hidden',
       textAlign: 'center',
-      fontSize: Math.min(15, circle - 9),
+      fontSize: Math.min(15, circle - 9) * scale,
       color: colors.ink,
     };
     return {
@@ -86,4 +80,7 @@ const sheetsFor = ({ padding, circle, dot }) =>
     };
   });
 
-const SHEETS = { roomy: sheetsFor(CELLS.roomy), compact: sheetsFor(CELLS.compact) };
+const sheetsAt = remember((scale) => ({
+  roomy: sheetsFor(CELLS.roomy, scale),
+  compact: sheetsFor(CELLS.compact, scale),
+}));

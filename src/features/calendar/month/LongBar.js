@@ -1,6 +1,5 @@
 /** @jsxImportSource react */
 import { Text } from 'react-native';
-import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
 import { isBackground } from '../../../services/agenda';
 import { colorStyles } from '../utils/colorStyles';
@@ -17,7 +16,7 @@ export default function LongBar({ bar, cells, color, geometry, scheme }) {
     <Text
       aria-hidden
       numberOfLines={1}
-      maxFontSizeMultiplier={DENSE_FONT_SCALE}
+      allowFontScaling={false}
       style={[
         styles.bar,
         isBackground(occurrence) ? faint : [solid, styles.bold],
@@ -27,7 +26,8 @@ export default function LongBar({ bar, cells, color, geometry, scheme }) {
           top: geometry.barsTop + lane * geometry.laneHeight,
           left: share(first),
           right: share(6 - last),
-          lineHeight: CELLS[geometry.size].bar,
+          fontSize: (isBackground(occurrence) ? 10 : 11) * geometry.scale,
+          lineHeight: CELLS[geometry.size].bar * geometry.scale,
         },
       ]}
     >
@@ -41,10 +41,9 @@ const SHEETS = themedSheets((colors) => ({
     position: 'absolute',
     overflow: 'hidden',
     paddingHorizontal: 5,
-    fontSize: 10,
     color: colors.mutedStrong,
   },
-  bold: { fontSize: 11, fontWeight: '700' },
+  bold: { fontWeight: '700' },
   start: { marginLeft: 3, borderTopLeftRadius: 4, borderBottomLeftRadius: 4 },
   end: { marginRight: 3, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
 }));

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import Txt from '../../../components/ui/Txt';
-import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { t } from '../../../locales';
 import { fitText } from './utils/fitText';
 import { blockFrame } from './utils/timelineGeometry';
@@ -23,7 +22,8 @@ export default function DragGhost({ drag, geometry, barFrame }) {
   if (!held || (held.grip === 'bar') !== Boolean(barFrame)) return null;
   const frame = barFrame ? barFrame(held, shift.days) : hourFrame(held, shift, geometry);
   const title = held.occurrence?.title ?? t('events.new');
-  const lineCount = Math.max(1, Math.floor(frame.height / (14 * geometry.scale)));
+  const lineHeight = 14 * geometry.scale;
+  const lineCount = Math.max(1, Math.floor(frame.height / lineHeight));
   return (
     <>
       <View
@@ -32,8 +32,9 @@ export default function DragGhost({ drag, geometry, barFrame }) {
         style={frame}
       >
         <Txt
-          maxFontSizeMultiplier={DENSE_FONT_SCALE}
-          className="-mr-16 text-left text-[11px] font-semibold leading-[14px] text-on-accent"
+          allowFontScaling={false}
+          className="-mr-16 text-left font-semibold text-on-accent"
+          style={{ fontSize: 11 * geometry.scale, lineHeight }}
         >
           {fitText(title, (frame.width - 4) / (12 * geometry.scale), lineCount).join('\n')}
         </Txt>

@@ -2,9 +2,8 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import Icon from '../../../components/ui/Icon';
-import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { spokenOccurrence } from '../../../services/wording';
-import { BLOCK_SHEETS } from './utils/blockStyles';
+import { blockSheets } from './utils/blockStyles';
 import { MARK_SIZES, blockText } from './utils/blockText';
 import { colorStyles } from '../utils/colorStyles';
 import { blockFrame } from './utils/timelineGeometry';
@@ -17,7 +16,7 @@ import GridButton from '../ui/GridButton';
 function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
   const { occurrence, isRaised, isContinued, continues } = block;
   const { type, lineHeight, scale } = geometry;
-  const styles = BLOCK_SHEETS[type][scheme];
+  const styles = blockSheets(scale)[type][scheme];
   const tints = colorStyles(color);
   const isBar = barFrame !== undefined;
   const frame = barFrame ?? blockFrame(block, geometry);
@@ -30,8 +29,8 @@ function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
   const hasRoomAbove = clearHeight - lines * lineHeight >= 3;
   // Pinched small, a quarter of an hour is less than a line.
   const squeezed = frame.height < lineHeight - 2 && {
-    fontSize: (frame.height - 0.5) / scale,
-    lineHeight: frame.height / scale,
+    fontSize: frame.height - 0.5,
+    lineHeight: frame.height,
   };
   return (
     <GridButton
@@ -47,7 +46,7 @@ function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
       ]}
       onPress={() => onPress(occurrence)}
     >
-      <Text maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.title, tints.text, squeezed]}>
+      <Text allowFontScaling={false} style={[styles.title, tints.text, squeezed]}>
         {title}
         {detail !== '' && <Text style={[styles.detail, tints.text, squeezed]}>{detail}</Text>}
       </Text>

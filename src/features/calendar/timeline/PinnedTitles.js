@@ -1,15 +1,14 @@
 /** @jsxImportSource react */
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DENSE_FONT_SCALE } from '../../../constants/layout';
 import { themedSheets } from '../../../hooks/useColors';
-import { BLOCK_SHEETS } from './utils/blockStyles';
+import { blockSheets } from './utils/blockStyles';
 import { colorStyles } from '../utils/colorStyles';
 import { hasLostTitle, pinTitles } from './utils/inView';
 
 /** Keeps a title at the top of the screen for as long as part of its block is there. */
 export default function PinnedTitles({ blocks, viewport, geometry, colorOf, scheme }) {
-  const styles = BLOCK_SHEETS[geometry.type][scheme];
+  const styles = blockSheets(geometry.scale)[geometry.type][scheme];
   const { pinned, more } = SHEETS[scheme];
   const y = useStore(viewport.store, (view) =>
     blocks.some((block) => hasLostTitle(block, view.y, geometry)) ? view.y : null,
@@ -24,7 +23,7 @@ export default function PinnedTitles({ blocks, viewport, geometry, colorOf, sche
         testID="pinned-title"
         style={[styles.block, pinned, tints?.[scheme] ?? more, frame]}
       >
-        <Text maxFontSizeMultiplier={DENSE_FONT_SCALE} style={[styles.title, tints?.text]}>
+        <Text allowFontScaling={false} style={[styles.title, tints?.text]}>
           {title}
           {detail !== '' && <Text style={[styles.detail, tints?.text]}>{detail}</Text>}
         </Text>

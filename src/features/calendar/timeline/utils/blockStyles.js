@@ -1,8 +1,9 @@
 import { themedSheets } from '../../../../hooks/useColors';
+import { remember } from '../../../../utils/remember';
 import { DETAIL_SCALE } from './blockText';
 import { TYPES } from './timelineGeometry';
 
-const sheetsFor = ({ fontSize, lineHeight }, isRoomy) =>
+const sheetsFor = ({ fontSize, lineHeight }, isRoomy, scale) =>
   themedSheets((colors) => ({
     block: {
       position: 'absolute',
@@ -28,17 +29,23 @@ const sheetsFor = ({ fontSize, lineHeight }, isRoomy) =>
       // Wider than its block, so that only the lines of `fitText` break it.
       marginRight: isRoomy ? -60 : -24,
       textAlign: 'left',
-      fontSize,
-      lineHeight,
-      letterSpacing: isRoomy ? 0 : -0.25,
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * scale,
+      letterSpacing: isRoomy ? 0 : -0.25 * scale,
       fontWeight: isRoomy ? '600' : '500',
       color: colors.ink,
     },
-    detail: { fontSize: fontSize * DETAIL_SCALE, fontWeight: '400', color: colors.mutedStrong },
+    detail: {
+      fontSize: fontSize * scale * DETAIL_SCALE,
+      fontWeight: '400',
+      color: colors.mutedStrong,
+    },
     mark: { position: 'absolute', right: isRoomy ? 3 : 0 },
   }));
 
-/** The styles of a block, by type and then by scheme. */
-export const BLOCK_SHEETS = Object.fromEntries(
-  Object.entries(TYPES).map(([name, type]) => [name, sheetsFor(type, name === 'roomy')]),
+/** The styles of a block at a text scale, by type and then by scheme. */
+export const blockSheets = remember((scale) =>
+  Object.fromEntries(
+    Object.entries(TYPES).map(([name, type]) => [name, sheetsFor(type, name === 'roomy', scale)]),
+  ),
 );

@@ -7,9 +7,9 @@ const PADDING = 6;
 
 export const heightOfLabel = (fontScale) => Math.ceil(LINE * fontScale) + 2 * PADDING;
 
-export default function GroupLabel({ text }) {
+export default function GroupLabel({ text, height }) {
   return (
-    <Text role="heading" aria-level={2} style={SHEETS[useScheme()].label}>
+    <Text role="heading" aria-level={2} style={[SHEETS[useScheme()].label, { height }]}>
       {text}
     </Text>
   );

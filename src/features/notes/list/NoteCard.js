@@ -14,7 +14,10 @@ const PADDING = 12;
 const BORDER = 1;
 const GAP = 10;
 
-/** No line of a card wraps, so the list knows its height and has nothing to measure. */
+/**
+ * No line of a card wraps, so the list knows its height and has nothing to measure. The card is
+ * given that height, since Android 14 enlarges tall lines by less than `fontScale`.
+ */
 export function heightOfCard({ excerpt, linkedTitle, actionCount, firstPhoto }, fontScale) {
   const hasFoot = linkedTitle !== null || actionCount > 0;
   const words = LINES.heading + (excerpt ? LINES.excerpt : 0) + (hasFoot ? LINES.foot : 0);
@@ -22,7 +25,7 @@ export function heightOfCard({ excerpt, linkedTitle, actionCount, firstPhoto }, 
   return inside + 2 * (PADDING + BORDER) + GAP;
 }
 
-function NoteCard({ note, onPress, onMenu }) {
+function NoteCard({ note, height, onPress, onMenu }) {
   const styles = SHEETS[useScheme()];
   const { excerpt, pinned, firstPhoto, color } = note;
   const link = describeLink(note);
@@ -37,7 +40,7 @@ function NoteCard({ note, onPress, onMenu }) {
   return (
     <Tap
       aria-label={[heading, excerpt, ...marks].filter(Boolean).join(', ')}
-      style={[styles.card, firstPhoto && styles.withPhoto]}
+      style={[styles.card, firstPhoto && styles.withPhoto, { height: height - GAP }]}
       onPress={() => onPress(note)}
       onLongPress={onMenu && (() => onMenu(note))}
     >
@@ -85,7 +88,7 @@ const SHEETS = themedSheets((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  withPhoto: { minHeight: PHOTO + 2 * (PADDING + BORDER), paddingRight: 16 + PHOTO + PADDING },
+  withPhoto: { paddingRight: 16 + PHOTO + PADDING },
   photo: { position: 'absolute', top: 0, right: 16, bottom: 0, justifyContent: 'center' },
   foot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   heading: {

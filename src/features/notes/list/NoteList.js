@@ -41,11 +41,11 @@ export default function NoteList({
         ...rows[index],
         offset: headerHeight.current + rows[index].offset,
       })}
-      renderItem={({ item: { note, label } }) =>
+      renderItem={({ item: { note, label, length } }) =>
         note ? (
-          <NoteCard note={note} onPress={onPress} onMenu={onMenu} />
+          <NoteCard note={note} height={length} onPress={onPress} onMenu={onMenu} />
         ) : (
-          <GroupLabel text={label} />
+          <GroupLabel text={label} height={length} />
         )
       }
       initialNumToRender={2 * FIRST_PAGE_SIZE}

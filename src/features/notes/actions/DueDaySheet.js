@@ -41,7 +41,7 @@ export default function DueDaySheet({
           <DueDatePicker
             firstDay={due ?? today}
             onPick={pick}
-            onCancel={startsOnDates ? onClose : () => setIsPicking(false)}
+            onCancel={() => setIsPicking(false)}
           />
         ) : (
           <>

@@ -11,7 +11,7 @@ import { setCategory, showNoteChanges } from '../../../hooks/queries/notes';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useUndoRoom } from '../../../hooks/useLayout';
 import { t } from '../../../locales';
-import DueDaySheet from '../actions/DueDaySheet';
+import DueCalendar from '../actions/DueCalendar';
 import { actionAtCursor, setDueDay } from '../editor/edits/dueDay';
 import { appendAction, startOutline, toggleStyle } from '../editor/edits/lineStyles';
 import { keepFocus } from '../editor/keepFocus';
@@ -100,8 +100,7 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
   function renderDateSheet() {
     const { words, due } = actionAtCursor(draft.getState());
     return (
-      <DueDaySheet
-        startsOnDates
+      <DueCalendar
         text={words}
         due={due}
         onPick={(day) => draft.rewrite((input) => setDueDay(input, day))}

@@ -1,6 +1,15 @@
 import { AccessibilityInfo } from 'react-native';
 import { eventRow } from '../../../test/data/rows';
-import { answer, eventually, find, findField, launch, pickFile, press } from '../../../test/launch';
+import {
+  answer,
+  eventually,
+  find,
+  findField,
+  launch,
+  pickFile,
+  press,
+  type,
+} from '../../../test/launch';
 import { storeRows } from '../../../test/store';
 import { offerUndo, useUndoStore } from '../../store/undoStore';
 
@@ -23,6 +32,13 @@ test('a toast is spoken with its second line', async () => {
   launch('/settings');
   await pickFile('Import backup', 'Only some words');
   await heard(/^File is not a valid backup\. It is not a zip file/);
+});
+
+test('a note that cannot be saved says so', async () => {
+  launch('/notes');
+  await press('New note');
+  await type('Title', 'Long '.repeat(1000));
+  await heard(/^The title is not saved/);
 });
 
 test('an offer to undo is spoken', async () => {

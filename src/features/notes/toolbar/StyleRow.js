@@ -61,9 +61,10 @@ export default function StyleRow({ draft, onClose }) {
           </View>
           <Txt
             numberOfLines={1}
+            // With a line height, iOS can find that no size fits, and then takes 4 points.
             adjustsFontSizeToFit
             maxFontSizeMultiplier={DENSE_FONT_SCALE}
-            className="text-[10px] leading-[14px] text-muted-strong"
+            className="text-[10px] text-muted-strong"
           >
             {t(`notes.style.${name}`)}
           </Txt>

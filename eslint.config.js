@@ -81,6 +81,8 @@ module.exports = defineConfig([
     plugins: { local: { rules: { 'no-idle-classes': noIdleClasses } } },
     rules: {
       'local/no-idle-classes': 'error',
+      // The React Compiler skips such a component without a word.
+      'react-hooks/todo': 'error',
       'no-console': ['error', { allow: ['error'] }],
       'no-restricted-syntax': ['error', ...TRAPS, NO_SQL],
     },

@@ -3,14 +3,14 @@ import { messageOf } from '../../store/toast';
 import EmptyState from './EmptyState';
 
 /** A failed read must never look like an empty calendar. */
-export default function ReadError({ query, onRetry = query.refetch }) {
+export default function ReadError({ query, onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="alert-circle-outline"
       message={messageOf(query.error, t('common.readFailed'))}
       action={t('common.retry')}
-      onAction={onRetry}
+      onAction={onRetry ?? query.refetch}
     />
   );
 }

@@ -3,6 +3,17 @@ import { useTranslation } from 'react-i18next';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
+async function searchToLatest(latest, onSearch) {
+  try {
+    for (let words = null; words !== latest.current;) {
+      words = latest.current;
+      await onSearch(words);
+    }
+  } finally {
+    latest.current = null;
+  }
+}
+
 /**
  * Keeps its own text, so typing never waits for the list that it filters. If `onSearch` returns a
  * promise, the letters that are typed before it settles share the next call.
@@ -13,17 +24,11 @@ export default function SearchField({ firstText = '', onSearch, ...props }) {
   // The newest text, while a search is under way.
   const latest = useRef(null);
 
-  function search(words) {
-    const searchOn = () =>
-      latest.current === words ? (latest.current = null) : search(latest.current);
-    Promise.resolve(onSearch(words)).finally(searchOn);
-  }
-
   function handleChange(next) {
     setText(next);
     const isSearching = latest.current !== null;
     latest.current = next;
-    if (!isSearching) search(next);
+    if (!isSearching) searchToLatest(latest, onSearch);
   }
 
   return (

@@ -78,7 +78,9 @@ test('the preview names a conflict and a cancellation, and follows the answers',
     ),
   );
   for (const text of [
-    '1 new, 1 changed',
+    '1 new, 1 changed, 1 with dates to remove',
+    'Mine: My pitch',
+    'The file’s: Stadium',
     'Cup',
     'Location on Mon 1 Feb 2027',
     'Final',

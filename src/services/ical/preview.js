@@ -2,6 +2,7 @@ import { groupBy } from '../../utils/groupBy';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { linksOf } from '../events/parts';
+import { describeConflict } from './conflictWords';
 import { createRoll, findGone } from './gone';
 import { unsplitUid } from './googleParts';
 import { findMeetings } from './meetings';
@@ -43,7 +44,7 @@ function noticesOf(meeting, outcome, answers) {
     hasConflict && {
       kind: 'conflicts',
       reason: outcome.isRemembered ? 'both' : 'unknown',
-      fields: [...conflicts],
+      fields: [...conflicts.values()].map((each) => describeConflict(each, answers.clock)),
     },
     day && {
       kind: 'removals',

@@ -193,6 +193,20 @@ describe('what the user changed', () => {
     expect(await dateOn('11')).toMatchObject({ title: 'Mine', event: { location: 'Hall' } });
   });
 
+  test('a conflict of times says what each side has', async () => {
+    await take(weekly());
+    await editOn('11', 'one', { startMinute: 600 });
+    const { conflicts } = await take(weekly(), dateOf('11', '12T1400'));
+    expect(conflicts[0].items[0].fields).toEqual([
+      {
+        field: 'time',
+        days: ['2027-01-11'],
+        mine: 'Mon 11 Jan 2027, 10:00 – 11:00',
+        theirs: 'Tue 12 Jan 2027, 14:00 – 15:00',
+      },
+    ]);
+  });
+
   test('a series that they ended does not start again with the file’s further dates', async () => {
     await take(sync('RRULE:FREQ=WEEKLY;COUNT=3'));
     await removeOn('18', 'following');

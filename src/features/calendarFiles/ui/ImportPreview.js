@@ -23,10 +23,11 @@ function describeSpan({ firstDay, lastDay }) {
     : t('changes.outcome.span', { first, last: shortDate(lastDay) });
 }
 
-function Summary({ count, counts, span, hasWork }) {
-  const outcomes = ['new', 'changed', 'unchanged']
-    .filter((kind) => counts[kind] > 0)
-    .map((kind) => say(`counts.${kind}`, { count: counts[kind] }));
+function Summary({ count, counts, span, removals, hasWork }) {
+  const all = { ...counts, removed: removals.flatMap(({ items }) => items).length };
+  const outcomes = ['new', 'changed', 'unchanged', 'removed']
+    .filter((kind) => all[kind] > 0)
+    .map((kind) => say(`counts.${kind}`, { count: all[kind] }));
   if (count === 0 && hasWork) return null;
   return (
     <View className="gap-1 px-4 pb-2 pt-4">

@@ -5,31 +5,41 @@ import Button from '../../../components/ui/Button';
 import SectionLabel from '../../../components/ui/SectionLabel';
 import Txt from '../../../components/ui/Txt';
 import { shortDate } from '../../../services/wording';
+import { cn } from '../../../utils/cn';
 
 const FIRST_ITEMS = 3;
 const MORE_ITEMS = 50;
 
-function describeField([name, days], t) {
+function describeConflict({ field: name, days, ...both }, t) {
   const field = t(`calendarFiles.fields.${name}`);
-  if (days.includes(null)) return field;
-  const values = { field, date: shortDate(days[0]), count: days.length - 1 };
-  return t(`calendarFiles.fields.${days.length > 1 ? 'onSeveral' : 'on'}`, values);
+  const key = `calendarFiles.fields.${days.length > 1 ? 'onSeveral' : 'on'}`;
+  return [
+    days.includes(null)
+      ? field
+      : t(key, { field, date: shortDate(days[0]), count: days.length - 1 }),
+    ...Object.entries(both).map(([side, text]) =>
+      t(`calendarFiles.preview.${side}`, { text: text || t('calendarFiles.preview.empty') }),
+    ),
+  ];
 }
 
-function Item({ title, fields, day, hasMore }) {
+function Item({ title, fields = [], day, hasMore }) {
   const { t } = useTranslation();
   const date = day && shortDate(day);
-  const dates = hasMore ? t('calendarFiles.preview.andMore', { date }) : date;
-  const detail = dates ?? fields?.map((field) => describeField(field, t)).join(' · ');
+  const lines = day
+    ? [hasMore ? t('calendarFiles.preview.andMore', { date }) : date]
+    : fields.flatMap((field) => describeConflict(field, t));
+  const hasLines = lines.length > 0;
   return (
-    <View className={detail && 'pt-1'}>
-      <Txt
-        numberOfLines={1}
-        className={detail ? 'text-[13px] font-medium' : 'text-[13px] text-muted'}
-      >
+    <View className={cn(hasLines && 'pt-1')}>
+      <Txt numberOfLines={1} className={cn('text-[13px]', hasLines ? 'font-medium' : 'text-muted')}>
         {title}
       </Txt>
-      {detail && <Txt className="text-[13px] text-muted">{detail}</Txt>}
+      {lines.map((line, index) => (
+        <Txt key={index} numberOfLines={2} className="text-[13px] text-muted">
+          {line}
+        </Txt>
+      ))}
     </View>
   );
 }

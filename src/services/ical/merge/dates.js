@@ -76,7 +76,7 @@ function mergeDate(key, sides, series, judge) {
     mine,
     theirs,
   };
-  const takesTheirs = (field) => judge.takesTheirs(field, day);
+  const takesTheirs = (field, _, both) => judge.takesTheirs(field, day, both);
   return {
     ...mergeDetails(versions, takesTheirs),
     ...timesIn(winner('time', timesKey, versions, takesTheirs)),

@@ -18,10 +18,10 @@ function judgeOf(mine, { takesFile, removes, clock }, report) {
     isPast,
     /** The first original day whose date has not begun. */
     comingFrom: series ? near.find((day) => !isPast(eventOn(series, day))) : clock.today,
-    takesTheirs(field, day = null) {
+    takesTheirs(field, day = null, both = undefined) {
       // A conflict of the whole series shows again on each edited date.
-      if (!report.conflicts.has(field)) report.conflicts.set(field, []);
-      const days = report.conflicts.get(field);
+      if (!report.conflicts.has(field)) report.conflicts.set(field, { field, days: [], both });
+      const { days } = report.conflicts.get(field);
       if (days[0] !== null && days.at(-1) !== day) days.push(day);
       return takesFile;
     },
@@ -66,9 +66,10 @@ function placeLinks(stored, loneKeys, parts) {
 
 /**
  * Merges the parts `{ base, mine, theirs }` of a meeting, field by field and date by date. With no `base`,
- * every difference is a conflict. The `answers` are `{ takesFile, removes, clock }`. Gives the `parts`, of
- * which the new ones have no id, the `conflicts` as a map from a field to its days (null for the series), and
- * the `removedCount` of coming dates that the file removes, with the first as `removedFrom`.
+ * every difference is a conflict. The `answers` are `{ takesFile, removes, clock }`. Gives:
+ * - the `parts`, of which the new ones have no id
+ * - `conflicts`, a map from a field to its `days` (null for the series) and `both` versions on the first
+ * - the `removedCount` of coming dates that the file removes, with the first as `removedFrom`
  */
 export function mergeMeeting(versions, answers) {
   const report = { conflicts: new Map(), removedFrom: undefined, removedCount: 0 };

@@ -3,7 +3,7 @@ import { timingOf } from '../../events/fields';
 import { TEXT_FIELDS, isFingerprint } from '../memory';
 
 // Each merge is of three versions: the `base` that the file last gave, if it is remembered, `mine` and
-// `theirs`. Where both changed, `takesTheirs(field)` reports the conflict and gives the user's answer.
+// `theirs`. Where both changed, `takesTheirs(field, day, both)` reports the conflict and gives the user's answer.
 
 const memberKey = (member) => (typeof member === 'string' ? nameKey(member) : member);
 const setKey = (members) => JSON.stringify([...new Set(members.map(memberKey))].sort());
@@ -35,7 +35,9 @@ export const DETAIL_KEYS = Object.fromEntries(
 export function winner(field, keyOf, { base, mine, theirs }, takesTheirs) {
   const [own, said] = [keyOf(mine), keyOf(theirs)];
   if (own === said || (base && said === keyOf(base))) return mine;
-  return (base && own === keyOf(base)) || takesTheirs(field) ? theirs : mine;
+  return (base && own === keyOf(base)) || takesTheirs(field, null, { mine, theirs })
+    ? theirs
+    : mine;
 }
 
 // Once the user has changed a set, a file only adds to it.

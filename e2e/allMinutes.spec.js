@@ -59,8 +59,8 @@ test('three weeks of minutes go out with what is open, and their decisions as on
   ]);
 
   // Four taps and one word.
-  await app.press(/^Linked event/);
-  await app.press('All minutes');
+  await app.press('More actions');
+  await app.pickFromMenu('All minutes');
   await app.field('Search minutes').click();
   await page.keyboard.type('decision');
   await app.press('Export PDF');

@@ -20,7 +20,8 @@ const PAGE_SIZE = 24;
 export default function ActionsScreen({ navigation }) {
   const [filter, setFilter] = useState({ query: '', toggledIds: [] });
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const overview = useOverview({ ...filter, limit });
+  const [cutsOverdue, setCutsOverdue] = useState(true);
+  const overview = useOverview({ ...filter, cutsOverdue, limit });
   const { query, toggledIds } = filter;
   const { data } = overview;
   const share = useSingleFlight(() => attempt(shareActions(filter), t('actions.shareFailed')));
@@ -43,6 +44,7 @@ export default function ActionsScreen({ navigation }) {
         <ActionList
           overview={data}
           onToggle={handleToggle}
+          onShowOverdue={() => setCutsOverdue(false)}
           onEndReached={() => data.hasMore && setLimit(2 * limit)}
         />
       );

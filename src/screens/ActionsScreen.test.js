@@ -14,6 +14,7 @@ import { takeLoggedErrors } from '../../test/loggedErrors';
 import { bodyInput, select, typeKeys } from '../../test/noteInput';
 import { alerts, at, pending, waitUntil } from '../../test/reminding';
 import { restartProcess, settle, storeRows, storedRows } from '../../test/store';
+import { addDays } from '../utils/days';
 
 const labelsOf = (role, root = screen) =>
   root.queryAllByRole(role).map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
@@ -92,6 +93,28 @@ test('actions stand under their days, the rest folded, and a search leaves what 
   await findText('No matches');
 });
 
+test("dozens of overdue actions give way to today's, and are still found and shared", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const late = Array.from(
+    { length: 30 },
+    (_, at) => `- [ ] Late ${at} due:${addDays('2027-01-05', -at)}`,
+  );
+  await openWith([...late, '- [ ] Pay due:2027-01-06', '- [ ] Some day'].join('\n'));
+  await expectListed(['Late 0', 'Late 1', 'Late 2', 'Pay']);
+  await press('Late 1', 'checkbox');
+  await expectListed(['Late 0', 'Late 1', 'Late 2', 'Late 3', 'Pay']);
+  await press('Share actions');
+  await eventually(() => expect(share.mock.lastCall[0].message.match(/Late/g)).toHaveLength(29));
+  await press('Plan, 1 open action');
+  await expectListed(['Late 0', 'Late 1', 'Late 2', 'Late 3', 'Pay', 'Some day']);
+
+  await type('Search actions', 'late 9');
+  await expectListed(['Late 9', 'Late 19', 'Late 29']);
+  await type('Search actions', '');
+  await press('Show all 29');
+  await find('Late 10', 'checkbox');
+});
+
 test("a row gives its action the day in its words, the meeting's next, any other or none", async () => {
   const { events, notes, noteEventLinks } = dueActionTables();
   const line = '- [ ] Find a venue by Friday';
@@ -107,6 +130,8 @@ test("a row gives its action the day in its words, the meeting's next, any other
   await expectBody(`Agreed\n${line} due:2027-01-08\nMore`);
 
   await press(/^due Fri 8 Jan/);
+  await find('Next meeting, Mon 11 Jan');
+  expect(screen.queryByText('As written')).toBeNull();
   await press('Next meeting, Mon 11 Jan');
   await press(/^due Mon 11 Jan/);
   const picked = { timestamp: Date.parse('2027-01-20T12:00Z'), utcOffset: 0 };

@@ -68,11 +68,11 @@ describe('sending minutes while earlier dates have open actions', () => {
 });
 
 test.each([
-  ['an event', '/events/mondays?day=2026-12-07', []],
-  ['a note', '/notes/third', [/^Linked event/]],
-])('from %s, All minutes shows every part, newest first', async (_, path, presses) => {
+  ['an event', '/events/mondays?day=2026-12-07', press],
+  ['a note', '/notes/third', (name) => press('More actions').then(() => pickFromMenu(name))],
+])('from %s, All minutes shows every part, newest first', async (_, path, choose) => {
   launch(path);
-  for (const name of [...presses, 'All minutes']) await press(name);
+  await choose('All minutes');
   await findText('Hiring is slow');
   expect(shownDates().slice(-3)).toEqual([
     'Tuesday 5 January 2027',

@@ -32,13 +32,17 @@ function renderTimes({ allDay, firstDay, lastDay, startMinute, endMinute }, day,
   return day <= firstDay ? bold(t('events.allDay')) : t('events.allDay');
 }
 
-/** One line of a day's schedule. `suffix` ends its spoken name, and `children` is a second control at its end. */
+/**
+ * One line of a day's schedule. `remark` ends its details, `suffix` its spoken name, and `children`
+ * is a second control at its end.
+ */
 export default function OccurrenceRow({
   occurrence,
   day,
   color,
   isNow,
-  suffix,
+  remark,
+  suffix = remark,
   style,
   onPress,
   children,
@@ -46,7 +50,7 @@ export default function OccurrenceRow({
   const styles = SHEETS[useScheme()];
   const { is24Hour } = useClock();
   const { title, event } = occurrence;
-  const detail = [describeReach(occurrence, day, is24Hour), event.location]
+  const detail = [describeReach(occurrence, day, is24Hour), event.location, remark]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -3,8 +3,10 @@ import { addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { compareText, searchWords } from '../../utils/text';
 import {
-  searchDatedActions,
+  listActionsDueBy,
+  searchComingActions,
   searchNotesWithUndated,
+  searchOverdueActions,
   searchUndatedActions,
 } from '../db/actionLists';
 import { read } from '../db/connection';
@@ -12,15 +14,26 @@ import { withLinkedDay } from '../notes/links';
 import { briefDate } from '../wording';
 import { MOST_ROWS, describeSource, toListed } from './listed';
 
+// More would push today's actions out of view.
+const FEW_OVERDUE = 3;
+
 /**
  * What the Actions screen shows: the `actions` with a day, then the `notes` that have others. Those
  * are among the `actions` where the note `isUnfolded`. A search unfolds every note, and `toggledIds`
  * are those that the user turned the other way. Each part ends at `limit`, and then `hasMore`.
+ * With `cutsOverdue`, only the latest few overdue ones come, and `overdueCount` if there are more.
  */
-export const loadOverview = ({ query, toggledIds, limit = MOST_ROWS }, { zone }) =>
+export const loadOverview = (
+  { query, toggledIds, cutsOverdue, limit = MOST_ROWS },
+  { today, zone },
+) =>
   read(async (db) => {
     const words = searchWords(query);
-    const dated = await searchDatedActions(db, words, limit);
+    const overdue = await (cutsOverdue && words.length === 0
+      ? listActionsDueBy(db, addDays(today, -1), FEW_OVERDUE)
+      : searchOverdueActions(db, words, limit, today));
+    const coming = await searchComingActions(db, words, limit - overdue.length, today);
+    const dated = [...overdue, ...coming];
     const found = dated.length < limit ? await searchNotesWithUndated(db, words, limit) : [];
     const notes = found.map((note) => ({
       ...withLinkedDay(note, zone),
@@ -34,25 +47,30 @@ export const loadOverview = ({ query, toggledIds, limit = MOST_ROWS }, { zone })
     return {
       actions: toListed([...dated, ...undated], zone),
       notes: isCut ? notes.slice(0, lastNote + 1) : notes,
+      overdueCount: overdue[0]?.count > FEW_OVERDUE ? overdue[0].count : null,
       hasMore: isCut || dated.length === limit || notes.length === limit,
     };
   });
 
 function headingOf(due, today) {
-  if (due < today) return t('actions.days.overdue');
   const date = briefDate(due, today);
   if (due > addDays(today, 1)) return date;
   return `${t(due === today ? 'actions.days.today' : 'actions.days.tomorrow')}, ${date}`;
 }
 
-/** The rows of an overview from the top, each a `heading`, a `note` or an `action`, with a `key`. */
-export function layOutOverview({ actions, notes }, today) {
+/** The rows of an overview, each with a `key`: a `heading`, `note`, `action` or `overdueCount`. */
+export function layOutOverview({ actions, notes, overdueCount }, today) {
   const heading = (text) => ({ key: text, heading: text });
   const rowsOf = (list = []) => list.map((action) => ({ key: action.key, action }));
-  const dated = actions.filter(({ due }) => due).sort((a, b) => compareText(a.due, b.due));
-  const days = groupBy(dated, ({ due }) => headingOf(due, today));
+  const coming = actions
+    .filter(({ due }) => due >= today)
+    .sort((a, b) => compareText(a.due, b.due));
+  const days = groupBy(coming, ({ due }) => headingOf(due, today));
+  const overdue = actions.filter(({ due }) => due && due < today);
   const undated = groupBy(actions, ({ due, noteId }) => !due && noteId);
   return [
+    ...(overdue.length > 0 ? [heading(t('actions.days.overdue')), ...rowsOf(overdue)] : []),
+    ...(overdueCount ? [{ key: 'all overdue', overdueCount }] : []),
     ...[...days].flatMap(([text, list]) => [heading(text), ...rowsOf(list)]),
     ...(notes.length > 0 ? [heading(t('actions.days.none'))] : []),
     ...notes.flatMap((note) => [

@@ -36,12 +36,15 @@ const MATCHES = `NOT EXISTS (SELECT 1 FROM json_each(?1)
   WHERE instr(a.folded_text, value) = 0
     AND instr(coalesce(x.folded_title, e.folded_title, ''), value) = 0)`;
 
-export const searchDatedActions = (db, words, limit) =>
+const searchByDay = (condition, direction) => (db, words, limit, today) =>
   db.all(
     `SELECT ${ACTION_ROW} FROM open_actions a ${ACTION_SOURCE}
-     WHERE a.due IS NOT NULL AND ${MATCHES} ORDER BY a.due, ${AS_WRITTEN} LIMIT ?2`,
-    [JSON.stringify(words), limit],
+     WHERE ${condition} AND ${MATCHES} ORDER BY a.due ${direction}, ${AS_WRITTEN} LIMIT ?2`,
+    [JSON.stringify(words), limit, today],
   );
+
+export const searchOverdueActions = searchByDay('a.due < ?3', 'DESC');
+export const searchComingActions = searchByDay('a.due >= ?3', 'ASC');
 
 const UNDATED = `open_actions a WHERE a.note_id = n.id AND a.due IS NULL AND ${MATCHES}`;
 

@@ -19,7 +19,7 @@ export default function AgendaRow({ row, now, today, colorOf, onOpenEvent, onUnf
   }
   if (kind === 'action') {
     return (
-      <View className="pl-1 pr-3">
+      <View className="px-1">
         <ActionRow key={action.key} action={action} />
       </View>
     );

@@ -23,7 +23,6 @@ const SHEETS = themedSheets((colors) => ({
   list: {
     flexGrow: 0,
     marginBottom: 3,
-    paddingRight: 12,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },

@@ -3,24 +3,30 @@ import { memo, useState } from 'react';
 import { Text, View } from 'react-native';
 import Tap from '../../../components/ui/Tap';
 import { attempt } from '../../../hooks/queries/client';
+import { useClock } from '../../../hooks/useClock';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useOpen } from '../../../hooks/useOpen';
 import { t } from '../../../locales';
 import { loadActionStart } from '../../../services/actions';
 import { describeSource } from '../../../services/actions/listed';
-import { lastTick } from '../../../store/clockStore';
+import { briefDate } from '../../../services/wording';
 import ActionBox from './ActionBox';
 import { setActionDay, tickAction } from './changeAction';
+import DueButton from './DueButton';
 import DueChip from './DueChip';
 import DueDaySheet from './DueDaySheet';
 
-/** A listed action, away from its note. Its words take at most `lines`. */
-function ActionRow({ action, lines = 2 }) {
+/**
+ * A listed action, away from its note. Its words take at most `lines`. Most lists are of one day, so
+ * a row shows its own only if that is past, or if it `showsDay`.
+ */
+function ActionRow({ action, lines = 2, showsDay, hidesSource }) {
   const styles = SHEETS[useScheme()];
   const open = useOpen();
+  const { today } = useClock();
   const [isChoosing, setIsChoosing] = useState(false);
   const { noteId, eventId, words, due, isDone } = action;
-  const source = t('actions.source', { name: describeSource(action, lastTick().today) });
+  const source = t('actions.source', { name: describeSource(action, today) });
 
   const handleOpen = async () => open.note({ id: noteId, at: await loadActionStart(action) });
 
@@ -39,11 +45,18 @@ function ActionRow({ action, lines = 2 }) {
         <Text numberOfLines={lines} style={[styles.words, isDone && styles.done]}>
           {words}
         </Text>
-        <Text numberOfLines={1} style={styles.source}>
-          {source}
-        </Text>
+        {!hidesSource && (
+          <View style={styles.foot}>
+            {due && (showsDay || due < today) && (
+              <DueChip label={briefDate(due, today)} isLate={!isDone && due < today} />
+            )}
+            <Text numberOfLines={1} style={styles.source}>
+              {source}
+            </Text>
+          </View>
+        )}
       </Tap>
-      <DueChip isBrief due={due} text={words} isDone={isDone} onPress={() => setIsChoosing(true)} />
+      <DueButton action={action} onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <DueDaySheet
           text={words}
@@ -61,8 +74,9 @@ export default memo(ActionRow);
 
 const SHEETS = themedSheets((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  button: { flex: 1, paddingVertical: 6, paddingRight: 8 },
+  button: { flex: 1, gap: 1, paddingVertical: 6 },
   words: { fontSize: 15, lineHeight: 20, color: colors.ink },
   done: { textDecorationLine: 'line-through', color: colors.muted },
-  source: { fontSize: 12, lineHeight: 16, color: colors.muted },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  source: { flex: 1, fontSize: 12, lineHeight: 16, color: colors.muted },
 }));

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import Button from '../../../components/ui/Button';
 import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
@@ -7,6 +7,7 @@ import ScrollBody from '../../../components/ui/ScrollBody';
 import Sheet from '../../../components/ui/Sheet';
 import Txt from '../../../components/ui/Txt';
 import { useClock } from '../../../hooks/useClock';
+import { t } from '../../../locales';
 import { briefDate } from '../../../services/wording';
 import DueDatePicker from './DueDatePicker';
 import { useDueChoices } from './useDueChoices';
@@ -20,11 +21,13 @@ export default function DueDaySheet({
   onPick,
   onClose,
 }) {
-  const { t } = useTranslation();
   const { today } = useClock();
   const [isPicking, setIsPicking] = useState(startsOnDates);
   // The sheet grows upwards, so the choices that arrive late lie on top and move no other.
-  const choices = useDueChoices(text, eventId);
+  // Words count from today, so last week's "by Friday" would contradict the day that it has.
+  const choices = useDueChoices(due ? '' : text, eventId);
+  // A search's keyboard would leave the choices no room.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function pick(day) {
     onClose();

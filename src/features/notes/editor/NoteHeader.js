@@ -45,7 +45,7 @@ export default function NoteHeader({ note: { session, pinned, link }, typing }) 
   function handleMenu() {
     typing.finish();
     const allMinutes = {
-      label: t('notes.allMinutes'),
+      label: t('minutes.title'),
       onPress: () => withStored(() => destinationsOf(navigation).minutes(link)),
     };
     showMenu(undefined, [
@@ -55,7 +55,7 @@ export default function NoteHeader({ note: { session, pinned, link }, typing }) 
       },
       { label: t('sharing.exportPdf'), onPress: () => withStored(() => exportNotePdf(id)) },
       { label: t('sharing.share'), onPress: handleShare },
-      ...(link?.isSeries ? [allMinutes] : []),
+      ...(link ? [allMinutes] : []),
       { label: t('notes.versions.title'), onPress: handleVersions },
       { label: t('common.delete'), onPress: () => attempt(handleDelete()), isDestructive: true },
     ]);

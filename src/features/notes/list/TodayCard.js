@@ -111,5 +111,5 @@ const SHEETS = themedSheets((colors) => ({
   link: { ...SMALL, fontWeight: '600', color: colors.link },
   nothing: { ...SMALL, paddingHorizontal: 16, paddingBottom: 8, color: colors.muted },
   events: { paddingLeft: 16, paddingRight: 4 },
-  actions: { paddingLeft: 4, paddingRight: 12 },
+  actions: { paddingHorizontal: 4 },
 }));

@@ -3,7 +3,6 @@ import OccurrenceRow from '../../../components/domain/OccurrenceRow';
 import IconButton from '../../../components/ui/IconButton';
 import { t } from '../../../locales';
 import { targetOf } from '../../../services/occurrences/find';
-import OpenCount from '../actions/OpenCount';
 
 export default function TodayRow({ occurrence, open, ...props }) {
   const { title, openCount, hasNotes } = occurrence;
@@ -11,11 +10,10 @@ export default function TodayRow({ occurrence, open, ...props }) {
   return (
     <OccurrenceRow
       occurrence={occurrence}
-      suffix={openCount > 0 && t('actions.count', { count: openCount })}
+      remark={openCount > 0 && t('actions.count', { count: openCount })}
       onPress={() => open.event(target)}
       {...props}
     >
-      {openCount > 0 && <OpenCount count={openCount} />}
       <IconButton
         icon={hasNotes ? 'document-text' : 'create-outline'}
         size={20}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/ui/Button';
 import ReadError from '../../../components/ui/ReadError';
 import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
 import { useEventNotes } from '../../../hooks/queries/minutes';
+import { t } from '../../../locales';
 import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { isSeries } from '../../../services/occurrences/series';
 import { linkExistingNote } from './linkExistingNote';
@@ -19,7 +19,6 @@ const FIRST_COUNT = 5;
 const MORE_COUNT = 30;
 
 function DateNotes({ occurrence }) {
-  const { t } = useTranslation();
   const target = targetOf(occurrence);
   const [otherCount, setOtherCount] = useState(FIRST_COUNT);
   // One more than is shown tells whether there are more.

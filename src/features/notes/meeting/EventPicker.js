@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
@@ -7,13 +6,13 @@ import ReadError from '../../../components/ui/ReadError';
 import SearchField from '../../../components/ui/SearchField';
 import { useDatesToLink } from '../../../hooks/queries/eventSearch';
 import { useClock } from '../../../hooks/useClock';
+import { t } from '../../../locales';
 import { addDays } from '../../../utils/days';
 import { DatedEventList } from '../../eventSearch';
 
 const STEP_DAYS = 14;
 
 export default function EventPicker({ onPick }) {
-  const { t } = useTranslation();
   const { today } = useClock();
   const [search, setSearch] = useState({
     query: '',

@@ -5,7 +5,6 @@ import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
 import Sheet from '../../../components/ui/Sheet';
 import SwitchRow from '../../../components/ui/SwitchRow';
-import { useOpen } from '../../../hooks/useOpen';
 import { t } from '../../../locales';
 import EventPicker from './EventPicker';
 import MeetingDates from './MeetingDates';
@@ -15,7 +14,6 @@ import MeetingDates from './MeetingDates';
  * cannot open a sheet while another is closing.
  */
 export default function LinkSheet({ link, writtenAt, onOpen, onChange, onClose }) {
-  const open = useOpen();
   const [chosenPage, setPage] = useState(null);
   const page = link ? chosenPage : 'pickEvent';
 
@@ -45,11 +43,6 @@ export default function LinkSheet({ link, writtenAt, onOpen, onChange, onClose }
             detail={`${link.title}\n${link.when}`}
             leading={<Icon name="calendar-outline" color="link" />}
             onPress={closing(() => onOpen())}
-          />
-          <Row
-            label={t('minutes.title')}
-            leading={<Icon name="documents-outline" color="link" />}
-            onPress={closing(() => open.minutes(link))}
           />
           {link.isSeries && (
             <SwitchRow

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Button from '../../../components/ui/Button';
 import ReadError from '../../../components/ui/ReadError';
 import Row from '../../../components/ui/Row';
 import { useMeetingDates } from '../../../hooks/queries/minutes';
 import { useClock } from '../../../hooks/useClock';
+import { t } from '../../../locales';
 import { occurrenceKey, targetOf } from '../../../services/occurrences/find';
 import { describeWhen } from '../../../services/wording';
 
@@ -14,7 +14,6 @@ const MORE_COUNT = 10;
 
 /** The dates of one meeting, starting with those around the instant `near`. */
 export default function MeetingDates({ eventId, near, onPick }) {
-  const { t } = useTranslation();
   const { is24Hour } = useClock();
   const [counts, setCounts] = useState(FIRST_COUNTS);
   const found = useMeetingDates({ eventId, near, ...counts });

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import SearchField from '../../../components/ui/SearchField';
 import Sheet from '../../../components/ui/Sheet';
 import SwitchRow from '../../../components/ui/SwitchRow';
 import { useNoteSearch } from '../../../hooks/queries/noteList';
+import { t } from '../../../locales';
 import NoteList from '../list/NoteList';
 
 /** `onPick(noteId, isWholeSeries)`. */
 export default function NotePickerSheet({ offersSeries, onPick, onClose }) {
-  const { t } = useTranslation();
   const [notes, search] = useNoteSearch();
   const [isWholeSeries, setIsWholeSeries] = useState(false);
 

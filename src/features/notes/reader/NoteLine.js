@@ -6,7 +6,7 @@ import { acceptPress } from '../../../components/ui/pressGuard';
 import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { actionOf, placeInBody, signOf, spansBetween, spansOf } from '../../../utils/noteLines';
 import ActionBox from '../actions/ActionBox';
-import DueChip from '../actions/DueChip';
+import DueButton from '../actions/DueButton';
 import { tappedOffset } from './tappedOffset';
 
 const INDENT_WIDTH = 20;
@@ -20,6 +20,8 @@ function NoteLine({ onTick, onDue, onPressAt, ...row }) {
   const laidOutRows = useRef([]);
   const spans = spansBetween(spansOf(row), row.from, row.to);
   const style = styles[`${row.kind}${row.level ?? ''}`];
+  const isFirstPiece = row.from === row.textStart;
+  const action = isFirstPiece && row.kind === 'action' && actionOf(row);
 
   function handlePress(event) {
     if (!acceptPress(event)) return;
@@ -35,7 +37,7 @@ function NoteLine({ onTick, onDue, onPressAt, ...row }) {
       aria-level={row.level && row.level + 1}
       suppressHighlighting
       selectable={!onPressAt}
-      style={[style, row.isDone && styles.done]}
+      style={[style, action.due && styles.beforeDay, row.isDone && styles.done]}
       onTextLayout={({ nativeEvent }) => (laidOutRows.current = nativeEvent.lines)}
       onPress={onPressAt && handlePress}
     >
@@ -53,9 +55,13 @@ function NoteLine({ onTick, onDue, onPressAt, ...row }) {
   );
   if (!signOf(row)) return words;
 
-  const isFirstPiece = row.from === row.textStart;
-  const action = isFirstPiece && row.kind === 'action' && actionOf(row);
-  const canSetDue = onDue && !row.isDone;
+  const dueButton = action && (action.due || (onDue && !row.isDone)) && (
+    <DueButton
+      action={action}
+      isChip={Boolean(action.due)}
+      onPress={onDue && (() => onDue(action))}
+    />
+  );
   return (
     <View style={[styles.listed, { marginLeft: row.depth * INDENT_WIDTH }]}>
       {action ? (
@@ -67,14 +73,16 @@ function NoteLine({ onTick, onDue, onPressAt, ...row }) {
       ) : (
         <Text style={styles.sign}>{isFirstPiece && signOf(row)}</Text>
       )}
-      {words}
-      {action && (action.due || canSetDue) && (
-        <DueChip
-          due={action.due}
-          text={action.words}
-          isDone={row.isDone}
-          onPress={canSetDue ? () => onDue(action) : undefined}
-        />
+      {action.due ? (
+        <View style={styles.dated}>
+          {words}
+          {dueButton}
+        </View>
+      ) : (
+        <>
+          {words}
+          {dueButton}
+        </>
       )}
     </View>
   );
@@ -97,7 +105,18 @@ const SHEETS = themedSheets((colors) => {
     heading2: { ...heading, fontSize: 17 },
     heading3: { ...heading, fontSize: 15, color: colors.mutedStrong },
     item: { ...words, flex: 1, minWidth: 0, paddingRight: 0 },
-    action: { ...words, flex: 1, minWidth: 0, paddingTop: 10, paddingBottom: 10, paddingRight: 8 },
+    action: {
+      ...words,
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: 0,
+      paddingTop: 10,
+      paddingBottom: 10,
+      paddingRight: 8,
+    },
+    // The day goes under words that leave it no room, and close to them.
+    dated: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+    beforeDay: { marginBottom: -18 },
     bold: { fontWeight: '700' },
     done: { color: colors.muted, textDecorationLine: 'line-through' },
     listed: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 4, paddingRight: 16 },

@@ -1,10 +1,8 @@
 /** @jsxImportSource react */
 import Chip from '../../../components/ui/Chip';
 import IconButton from '../../../components/ui/IconButton';
-import Tap from '../../../components/ui/Tap';
 import { useAppWidth } from '../../../hooks/useLayout';
 import { t } from '../../../locales';
-import OpenCount from '../actions/OpenCount';
 
 // Below this, six buttons leave no room for a word beside them.
 const ROOMY_WIDTH = 360;
@@ -15,11 +13,13 @@ export default function StatusSlot({ category, isChoosing, actionCount, onChoose
   if (actionCount > 0) {
     const label = t('actions.count', { count: actionCount });
     return isRoomy ? (
-      <Tap aria-label={label} onPress={onShowActions}>
-        <OpenCount count={actionCount} />
-      </Tap>
+      <Chip
+        aria-label={label}
+        label={t('actions.short', { count: actionCount })}
+        onPress={onShowActions}
+      />
     ) : (
-      <IconButton icon="list-circle" color="warning" label={label} onPress={onShowActions} />
+      <IconButton icon="list-circle" color="link" label={label} onPress={onShowActions} />
     );
   }
   const chooser = {

@@ -1,7 +1,7 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import JSZip from 'jszip';
-import { loadVersionRows } from '../src/services/notes/versions';
+import { loadVersion, loadVersionRows } from '../src/services/notes/versions';
 import { shown } from './edit';
 import { databasePath } from './fakes/sqlite';
 import { restore } from './pickBackup';
@@ -21,6 +21,12 @@ const SATURDAYS = {
     '2027-01-30 08:00 – 09:00 Swim',
     '2027-01-30 19:00 – 21:00 Book club',
   ],
+  3: [
+    '2027-01-09 All day Pay rent',
+    '2027-01-30 08:00 – 09:00 Swim',
+    '2027-01-30 16:00 – 17:00 Choir',
+    '2027-01-30 19:00 – 21:00 Book club',
+  ],
 };
 
 async function expectDataOf(schema) {
@@ -33,13 +39,17 @@ async function expectDataOf(schema) {
   expect(days.flat()).toEqual(SATURDAYS[schema]);
 }
 
+const FIRST_DRAFT = { title: 'Launch priorities', body: 'A first draft' };
+
 test.each([
   [1, []],
-  [2, [{ heading: 'Launch priorities', excerpt: 'A first draft' }]],
+  [2, [FIRST_DRAFT]],
+  [3, [FIRST_DRAFT]],
 ])('a schema-%i database opens whole', async (schema, versions) => {
   copyFileSync(fixture(`schema-${schema}.db`), databasePath());
   await expectDataOf(schema);
-  expect(await loadVersionRows('today')).toMatchObject(versions);
+  const rows = await loadVersionRows('today');
+  expect(await Promise.all(rows.map(({ id }) => loadVersion(id)))).toMatchObject(versions);
 });
 
 // The second is the first, zipped again by `zip -r -fz`.
@@ -47,6 +57,7 @@ test.each([
   ['schema-1.zip', 1],
   ['schema-1-zip64.zip', 1],
   ['schema-2.zip', 2],
+  ['schema-3.zip', 3],
 ])('%s restores whole', async (name, schema) => {
   await restore(readFileSync(fixture(name)));
   await expectDataOf(schema);

@@ -148,13 +148,13 @@ test('over a year in which nobody clears the tray, every due reminder comes exac
     await settle();
   }
 
-  async function changeAnEvent(change) {
+  async function changeAnEvent(change, { canUndo = true } = {}) {
     await open();
     const today = dayAt(device.now, device.zone);
     const upcoming = await loadOccurrences(today, addDays(today, 6), device.zone);
     const { event, day } = random.pick(upcoming.filter((each) => each.title.startsWith('meeting')));
     const made = await change(event.id, day, today);
-    if (random.chance(0.2)) await settled(made.undo());
+    if (canUndo && random.chance(0.2)) await settled(made.undo());
   }
 
   async function changeActions(change) {
@@ -188,11 +188,14 @@ test('over a year in which nobody clears the tray, every due reminder comes exac
     cancel: () =>
       changeAnEvent((id, day) => remove(id, day, random.chance(0.2) ? random.pick(SCOPES) : 'one')),
     add: () =>
-      changeAnEvent((_, __, today) => {
-        const at = `${addDays(today, random.int(0, 40))}T${formatMinute(someTime())}`;
-        const rule = random.chance(0.3) ? { kind: 'daily', count: 10 } : null;
-        return settled(createEvent(draftAt(at, { reminderOffsets: [0, 60], rule })));
-      }),
+      changeAnEvent(
+        (_, __, today) => {
+          const at = `${addDays(today, random.int(0, 40))}T${formatMinute(someTime())}`;
+          const rule = random.chance(0.3) ? { kind: 'daily', count: 10 } : null;
+          return settled(createEvent(draftAt(at, { reminderOffsets: [0, 60], rule })));
+        },
+        { canUndo: false },
+      ),
     tickAction: () => changeActions(() => ({ isDone: true })),
     moveAction: () => changeActions((due) => ({ due })),
     async reboot() {

@@ -14,7 +14,7 @@ export default function WeekStrip({ day, today, weekStart, colorOf, onPressDay }
       colorOf={colorOf}
       today={today}
       selectedDay={day}
-      style={{ paddingBottom: 2 }}
+      style={{ paddingBottom: 5 }}
       onPressDay={onPressDay}
     />
   );

@@ -1,4 +1,5 @@
 import { CROWDED_DAY } from '../test/data/crowdedDay';
+import { FAMILY_FEBRUARY } from '../test/data/familyFebruary';
 import { MEETINGS, MEETING_WEEK } from '../test/data/meetingWeek';
 import { eventRow } from '../test/data/rows';
 import { expect, test } from './support/fixtures';
@@ -140,4 +141,18 @@ test('the header opens the search', async ({ page, app }) => {
   await page.goto('/');
   await app.press('Search events');
   await expect(app.field('Search events')).toBeVisible();
+});
+
+test('the list has rows in sight wherever a scroll ends', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const events = FAMILY_FEBRUARY.events.filter(({ categoryId }) => categoryId !== 'Medication');
+  await app.seed({ ...FAMILY_FEBRUARY, events }, '/calendar/month/2027-02-04');
+  await app.control('heading', 'Thursday 4 February').hover();
+  const hasRowInSight = () =>
+    [250, 290, 330].some((y) => document.elementFromPoint(160, y).closest('[role=button]'));
+  for (const distance of [500, 400, 400, 700, 300, 900, -600, -900, 1500, 400]) {
+    await page.mouse.wheel(0, distance);
+    await page.waitForTimeout(300);
+    await expect.poll(() => page.evaluate(hasRowInSight)).toBe(true);
+  }
 });

@@ -10,6 +10,7 @@ import { isFinished } from '../../../utils/isFinished';
 import AgendaEnd from './AgendaEnd';
 import AgendaRow from './AgendaRow';
 import { useAgendaRows } from './useAgendaRows';
+import { WINDOWING } from './windowing';
 
 const USUAL_ROW_HEIGHT = 48;
 // Each step of scrolling adds more rows than it passes.
@@ -106,9 +107,7 @@ export default function Agenda({ place, gridHeight, children }) {
       ListFooterComponent={(end || failed) && <AgendaEnd end={end} failed={failed} />}
       stickyHeaderIndices={steps > 0 ? headingsOf(shown) : FIRST_HEADING}
       initialNumToRender={screenful}
-      windowSize={3}
-      // Android would detach the pager and the pinned heading with the rows that are out of sight.
-      removeClippedSubviews={false}
+      {...WINDOWING}
       contentContainerStyle={{ minHeight: focusBottom, paddingBottom: clearance }}
       onScroll={handleScroll}
       onLayout={handleLayout}

@@ -119,13 +119,17 @@ test('Undo brings a deleted note back whole, and its files go only when the offe
   await eventually(() => expect(filesUnder('/documents')).toEqual([]));
 });
 
-test('a note that is open further down follows its deletion and the Undo', async () => {
+test.each([
+  ['an old', '/notes/Plan'],
+  ['a new', '/notes/made?fresh=1&eventId=Second'],
+])('%s note that is open further down follows its deletion and the Undo', async (_, address) => {
   await storeRows(LINKED);
-  launch('/notes/Plan');
+  launch(address);
+  await type('Title', 'Agenda');
   await type('Note text', 'newer words');
   await press(/^Linked event/);
   await press('Open event');
-  await press(/^Plan/);
+  await press(/^Agenda/);
   await deleteOpenNote();
   await press('Back');
   await findText('This note no longer exists');

@@ -21,8 +21,12 @@ function useNoteQuery(key, load) {
   });
 }
 
+// The screen that started a note may still be open further down. If it started the note again, that
+// empty text would overwrite the one that Undo brings back.
+const deletedIds = new Set();
+
 export const useNote = (id, seed) =>
-  useNoteQuery(['note', id], (clock) => loadNote(id, seed, clock));
+  useNoteQuery(['note', id], (clock) => loadNote(id, deletedIds.has(id) ? null : seed, clock));
 
 export const useVersionRows = (noteId) =>
   useNoteQuery(['versions', noteId], () => loadVersionRows(noteId));
@@ -30,7 +34,7 @@ export const useVersionRows = (noteId) =>
 export const useVersion = (id) => useNoteQuery(['version', id], () => loadVersion(id));
 
 /** Event blocks show whether they have notes. */
-export const NOTE_TOPICS = [TOPICS.notes, TOPICS.events];
+const NOTE_TOPICS = [TOPICS.notes, TOPICS.events];
 
 // A new note may also bring a category along, or take it away again.
 const NEW_NOTE_TOPICS = [...NOTE_TOPICS, TOPICS.labels];
@@ -67,5 +71,7 @@ export const detachPhoto = mutation(
 
 export const removeNote = mutation(async (id) => {
   const change = await notes.deleteNote(id);
-  if (change.wasStored) offerUndoWithFiles(t('notes.delete.done'), change);
+  if (!change.wasStored) return;
+  deletedIds.add(id);
+  offerUndoWithFiles(t('notes.delete.done'), change);
 }, NOTE_TOPICS);

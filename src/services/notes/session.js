@@ -30,6 +30,10 @@ const unticked = (body) => body.replace(/\[x\] /gi, '[ ] ');
 const isOnlyTicked = (before, after) =>
   before.title === after.title && unticked(before.body) === unticked(after.body);
 
+const isTooLong = (field, text) => isLongerThan(text, LIMITS[field]);
+const tooLongError = (field) =>
+  new UserError(t(`notes.tooLong.${field}`, { limit: LIMITS[field] }));
+
 const explained = (cause) =>
   cause instanceof UserError ? cause : new UserError(t('notes.saveFailed'), { cause });
 
@@ -56,10 +60,8 @@ export function createSession(note, seed) {
   let deadlineTimer = null;
 
   // After a restore, the text is that of the data that was replaced.
-  const isVoid = () => isDiscarded || restoreCount() !== restoresBefore;
-  // Asked in the write's own turn, since a restore may be ahead of it in the queue.
-  const writeIfCurrent = (task) => write((db) => restoreCount() === restoresBefore && task(db));
-  const isTooLong = (field) => isLongerThan(draft.getState()[field], LIMITS[field]);
+  const isReplaced = () => restoreCount() !== restoresBefore;
+  const isVoid = () => isDiscarded || isReplaced();
   const changedFields = () =>
     FIELDS.filter((field) => draft.getState()[field] !== savedText[field]);
 
@@ -89,12 +91,11 @@ export function createSession(note, seed) {
     deadlineTimer = null;
     if (isVoid()) return null;
     // A field over its limit is refused, and does not cost the other its words.
-    const refused = FIELDS.find(isTooLong);
-    const fitting = changedFields().filter((field) => !isTooLong(field));
+    const refused = FIELDS.filter((field) => isTooLong(field, draft.getState()[field]));
+    const fitting = changedFields().filter((field) => !refused.includes(field));
     if (isForced || fitting.length > 0) owe(fitting);
     isEdited = false;
-    let error = null;
-    if (refused) error = new UserError(t(`notes.tooLong.${refused}`, { limit: LIMITS[refused] }));
+    let error = refused.length > 0 ? tooLongError(refused[0]) : null;
     try {
       if (owed) await pay(owed);
     } catch (cause) {
@@ -106,7 +107,8 @@ export function createSession(note, seed) {
   }
 
   async function pay(debt) {
-    await writeIfCurrent((db) => storeText(db, debt, seed));
+    // Asked in the write's own turn, since a restore or a deletion may be ahead of it in the queue.
+    await write((db) => isVoid() || storeText(db, debt, seed));
     if (owed === debt) owed = null;
     isStored = true;
     hasNews = true;
@@ -125,7 +127,7 @@ export function createSession(note, seed) {
     if (screenCount > 0) return;
     if (sessions.get(id) === session) sessions.delete(id);
     if (!isStored || !note.isNew) return;
-    await writeIfCurrent((db) => settleNewNote(db, id));
+    await write((db) => isReplaced() || settleNewNote(db, id));
     hasNews = true;
   }
 
@@ -187,12 +189,17 @@ export function createSession(note, seed) {
  * version. If the note is open, `change` gets its newest words.
  */
 export async function changeBody(id, change) {
+  function changeWithinLimit(body) {
+    const changed = change(body);
+    if (isTooLong('body', changed)) throw tooLongError('body');
+    return changed;
+  }
   const session = await write(async (db) => {
     const note = await noteTable.get(db, id);
     if (!note) throw new UserError(t('notes.gone'));
     const open = findSession(id);
-    if (!open) await noteTable.put(db, [{ ...note, body: change(note.body) }]);
+    if (!open) await noteTable.put(db, [{ ...note, body: changeWithinLimit(note.body) }]);
     return open;
   });
-  await session?.changeBody(change);
+  await session?.changeBody(changeWithinLimit);
 }

@@ -5,6 +5,7 @@ import { storeRows, storedRows } from '../../../test/store';
 import { enterNote, writeNote } from '../../../test/typing';
 import { readClock } from '../clock';
 import { countRestore } from '../restoreCount';
+import { deleteNote } from '.';
 import { loadNote } from './load';
 import { changeBody } from './session';
 import { loadVersionRows } from './versions';
@@ -70,6 +71,12 @@ describe('autosave', () => {
     expect(await storedBody()).toBe('');
   });
 
+  test('a save that waits behind the deletion does not bring the note back', async () => {
+    type('a');
+    await Promise.all([deleteNote('n').then(session.discard), session.save()]);
+    expect(await storedNote()).toBeUndefined();
+  });
+
   test('a save from before a restore writes nothing after it', async () => {
     type('old');
     const late = session.save();
@@ -98,6 +105,16 @@ describe('a change from another screen', () => {
     await Promise.all([addDay(), session.leave()]);
     expect(await storedBody()).toBe('- [ ] Pay Bob due:2027-01-15');
     expect((await storedNote()).updatedAt).not.toBe(NOTE.updatedAt);
+  });
+
+  // A backup with a longer note could not be restored.
+  test.each([false, true])('cannot take a note past its limit (open: %s)', async (isOpen) => {
+    const body = NOTE.body.padEnd(1_000_000, '!');
+    await storeRows({ notes: [{ ...NOTE, body }] });
+    const session = isOpen ? await enterNote('n') : null;
+    await expect(addDay()).rejects.toThrow('1,000,000');
+    expect((await session?.leave()) ?? null).toBeNull();
+    expect(await storedBody()).toHaveLength(body.length);
   });
 
   test('says so if the note is gone', async () => {

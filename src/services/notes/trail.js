@@ -63,11 +63,13 @@ export function createTrail(note) {
   const shortenedSaves = new Set();
   let oldestTouched = Infinity;
 
-  function keep(save, isMinor) {
-    kept.push(save);
+  /** `ownLength` counts the letters that no other version of this visit holds. */
+  function versionOf({ save, ownLength }) {
     const [title, body] = FIELDS.map((field) =>
       fields[field].map((piece) => (isIn(piece, save) ? piece.text : '')).join(''),
     );
+    // A few letters of its own are a typo if a later version mends them, and else a correction.
+    const isMinor = ownLength < (kept.some((other) => other > save) ? LOSS_LENGTH : 1);
     return { title, body, savedAt: savedAt[save], isMinor };
   }
 
@@ -103,7 +105,12 @@ export function createTrail(note) {
      */
     markSave(time, keepsLast) {
       const last = savedAt.length - 1;
-      const due = keepsLast ? [keep(last, false)] : [];
+      const due = [];
+      function keep(save, ownLength) {
+        kept.push(save);
+        due.push({ save, ownLength });
+      }
+      if (keepsLast) keep(last, Infinity);
       // The fullest goes first, since it mostly holds what the others lost too.
       const candidates = [...shortenedSaves]
         .filter((save) => save >= oldestTouched)
@@ -115,11 +122,11 @@ export function createTrail(note) {
         if (due.length >= MAX_VERSIONS && save !== last) continue;
         const lost = lossOf(save);
         const onlyHere = lost.filter((piece) => !kept.some((other) => isIn(piece, other)));
-        if (lost.length > 0) due.push(keep(save, lengthOf(onlyHere) < LOSS_LENGTH));
+        if (lost.length > 0) keep(save, lengthOf(onlyHere));
       }
       oldestTouched = Infinity;
       savedAt.push(time);
-      return due;
+      return due.map(versionOf);
     },
   };
 }

@@ -85,6 +85,19 @@ test('versions that differ by a typo push out no other, and no more are written 
   expect([kept.length, kept[0].startsWith(lines.at(-1)), kept.at(-1)]).toEqual([30, true, OLD]);
 });
 
+test.each([
+  ['at once', (text) => [text, '']],
+  ['slowly', backspacing],
+])(
+  'at the limit, a corrected paragraph that is wiped %s is kept as it stood',
+  async (_, wiping) => {
+    for (let visit = 10; visit <= 41; visit += 1) await writeNote('n', `${OLD}Room ${visit}`);
+    const corrected = `${OLD.replace('spring', 'autumn')}Room 41`;
+    await writeNote('n', wiping(corrected));
+    expect(await versions()).toContain(corrected);
+  },
+);
+
 test('a save that fails still owes its version', async () => {
   await storeRows({ notes: [noteRow('n', { body: 'old' })] });
   const session = await enterNote('n');

@@ -12,6 +12,14 @@ export const cursorAt = (place) => ({ start: place, end: place });
 
 const cursorInBody = (body, offset) => cursorAt(withPlainBreaks(body.slice(0, offset)).length);
 
+/** Dictation and the toolbar act at the cursor, so it keeps its words as the text moves. */
+function selectionAfter({ text, selection }, changed) {
+  if (changed === text) return selection;
+  const { end } = selection;
+  const { start, removed, inserted } = patchBetween(text, changed);
+  return cursorAt(end < start ? end : Math.max(start, end - removed.length) + inserted.length);
+}
+
 const patchesBetween = (before, after) =>
   FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
     field,
@@ -36,10 +44,12 @@ export function createDraft({ title, body }, onChange) {
 
   function show(fields, placed) {
     const before = store.getState();
+    const text = 'body' in fields ? withPlainBreaks(fields.body) : before.text;
     store.setState({
       ...fields,
-      ...('body' in fields && { text: withPlainBreaks(fields.body) }),
-      ...(placed && { placed, selection: placed }),
+      text,
+      selection: placed || fields.selection || selectionAfter(before, text),
+      ...(placed && { placed }),
       canUndo: Boolean(open) || done.length > 0,
       canRedo: undone.length > 0,
     });

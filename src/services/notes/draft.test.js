@@ -2,7 +2,7 @@ import v8 from 'node:v8';
 import vm from 'node:vm';
 import * as fc from 'fast-check';
 import { device } from '../../../test/fakes/device';
-import { createDraft } from './draft';
+import { createDraft, cursorAt } from './draft';
 
 const textOf = (draft) => ({ title: draft.getState().title, body: draft.getState().body });
 
@@ -64,6 +64,28 @@ test('a run of keys is one step, and a key over a selection is its own', () => {
   expect(draft.getState()).toMatchObject({ canUndo: false, canRedo: true });
   draft.type('body', 'Old!');
   expect(draft.getState()).toMatchObject({ canUndo: true, canRedo: false });
+});
+
+test.each([
+  ['😀', '😁😀', 0],
+  ['😁😀', '😀', 2],
+  ['🈀!', '😀!', 2],
+  ['😀', '😁', 2],
+])('Undo from %s and %s leaves the cursor between whole characters', (body, typed, place) => {
+  const draft = createDraft({ title: '', body }, () => {});
+  draft.type('body', typed);
+  draft.undo();
+  expect(draft.getState()).toMatchObject({ body, selection: cursorAt(place) });
+});
+
+test('the cursor keeps its words when the text changes elsewhere', () => {
+  const draft = createDraft({ title: '', body: '- [ ] Pay\r\nNext week' }, () => {});
+  draft.placeCursor('- [ ] Pay\r\nNext'.length);
+  draft.edit({ body: '- [ ] Pay due:2027-01-15\r\nNext week' });
+  const { text, selection } = draft.getState();
+  expect(text.slice(selection.end)).toBe(' week');
+  draft.edit({ body: 'Other' });
+  expect(draft.getState().selection).toEqual(cursorAt('Other'.length));
 });
 
 test('there is nothing to undo after an edit that changes nothing', () => {

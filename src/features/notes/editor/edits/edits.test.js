@@ -83,6 +83,10 @@ test.each(['a', 'a\n', 'a\n- [ ] '])('a new action after %j starts the second li
   expect(edited(`|${text}`, appendAction)).toBe('a\n- [ ] |');
 });
 
+test('a new action leaves a last line that is only a number', () => {
+  expect(edited('|42. ', appendAction)).toBe('42. \n- [ ] |');
+});
+
 test.each([
   ['- [ ] Pay|\nb', '- [ ] Pay| due:2027-01-15\nb'],
   ['- [ ] Pay |', '- [ ] Pay due:2027-01-15 |'],

@@ -1,6 +1,6 @@
 import { cursorAt } from '../../../../services/notes/draft';
 import { clamp } from '../../../../utils/clamp';
-import { lineAround } from '../../../../utils/noteLines';
+import { isNumbered, lineAround } from '../../../../utils/noteLines';
 import { selectedLines, withSplices } from './splices';
 
 const MARKS = { plain: '', heading: '# ', item: '- ', action: '- [ ] ' };
@@ -8,7 +8,7 @@ const INDENT = '  ';
 const MAX_LEVEL = 3;
 
 /** A line's `kind`, but 'numbered' for such an item. */
-export const styleOf = ({ kind, marker }) => (marker?.length > 1 ? 'numbered' : kind);
+export const styleOf = (line) => (isNumbered(line) ? 'numbered' : line.kind);
 
 /** Gives the selected lines a style, or takes it from them if all have it. */
 export function toggleStyle(input, style) {
@@ -57,7 +57,8 @@ export function shiftLines(input, step) {
 /** Starts an action at the end, unless an empty one waits there already. */
 export function appendAction({ text }) {
   const last = lineAround(text, text.length);
-  const longer = (last.text ? `${text}\n` : text.slice(0, last.start)) + MARKS.action;
+  const longer =
+    (last.text || isNumbered(last) ? `${text}\n` : text.slice(0, last.start)) + MARKS.action;
   return { text: longer, selection: cursorAt(longer.length) };
 }
 

@@ -1,6 +1,5 @@
 import { Chrono, casual } from 'chrono-node/en';
 import {
-  MINUTE_MS,
   addDays,
   dayInMonth,
   dayOfMonth,
@@ -11,6 +10,7 @@ import {
 } from '../../utils/days';
 import { toWall } from '../../utils/zones';
 import { writesDayFirst } from '../device/regionDates';
+import { NAMED_DATE, endsPhrase } from './spans';
 
 // What chrono finds, as spans. A day's span also has:
 // - `from(day)`, the first such day on or after that one, or undefined for an impossible date;
@@ -21,14 +21,12 @@ export const PERIODS = { week: 7, month: 28, year: 365, once: Infinity };
 
 // Only the parsers that read one of these are kept: two of the others take 0.1 s each to compile.
 // The refiners stay out too. They join "May" to "to Friday", and read "EAT" after a date as a zone.
-const FORMS =
-  'in 2 hours; tomorrow; this evening; friday; end of month; 5/3; 2027/01/15; 15 jan; jan 15';
+const FORMS = 'in 2 days; tomorrow; this evening; friday; 5/3; 2027/01/15; 15 jan; jan 15';
 const chronoOf = (parsers) => new Chrono({ parsers, refiners: [] });
 const chrono = chronoOf(casual.parsers.filter((one) => chronoOf([one]).parse(FORMS).length > 0));
 
-// chrono counts on the machine's own clock, which no zone changes at noon, or near QUIET_DAY.
+// chrono counts on the machine's own clock, which no zone changes at noon.
 const noonOf = (day) => toWall(day, 12 * 60);
-const QUIET_DAY = '2023-01-10';
 const parse = (text, day) => chrono.parse(text, { instant: new Date(noonOf(day)), timezone: 0 });
 
 function dayAtDate(month, date) {
@@ -50,11 +48,12 @@ export function nextWithDate(day, date, isWanted) {
   return undefined;
 }
 
-const fixed = (day) => ({ period: PERIODS.once, from: () => day });
+export const fixed = (day) => ({ period: PERIODS.once, from: () => day });
 const nextWeekday = (day, weekday) => addDays(day, (weekday - weekdayOf(day) + 7) % 7);
 
-function readWeekday({ words, parts, before, start }, { today, weekStart }) {
-  if (/week(end|day)|[lp]ast/.test(words)) return null;
+function readWeekday({ words, parts, before, after, start }, { today, weekStart }) {
+  const isOrdinal = /(first|second|third|fourth|\d(st|nd|rd|th)) $/.test(before);
+  if (/week(end|day)|[lp]ast/.test(words) || (isOrdinal && /^ (of|in) /.test(after))) return null;
   const weekday = parts.get('weekday');
   const [weekBefore = ''] = /\bnext week,? (on )?$/.exec(before) ?? [];
   if (weekBefore || words.includes('next')) {
@@ -65,23 +64,26 @@ function readWeekday({ words, parts, before, start }, { today, weekStart }) {
   return { period: PERIODS.week, from, weekday, isVague: !/day|this/.test(words) };
 }
 
-function calendarDate(year, month, date) {
+export function calendarDate(year, month, date) {
   if (year) return fixed(month <= 12 ? dayAtDate(year * 12 + month - 1, date) : undefined);
   const isInMonth = (day) => toMonthNumber(day) % 12 === month - 1;
   return { period: PERIODS.year, from: (day) => nextWithDate(day, date, isInMonth) };
 }
 
-const NO_DATE = /^(24\/7(?!\/)|[13]\/[24] (day|hour|price|term|marathon|of+)\b|[a-z]+,)/;
+const NO_DATE = /^(24\/7(?!\/)|[a-z]+,)/;
 
 function readDate({ words, parts, lastParts, after, end }, { today }) {
-  if (/month$/.test(words)) return { ...fixed(dayOfParts(parts)), isVague: true };
   if (NO_DATE.test(words + after) || !/\d| of /.test(words)) return null;
   const [month, date] = [parts.get('month'), parts.get('day')];
   const typedYear = parts.isCertain('year') && parts.get('year');
   const [, firstNumber] = /^(\d\d?)[/.-][\d/.-]+$/.exec(words) ?? [];
   if (firstNumber) {
     const isSwapped = writesDayFirst() && Number(firstNumber) === month && date <= 12;
-    return isSwapped ? calendarDate(typedYear, date, month) : calendarDate(typedYear, month, date);
+    return {
+      ...(isSwapped ? calendarDate(typedYear, date, month) : calendarDate(typedYear, month, date)),
+      // "1/2 tablet"
+      isVague: /^[13]\/[24]$/.test(words) && !endsPhrase(after, { end: 0 }),
+    };
   }
   // The last number of "15 Jan 10-12" or "15 Jan 1430" is no year.
   const isNear = [0, 1].includes(typedYear - today.slice(0, 4));
@@ -97,27 +99,19 @@ const FROM_TODAY =
   /(today|tonight|morrow|tmrw?|yesterday)$|^this (morning|afternoon|evening)|^in (?!the).*(day|week|month|year)s?$/;
 
 function readDay(found, clock) {
-  const { words, parts, before } = found;
+  const { words, parts, before, after, end } = found;
   const isFromToday = words === 'now' ? /(day|week)s? from $/.test(before) : FROM_TODAY.test(words);
-  if (isFromToday) return { ...fixed(dayOfParts(parts)), isFromToday };
+  const [time = ''] = /^['’]?s? time\b/.exec(words.startsWith('in ') ? after : '') ?? [];
+  if (isFromToday) return { ...fixed(dayOfParts(parts)), isFromToday, end: end + time.length };
   if (parts.tags().has('result/relativeDate') || parts.isCertain('hour')) return null;
   if (parts.isCertain('day')) return readDate(found, clock);
   return parts.isCertain('weekday') ? readWeekday(found, clock) : null;
 }
 
-const countFrom = (day, words) => parse(words, day).find(({ text }) => text === words).start;
-
-function readMinutes({ words, after, start, end }) {
-  const parts = countFrom(QUIET_DAY, words);
-  const [half = ''] = /^ and a half\b/.exec(after) ?? [];
-  const minutes = Math.round((parts.date() - noonOf(QUIET_DAY)) / MINUTE_MS) + (half ? 30 : 0);
-  return dayOfParts(parts) && { start, end: end + half.length, minutes };
-}
-
 /** "for 3 days" gives the `lastFrom` of a range. */
 function readStay({ words, start, end }) {
   function lastFrom(first) {
-    const dayAfter = dayOfParts(countFrom(first, words));
+    const dayAfter = dayOfParts(parse(words, first).find(({ text }) => text === words).start);
     return dayAfter && addDays(dayAfter, -1);
   }
   return { start, end, lastFrom };
@@ -133,29 +127,21 @@ function locate(text, { index, text: found, start: parts, end: lastParts }) {
   return isInWord ? [] : { start, end, words, before, after, parts, lastParts };
 }
 
-const IN_MINUTES = '(?!the).*[\\d ](m|mins?|minutes?|h|hrs?|hours?)$';
-const LENGTH = new RegExp(`^for ${IN_MINUTES}`);
-const DELAY = new RegExp(`^in ${IN_MINUTES}`);
+// chrono would take the 27 of "13/2-27/2" for a year, and the 28 of "Feb 28-Mar 2" for a day of March.
+const WHOLE_DATE = `(?:\\d\\d?/\\d+|${NAMED_DATE})`;
+const RANGE_DASH = new RegExp(`(${WHOLE_DATE} ?)-(?= ?${WHOLE_DATE})`, 'g');
 
-/**
- * The `days` that a plain text may name. Also a `length` ("for 2 hours") and a `delay` ("in 20
- * minutes") with their `minutes`, and a `stay` ("for 3 days").
- */
+/** The `days` that a plain text may name, and a `stay` ("for 3 days"). */
 export function findDates(text, clock) {
-  // chrono would take the 27 of "13/2-27/2" for a year.
-  const spaced = text.replace(/(\/\d+)-(?=\d+\/)/g, '$1 ');
-  const all = parse(spaced, clock.today).flatMap((result) => locate(text, result));
-  function first(pattern, read) {
-    const found = all.find(({ words }) => pattern.test(words));
-    return found && read(found);
-  }
+  const all = parse(text.replace(RANGE_DASH, '$1;'), clock.today).flatMap((result) =>
+    locate(text, result),
+  );
+  const stay = all.find(({ words }) => /^for (?!the|half).*(day|week|month|year)s?$/.test(words));
   return {
     days: all.flatMap((found) => {
       const day = readDay(found, clock);
       return day ? { start: found.start, end: found.end, ...day } : [];
     }),
-    length: first(LENGTH, readMinutes),
-    delay: first(DELAY, readMinutes),
-    stay: first(/^for (?!the|half).*(day|week|month|year)s?$/, readStay),
+    stay: stay && readStay(stay),
   };
 }

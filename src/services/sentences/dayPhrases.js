@@ -1,35 +1,12 @@
 import { addDays, weekdayOf } from '../../utils/days';
 import { writesDayFirst } from '../device/regionDates';
-import { PERIODS, nextWithDate } from './dates';
-import {
-  NUMBER_WORD,
-  UP_TO,
-  WEEKDAY,
-  between,
-  endsPhrase,
-  numberOf,
-  spanOf,
-  spansOverlap,
-} from './spans';
+import { PERIODS, fixed } from './dates';
+import { dateAlone, findOtherDays } from './otherDays';
+import { NUMBER_WORD, UP_TO, between, endsPhrase, numberOf, spansOverlap } from './spans';
+import { PART_OF_DAY } from './times';
 
 // Joins the days of `findDates` into what people say: "from Fri 15th to the 20th of January".
 // A phrase is a day's span with its `lead`, such as "on". A range adds `lastFrom(firstDay)`.
-
-const DATE_ALONE = new RegExp(
-  `\\b([12]?\\d|3[01])(?:(?:st|nd|rd|th)\\b|(?=${UP_TO}${WEEKDAY} \\d))`,
-  'g',
-);
-
-const dateAlone = (date, isWanted = () => true) => ({
-  date,
-  period: PERIODS.month,
-  from: (day) => nextWithDate(day, date, isWanted),
-});
-
-const findDatesAlone = (text) =>
-  [...text.matchAll(DATE_ALONE)]
-    .map((match) => ({ ...spanOf(match), ...dateAlone(Number(match[1])), isVague: true }))
-    .filter((span) => endsPhrase(text, span));
 
 // "Sprint 12 March 5" holds two dates, and the one in the region's order is meant.
 function withoutOverlaps(text, days) {
@@ -77,7 +54,7 @@ function asRange(text, first, last) {
   return !first.lastFrom && (isBetween || RANGE_JOINT.test(joint)) && rangeOf(first, last);
 }
 
-const LEAP = new RegExp(`\\b(a|\\d\\d?|${NUMBER_WORD}) (days? from|weeks? (?:from|on)) $`);
+const LEAP = new RegExp(`\\b(?:in )?(a|\\d\\d?|${NUMBER_WORD}) (days? from|weeks? (?:from|on)) $`);
 
 // "A week on Friday", "10 days from today".
 function withLeap(text, phrase, today) {
@@ -85,25 +62,30 @@ function withLeap(text, phrase, today) {
   const base = match && !text.slice(0, match.index).endsWith('for ') && phrase.from(today);
   if (!base || !(phrase.isFromToday || phrase.period === PERIODS.week)) return phrase;
   const day = addDays(base, (numberOf(match[1]) || 1) * (match[2].startsWith('week') ? 7 : 1));
-  return { start: match.index, end: phrase.end, period: PERIODS.once, from: () => day };
+  return { start: match.index, end: phrase.end, ...fixed(day) };
 }
 
 const LEAD =
-  /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from)?) )?(\bthe )?$/;
+  /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from| in)?) )?(\bthe )?$/;
+
+const NOUN_FOLLOWS = new RegExp(`^(sat|sun) (?!${PART_OF_DAY}|noon|mid|every)`);
 
 function withLead(text, phrase) {
   const { 0: words, 1: lead, 2: article } = LEAD.exec(text.slice(0, phrase.start));
   // "The" belongs to a date, but not to the weekday of "the Friday club".
   if (article && phrase.period === PERIODS.week) return phrase;
+  // "On" belongs to the verb in "heating on tomorrow" and "put on sun cream".
+  const isNoun = NOUN_FOLLOWS.test(text.slice(phrase.start)) && !endsPhrase(text, phrase);
+  if (isNoun || (lead === 'on' && phrase.isFromToday)) return phrase;
   const isVague = phrase.isVague && !(phrase.date && article) && (!lead || lead === 'for');
   return { ...phrase, start: phrase.start - words.length, lead, isVague };
 }
 
 /** The phrases that the `days` of a plain text make, in their order. */
-export function phrasesOf(text, days, today) {
-  const single = withoutOverlaps(text, [...days, ...findDatesAlone(text)]);
+export function phrasesOf(text, days, clock) {
+  const single = withoutOverlaps(text, [...days, ...findOtherDays(text, clock)]);
   const whole = joinPairs(single, (a, b) => withWeekday(text, a, b));
   return joinPairs(whole, (a, b) => asRange(text, a, b)).map((phrase) =>
-    withLead(text, withLeap(text, phrase, today)),
+    withLead(text, withLeap(text, phrase, clock.today)),
   );
 }

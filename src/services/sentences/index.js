@@ -6,7 +6,7 @@ import { MONTH, WEEKDAY, plainly } from './spans';
 // Every sentence has one of these, and most plain titles have none.
 const TELLTALE = new RegExp(
   '[\\d@]|(?<!birth|holi)day|morrow|tmr|this (morn|even)|noon|(to|mid)night|month|clock|' +
-    `\\b(every|at|around|in|from|between|past|quarter|(un)?till?|of ${MONTH}|${WEEKDAY})\\b`,
+    `\\b(every|at|around|in|from|between|past|quarter|(un)?till?|end of|of ${MONTH}|${WEEKDAY})\\b`,
 );
 
 /** False for a title that surely gives no offer, which spares loading and running the reader. */

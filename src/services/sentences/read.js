@@ -5,7 +5,7 @@ import { draftInstants, moveStart, setAllDay, setDuration, validateDraft } from 
 import { WEEKDAY_CODES, findBadPart, firstRuleDay, makeRule } from '../occurrences/rule';
 import { PERIODS } from './dates';
 import { cutOut } from './spans';
-import { minutesUntil } from './times';
+import { NOON, minutesUntil } from './times';
 import { readWords } from './words';
 
 // Room for a whole title and the words that will leave it.
@@ -16,8 +16,13 @@ function readingsOf({ time, part }, form) {
   const isInPart = (minute) => minute >= part.from && minute <= part.to;
   if (!time)
     return [part && (form.allDay || !isInPart(form.startMinute)) ? { start: part.usual } : {}];
-  const inPart = part ? time.readings.filter(({ start, end }) => isInPart(start ?? end)) : [];
-  return inPart.length > 0 ? inPart : time.readings;
+  if (!part) return time.readings;
+  const inPart = (readings) => readings.filter(({ start, end }) => isInPart(start ?? end));
+  // "Tonight at 12" and "Friday night 1am" are in the small hours of the next day.
+  const smallHours = time.readings
+    .filter(({ start }) => part.usual && start < NOON + 60)
+    .map(({ start, end }) => ({ start: (start % NOON) + DAY_MINUTES, end }));
+  return [inPart(time.readings), inPart(smallHours), time.readings].find(({ length }) => length);
 }
 
 /** The form on `day`, at the times that the words give. `lastDay` ends a range. */
@@ -74,7 +79,7 @@ function repeating(form, words, reading, { today, weekStart }) {
     firstDay && ending ? lastDayOf(words, day?.lastFrom ? earliest : firstDay, today) : null;
   if (!firstDay || until === undefined) return null;
   // "Every Friday at midnight" stays on its Fridays.
-  const times = reading.start === DAY_MINUTES ? { ...reading, start: 0 } : reading;
+  const times = { ...reading, start: reading.start && reading.start % DAY_MINUTES };
   return {
     ...placed({ ...form, rule: null }, words, times, firstDay),
     rule: makeRule({ kind, ...parts, until }, earliest),

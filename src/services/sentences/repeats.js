@@ -1,5 +1,5 @@
 import { WEEKDAY_CODES, WORKING_DAYS } from '../occurrences/rule';
-import { MONTH, NUMBER_WORD, UP_TO, WEEKDAY, numberOf, spanOf } from './spans';
+import { MONTH, NAMED_DATE, NUMBER_WORD, UP_TO, WEEKDAY, monthOf, numberOf, spanOf } from './spans';
 import { PART_OF_DAY } from './times';
 
 const PLACES = { first: 1, second: 2, third: 3, fourth: 4, fifth: 5, last: -1 };
@@ -63,21 +63,22 @@ const FORMS = [
   [`${EVERY}months?,? (?:on )?(?:the )?(${IN_MONTH})`, monthly],
   [`${EVERY}(week|fortnight)s?,? (?:on )?(${DAY_NAMES})`, weekly],
   [
-    `(?:on )?(${DAY_NAMES}),? ${EVERY}(week|fortnight)s?`,
+    `(?<!next )(?:on )?(${DAY_NAMES}),? ${EVERY}(week|fortnight)s?`,
     (names, count, unit) => weekly(count, unit, names),
   ],
   [`${EVERY}(${DAY_NAMES})`, (count, names) => weekly(count, 'week', names)],
   [`every (${IN_MONTH}) (?:of|in) (?:the |each |every |a )?month`, (days) => monthly('1', days)],
+  [
+    `every (?:year,? )?(?:on )?(?:the )?(${IN_MONTH}) (?:of|in) (${MONTH})`,
+    (days, month) => ({ kind: 'yearly', ...daysInMonth(days), byMonth: [monthOf(month)] }),
+  ],
   [`every (?:(other|\\d+|${NUMBER_WORD}|(?!first|1st|last)${PLACE}) )?${UNIT}`, everyUnit],
   [`every (${IN_MONTH})`, (days) => monthly('1', days)],
   [`${EVERY}${PART_OF_DAY}`, (count) => everyUnit(count, 'day')],
   // Before a noun, as in "Everyday maths", it is no slip for two words.
   ['everyday(?= (?:at |from |until |\\d)|,|$)', () => everyUnit('1', 'day')],
   // The date that follows is read as the first day.
-  [
-    `every(?= (?:\\d\\d?\\w* (?:of )?${MONTH}\\b|${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?!:)))`,
-    () => everyUnit('1', 'year'),
-  ],
+  [`every(?= ${NAMED_DATE})`, () => everyUnit('1', 'year')],
 ].map(([pattern, read]) => ({ pattern: new RegExp(`\\b${pattern}(?![\\w'’])`), read }));
 
 const EXCEPT = new RegExp(`\\b(?:except|but not|but) (?:on |for )?(${DAY_NAMES})`);

@@ -9,7 +9,11 @@ export const WEEKDAY =
   '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
 export const MONTH =
   '(?:(?:jan|febr?)(?:uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|oct(?:ober)?|(?:sept?|nov|dec)(?:ember)?)';
+export const NAMED_DATE = `(?:\\d\\d?(?:st|nd|rd|th)? (?:of )?${MONTH}\\b|${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?!:))`;
 export const UP_TO = '(?: ?-+ ?| (?:to|until|till?|through|thru) )';
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+export const monthOf = (name) => MONTHS.indexOf(name.slice(0, 3)) + 1;
 
 const NUMBERS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 export const NUMBER_WORD = `(?:${NUMBERS.join('|')})`;
@@ -41,7 +45,9 @@ export const areNeighbours = (text, a, b) => /^[ ,]*$/.test(between(text, a, b))
 
 /** False where a noun follows, as in "5th floor" or "midnight mass". */
 export const endsPhrase = (text, { end }) =>
-  !/^[ -]?(?!(?:at|in|on|for|from|with|and|to|until|till?|through)\b)[a-z]/.test(text.slice(end));
+  !/^[ -]?(?!(?:at|in|on|for|from|with|and|to|until|till?|through|all day)\b)[a-z]/.test(
+    text.slice(end),
+  );
 
 export const blank = (text, spans) =>
   spans
@@ -51,9 +57,12 @@ export const blank = (text, spans) =>
       text,
     );
 
-const GLUE = '[\\s,;:–—-]*';
-const RUN = new RegExp(`${TAKEN}(?:${GLUE}${TAKEN})*`, 'g');
-const WITH_OWN_MARKS = new RegExp(`[([]\\s*${TAKEN}\\s*[)\\]]|^\\s*${TAKEN}\\.`, 'g');
+const GLUE = '[\\s,;:|·•–—-]*';
+const RUN = new RegExp(`${TAKEN}(?:\\.?${GLUE}${TAKEN})*`, 'g');
+const WITH_OWN_MARKS = new RegExp(
+  `[([]\\s*${TAKEN}\\s*[)\\]]|(?<=^\\s*|[.?!]\\s+)${TAKEN}[.?!]+`,
+  'g',
+);
 const GAP = new RegExp(`(${GLUE})${TAKEN}(${GLUE})`, 'g');
 
 /** The text without those spans of its plain form, or the commas and brackets that only held them. */
@@ -61,6 +70,7 @@ export const cutOut = (text, spans) =>
   blank(text, asTyped(text, spans))
     .replace(RUN, TAKEN)
     .replace(WITH_OWN_MARKS, TAKEN)
+    .replace(RUN, TAKEN)
     .replace(GAP, (gap, before, after, index, whole) => {
       const isInside = before && after && index > 0 && index + gap.length < whole.length;
       return !isInside ? '' : after.trim() ? after : before;

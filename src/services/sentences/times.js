@@ -13,18 +13,21 @@ import {
 
 // Clock times. chrono gives one reading of "at 3" or "9-5", and we need each one, the likelier first.
 
-const NOON = 12 * 60;
+export const NOON = 12 * 60;
 const HOUR = `(?:\\d\\d?|${NUMBER_WORD})`;
 const HALF_OF_DAY = '(?: ?[ap]\\.m\\b\\.?| ?[ap]m|(?<=\\d)[ap])';
+const PAST = '(?:half(?: past)?|quarter (?:past|to)|(?:five|ten|twenty|[12]0|2?5) past)';
 const CLOCK =
-  `((?:12 ?)?(?:noon|midday|midnight)|(?:half|quarter) (?:past|to) ${HOUR}${HALF_OF_DAY}?|` +
+  `((?:12 ?)?(?:noon|midday|midnight)|${PAST} ${HOUR}${HALF_OF_DAY}?|` +
   `(?:\\d\\d?[:.h]?[0-5]\\d|${HOUR})(?: ?o['’ ]?clock)?(?:${HALF_OF_DAY}|(?<=\\d\\d)h(?:rs)?)?)` +
-  `(?![\\wÀ-ɏ%°]|['’]s|[:./]\\d)`;
+  `(?:-?ish)?(?![\\wÀ-ɏ%°]|['’]s|[:./]\\d)`;
 const LEAD =
-  '(?:(\\b(?:(?:start(?:ing|s) )?at(?: about| around)?|around|from|between|by|for|until|till?)) |(@) ?)?' +
+  '(?:(\\b(?:(?:start(?:ing|s) )?at(?: about| around)?|around|from|between|by|for|until|till?)) |([@~]) ?)?' +
   '(?<![\\w£$€#]|\\d[-:./])';
 const SINGLE = new RegExp(`${LEAD}${CLOCK}`, 'g');
 const RANGE = new RegExp(`${LEAD}${CLOCK}(${UP_TO}| and )${CLOCK}(?!-\\d)`, 'g');
+
+const PAST_MINUTES = { half: 30, quarter: 15, twenty: 20 };
 
 const hasHalf = (words) => /[\d ][ap]\.?m?\.?$|noon|mid/.test(words);
 // "3", "12.50", "3a" and "noon" are as often a count, a price, a room or part of a name.
@@ -32,10 +35,11 @@ const isPlainlyTime = (words) => /:|[ap]\.?m|clock|past|quarter|^(0\d|1[3-9]|2\d
 
 /** The minutes of the day that some words can mean, the likelier first. */
 function minutesOf(words) {
-  if (/noon|mid/.test(words)) return [words.includes('night') ? DAY_MINUTES : NOON];
-  const [, part, side, hour] = /^(half|quarter) (past|to) (.*)/.exec(words) ?? [];
+  if (/night|^24\D?00$/.test(words)) return [DAY_MINUTES];
+  if (/noon|mid/.test(words)) return [NOON];
+  const [, part, side, hour] = /^(half|\w+(?= past| to)) (past |to )?(.*)/.exec(words) ?? [];
   if (part) {
-    const offset = (part === 'half' ? 30 : 15) * (side === 'to' ? -1 : 1);
+    const offset = (PAST_MINUTES[part] ?? numberOf(part)) * (side === 'to ' ? -1 : 1);
     return minutesOf(hour).map((minute) => (minute + offset + DAY_MINUTES) % DAY_MINUTES);
   }
   const digits = words
@@ -84,6 +88,8 @@ function isFalseRange(text, match) {
   const [, lead, , first, joint, last] = match;
   const { start, end } = spanOf(match);
   if (joint === ' and ') return lead !== 'between';
+  // "7-Eleven"
+  if (joint === '-' && isBare(first) && /^[a-z]+$/.test(last) && numberOf(last)) return true;
   if (joint === '-') return isBare(first) && first > 12 && first < 100 && hasHalf(last);
   const isFirstOther = ENDS_DATE.test(text.slice(0, start)) || (first > 12 && isPlainlyTime(last));
   const isLastOther = [BEGINS_DATE, ADDRESS, PLURAL].some((next) => next.test(text.slice(end)));
@@ -132,7 +138,8 @@ function isLikely(text, time) {
   const after = text.slice(end);
   const followsDay = text.slice(0, start).replace(/,? $/, '').endsWith(TAKEN);
   const precedesDay = after.replace(/^,? /, '').startsWith(TAKEN);
-  if (ADDRESS.test(after) || /^-\w/.test(after)) return false;
+  const isYear = /^20[2-9]\d$/.test(first) && !readsAsClock(first);
+  if (isYear || ADDRESS.test(after) || /^-\w/.test(after)) return false;
   if (/^ in the (morning|afternoon|evening)/.test(after)) return true;
   if (/\bat\b|around|til/.test(lead)) return followsDay || !PLURAL.test(after);
   if (/noon|mid/.test(sides)) return Boolean(lead) || followsDay || endsPhrase(text, time);
@@ -155,7 +162,7 @@ const PARTS = {
   morning: { from: 0, to: NOON, usual: 9 * 60 },
   afternoon: { from: NOON, to: 19 * 60, usual: 14 * 60 },
   evening: { from: 16 * 60, to: DAY_MINUTES, usual: 19 * 60 },
-  night: { from: 17 * 60, to: DAY_MINUTES, usual: 20 * 60 },
+  night: { from: 17 * 60, to: DAY_MINUTES + 5 * 60, usual: 20 * 60 },
 };
 export const PART_OF_DAY = `(${Object.keys(PARTS).join('|')})`;
 export const partNamedIn = (words) =>
@@ -163,9 +170,14 @@ export const partNamedIn = (words) =>
 
 const PART_AFTER = new RegExp(`(?<=${TAKEN} )(in the |at |this )?${PART_OF_DAY}s?\\b`);
 
-/** The part of the day that follows a day or time that was taken. In "Monday night shift" it stays. */
+/**
+ * The part of the day that follows a day or time that was taken. In "Monday night shift" it stays in
+ * the title, and only says which "at 8" is meant.
+ */
 export function findPartOfDay(text) {
   const match = PART_AFTER.exec(text);
-  const span = match && spanOf(match);
-  return match && { ...PARTS[match[2]], span: (match[1] || endsPhrase(text, span)) && span };
+  if (!match) return null;
+  const { from, to, usual } = PARTS[match[2]];
+  const span = spanOf(match);
+  return match[1] || endsPhrase(text, span) ? { from, to, usual, span } : { from, to };
 }

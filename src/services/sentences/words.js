@@ -1,7 +1,9 @@
 import { PERIODS, findDates } from './dates';
 import { phrasesOf, rangeOf } from './dayPhrases';
+import { findLengths } from './lengths';
+import { findMonths } from './otherDays';
 import { findRepeat } from './repeats';
-import { TAKEN, areNeighbours, between, blank, plainly, spanOf } from './spans';
+import { TAKEN, areNeighbours, between, blank, endsPhrase, plainly, spanOf } from './spans';
 import { findLikelyTimes, findPartOfDay, findSureTimes, partNamedIn } from './times';
 
 // Chooses, among all the words that could be a day or a time, those that say when the event is.
@@ -63,15 +65,32 @@ function chooseWhen(text, { phrases, times, stay, delay }, repeat) {
   return repeat || day || time ? { day, ending, time } : delay && { delay };
 }
 
-function findCandidates(text, clock) {
+function findCandidates(whole, repeat, clock) {
+  const { length, delay } = findLengths(whole);
+  const text = blank(whole, [length, delay, ...(repeat?.spans ?? [])]);
   const sureTimes = findSureTimes(text);
   // With the times out of the way, "May 12:30" is no date.
   const untimed = blank(text, sureTimes);
-  const { days, ...lengths } = findDates(untimed, clock);
-  const phrases = phrasesOf(untimed, days, clock.today);
-  const likelyTimes = findLikelyTimes(blank(text, [...phrases, ...Object.values(lengths)]));
-  return { ...lengths, phrases, times: [...sureTimes, ...likelyTimes] };
+  const { days, stay } = findDates(untimed, clock);
+  const months = repeat ? findMonths(untimed) : [];
+  const phrases = phrasesOf(untimed, [...days, ...months], clock);
+  const likelyTimes = findLikelyTimes(blank(text, [...phrases, stay]));
+  return { length, delay, stay, phrases, times: [...sureTimes, ...likelyTimes] };
 }
+
+/** The "(Friday)" of "15 Jan (Friday)": words beside the `day` that name it again. */
+function findEcho(text, day, phrases, { today }) {
+  const date = day?.from(today);
+  const isEcho = (phrase) =>
+    phrase !== day && /^,? \(?$/.test(between(text, day, phrase)) && endsPhrase(text, phrase);
+  return date && phrases.find((phrase) => isEcho(phrase) && phrase.from(date) === date);
+}
+
+// "8am and 8pm" and "Monday or Tuesday" are no one event, and an offer of half would mislead.
+const hasAlternative = (text, chosen, { phrases, times }) =>
+  [...phrases, ...times].some((other) =>
+    chosen.some((span) => span && /^,? (and|or|&) $/.test(between(text, span, other))),
+  );
 
 /**
  * What a title says: a `repeat`, a `day` phrase, an `ending` with its `lastFrom`, a `time`, a `part`
@@ -81,12 +100,14 @@ function findCandidates(text, clock) {
 export function readWords(title, clock) {
   const text = plainly(title);
   const repeat = findRepeat(text);
-  const candidates = findCandidates(blank(text, repeat?.spans ?? []), clock);
+  const candidates = findCandidates(text, repeat, clock);
   const when = (!repeat && acrossDays(text, candidates)) || chooseWhen(text, candidates, repeat);
   if (!when) return null;
 
   const { day, ending, time, delay } = when;
-  const taken = [...(repeat?.spans ?? []), day, ending, time, delay].filter(Boolean);
+  if (hasAlternative(text, [day, time], candidates)) return null;
+  const echo = findEcho(text, day, candidates.phrases, clock);
+  const taken = [...(repeat?.spans ?? []), day, echo, ending, time, delay].filter(Boolean);
   if (when.isAllDay) return { ...when, spans: taken };
   const rest = blank(text, taken);
   const allDay = !time && !delay && ALL_DAY.exec(rest);

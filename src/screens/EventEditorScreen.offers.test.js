@@ -67,6 +67,14 @@ describe('a sentence', () => {
     expect(offers()).toEqual([]);
   });
 
+  test('of several days keeps its last day when the end time is changed', async () => {
+    openAt('2027-01-20', '09:00');
+    await type('Title', 'Retreat Friday 6pm to Sunday 2pm');
+    await press(/^Use /);
+    await pick('End time', '2027-01-10T19:00');
+    expect(await saveNew()).toMatchObject({ end: '2027-01-10T19:00:00+01:00' });
+  });
+
   test('gives no offer in a stored event', async () => {
     await storeRows({ events: [eventRow('Lunch', '2027-01-07T12:00')] });
     launch('/event-editor?id=Lunch');

@@ -7,12 +7,14 @@ import WhenRow from '../pickers/WhenRow';
 export default function TimeFields({ draft, errors, change, rows, onUnreadable }) {
   const { t } = useTranslation();
   const { allDay } = draft;
-  // The end's date follows its time, until the user picks a date.
-  const [keepsEndDay, setKeepsEndDay] = useState(() => outlastsNight(draft));
+  // The end's date follows its time, until the user picks a date or takes a long event's offer.
+  const [keepsEndDay, setKeepsEndDay] = useState(false);
 
   function moveEnd(current, end) {
-    if (end.endDay) setKeepsEndDay(true);
-    return end.endDay || keepsEndDay ? { ...current, ...end } : setEndTime(current, end.endMinute);
+    const isLong = current.endDay > current.startDay && outlastsNight(current);
+    if (!keepsEndDay && !end.endDay && !isLong) return setEndTime(current, end.endMinute);
+    setKeepsEndDay(true);
+    return { ...current, ...end };
   }
 
   const chipsFor = (edge, apply) =>

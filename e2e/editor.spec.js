@@ -89,6 +89,14 @@ test.describe('on a small phone', () => {
     await expect(app.text('Repeat every 1 to 999')).toBeInViewport();
   });
 
+  test('a long offer shows whole, and moves nothing', async ({ page, app }) => {
+    await page.goto('/event-editor');
+    const place = await app.field('Location').boundingBox();
+    await app.field('Title').fill('Night shift every Mon and Thu 22:00-06:00 until 1 March');
+    await expect(app.text(/until Mon 1 Mar · Night shift$/)).toBeInViewport({ ratio: 1 });
+    expect(await app.field('Location').boundingBox()).toEqual(place);
+  });
+
   test('a long description hides neither the actions nor the notes', async ({ app }) => {
     const description = `${'Small print\n'.repeat(200)}The end`;
     await app.seed(

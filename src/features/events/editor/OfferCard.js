@@ -7,11 +7,11 @@ import { useClock } from '../../../hooks/useClock';
 import { describeOffer } from '../../../services/sentences';
 import { shorten } from '../../../utils/text';
 
-const LINE = 'text-[13px] leading-[18px] text-on-accent-tint';
-// A longer one would push the next offer out of sight.
+const LINE = 'text-[13px] leading-4 text-on-accent-tint';
+// A longer one would leave the day and the repeat no room.
 const LONGEST_TEXT = 28;
 
-export default function OfferCard({ kind, draft, onPress }) {
+export default function OfferCard({ kind, draft, maxWidth, onPress }) {
   const { t } = useTranslation();
   const [when, ...repeat] = describeOffer(draft, useClock());
   const isEarlier = kind === 'earlier';
@@ -23,7 +23,8 @@ export default function OfferCard({ kind, draft, onPress }) {
   return (
     <Tap
       aria-label={t(`editor.offers.${kind}`, { result })}
-      className="flex-row items-center gap-1.5 rounded-xl bg-accent-tint py-1 pl-2 pr-3"
+      className="flex-row items-center gap-1.5 rounded-xl bg-accent-tint py-0.5 pl-2 pr-2.5"
+      style={{ maxWidth }}
       onPress={onPress}
     >
       <Icon
@@ -31,13 +32,9 @@ export default function OfferCard({ kind, draft, onPress }) {
         size={18}
         color="onAccentTint"
       />
-      <View>
-        <Txt numberOfLines={1} className={`${LINE} font-semibold`}>
-          {first.join(' · ')}
-        </Txt>
-        <Txt numberOfLines={1} className={LINE}>
-          {second.join(' · ')}
-        </Txt>
+      <View className="shrink">
+        <Txt className={`${LINE} font-semibold`}>{first.join(' · ')}</Txt>
+        <Txt className={LINE}>{second.join(' · ')}</Txt>
       </View>
     </Tap>
   );

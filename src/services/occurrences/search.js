@@ -1,3 +1,4 @@
+import { LAST_DAY } from '../../constants/limits';
 import { addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { isFinished } from '../../utils/isFinished';
@@ -29,9 +30,9 @@ import {
 import { loadOccurrences } from './load';
 import { isSeries, originalDayOf } from './series';
 
-export const NO_MATCHES = { found: [], hasMore: false, hasPast: true };
+export const NO_MATCHES = { found: [], hasMore: false };
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 
 // Each word is a branch of one SQL statement. No event is told from another by more.
 const MAX_WORDS = 100;
@@ -87,6 +88,17 @@ async function readOwnDates(db, terms, zone) {
 // A meeting is one row. A date that matches by its own text or labels is a row by itself.
 const rowKeyOf = (date) => (date.isOwnMatch ? occurrenceKey(date) : meetingIdOf(date.event));
 
+/**
+ * What is settled once a scan has come to the stored day `reach`: the dates for which `isPassed`
+ * holds, and of the past ones those after the day `pastAfter`.
+ */
+function settledAt(way, reach, { today }) {
+  const edge = addDays(reach, way === AHEAD ? -ZONE_SLACK_DAYS : ZONE_SLACK_DAYS);
+  return way === AHEAD
+    ? { pastAfter: LAST_DAY, isPassed: (date) => date.firstDay < edge && date.lastDay >= today }
+    : { pastAfter: edge, isPassed: (date) => date.firstDay > edge || date.lastDay >= today };
+}
+
 /** Scans ahead from today and then back, until it has passed `count` rows of the list. */
 async function scan(terms, { count, signal }, clock) {
   // Stored days are in each event's own zone.
@@ -95,57 +107,56 @@ async function scan(terms, { count, signal }, clock) {
     ...(await readOwnDates(db, terms, clock.zone)),
     ...(await readDatesOf(db, terms, await listLastingMatches(db, terms, recent), clock)),
   ]);
-  const passed = new Set();
-  let scanned = 0;
+  let [scanned, passed] = [0, 0];
   for (let place of [
     { way: AHEAD, day: addDays(recent, -1) },
     { way: BACK, day: recent },
   ]) {
     const { way } = place;
     while (place && !signal?.aborted) {
-      // The steps grow while they add no rows, as in a meeting of thousands of parts.
-      const limit = Math.max(count, scanned - passed.size);
+      // A step's last days are not passed. Steps grow while they add no rows, as in a meeting of
+      // thousands of parts.
+      const limit = Math.max(Math.ceil(count * 1.5), scanned - passed);
       const { events, next } = await read((db) => scanEvents(db, terms, place, limit));
       scanned += events.length;
       place = next;
       if (events.length === 0) continue;
-      const reach = daysOfEvent(events.at(-1)).lastDay;
-      const isPassed = ({ firstDay, lastDay }) =>
-        way === AHEAD ? firstDay <= reach && lastDay >= clock.today : lastDay >= reach;
-      for (const date of await read((db) => readDatesOf(db, terms, events, clock))) {
+      for (const date of await read((db) => readDatesOf(db, terms, events, clock)))
         dates.push(date);
-        // Today's may be over, and then belong with the past.
-        if (isPassed(date) && date.lastDay !== clock.today) passed.add(rowKeyOf(date));
-      }
-      if (passed.size >= count) return { dates, isPassed, stoppedIn: way };
+      const { isPassed, pastAfter } = settledAt(way, daysOfEvent(events.at(-1)).lastDay, clock);
+      // Today's may be over, and then belong with the past.
+      const sure = dates.filter((date) => isPassed(date) && date.lastDay !== clock.today);
+      passed = new Set(sure.map(rowKeyOf)).size;
+      if (passed >= count) return { dates, isPassed, pastAfter };
     }
   }
-  return { dates, isPassed: () => true, stoppedIn: null };
+  return { dates, isPassed: () => true, pastAfter: '' };
 }
 
 /**
  * The dates `found` for the first `count` rows of a search, or a few more. `hasMore` if the list goes
- * on, and `hasPast` once it holds all that is upcoming. `arrangeMatches` makes the list.
+ * on, and then its past is whole only after the day `pastAfter`. `arrangeMatches` makes the list.
  */
 export async function searchEvents({ query, count = PAGE_SIZE, signal }, clock) {
   const words = searchWords(query);
   if (words.length === 0) return NO_MATCHES;
   const terms = await read((db) => readTerms(db, words));
-  const { dates, isPassed, stoppedIn } = await scan(terms, { count, signal }, clock);
+  const { dates, isPassed, pastAfter } = await scan(terms, { count, signal }, clock);
   const found = dates.filter(isPassed);
   const meetingIds = found.map(({ event }) => meetingIdOf(event));
   const withNotes = await read((db) => readMeetingsWithNotes(db, meetingIds));
   for (const date of found) date.hasNotes = withNotes.has(meetingIdOf(date.event));
-  return { found, hasMore: stoppedIn !== null, hasPast: stoppedIn !== AHEAD };
+  return { found, hasMore: pastAfter !== '', pastAfter };
 }
 
 /** Each row at its next date, or else its last: `upcoming` with the soonest first, `past` with the latest. */
-export function arrangeMatches({ found, hasPast }, clock) {
+export function arrangeMatches({ found, pastAfter = '' }, clock) {
   const inOrder = [...found].sort(compareOccurrences);
   const seen = new Set();
   const isNewRow = (date) => !seen.has(rowKeyOf(date)) && seen.add(rowKeyOf(date));
   const upcoming = inOrder.filter((date) => !isFinished(date, clock)).filter(isNewRow);
-  return { upcoming, past: hasPast ? inOrder.reverse().filter(isNewRow) : [] };
+  const past = inOrder.reverse().filter((date) => date.firstDay > pastAfter && isNewRow(date));
+  return { upcoming, past };
 }
 
 /**
@@ -169,7 +180,7 @@ export async function searchOccurrences({ query, from, to, signal }, clock) {
   });
   const shown = new Set(matches.map(rowKeyOf));
   const { dates } = await scan(terms, { count: shown.size + PAGE_SIZE, signal }, clock);
-  const { upcoming, past } = arrangeMatches({ found: dates, hasPast: true }, clock);
+  const { upcoming, past } = arrangeMatches({ found: dates }, clock);
   const outside = [...upcoming, ...past].filter((date) => !shown.has(rowKeyOf(date)));
   return [...matches, ...outside].sort(compareOccurrences);
 }

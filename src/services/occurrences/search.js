@@ -56,10 +56,10 @@ const readExceptions = (db, terms, events) =>
     events.filter(isSeries).map(({ id }) => id),
   );
 
-// A date that ends today comes with the one after it, which takes its place as the day goes on.
+// A date that ends today comes with those after it, up to one that outlasts the day.
 function nearestDates(series, { today, zone }) {
   const dates = [findNearestOccurrence(series, today, zone)];
-  while (dates.at(-1)?.lastDay === today)
+  while (dates[0]?.lastDay === today && dates.at(-1)?.lastDay <= today)
     dates.push(findNeighbours(series, dates.at(-1), zone).next);
   return dates.filter(Boolean);
 }

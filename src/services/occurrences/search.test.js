@@ -120,6 +120,20 @@ test('a date that has finished today is past, and its series moves on to the nex
   expect(at('12:00')).toEqual([['2027-01-13 Swim club'], ['2027-01-06 Swim test']]);
 });
 
+test('a series stays upcoming when a date was moved into the one that ended today', async () => {
+  const [start, end] = ['2027-01-05T22:30:00+01:00', '2027-01-05T23:00:00+01:00'];
+  await storeRows({
+    events: [eventRow('Shift', '2026-12-01T22:00', { recurrence: 'weekly', minutes: 480 })],
+    eventExceptions: [
+      {
+        ...ownDate('Shift', '2026-12-08', { start, end }),
+        originalStart: '2026-12-08T22:00:00+01:00',
+      },
+    ],
+  });
+  expect((await listFor('shift')).upcoming).toEqual(['2027-01-12 Shift']);
+});
+
 test('each date that was moved to one place is a row, and so is one with a label of its own', async () => {
   await storeRows({
     categories: [{ id: 'c', name: 'Work', color: '#039BE5', scope: 'event' }],

@@ -68,7 +68,7 @@ function withLeap(text, phrase, today) {
 const LEAD =
   /(?:\b(on|by|for|from|between|until|till?|through|(?:start(?:ing|s)|beginning|ending)(?: on| from| in)?) )?(\bthe )?$/;
 
-const NOUN_FOLLOWS = new RegExp(`^(sat|sun) (?!${PART_OF_DAY}|noon|mid|every)`);
+const NOUN_FOLLOWS = new RegExp(`^(sat|sun) (?!${PART_OF_DAY}|mid|every)`);
 
 function withLead(text, phrase) {
   const { 0: words, 1: lead, 2: article } = LEAD.exec(text.slice(0, phrase.start));

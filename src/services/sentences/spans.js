@@ -45,7 +45,7 @@ export const areNeighbours = (text, a, b) => /^[ ,]*$/.test(between(text, a, b))
 
 /** False where a noun follows, as in "5th floor" or "midnight mass". */
 export const endsPhrase = (text, { end }) =>
-  !/^[ -]?(?!(?:at|in|on|for|from|with|and|to|until|till?|through|all day)\b)[a-z]/.test(
+  !/^[ -]?(?!(?:at|in|on|for|from|with|and|to|until|till?|through|all day|noon)\b)[a-z]/.test(
     text.slice(end),
   );
 

@@ -69,7 +69,7 @@ export default function EventForm({ initial, occurrence }) {
         contentContainerStyle={{ paddingBottom: bottom }}
         {...scrollProps}
       >
-        <View className="px-4 pb-1 pt-2">
+        <View className="px-4 pb-1 pt-1.5">
           <DraftField
             store={store}
             field="title"
@@ -104,7 +104,7 @@ export default function EventForm({ initial, occurrence }) {
           rows={rows}
           onToggle={toggleIn('tagIds')}
         />
-        <View className="ml-4 gap-2 border-t border-input py-2.5 pr-4">
+        <View className="ml-4 gap-2 border-t border-input pb-2.5 pr-4 pt-1">
           {/* A fixed height: the keyboard-aware scroll view jumps when an input grows. */}
           <DraftField
             store={store}

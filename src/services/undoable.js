@@ -1,7 +1,7 @@
 import { t } from '../locales';
 import { UserError } from '../utils/UserError';
 import { read, write } from './db/connection';
-import { areSameRows, countWritesNear, hasParents, replaceRows } from './db/rowChanges';
+import { areSameRows, countWritesNear, canPutBack, replaceRows } from './db/rowChanges';
 
 /**
  * One transaction that can be taken back. `readRows(db)` gives every row that the change may touch,
@@ -17,7 +17,7 @@ export const changeRows = ({ readRows, plan }) =>
     let checked = { writes: countWritesNear(after), canUndo: true };
 
     const isUntouched = async (later) =>
-      areSameRows(await readRows(later), after) && hasParents(later, before);
+      areSameRows(await readRows(later), after) && canPutBack(later, before);
 
     return {
       ...result,

@@ -1,13 +1,16 @@
 import { previewText } from '../../test/calendarFile';
 import { vcalendar, vevent } from '../../test/data/calendarText';
 import { eventRow, linkRow, noteRow } from '../../test/data/rows';
-import { edit, remove, settled } from '../../test/edit';
+import { draftAt, edit, remove, settled } from '../../test/edit';
 import { faults } from '../../test/fakes/faults';
 import { storeRows, storedRows } from '../../test/store';
 import { writeNote } from '../../test/typing';
+import { UserError } from '../utils/UserError';
+import { createEvent } from './events';
 import { importCalendar } from './ical';
 import { deleteLabel } from './labels';
 import { deleteNote } from './notes';
+import { linkNote } from './notes/links';
 import { saveSettings } from './settings';
 
 const DAY = '2027-01-11';
@@ -69,4 +72,12 @@ test.each([
   expect(await canUndo()).toBe(false);
   await expect(undo()).rejects.toThrow('can no longer be undone');
   expect(await storedRows()).toEqual(rows);
+});
+
+test('a delete cannot be undone once its note is linked to another event', async () => {
+  const { undo, canUndo } = await remove('sync', DAY, 'all');
+  const other = await settled(createEvent(draftAt('2027-01-12T09:00')));
+  await linkNote('minutes', other);
+  expect(await canUndo()).toBe(false);
+  await expect(undo()).rejects.toBeInstanceOf(UserError);
 });

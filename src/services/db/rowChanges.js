@@ -47,8 +47,14 @@ export const countWritesNear = (rows) =>
     return name in PARENTS ? sum + writes.removals : sum;
   }, 0);
 
-/** Whether all that `rows` refer to is among them or stored. No foreign key looks into `overrides`. */
-export async function hasParents(db, rows) {
+/**
+ * Whether `rows` can be stored again: all that they refer to is among them or stored, and none of their
+ * notes has another link by now. No foreign key looks into `overrides`.
+ */
+export async function canPutBack(db, rows) {
+  const linkIds = new Map(rows.noteEventLinks?.map(({ id, noteId }) => [noteId, id]));
+  const links = await TABLES.noteEventLinks.listIn(db, 'noteId', [...linkIds.keys()]);
+  if (links.some(({ id, noteId }) => id !== linkIds.get(noteId))) return false;
   const children = Object.values(rows).flat();
   for (const [name, idsIn] of Object.entries(PARENTS)) {
     const own = new Set(rows[name]?.map(({ id }) => id));

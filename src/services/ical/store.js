@@ -3,7 +3,7 @@ import { UserError } from '../../utils/UserError';
 import { read, write } from '../db/connection';
 import { readEventRows } from '../db/eventRows';
 import { importedMeetingTable } from '../db/importedMeetings';
-import { countWritesNear, hasParents, replaceRows } from '../db/rowChanges';
+import { countWritesNear, canPutBack, replaceRows } from '../db/rowChanges';
 import { stampEvents, withAlarms } from '../events/applyPlan';
 import { toRows } from '../events/parts';
 import { holdsReminders } from '../reminders';
@@ -51,7 +51,7 @@ async function isUntouched(db, records, onBatch) {
   for (const record of [...records].reverse()) {
     const { scope, before, labels, mark } = unpack(record);
     const now = await readRows(db, scope);
-    if (markOf(now) !== mark || !(await hasParents(db, before))) return false;
+    if (markOf(now) !== mark || !(await canPutBack(db, before))) return false;
     await onBatch?.({ ...now, ...labels }, before);
   }
   return true;

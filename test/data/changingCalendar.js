@@ -65,6 +65,7 @@ function datesOf({ letter, parts, edits, isCancelled }) {
       ...Object.fromEntries(TEXTS.map((field) => [field, values[field]])),
       time: `${day} ${hour * 60}`,
       reminders: [values.reminder],
+      isWeekly: values.step === 7 && key === day,
     },
   ];
   return (isCancelled ? [] : parts).flatMap((part) => [

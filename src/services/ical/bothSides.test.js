@@ -7,7 +7,8 @@ import { device } from '../../../test/fakes/device';
 import { disk, pathOf } from '../../../test/fakes/fileSystem';
 import { restore } from '../../../test/pickBackup';
 import { reinstall, storeRows, storedRows } from '../../../test/store';
-import { addDays } from '../../utils/days';
+import { addDays, startOfWeek } from '../../utils/days';
+import { groupBy } from '../../utils/groupBy';
 import { UserError } from '../../utils/UserError';
 import { buildBackup } from '../backup';
 import { toParts } from '../events/parts';
@@ -46,6 +47,7 @@ async function shownDates() {
           eventId: event.id,
           day,
           firstDay,
+          isWeekly: event.recurrence === 'weekly',
         },
       ];
     },
@@ -74,6 +76,27 @@ async function changeAsUser(random) {
     ? edit(eventId, day, scope, fields)
     : remove(eventId, day, scope === 'all' ? 'one' : scope);
   await changing.catch((error) => expect(error).toBeInstanceOf(UserError));
+}
+
+// A weekly date is the same one on any day of its week, unless a side has two in that week.
+function byWeek(sides) {
+  const weekOf = ([key, { isWeekly }]) =>
+    isWeekly ? `${key[0]} week of ${startOfWeek(key.slice(2), 1)}` : key;
+  const weeks = groupBy(
+    sides.flatMap((dates) => [...dates]),
+    weekOf,
+  );
+  const hasMoved = (week) =>
+    new Set(weeks.get(week).map(([key]) => key)).size > 1 &&
+    sides.every((dates) => [...dates].filter((date) => weekOf(date) === week).length <= 1);
+  return sides.map(
+    (dates) =>
+      new Map(
+        [...dates].map((date) =>
+          hasMoved(weekOf(date)) ? [weekOf(date), { ...date[1], time: 'either' }] : date,
+        ),
+      ),
+  );
 }
 
 const lettersIn = (notices) => notices.flatMap(({ items }) => items.map(({ title }) => title[0]));
@@ -146,9 +169,8 @@ async function playRound(random, calendar, { between, takesFile = false }, total
   const [result, after] = [await shownDates(), await storedRows()];
 
   const has = (dates, letter) => [...dates.keys()].some(([each]) => each === letter);
-  const faults = [
-    ...new Set([base, mine, theirs, result].flatMap((dates) => [...dates.keys()])),
-  ].flatMap((key) => {
+  const sides = (between === forget ? (all) => all : byWeek)([base, mine, theirs, result]);
+  const faults = [...new Set(sides.flatMap((dates) => [...dates.keys()]))].flatMap((key) => {
     const letter = key[0];
     const named = {
       conflict: lettersIn(preview.conflicts).includes(letter),
@@ -161,7 +183,7 @@ async function playRound(random, calendar, { between, takesFile = false }, total
       isNew: !has(mine, letter),
       isInFile: has(theirs, letter),
     };
-    const dates = [base, mine, theirs, result].map((each) => each.get(key));
+    const dates = sides.map((each) => each.get(key));
     const found = (between === forget ? faultsWithoutMemory : faultsOf)(dates, named, takesFile);
     return found.map((fault) => ({
       key,

@@ -53,15 +53,25 @@ export async function readLacking(db, lacking) {
     }));
 }
 
-/** Calls `onGone(meeting, outcome)` for those `lacking` that have coming dates within a calendar's `span`. */
-export const findGone = (db, lacking, span, clock, onGone) =>
-  inBatches(lacking, async (batch) => {
+/**
+ * Calls `onGone(meeting, outcome)` for those `lacking` that have coming dates within a calendar's `span`.
+ * Resolves to the coming ones outside it, which a later file may span.
+ */
+export async function findGone(db, lacking, span, clock, onGone) {
+  const unspanned = [];
+  const reaches = ({ lastDay }, day) => lastDay === null || lastDay >= day;
+  await inBatches(lacking, async (batch) => {
     for (const meeting of await readLacking(db, batch)) {
       const own = spanOfParts(recall(meeting.memory.parts), clock.zone);
-      const isSpanned =
-        (span.lastDay === null || (span.lastDay >= own.firstDay && span.lastDay >= clock.today)) &&
-        (own.lastDay === null || own.lastDay >= span.firstDay);
-      const outcome = isSpanned && endMeeting(meeting.stored, { removes: true, clock });
-      if (outcome?.removedFrom) onGone(meeting, outcome);
+      if (
+        reaches(span, own.firstDay) &&
+        reaches(span, clock.today) &&
+        reaches(own, span.firstDay)
+      ) {
+        const outcome = endMeeting(meeting.stored, { removes: true, clock });
+        if (outcome.removedFrom) onGone(meeting, outcome);
+      } else if (reaches(own, clock.today)) unspanned.push([meeting.id, meeting.memory.sourceId]);
     }
   });
+  return unspanned;
+}

@@ -1,11 +1,10 @@
-import { readClock } from '../clock';
 import { newId } from '../device/ids';
 import { readLacking } from './gone';
 import { openLabels } from './labels';
 import { findMeetings } from './meetings';
 import { isSameJson, mapValues } from './memory';
 import { endMeeting } from './merge';
-import { reconcile } from './reconcile';
+import { readAnswers, reconcile } from './reconcile';
 import { wantsReminder } from './span';
 import { inBatches, inSteps, shareOf, stepOf } from './steps';
 import { storeInBatches } from './store';
@@ -49,7 +48,7 @@ const NO_CHOICES = {
 };
 
 async function importAll(db, store, { calendars, batches }, choices, onProgress) {
-  const answers = { ...choices, clock: readClock() };
+  const answers = await readAnswers(db, choices);
   const labels = await openLabels(db);
   const isChosen = (source) => !choices.skipped.includes(source);
 
@@ -94,18 +93,21 @@ async function importAll(db, store, { calendars, batches }, choices, onProgress)
     await storeChanges(changes);
   }
 
-  const gone = calendars.flatMap((calendar, source) =>
-    choices.removes && isChosen(source) ? calendar.gone : [],
-  );
-  await inBatches(gone, async (batch) => {
-    await onProgress(1);
-    const changes = (await readLacking(db, batch)).map((meeting) => ({
-      meeting,
-      parts: endMeeting(meeting.stored, answers).parts,
-      memory: { ...meeting.memory, parts: [] },
-    }));
-    await storeChanges(changes);
-  });
+  const changeLacking = (lacking, partsOf, said) =>
+    inBatches(lacking, async (batch) => {
+      await onProgress(1);
+      const changes = (await readLacking(db, batch)).map((meeting) => ({
+        meeting,
+        parts: partsOf(meeting.stored),
+        memory: { ...meeting.memory, ...said },
+      }));
+      await storeChanges(changes);
+    });
+  for (const { gone, unspanned, sourceId } of calendars.filter((_, source) => isChosen(source))) {
+    await changeLacking(unspanned, (stored) => stored, { sourceId });
+    if (choices.removes)
+      await changeLacking(gone, (stored) => endMeeting(stored, answers).parts, { parts: [] });
+  }
 }
 
 /**

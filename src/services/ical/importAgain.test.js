@@ -52,11 +52,15 @@ test('a series that was split here, and lost its first part, is found again', as
 
 test('a note whose date is gone links to the series, as the preview says', async () => {
   await importWithNote(MONDAYS, '2027-01-11');
-  const { updates, removals } = await importText(vcalendar(sync('05T0900', 'RRULE:FREQ=WEEKLY')));
-  expect([byReason(updates), removals]).toEqual([{ changed: ['Sync'], undated: ['Sync'] }, []]);
-  expect((await storedRows()).events).toMatchObject([{ start: '2027-01-05T09:00:00+01:00' }]);
+  const { updates, removals } = await importText(
+    vcalendar(sync('04T0900', 'RRULE:FREQ=WEEKLY;INTERVAL=2')),
+  );
+  expect([byReason(updates), byReason(removals)]).toEqual([
+    { undated: ['Sync'] },
+    { dates: ['Sync'] },
+  ]);
   expect(await links()).toMatchObject([
-    { eventId: await idOn('2027-01-12'), occurrenceStart: null },
+    { eventId: await idOn('2027-01-04'), occurrenceStart: null },
   ]);
 });
 

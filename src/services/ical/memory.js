@@ -8,6 +8,8 @@ import { uidOf } from './format';
 // The app's own exports have a row apart, since they say what a user made of another calendar's file.
 
 export const TEXT_FIELDS = ['title', 'location', 'description'];
+/** These belong to one person's calendar, so an invitation that has none says nothing of them. */
+export const SET_FIELDS = ['tagIds', 'reminderOffsets'];
 
 const BLANK = {
   title: '',

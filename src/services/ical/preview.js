@@ -1,5 +1,4 @@
 import { groupBy } from '../../utils/groupBy';
-import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { linksOf } from '../events/parts';
 import { describeConflict } from './conflictWords';
@@ -7,7 +6,7 @@ import { createRoll, findGone } from './gone';
 import { unsplitUid } from './googleParts';
 import { findMeetings } from './meetings';
 import { openCalendarFile } from './read';
-import { reconcile } from './reconcile';
+import { readAnswers, reconcile } from './reconcile';
 import { NO_SPAN, joinSpans, spanOfParts, wantsReminder } from './span';
 import { inSteps, shareOf, stepOf } from './steps';
 
@@ -57,6 +56,7 @@ function noticesOf(meeting, outcome, answers) {
     meeting.reusesUid && { kind: 'updates', reason: 'reused' },
     isUndating && { kind: 'updates', reason: 'undated' },
     (kind === 'older' || outcome.hasOlderDates) && { kind: 'leftOut', reason: 'older' },
+    kind === 'reply' && { kind: 'leftOut', reason: 'reply' },
   ].filter(Boolean);
   const title = (meeting.stored.at(-1) ?? parts[0])?.event.title ?? meeting.arrivals[0].title;
   return notices.map((notice) => ({ ...notice, title }));
@@ -101,7 +101,9 @@ function addMeeting(tally, meeting, outcome, answers) {
  * a list of `{ reason, items }` for each of `NOTICE_KINDS`.
  */
 export async function previewImport(file, onProgress) {
-  const answers = { takesFile: false, removes: true, restores: true, clock: readClock() };
+  const answers = await read((db) =>
+    readAnswers(db, { takesFile: false, removes: true, restores: true }),
+  );
   const { isZip, sources, emptyFiles, batches } = await openCalendarFile(
     file,
     answers.clock,
@@ -145,7 +147,7 @@ export async function previewImport(file, onProgress) {
       rolls[source].close(db, (id) => inFile.has(id)),
     );
     const gone = [];
-    await read((db) =>
+    const unspanned = await read((db) =>
       findGone(db, lacking, span, answers.clock, (meeting, outcome) => {
         inFile.add(meeting.id);
         gone.push([meeting.id, meeting.memory.sourceId]);
@@ -154,7 +156,7 @@ export async function previewImport(file, onProgress) {
         );
       }),
     );
-    calendars.push({ name, count, gone, ...group });
+    calendars.push({ name, count, gone, unspanned, ...group });
   }
   return { isZip, calendars, batches, summarize };
 }

@@ -1,8 +1,18 @@
+import { readClock } from '../clock';
+import { readSettings } from '../db/settings';
+import { WEEKDAY_CODES } from '../occurrences/rule';
 import { isSameJson, recall, remember, saySame, sequencesOf, spellerOf } from './memory';
 import { endMeeting, mergeMeeting } from './merge';
 import { nextVersion } from './version';
 
 const NOTHING_SAID = { parts: [], sequences: new Map(), isRemembered: false };
+
+/** The user's `choices`, with what else a merge depends on. */
+export const readAnswers = async (db, choices) => ({
+  ...choices,
+  clock: readClock(),
+  weekStart: WEEKDAY_CODES[(await readSettings(db)).weekStart],
+});
 
 const isCancellation = ({ parts }) => parts.length === 0;
 
@@ -41,10 +51,14 @@ function arrive(meeting, base, version, { restores }) {
 /**
  * What becomes of a meeting from `findMeetings`, given the `answers` of `mergeMeeting` and whether the user
  * `restores` what they deleted. Gives its `parts`, what the file has now `said` if that is to be remembered,
- * and the `kind`: 'new', 'changed', 'unchanged', 'older', 'cancelled' or 'deleted'. A merge adds its report.
+ * and the `kind`: 'new', 'changed', 'unchanged', 'older', 'reply', 'cancelled' or 'deleted'. A merge adds
+ * its report.
  */
 export function reconcile(meeting, answers) {
   const { id, arrivals, stored, memory, isOwnExport } = meeting;
+  if (stored.length > 0 && arrivals.every(({ calendar }) => calendar.isReply)) {
+    return { kind: 'reply', parts: stored };
+  }
   const base = memory?.parts ? recall(memory.parts, id) : null;
   const earlier = {
     parts: base ?? stored,

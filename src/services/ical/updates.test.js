@@ -103,6 +103,13 @@ describe('what the file removes', () => {
     expect(byReason((await take(...without('15'))).removals)).toEqual({ gone: ['On 15'] });
   });
 
+  test('an event beyond a file’s last date has gone once a later file spans it', async () => {
+    await take(...without());
+    await take(...without('30'));
+    const { removals } = await take(...without('30'), single('31'));
+    expect([byReason(removals), await dateOn('30')]).toEqual([{ gone: ['On 30'] }, undefined]);
+  });
+
   test('an event that the user deleted is named, and comes back only if they say so', async () => {
     await take(...without());
     await removeOn('15', 'all');

@@ -7,6 +7,7 @@ import { DETAIL_FIELDS } from '../occurrences/overrides';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
 import { dayInUid, originOf, sourceUidOf } from './format';
 import { partsBeyond } from './googleParts';
+import { SET_FIELDS } from './memory';
 import { withUnsaid } from './read/dates';
 import { changeLaterDates } from './read/laterDates';
 
@@ -83,6 +84,15 @@ function keepNewerDates(version, earlier, arrival) {
   for (const [day, sequence] of edits) version.sequences.set(day, sequence);
 }
 
+function partsWithSets({ uid, parts, calendar }, earlier) {
+  if (!calendar.isMessage || !earlier.isRemembered) return parts;
+  const known = earlier.parts.find(({ event }) => event.uid === uid) ?? earlier.parts.at(-1);
+  return parts.map((part) => {
+    const unsaid = SET_FIELDS.filter((field) => known && part.event[field].length === 0);
+    return { ...part, event: withUnsaid(part.event, unsaid, known?.event ?? part.event) };
+  });
+}
+
 function addDate(version, earlier, arrival) {
   const { part, day } = version.dates.find(arrival);
   const seriesName = part ? sourceUidOf(part.event) : arrival.meetingId;
@@ -107,7 +117,7 @@ export function nextVersion(name, earlier, arrivals) {
   const kept = partsBeyond(name, whole, earlier.parts);
   const isWhole = kept.length === 0;
   const version = {
-    dates: openDates([...kept, ...whole.flatMap(({ parts }) => parts)]),
+    dates: openDates([...kept, ...whole.flatMap((each) => partsWithSets(each, earlier))]),
     sequences: new Map(isWhole && whole.length > 0 ? [] : earlier.sequences),
     hasOlderDates: false,
   };

@@ -49,7 +49,7 @@ function arrives(key, { base, mine, theirs }, isByRule, judge) {
 // A date that one side alone has keeps what is its own, and follows its series in the rest.
 function mergeOneSided(key, side, sides, series, judge) {
   const [date, isMine] = [side.dateAt(key), side === sides.mine];
-  const usual = usualVersions(sides, dayOfKey(key));
+  const usual = usualVersions(sides, dayOfKey(key), judge);
   const shared = mergeDetails(usual, judge.takesTheirs);
   const values = isMine ? { ...date } : mergeDetails({ ...usual, theirs: date }, () => true);
   for (const [field, keyOf] of Object.entries(DETAIL_KEYS)) {
@@ -94,7 +94,7 @@ function toException(key, series, values, { mine }) {
 function toLoneEvent(key, values, { mine, theirs }) {
   const [own, said] = [mine, theirs].map(({ lone }) => lone.get(key)?.event);
   const event = { ...own, ...values, ...ruleFields(null) };
-  if (own && (!said || said.uid === uidOf(own))) return event;
+  if (own && (!said || uidOf(said) === uidOf(own))) return event;
   // Its name says which date it is, wherever it moves.
   return {
     ...event,

@@ -4,11 +4,12 @@ import { eventOn } from '../../events/fields';
 import { hasDates, keepSeriesLinks } from '../../events/parts';
 import { firstDayOf, isSeries, isSeriesDay } from '../../occurrences/series';
 import { mergeDates } from './dates';
+import { findMovedDay } from './movedDays';
 import { mergeSeries } from './series';
-import { dayOfKey, toSides } from './sides';
+import { dayOfKey, onMergedDays, toSides } from './sides';
 
 // Gives the user's answers to one lane's merge, and notes in `report` what it asked.
-function judgeOf(mine, { takesFile, removes, clock }, report) {
+function judgeOf(mine, { takesFile, removes, clock, weekStart }, report) {
   const isPast = ({ allDay, start }) =>
     allDay ? start < clock.today : Date.parse(start) < clock.now;
   const series = mine.seriesAt(clock.today);
@@ -16,6 +17,7 @@ function judgeOf(mine, { takesFile, removes, clock }, report) {
   const near = [-2, -1, 0, 1, 2, 3].map((days) => addDays(clock.today, days));
   return {
     isPast,
+    weekStart,
     /** The first original day whose date has not begun. */
     comingFrom: series ? near.find((day) => !isPast(eventOn(series, day))) : clock.today,
     takesTheirs(field, day = null, both = undefined) {
@@ -43,14 +45,16 @@ function nameParts(parts) {
 }
 
 // Each note stays with its date. If that is no more, it belongs to the series.
-function placeLinks(stored, loneKeys, parts) {
+function placeLinks(stored, loneKeys, parts, weekStart) {
   const lone = new Map(parts.filter(({ key }) => key).map((part) => [part.key, part]));
   const series = parts.filter(({ event }) => isSeries(event));
+  const [from, to] = [stored, parts].map((own) => own.map(({ event }) => event).filter(isSeries));
   const undated = [];
   for (const part of stored) {
     for (const link of part.links) {
       const key = loneKeys.get(part) ?? link.day;
-      const day = key && dayOfKey(key);
+      const moved = key && !loneKeys.has(part) && findMovedDay(from, to, key, weekStart);
+      const day = moved || (key && dayOfKey(key));
       const holders = series.filter(
         (each) =>
           !day || (isSeriesDay(each.event, day) && exceptionOf(each, day)?.kind !== 'cancelled'),
@@ -66,7 +70,7 @@ function placeLinks(stored, loneKeys, parts) {
 
 /**
  * Merges the parts `{ base, mine, theirs }` of a meeting, field by field and date by date. With no `base`,
- * every difference is a conflict. The `answers` are `{ takesFile, removes, clock }`. Gives:
+ * every difference is a conflict. The `answers` are `{ takesFile, removes, clock, weekStart }`. Gives:
  * - the `parts`, of which the new ones have no id
  * - `conflicts`, a map from a field to its `days` (null for the series) and `both` versions on the first
  * - the `removedCount` of coming dates that the file removes, with the first as `removedFrom`
@@ -76,11 +80,15 @@ export function mergeMeeting(versions, answers) {
   const lanes = toSides(versions);
   const parts = lanes.flatMap((sides) => {
     const judge = judgeOf(sides.mine, answers, report);
-    return mergeDates(sides, mergeSeries(sides, judge), judge);
+    const events = mergeSeries(sides, judge);
+    return mergeDates(onMergedDays(sides, events, answers.weekStart), events, judge);
   });
   const loneKeys = new Map([...lanes[0].mine.lone].map(([key, part]) => [part, key]));
   const shown = parts.filter((part) => part.exceptions.length === 0 || hasDates(part));
-  return { ...report, parts: placeLinks(versions.mine, loneKeys, nameParts(shown)) };
+  return {
+    ...report,
+    parts: placeLinks(versions.mine, loneKeys, nameParts(shown), answers.weekStart),
+  };
 }
 
 /** As `mergeMeeting`, for one that the file has no more. Its past dates stay. */

@@ -3,6 +3,7 @@ import { fromDayNumber, toDayNumber } from '../../../utils/days';
 import { timesOn, timingOf } from '../../events/fields';
 import { isSamePattern, ruleFields, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, seriesDays } from '../../occurrences/series';
+import { findMovedDay } from './movedDays';
 import { lastDayOf } from './sides';
 import { DETAIL_KEYS, mergeDetails, timesIn, timingKey, winner } from './values';
 
@@ -66,15 +67,23 @@ function takesTheirDays({ from, old, own, said }, sides, isAllContested, judge) 
   return typeof shown !== 'number' || judge.removes(fromDayNumber(shown), dropped.length);
 }
 
-/** The events that a date on `day` takes after. A file with no series leaves them as they were. */
-export function usualVersions({ base, mine, theirs }, day) {
-  const [old, own] = [base?.usualAt(day), mine.usualAt(day)];
-  return { base: old, mine: own, theirs: theirs.seriesAt(day) ?? old ?? own };
+/**
+ * The events that a date on `day` takes after. A file with no series leaves them as they were, and so
+ * does one whose series starts after that past date: this term's room says nothing of the last.
+ */
+export function usualVersions({ base, mine, theirs }, day, { comingFrom, weekStart }) {
+  const [old, own, said] = [base?.usualAt(day), mine.usualAt(day), theirs.seriesAt(day)];
+  const isSilent =
+    !said ||
+    (day < comingFrom &&
+      day < firstDayOf(said) &&
+      !findMovedDay(mine.events, theirs.events, day, weekStart));
+  return { base: old, mine: own, theirs: isSilent ? (old ?? own) : said };
 }
 
 function toPiece(days, givers, sides, judge) {
   const day = fromDayNumber(days[0]);
-  const usual = usualVersions(sides, day);
+  const usual = usualVersions(sides, day, judge);
   const heir = sides.mine.seriesAt(day);
   const timed = heir ? winner('time', timingKey, usual, judge.takesTheirs) : usual.theirs;
   const details = mergeDetails(usual, judge.takesTheirs);

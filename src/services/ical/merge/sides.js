@@ -6,6 +6,7 @@ import { isSamePattern, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, isSeriesDay, previousSeriesDay } from '../../occurrences/series';
 import { originOf, uidOf } from '../format';
 import { TEXT_FIELDS } from '../memory';
+import { findMovedDay, holderIn } from './movedDays';
 
 // A side is one version of a meeting, arranged for comparing. Its dates have keys that are the same in
 // all three: the original day, and more only where a day has several dates.
@@ -33,35 +34,59 @@ function toLanes(parts) {
   return lanes;
 }
 
+/** `holderOf(key)` is the series whose rule gives a date, even if it is cancelled. */
+const withDates = (side, exceptions, holderOf) => ({
+  ...side,
+  exceptions: new Map(exceptions.map((each) => [each.day, each])),
+  holderOf: (key) => key === dayOfKey(key) && holderOf(key),
+  /** A date's fields and times, if it exists. */
+  dateAt(key) {
+    if (side.lone.has(key)) return side.lone.get(key).event;
+    const [holder, exception] = [this.holderOf(key), this.exceptions.get(key)];
+    return holder && exception?.kind !== 'cancelled'
+      ? eventOn(holder, key, exception?.overrides)
+      : null;
+  },
+});
+
 function toSide(series, lone = new Map(), sample = undefined) {
-  const exceptions = new Map(
-    series.flatMap(({ event, exceptions: own }) =>
-      own.filter(({ day }) => isSeriesDay(event, day)).map((each) => [each.day, each]),
-    ),
-  );
   const events = series.map(({ event }) => event);
-  const holderOf = (key) =>
-    key === dayOfKey(key) && events.find((event) => isSeriesDay(event, key));
   const seriesAt = (day) => events.findLast((event) => firstDayOf(event) <= day) ?? events[0];
-  return {
-    events,
-    exceptions,
-    lone,
-    /** The series whose rule gives this date, even if it is cancelled. */
-    holderOf,
-    /** The series that runs on a day, or else ran last. */
-    seriesAt,
-    /** The event that a date on that day would take after. */
-    usualAt: (day) => seriesAt(day) ?? (lone.get(sample) ?? lone.values().next().value)?.event,
-    /** A date's fields and times, if it exists. */
-    dateAt(key) {
-      if (lone.has(key)) return lone.get(key).event;
-      const [holder, exception] = [holderOf(key), exceptions.get(key)];
-      return holder && exception?.kind !== 'cancelled'
-        ? eventOn(holder, key, exception?.overrides)
-        : null;
+  return withDates(
+    {
+      events,
+      lone,
+      /** The series that runs on a day, or else ran last. */
+      seriesAt,
+      /** The event that a date on that day would take after. */
+      usualAt: (day) => seriesAt(day) ?? (lone.get(sample) ?? lone.values().next().value)?.event,
     },
-  };
+    series.flatMap(({ event, exceptions }) =>
+      exceptions.filter(({ day }) => isSeriesDay(event, day)),
+    ),
+    (day) => holderIn(events, day),
+  );
+}
+
+/** The sides with each date under the day that it has in the `merged` series. */
+export function onMergedDays({ base, mine, theirs }, merged, weekStart) {
+  // One side has this date by its rule, and the other apart from it.
+  const isMatched = (day) =>
+    (mine.lone.has(day) && theirs.holderOf(day)) || (theirs.lone.has(day) && mine.holderOf(day));
+  function follow(side) {
+    const newDayOf = (day) => !isMatched(day) && findMovedDay(side.events, merged, day, weekStart);
+    function holderOf(day) {
+      const old = findMovedDay(merged, side.events, day, weekStart);
+      return old && !isMatched(old) ? side.holderOf(old) : !newDayOf(day) && side.holderOf(day);
+    }
+    const exceptions = [...side.exceptions.values()];
+    return withDates(
+      side,
+      exceptions.map((each) => ({ ...each, day: newDayOf(each.day) || each.day })),
+      holderOf,
+    );
+  }
+  return { base: base && follow(base), mine: follow(mine), theirs: follow(theirs) };
 }
 
 // For each version, its parts that do not repeat, by key.

@@ -1,13 +1,12 @@
 import { nameKey } from '../../../utils/text';
 import { timingOf } from '../../events/fields';
-import { TEXT_FIELDS, isFingerprint } from '../memory';
+import { SET_FIELDS, TEXT_FIELDS, isFingerprint } from '../memory';
 
 // Each merge is of three versions: the `base` that the file last gave, if it is remembered, `mine` and
 // `theirs`. Where both changed, `takesTheirs(field, day, both)` reports the conflict and gives the user's answer.
 
 const memberKey = (member) => (typeof member === 'string' ? nameKey(member) : member);
 const setKey = (members) => JSON.stringify([...new Set(members.map(memberKey))].sort());
-const SET_FIELDS = ['tagIds', 'reminderOffsets'];
 
 /** One date's times. The zone that they are written in does not count. */
 export const timesKey = ({ allDay, start, end }) =>

@@ -2,6 +2,7 @@ import { FIRST_DAY, LAST_DAY } from '../../../constants/limits';
 import { DAY_MS, addDays, fromDayNumber, toDayNumber } from '../../../utils/days';
 import { dayOfWall, isoToWall, minuteOfWall } from '../../../utils/zones';
 import { timesOn, timingOf } from '../../events/fields';
+import { DETAIL_FIELDS } from '../../occurrences/overrides';
 import {
   endOfRule,
   endsBeforeStart,
@@ -41,13 +42,21 @@ export function midnightDay(event, moment) {
 export const namedDay = (event, moment, zones) =>
   (!event.allDay && midnightDay(event, moment)) || dayIn(event, moment, zones);
 
+const isMidnight = (time) => time.slice(11, 16) === '00:00';
+
 /** The fields and times of an edited date: its `own`, but for those that it leaves `unsaid`. */
 export function withUnsaid(own, unsaid, series) {
   const values = { ...own };
-  for (const field of unsaid) if (field !== 'end') values[field] = series[field];
-  if (!unsaid.includes('end') || own.allDay !== series.allDay) return values;
+  for (const field of unsaid) if (DETAIL_FIELDS.includes(field)) values[field] = series[field];
+  const hasEnd = !unsaid.includes('end');
+  const fillsDays = isMidnight(own.start) && (!hasEnd || isMidnight(own.end));
+  if (series.allDay && unsaid.includes('allDay') && fillsDays) {
+    const end = addDays(own.end.slice(0, 10), -1);
+    Object.assign(values, { allDay: true, start: firstDayOf(own), end });
+  }
+  if (hasEnd || values.allDay !== series.allDay) return values;
   const { duration } = timingOf(series);
-  return { ...values, ...timesOn(firstDayOf(own), { ...timingOf(own), duration }) };
+  return { ...values, ...timesOn(firstDayOf(own), { ...timingOf(values), duration }) };
 }
 
 export function toEvent(details, times, rule = NO_RULE) {

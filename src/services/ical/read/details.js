@@ -9,6 +9,7 @@ import {
 import { t } from '../../../locales';
 import { DAY_MS, MINUTE_MS } from '../../../utils/days';
 import { isBlank, isLongerThan, takeStart } from '../../../utils/text';
+import { SET_FIELDS } from '../memory';
 import { listOf, textOf, unescapeText } from './components';
 import { readableText } from './htmlText';
 import { instantOf, spanOf, toLength, toMoment, wallIn } from './times';
@@ -96,22 +97,32 @@ export function readDetails(component, { period, zone, isOwnExport }, changes) {
   };
 }
 
+export const ALL_DAY_MARKS = [
+  'x-microsoft-cdo-alldayevent',
+  'x-microsoft-msncalendar-alldayevent',
+  'x-funambol-allday',
+];
+
 const PROPERTIES = {
   title: ['summary'],
   location: ['location'],
   description: ['description', 'x-alt-desc', 'url'],
   tagIds: ['categories'],
   end: ['dtend', 'duration'],
+  allDay: ALL_DAY_MARKS,
 };
 
 /** The fields that an edited date leaves to its series. Most calendars repeat them all. */
-export function listUnsaid({ first, children }, { omitsUnchanged }) {
+export function listUnsaid({ first, children }, { omitsUnchanged, isMessage }) {
   const hasTitle = !isBlank(textOf(first.summary));
-  if (hasTitle && !omitsUnchanged) return [];
-  return [
+  if (hasTitle && !omitsUnchanged && !isMessage) return [];
+  const unsaid = [
     ...Object.keys(PROPERTIES).filter((field) =>
       field === 'title' ? !hasTitle : !PROPERTIES[field].some((name) => first[name]),
     ),
     ...(children.some(({ name }) => name === 'valarm') ? [] : ['reminderOffsets']),
   ];
+  return hasTitle && !omitsUnchanged
+    ? unsaid.filter((field) => SET_FIELDS.includes(field))
+    : unsaid;
 }

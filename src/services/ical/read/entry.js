@@ -2,15 +2,9 @@ import { clamp } from '../../../utils/clamp';
 import { DAY_MS, MINUTE_MS, isDay } from '../../../utils/days';
 import { DAY_PROPERTY, LeftOut, MEETING_PROPERTY, fromWrittenName } from '../format';
 import { listOf, textOf } from './components';
-import { listUnsaid, readDetails, titleOf } from './details';
+import { ALL_DAY_MARKS, listUnsaid, readDetails, titleOf } from './details';
 import { hasParts } from './repeat';
 import { isFilled, readMoment, spanOf, toLength, toMoment, wallIn } from './times';
-
-const ALL_DAY_MARKS = [
-  'x-microsoft-cdo-alldayevent',
-  'x-microsoft-msncalendar-alldayevent',
-  'x-funambol-allday',
-];
 
 function readExtraDate([name, parameters, type, value], zones) {
   const [start, end] = [value].flat();

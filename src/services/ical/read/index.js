@@ -32,6 +32,8 @@ function readHeader({ header, items }, source, clock) {
     zones: readZones(zoneTexts, textOf(first['x-wr-timezone']), clock),
     method,
     isMessage: method !== '' && method !== 'PUBLISH',
+    // What a guest answers or proposes is not the event.
+    isReply: /^(REPLY|(DECLINE)?COUNTER|REFRESH)$/.test(method),
     isOwnExport: writer === PRODUCT_ID,
     omitsUnchanged: /microsoft|outlook|exchange/i.test(writer),
     repeatsInDeviceZone: /simple mobile tools|simple calendar|fossify/i.test(writer),

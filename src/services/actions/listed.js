@@ -27,3 +27,5 @@ export function describeSource({ source, words, day }, today) {
   const name = source === words ? t('notes.untitled') : source;
   return day ? `${name}, ${briefDate(day, today)}` : name;
 }
+
+export const describeDue = (day, today) => t('actions.due.on', { date: briefDate(day, today) });

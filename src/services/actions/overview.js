@@ -12,7 +12,7 @@ import {
 import { read } from '../db/connection';
 import { withLinkedDay } from '../notes/links';
 import { briefDate } from '../wording';
-import { MOST_ROWS, describeSource, toListed } from './listed';
+import { MOST_ROWS, describeDue, describeSource, toListed } from './listed';
 
 // More would push today's actions out of view.
 const FEW_OVERDUE = 3;
@@ -86,9 +86,7 @@ export async function loadOverviewText(filter, clock) {
   const rows = layOutOverview(await loadOverview(filter, clock), today).filter(({ note }) => !note);
   const lines = rows.flatMap(({ heading, action }, place) => {
     if (heading) return rows[place + 1] ? ['', heading] : [];
-    const due = action.due
-      ? `, ${t('actions.due.on', { date: briefDate(action.due, today) })}`
-      : '';
+    const due = action.due ? `, ${describeDue(action.due, today)}` : '';
     return `☐ ${action.words}${due} (${describeSource(action, today)})`;
   });
   return [[t('actions.title'), filter.query.trim()].filter(Boolean).join(': '), ...lines].join(

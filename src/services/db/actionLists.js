@@ -1,8 +1,4 @@
-import { LINKED_EXCEPTION, LINKED_START } from './meetingNotes';
-
-const EVENT_OF_NOTE = `
-  LEFT JOIN note_event_links l ON l.note_id = n.id
-  LEFT JOIN events e ON e.id = l.event_id ${LINKED_EXCEPTION}`;
+import { EVENT_OF_NOTE, LINKED_START } from './meetingNotes';
 
 /** Follows an open action `a`, and joins it to its note and to that note's event. */
 export const ACTION_SOURCE = `CROSS JOIN notes n ON n.id = a.note_id ${EVENT_OF_NOTE}`;

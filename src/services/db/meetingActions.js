@@ -1,16 +1,13 @@
 import { ACTION_ROW, ACTION_SOURCE } from './actionLists';
-import { DATES, IS_OWN, IS_PART, LINKED_NOTES, LINKED_START } from './meetingNotes';
+import { DATES, EARLIER_NOTES, LINKED_START } from './meetingNotes';
 
-// The notes `n` of the earlier dates of `d`'s meeting that still have open actions.
-const EARLIER_NOTES = `events e CROSS JOIN ${LINKED_NOTES}
-  WHERE ${IS_PART} AND l.event_id = e.id
-    AND n.open_count > 0 AND NOT ${IS_OWN} AND julianday(${LINKED_START}) < d.start`;
+const STILL_OPEN = `${EARLIER_NOTES} AND n.open_count > 0`;
 
 /** The number of open actions at each of `dates`, in their order. */
 export async function countEarlierActions(db, dates) {
   const rows = await db.all(
     `WITH ${DATES}
-     SELECT (SELECT total(n.open_count) FROM ${EARLIER_NOTES}) AS count
+     SELECT (SELECT total(n.open_count) FROM ${STILL_OPEN}) AS count
      FROM dates d ORDER BY d.place`,
     [JSON.stringify(dates)],
   );
@@ -22,7 +19,7 @@ export const listEarlierActions = (db, date, limit) =>
   db.all(
     `WITH ${DATES}, earlier AS MATERIALIZED (
        SELECT n.id, n.open_count, julianday(${LINKED_START}) AS held
-       FROM dates d CROSS JOIN ${EARLIER_NOTES})
+       FROM dates d CROSS JOIN ${STILL_OPEN})
      SELECT ${ACTION_ROW}, (SELECT total(open_count) FROM earlier) AS count
      FROM (SELECT * FROM earlier ORDER BY held DESC, id LIMIT ?2) latest
      CROSS JOIN open_actions a ON a.note_id = latest.id ${ACTION_SOURCE}

@@ -6,7 +6,7 @@ import { UserError } from '../../utils/UserError';
 import { dayAt } from '../../utils/zones';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
-import { listNoteRows, listPassages } from '../db/notes';
+import { listNoteRows, listPassages } from '../db/noteList';
 import { withLinkedDay } from './links';
 
 /** A little more than a phone shows. */

@@ -2,7 +2,7 @@ import { readLines, wordsOf } from '../../utils/noteLines';
 import { listNotePhotos } from '../db/attachments';
 import { categoryTable } from '../db/categories';
 import { read } from '../db/connection';
-import { listEarlierMinutes } from '../db/earlierMinutes';
+import { listEarlierMinutes } from '../db/meetingNotes';
 import { noteTable, readNoteMeta } from '../db/notes';
 import { readOccurrence } from '../occurrences/load';
 import { dateOf, describeNoteLink, describeTarget } from './links';
@@ -30,7 +30,8 @@ async function readOutline(db, target, clock) {
 
 const readCategory = (db, id) => (id ? categoryTable.get(db, id) : null);
 
-async function readStored(db, note, clock) {
+/** What a stored note has besides its text. */
+export async function readAround(db, note, clock) {
   // Side by side, since each is a trip to the database's thread.
   const [link, photos, category] = await Promise.all([
     describeNoteLink(db, note.id, clock),
@@ -56,7 +57,7 @@ export const loadNote = (id, seed, clock) =>
     const open = findSession(id);
     const stored = await (open ? readNoteMeta(db, id) : noteTable.get(db, id));
     if (!stored && !seed) return null;
-    const around = await (stored ? readStored(db, stored, clock) : readSeeded(db, seed, clock));
+    const around = await (stored ? readAround(db, stored, clock) : readSeeded(db, seed, clock));
     const { link, category } = around;
     const title = link?.title ?? '';
     const note = { id, title, body: '', ...stored, isNew: Boolean(seed) };

@@ -3,13 +3,10 @@ import { trimmedLines } from '../../utils/noteLines';
 import { UserError } from '../../utils/UserError';
 import { loadOpenActions } from '../actions';
 import { readClock } from '../clock';
-import { listNotePhotos } from '../db/attachments';
-import { categoryTable } from '../db/categories';
 import { read } from '../db/connection';
 import { noteTable } from '../db/notes';
 import { shareText } from '../device/outbox';
-import { describeNoteLink } from '../notes/links';
-import { meetingDateOf } from '../notes/load';
+import { meetingDateOf, readAround } from '../notes/load';
 import { loadMinutesPage } from '../notes/minutes';
 import { fileNameFor } from './fileName';
 import { MAX_PDF_LENGTH, MAX_PDF_PHOTOS, preparePaperPdf } from './paperPdf';
@@ -20,13 +17,8 @@ import { paperText } from './paperText';
 export async function loadNoteToShare(id) {
   const clock = readClock();
   const note = await read(async (db) => {
-    const [row, link, photos] = await Promise.all([
-      noteTable.get(db, id),
-      describeNoteLink(db, id, clock),
-      listNotePhotos(db, id),
-    ]);
-    const category = row?.categoryId && (await categoryTable.get(db, row.categoryId));
-    return row && { ...row, category, link, photos };
+    const row = await noteTable.get(db, id);
+    return row && { ...row, ...(await readAround(db, row, clock)) };
   });
   if (!note || !(note.title.trim() || note.photos.length || trimmedLines(note.body).length)) {
     throw new UserError(t('sharing.empty'));
@@ -39,15 +31,16 @@ export async function loadNoteToShare(id) {
 // Each `prepare` resolves to `openSheet`, a function, so that progress can close before the share
 // sheet opens, and to the `missingCount` of photos that had to be left out.
 
-const prepareText = (paper) => ({
-  openSheet: () => shareText(paperText(paper), fileNameFor(paper.title, 'txt')),
-  missingCount: 0,
-});
+function preparePaper(paper, asPdf, onProgress) {
+  if (asPdf) return preparePaperPdf(paper, onProgress);
+  const openSheet = () => shareText(paperText(paper), fileNameFor(paper.title, 'txt'));
+  return { openSheet, missingCount: 0 };
+}
 
 /** `note` is from `loadNoteToShare`. Its open actions go along only `withOpenActions`. */
 export async function prepareNote(note, { asPdf, withOpenActions }, onProgress) {
   const paper = notePaper(note, withOpenActions ? note.openActions : [], readClock().today);
-  return asPdf ? preparePaperPdf(paper, onProgress) : prepareText(paper);
+  return preparePaper(paper, asPdf, onProgress);
 }
 
 /** Every page of the minutes. For a PDF it refuses as soon as they are too much for the printer. */
@@ -76,5 +69,5 @@ async function loadAllMinutes(filter, asPdf, clock) {
 export async function prepareMinutes(filter, { asPdf }, onProgress) {
   const clock = readClock();
   const paper = minutesPaper(await loadAllMinutes(filter, asPdf, clock), filter, clock.today);
-  return asPdf ? preparePaperPdf(paper, onProgress) : prepareText(paper);
+  return preparePaper(paper, asPdf, onProgress);
 }

@@ -1,5 +1,6 @@
 import { t } from '../../locales';
 import { spansOf, trimmedLines } from '../../utils/noteLines';
+import { describeDue } from '../actions/listed';
 import { describeRange } from '../notes/minutes';
 import { briefDate } from '../wording';
 
@@ -9,15 +10,13 @@ import { briefDate } from '../wording';
 
 export const joinFilled = (joint, texts) => texts.filter(Boolean).join(joint);
 
-const wordDue = (day, today) => t('actions.due.on', { date: briefDate(day, today) });
-
 const drawn = (lines, today) =>
-  lines.map((line) => ({ ...line, spans: spansOf(line, (day) => wordDue(day, today)) }));
+  lines.map((line) => ({ ...line, spans: spansOf(line, (day) => describeDue(day, today)) }));
 
 function stillOpenLine({ words, due, day }, today) {
   const spans = [
     { text: `${words} ` },
-    ...(due ? [{ text: wordDue(due, today), isDue: true }, { text: ' ' }] : []),
+    ...(due ? [{ text: describeDue(due, today), isDue: true }, { text: ' ' }] : []),
     { text: t('sharing.from', { date: briefDate(day, today) }), isAside: true },
   ];
   return { kind: 'action', indent: '', depth: 0, spans };

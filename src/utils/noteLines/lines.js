@@ -44,13 +44,15 @@ export function readLine(body, start) {
   });
 }
 
-export function readLines(body, count = Infinity, from = 0) {
-  const lines = [];
-  for (let start = from; start < body.length && lines.length < count; start = lines.at(-1).next) {
-    lines.push(readLine(body, start));
+function* eachLine(body) {
+  for (let start = 0; start < body.length;) {
+    const line = readLine(body, start);
+    yield line;
+    start = line.next;
   }
-  return lines;
 }
+
+export const readLines = (body) => [...eachLine(body)];
 
 /** The line that holds `place`, such as the cursor's. */
 export function lineAround(body, place) {
@@ -67,11 +69,7 @@ export const isNumbered = ({ marker = '' }) => marker.length > 1;
 
 /** The lines that a reader sees: no bare mark but a number, since "42. " may be an answer. */
 export function* shownLines(body) {
-  for (let start = 0; start < body.length;) {
-    const line = readLine(body, start);
-    if (!isBareMark(line) || isNumbered(line)) yield line;
-    start = line.next;
-  }
+  for (const line of eachLine(body)) if (!isBareMark(line) || isNumbered(line)) yield line;
 }
 
 export const isEmptyLine = ({ kind, text }) => kind === 'plain' && !text.trim();

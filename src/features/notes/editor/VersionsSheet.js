@@ -12,13 +12,10 @@ import { useVersion, useVersionRows } from '../../../hooks/queries/notes';
 import { useClock } from '../../../hooks/useClock';
 import { describeInstant } from '../../../services/wording';
 import { showToast } from '../../../store/toast';
-import { isLongerThan, takeStart } from '../../../utils/text';
+import { shorten } from '../../../utils/text';
 import NoteReader from '../reader/NoteReader';
 
 const DETAIL_LENGTH = 80;
-
-const shortened = (text) =>
-  isLongerThan(text, DETAIL_LENGTH) ? `${takeStart(text, DETAIL_LENGTH).trimEnd()}…` : text;
 
 function VersionPage({ id, when, onBack, onBringBack }) {
   const { t } = useTranslation();
@@ -75,7 +72,7 @@ export default function VersionsSheet({ session, onClose }) {
             <Row
               key={row.id}
               label={whenOf(row)}
-              detail={shortened(row.excerpt)}
+              detail={shorten(row.excerpt, DETAIL_LENGTH)}
               onPress={() => setChosen(row)}
             />
           ))}

@@ -1,5 +1,5 @@
 import { dueActionTables } from '../test/data/dueActions';
-import { eventRow, noteRow } from '../test/data/rows';
+import { eventRow, linkRow, noteRow } from '../test/data/rows';
 import { expect, test } from './support/fixtures';
 
 test("a one-off meeting's action alerts on its morning, and is ticked from there", async ({
@@ -57,6 +57,26 @@ test('a row opens a long note at its line', async ({ app }) => {
   await app.press('Pay. From Long');
   await app.button('More actions').waitFor();
   await expect(app.chip(/^Pay/)).toBeInViewport();
+});
+
+test("a row's line is in view below its note's carried actions", async ({ app }) => {
+  const tables = dueActionTables();
+  const body = `${'Agreed\n'.repeat(20)}- [ ] Pay due:2027-01-06`;
+  tables.notes.push(noteRow('Later', { body }));
+  tables.noteEventLinks.push(linkRow('Later', 'Team sync', '2027-01-11T10:00:00+01:00'));
+  await app.seed(tables, '/actions');
+  await app.press(/^Pay. From Later/);
+  await app.control('group', 'Open actions').waitFor();
+  await expect(app.chip('Pay')).toBeInViewport();
+});
+
+test('a ticked row stays when the list unfolds before the tick is stored', async ({ app }) => {
+  const body = '- [ ] Pay due:2027-01-06\n- [ ] Call';
+  await app.seed({ notes: [noteRow('Plan', { body })] }, '/actions');
+  const note = await app.button('Plan, 1 open action').elementHandle();
+  await app.chip('Pay').evaluate((box, row) => [box, row].forEach((each) => each.click()), note);
+  await app.chip('Call').waitFor();
+  await expect(app.chip('Pay')).toBeChecked();
 });
 
 test('a long list goes on to its end, past the notes with no day', async ({ page, app }) => {

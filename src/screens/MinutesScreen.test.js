@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { TEAM_SYNC } from '../../test/data/teamSync';
 import { media } from '../../test/fakes/media';
@@ -14,7 +14,7 @@ import {
   quit,
   type,
 } from '../../test/launch';
-import { storeRows, storedRows } from '../../test/store';
+import { settle, storeRows, storedRows } from '../../test/store';
 
 const RULE = '──────────';
 const THIRD =
@@ -65,6 +65,16 @@ describe('sending minutes while earlier dates have open actions', () => {
     await press('Share note');
     expect(await sharedText()).toMatch(/☑ Book the room$/);
   });
+});
+
+test('a double tap on Share opens one sheet', async () => {
+  share.mockReturnValue(new Promise(() => {}));
+  launch('/notes/first');
+  await press('Share note');
+  await eventually(() => expect(share).toHaveBeenCalled());
+  await press('Share note');
+  await act(settle);
+  expect(share).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { loadDueActions, loadNextMeetingDay, loadOpenActions } from '../../services/actions';
 import { loadOverview } from '../../services/actions/overview';
 import { loadToday } from '../../services/actions/today';
@@ -51,12 +52,17 @@ function withTicked(list, shown) {
 function useActionList({ name, extent, load, ...options }) {
   const clock = useClock();
   const listKey = [...LISTS, ...name, clock];
+  // A write restarts the first read of a new extent, and by then the cache has dropped the last one.
+  const shown = useRef({});
   useFocusEffect(dropTickedOnLeaving);
   return useQuery({
     queryKey: [...listKey, extent],
     async queryFn() {
-      const shown = queryClient.getQueriesData({ queryKey: listKey }).findLast(([, data]) => data);
-      return withTicked(await load(clock), shown?.[1]);
+      const id = hashKey(listKey);
+      const cached = queryClient.getQueriesData({ queryKey: listKey }).findLast(([, data]) => data);
+      const before = cached?.[1] ?? shown.current[id];
+      shown.current = { [id]: before };
+      return withTicked(await load(clock), before);
     },
     ...options,
   });

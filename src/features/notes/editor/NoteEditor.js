@@ -30,7 +30,10 @@ export default function NoteEditor({ note, at }) {
   const error = useStore(draft, (state) => state.error?.message);
   const open = useOpen();
   const target = meetingDateOf(link);
-  const openCount = useOpenActions(target, FEW_ACTIONS).data?.count ?? 0;
+  const earlier = useOpenActions(target, FEW_ACTIONS);
+  const openCount = earlier.data?.count ?? 0;
+  // Actions that came in above the text would push the line at `at` out of view.
+  const showsBody = !at || !earlier.isLoading;
 
   useNoteSession(session);
   useEffect(() => {
@@ -89,14 +92,18 @@ export default function NoteEditor({ note, at }) {
       <View style={{ flex: 1, marginBottom: bottom }} onLayout={typing.onLayout}>
         <NoteHeader note={note} typing={typing} />
         {error && <SaveFailedBanner message={error} onRetry={() => session.save()} />}
-        <NoteBody
-          draft={draft}
-          eventId={link?.eventId}
-          typing={typing}
-          header={header}
-          isHeaderTall={openCount > 0}
-          onTypeAt={typeAt}
-        />
+        {showsBody ? (
+          <NoteBody
+            draft={draft}
+            eventId={link?.eventId}
+            typing={typing}
+            header={header}
+            isHeaderTall={openCount > 0}
+            onTypeAt={typeAt}
+          />
+        ) : (
+          <View style={{ flex: 1 }} />
+        )}
         {typing.showsAll && photos.length > 0 && <PhotoStrip photos={photos} />}
         <NoteToolbar
           note={note}

@@ -8,6 +8,7 @@ import { useMenu } from '../../../components/ui/useMenu';
 import { attempt } from '../../../hooks/queries/client';
 import { removeNote, setPinned } from '../../../hooks/queries/notes';
 import { destinationsOf } from '../../../hooks/useOpen';
+import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { t } from '../../../locales';
 import { exportNotePdf, shareNote } from '../../sharing';
 import { confirmNoteDelete } from '../flows/confirmNoteDelete';
@@ -31,10 +32,10 @@ export default function NoteHeader({ note: { session, pinned, link }, typing }) 
     navigation.goBack();
   }
 
-  function handleShare() {
+  const handleShare = useSingleFlight(() => {
     typing.finish();
-    withStored(() => shareNote(id));
-  }
+    return withStored(() => shareNote(id));
+  });
 
   async function handleVersions() {
     // The text from before this visit becomes a version only with the first save.

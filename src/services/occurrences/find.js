@@ -72,7 +72,9 @@ function occurrencesAround(meeting, day, deviceZone) {
         ),
     ];
   });
-  return [...expandEvents(meeting, from, to, deviceZone), ...further]
+  // Those are original days, and the dates between them may show a slack outside.
+  const shown = [addDays(from, -ZONE_SLACK_DAYS), addDays(to, ZONE_SLACK_DAYS)];
+  return [...expandEvents(meeting, ...shown, deviceZone), ...further]
     .filter(Boolean)
     .sort(compareOccurrences);
 }

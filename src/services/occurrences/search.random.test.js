@@ -11,7 +11,8 @@ import { arrangeMatches, searchEvents } from './search';
 import { originalStartOf } from './series';
 
 const WORDS = ['swim', 'sync', 'roof', 'attic'];
-const ZONES = ['Europe/Berlin', 'Pacific/Auckland', 'America/Los_Angeles'];
+// The last two are 25 hours apart.
+const ZONES = ['Europe/Berlin', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
 const categories = [{ id: 'roof', name: 'roof', color: '#039BE5', scope: 'event' }];
 const tags = [{ id: 'attic', name: 'attic' }];
 
@@ -28,7 +29,7 @@ function anyCalendar({ int, pick, chance }) {
       title: pick(WORDS),
       location: pick(['', ...WORDS]),
       categoryId: pick([null, null, 'roof']),
-      minutes: pick([30, 600, recurrence === 'daily' ? 60 : 5000]),
+      minutes: pick([30, 600, 5000]),
       timeZone: pick(ZONES),
       recurrence,
       recurrenceUntil: isSeries && chance(0.7) ? addDays(first, int(0, 60)) : null,
@@ -90,7 +91,12 @@ const linesOf = ({ upcoming, past }) => [
   ...past.map(({ event, day }) => `past ${event.id} ${day}`),
 ];
 
-test.each(Array.from({ length: Number(process.env.SEEDS ?? 8) }, (_, seed) => seed))(
+// 23 and 39 hold a next date that the far zone shows two days late.
+const SEEDS = process.env.SEEDS
+  ? [...Array(Number(process.env.SEEDS)).keys()]
+  : [0, 1, 2, 3, 4, 5, 23, 39];
+
+test.each(SEEDS)(
   'each page is the start of what a look at every date finds (seed %i)',
   async (seed) => {
     const random = createRandom(`search ${seed}`);

@@ -32,6 +32,8 @@ const OTHER_FORMS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the hamza and the tatweel.
 // Marks that make another letter (Japanese, Hindi, Korean) lie outside these ranges.
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670]/g;
+// No script piles up this many marks, and normalising sorts a pile in quadratic time.
+const PILED_MARKS = /[\p{M}\uff9e\uff9f]{32}/gu;
 const APOSTROPHES = /['‘’‛ʼʻ`´′＇]/g;
 
 /** The form in which search compares text, whatever its case, accents or way of typing. */
@@ -39,6 +41,7 @@ export const foldText = (text) =>
   text
     .replace(INVISIBLE, '')
     .replace(APOSTROPHES, '')
+    .replace(PILED_MARKS, '')
     .normalize('NFKD')
     .toUpperCase()
     .toLowerCase()

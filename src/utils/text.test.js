@@ -27,3 +27,8 @@ test.each([
   ['कुल', 'कल'],
   ['мой', 'мои'],
 ])('"%s" is not found by "%s"', (text, query) => expect(finds(text, query)).toBe(false));
+
+test('a pile of marks is cut short, and the words around it are found', () => {
+  const folded = foldText(`before a${'\u094d\u3099'.repeat(1000)} after`);
+  expect(folded).toMatch(/^before a.{0,31} after$/u);
+});

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { NativeModules, Platform, Share } from 'react-native';
 import { TEAM_SYNC } from '../../test/data/teamSync';
 import { media } from '../../test/fakes/media';
 import {
@@ -103,6 +103,18 @@ test('an action is ticked and given a day there, and a tap opens its note', asyn
   await findText('due Thu 7 Jan');
   fireEvent.press(await findText('Draft the plan'));
   expect((await findField('Note text')).props.value).toMatch(/Draft the plan due:2027-01-07$/);
+});
+
+test('a range can end today, the day that its picker opens on', async () => {
+  const today = { timestamp: Date.parse('2027-01-06T12:00Z'), utcOffset: 0 };
+  NativeModules.RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', ...today });
+  launch('/events/tuesdays/minutes');
+  await press('Dates, All dates');
+  await press(/^Until/);
+  if (Platform.OS === 'ios') await press('Set Wed 6 Jan');
+  await findText('Wed 6 Jan 2027');
+  await press('Done');
+  await find('Dates, Until Wed 6 Jan 2027');
 });
 
 test('what a word and a range leave is what is shared', async () => {

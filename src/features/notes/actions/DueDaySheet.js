@@ -9,7 +9,7 @@ import Txt from '../../../components/ui/Txt';
 import { useClock } from '../../../hooks/useClock';
 import { t } from '../../../locales';
 import { briefDate } from '../../../services/wording';
-import DueDatePicker from './DueDatePicker';
+import DayPicker from './DayPicker';
 import { useDueChoices } from './useDueChoices';
 
 /** Chooses the day of the action with this `text`, in a note of that event. `onPick(dayOrNull)`. */
@@ -41,11 +41,7 @@ export default function DueDaySheet({
           {text}
         </Txt>
         {isPicking ? (
-          <DueDatePicker
-            firstDay={due ?? today}
-            onPick={pick}
-            onCancel={() => setIsPicking(false)}
-          />
+          <DayPicker firstDay={due ?? today} onPick={pick} onCancel={() => setIsPicking(false)} />
         ) : (
           <>
             {choices.map(({ label, icon, day }) => (

@@ -1,20 +1,21 @@
 /** @jsxImportSource react */
 import { useEffect, useRef } from 'react';
-import { PixelRatio, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useColors } from '../../../hooks/useColors';
 import { t } from '../../../locales';
 import { blurWithKeyboard } from '../../../services/device/textInput';
-
-const LINE_HEIGHT = 26;
 
 /** Wraps a long title, unless `isOneLine`. Return moves on, and makes no new line. */
 export default function NoteTitleInput({ draft, isTyping, isOneLine, ...props }) {
   const { ink, muted } = useColors();
   const input = useRef(null);
   const title = useStore(draft, (state) => state.title);
+  // Scaled here, since Android 14 scales large text by less, and a line's height must be known.
+  const { fontScale } = useWindowDimensions();
+  const [fontSize, lineHeight] = [20 * fontScale, 26 * fontScale];
   // Not `rows`: Android stays at one line when that is taken away.
-  const maxHeight = isOneLine ? LINE_HEIGHT * PixelRatio.getFontScale() : undefined;
+  const maxHeight = isOneLine ? lineHeight : undefined;
 
   useEffect(() => (isTyping ? blurWithKeyboard(input.current) : undefined), [isTyping]);
 
@@ -22,11 +23,16 @@ export default function NoteTitleInput({ draft, isTyping, isOneLine, ...props })
     <TextInput
       ref={input}
       multiline
+      allowFontScaling={false}
       scrollEnabled={false}
       aria-label={t('notes.title')}
       placeholder={t('notes.title')}
       placeholderTextColor={muted}
-      style={[styles.title, { color: ink, maxHeight }, isOneLine && styles.oneLine]}
+      style={[
+        styles.title,
+        { color: ink, fontSize, lineHeight, maxHeight },
+        isOneLine && styles.oneLine,
+      ]}
       value={title}
       enterKeyHint="next"
       // Phones read the first, and the web build the second.
@@ -42,9 +48,7 @@ const styles = StyleSheet.create({
   title: {
     paddingHorizontal: 16,
     paddingVertical: 10,
-    fontSize: 20,
     fontWeight: '700',
-    lineHeight: LINE_HEIGHT,
     overflow: 'hidden',
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -7,7 +7,7 @@ import Sheet from '../../../components/ui/Sheet';
 import { useClock } from '../../../hooks/useClock';
 import { t } from '../../../locales';
 import { shortDate } from '../../../services/wording';
-import { WallPicker } from '../../events';
+import DayPicker from '../actions/DayPicker';
 import { usualRanges, withEdge } from './ranges';
 
 /** `range` is `{ from, to }`, and either day may be missing. */
@@ -18,6 +18,11 @@ export default function RangeSheet({ range, onChange, onClose }) {
   function handleUsual(usual) {
     onClose();
     onChange(usual);
+  }
+
+  function handleEdge(edge, day) {
+    setOpenEdge(null);
+    onChange(withEdge(range, edge, day));
   }
 
   return (
@@ -47,11 +52,10 @@ export default function RangeSheet({ range, onChange, onClose }) {
               onPress={() => setOpenEdge(openEdge === edge ? null : edge)}
             />
             {openEdge === edge && (
-              <WallPicker
-                mode="date"
-                value={range[edge] ?? today}
-                onChange={(day) => onChange(withEdge(range, edge, day))}
-                onClose={() => setOpenEdge(null)}
+              <DayPicker
+                firstDay={range[edge] ?? today}
+                onPick={(day) => handleEdge(edge, day)}
+                onCancel={() => setOpenEdge(null)}
               />
             )}
           </Fragment>

@@ -1,5 +1,5 @@
 import { WallPicker } from '../../events';
 
-export default function DueDatePicker({ firstDay, onPick, onCancel }) {
+export default function DayPicker({ firstDay, onPick, onCancel }) {
   return <WallPicker mode="date" value={firstDay} onChange={onPick} onClose={onCancel} />;
 }

@@ -5,7 +5,7 @@ import { briefDate } from '../../../services/wording';
 import { WallPicker } from '../../events';
 
 // The inline calendar also reports each turn of its month and year wheels, so a button confirms.
-export default function DueDatePicker({ firstDay, onPick }) {
+export default function DayPicker({ firstDay, onPick }) {
   const [day, setDay] = useState(firstDay);
   return (
     <>

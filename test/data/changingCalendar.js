@@ -29,7 +29,7 @@ function veventsOf(meeting) {
   const { letter, parts, edits, sequence, isCancelled } = meeting;
   return parts.flatMap((part, index) => {
     const head = [
-      `UID:${letter}${index > 0 ? `_R${compact(part.splitAt)}T080000` : ''}@google.com`,
+      `UID:${letter}7q2k9x4m${index > 0 ? `_R${compact(part.splitAt)}T080000` : ''}@google.com`,
       `SEQUENCE:${sequence}`,
       ...(isCancelled ? ['STATUS:CANCELLED'] : []),
     ];

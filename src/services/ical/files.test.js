@@ -13,6 +13,7 @@ import { edit, settled } from '../../../test/edit';
 import { faults } from '../../../test/fakes/faults';
 import { storeRows, storedRows } from '../../../test/store';
 import { UserError } from '../../utils/UserError';
+import { loadHiddenCategories, saveHiddenCategories } from '../calendarFilter';
 import { importCalendar, previewImport } from '.';
 import { MAX_CALENDAR_BYTES } from './format';
 
@@ -68,8 +69,9 @@ test("Undo takes back the categories of a zip's calendars", async () => {
   const before = await storedRows();
   const { undo } = await importText(await zipOf({ 'Work.ics': CAFE }), { namesCategories: true });
   expect((await storedRows()).categories).toMatchObject([{ name: 'Work' }]);
+  await saveHiddenCategories([null]);
   await settled(undo());
-  expect(await storedRows()).toEqual(before);
+  expect([await storedRows(), await loadHiddenCategories()]).toEqual([before, []]);
 });
 
 test('an import is not undone over a later change to one of its events', async () => {

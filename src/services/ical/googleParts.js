@@ -27,7 +27,10 @@ export function partsBeyond(name, whole, earlier) {
 
   const events = whole.flatMap(({ parts }) => parts.map(({ event }) => event));
   const [from] = events.map(firstDayOf).sort();
-  if (!from) return unnamed;
+  // A part that the user split off has no UID, and is cancelled with the one that it came from.
+  const sourceOf = (part) =>
+    earlier.slice(0, earlier.indexOf(part) + 1).findLast(({ event }) => event.uid) ?? part;
+  if (!from) return unnamed.filter((part) => !uids.has(sourceUidOf(sourceOf(part).event)));
   return unnamed.flatMap((part) => {
     const day = firstDayOf(part.event);
     if (day < from) return splitPart(part, from).head ?? [];

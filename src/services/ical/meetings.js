@@ -34,12 +34,19 @@ function likeness(meeting, arrivals) {
   return { meeting, hasTitle, hasDate };
 }
 
+// Letters and digits mix like this in a UID that was drawn at random, and in none that was counted.
+const isRandomName = (name) => name.match(/\d[a-z]/gi)?.length >= 3;
+
+const wasEdited = ({ event }) => event.updatedAt > event.createdAt;
+
 // Whether the file itself says that it has another version of this meeting, however unlike.
 function isAnotherVersion(meeting, arrivals) {
   const whole = arrivals.find(({ dayIn, parts }) => !dayIn && parts.length > 0);
   if (!whole || whole.calendar.isOwnExport || eventsOf(meeting).length === 0) return true;
   // A later part of a series has other dates, and may have another title.
   if (whole.uid !== meeting.name) return true;
+  // With nothing remembered, the other title and dates may be the user's own.
+  if (!meeting.memory && isRandomName(meeting.name) && meeting.stored.some(wasEdited)) return true;
   const remembered = sequencesOf(meeting.memory).get(meeting.id) ?? 0;
   return whole.sequence > remembered || (whole.sequence < remembered && whole.calendar.isMessage);
 }

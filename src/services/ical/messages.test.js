@@ -29,6 +29,32 @@ test.each([
   expect((await storedRows()).eventTags).toHaveLength(1);
 });
 
+const fromThenOn = (start, sequence) =>
+  take(
+    event(
+      'Sync',
+      start,
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270118T090000',
+      `SEQUENCE:${sequence}`,
+    ),
+  );
+const starts = async () => (await january()).map((line) => line.slice(8, 16));
+
+test('a lone change from a date on moves every later date, once', async () => {
+  await take(event('Sync', '11T0900', 'RRULE:FREQ=WEEKLY'));
+  await fromThenOn('19T1000', 1);
+  expect(await fromThenOn('19T1000', 1)).toMatchObject({ counts: { unchanged: 1 } });
+  expect(await starts()).toEqual(['11 09:00', '19 10:00', '26 10:00']);
+  await fromThenOn('20T1100', 2);
+  expect(await starts()).toEqual(['11 09:00', '20 11:00', '27 11:00']);
+});
+
+test('such a change that no rule can give is named', async () => {
+  await take(event('Sync', '18T0900', 'RRULE:FREQ=WEEKLY;BYDAY=MO,FR;COUNT=3'));
+  expect(byReason((await fromThenOn('19T1000', 1)).leftOut)).toEqual({ laterDates: ['Sync'] });
+  expect(await starts()).toEqual(['19 10:00', '22 09:00', '25 09:00']);
+});
+
 test('an event that was made and sent from here comes back after a change', async () => {
   const { eventId } = await settled(createEvent(draftAt('2027-01-11T09:00')));
   const sent = await exportText();

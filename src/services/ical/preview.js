@@ -55,8 +55,7 @@ function noticesOf(meeting, outcome, answers) {
     kind === 'changed' && !hasConflict && !day && { kind: 'updates', reason: 'changed' },
     meeting.reusesUid && { kind: 'updates', reason: 'reused' },
     isUndating && { kind: 'updates', reason: 'undated' },
-    (kind === 'older' || outcome.hasOlderDates) && { kind: 'leftOut', reason: 'older' },
-    kind === 'reply' && { kind: 'leftOut', reason: 'reply' },
+    ...[...(outcome.leftOut ?? [])].map((reason) => ({ kind: 'leftOut', reason })),
   ].filter(Boolean);
   const title = (meeting.stored.at(-1) ?? parts[0])?.event.title ?? meeting.arrivals[0].title;
   return notices.map((notice) => ({ ...notice, title }));

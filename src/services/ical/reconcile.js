@@ -37,8 +37,13 @@ function arrive(meeting, base, version, { restores }) {
   const own = base ? nextVersion(meeting.id, NOTHING_SAID, meeting.arrivals) : version;
   const wasDeleted = base?.length > 0;
   if (own.parts.length === 0 || version.parts.length === 0) {
-    const kind = version.hasOlderDates ? 'older' : 'cancelled';
-    return { kind, parts: [], said: meeting.memory && toMemory(meeting, version) };
+    const { leftOut } = version;
+    return {
+      kind: leftOut.size > 0 ? 'leftOut' : 'cancelled',
+      leftOut,
+      parts: [],
+      said: meeting.memory && toMemory(meeting, version),
+    };
   }
   const comes = !wasDeleted || restores;
   return {
@@ -51,13 +56,13 @@ function arrive(meeting, base, version, { restores }) {
 /**
  * What becomes of a meeting from `findMeetings`, given the `answers` of `mergeMeeting` and whether the user
  * `restores` what they deleted. Gives its `parts`, what the file has now `said` if that is to be remembered,
- * and the `kind`: 'new', 'changed', 'unchanged', 'older', 'reply', 'cancelled' or 'deleted'. A merge adds
- * its report.
+ * why anything is `leftOut`, and the `kind`: 'new', 'changed', 'unchanged', 'leftOut', 'cancelled' or
+ * 'deleted'. A merge adds its report.
  */
 export function reconcile(meeting, answers) {
   const { id, arrivals, stored, memory, isOwnExport } = meeting;
   if (stored.length > 0 && arrivals.every(({ calendar }) => calendar.isReply)) {
-    return { kind: 'reply', parts: stored };
+    return { kind: 'leftOut', leftOut: ['reply'], parts: stored };
   }
   const base = memory?.parts ? recall(memory.parts, id) : null;
   const earlier = {
@@ -66,17 +71,16 @@ export function reconcile(meeting, answers) {
     isRemembered: Boolean(base),
   };
   const version = nextVersion(id, earlier, arrivals);
-  if (!version) return { kind: 'older', parts: stored };
+  if (!version) return { kind: 'leftOut', leftOut: ['older'], parts: stored };
   if (stored.length === 0) return arrive(meeting, base, version, answers);
 
-  const { hasOlderDates } = version;
   const isCancelled = version.parts.length === 0;
   const said = toMemory(meeting, version, Boolean(base) || version.isWhole);
   const unchanged = {
     kind: isCancelled ? 'cancelled' : 'unchanged',
     parts: stored,
     said,
-    hasOlderDates,
+    leftOut: version.leftOut,
   };
   if (base && isSameJson(said.parts, memory.parts)) return unchanged;
   // The user's own export, which must not pass for what someone else last sent.

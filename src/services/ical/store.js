@@ -2,6 +2,7 @@ import { t } from '../../locales';
 import { UserError } from '../../utils/UserError';
 import { read, write } from '../db/connection';
 import { readEventRows } from '../db/eventRows';
+import { pruneHiddenCategories } from '../db/hiddenCategories';
 import { importedMeetingTable } from '../db/importedMeetings';
 import { countWritesNear, canPutBack, replaceRows } from '../db/rowChanges';
 import { stampEvents, withAlarms } from '../events/applyPlan';
@@ -84,6 +85,7 @@ export async function storeInBatches(task) {
           replaceRows(db, now, before),
         );
         if (!isUndone) throw new UserError(t('common.undoTooLate'));
+        await pruneHiddenCategories(db);
       }),
     async canUndo() {
       if (countWrites() !== checked.writes) {

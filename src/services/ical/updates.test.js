@@ -76,6 +76,15 @@ describe('what the file removes', () => {
     expect(await january()).toBe('04');
   });
 
+  test('with nothing remembered, Google’s cancelled parts take the user’s split along', async () => {
+    const part = (name, start) => event(`a${name}@google.com`, 'Sync', start, 'RRULE:FREQ=WEEKLY');
+    await take(part('', '11T0900'));
+    await editOn('25', 'following', { title: 'Mine' });
+    await forget();
+    await take('METHOD:CANCEL', part('', '11T0900'), part('_R20270118T080000', '18T0900'));
+    expect(await january()).toBe('');
+  });
+
   const single = (date, ...lines) => event(date, `On ${date}`, `${date}T0900`, ...lines);
   const ALL = ['02', '05', '10', '15', '20', '25', '30'];
   const without = (...dates) =>

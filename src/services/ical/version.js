@@ -5,7 +5,7 @@ import { hasDates } from '../events/parts';
 import { splitPart } from '../events/split';
 import { DETAIL_FIELDS } from '../occurrences/overrides';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
-import { dayInUid, originOf, sourceUidOf } from './format';
+import { LeftOut, dayInUid, originOf, sourceUidOf } from './format';
 import { partsBeyond } from './googleParts';
 import { SET_FIELDS } from './memory';
 import { withUnsaid } from './read/dates';
@@ -44,6 +44,11 @@ function openDates(parts) {
       const day = sample ? dayIn(sample.event) : dayInUid(uid);
       return { part: twin || holder || byDay.get(day), day };
     },
+    /** The series that a change from `day` on has moved to another day, and its first `day` now. */
+    findMoved(day) {
+      const part = series.find(({ event }) => (event.recurrenceUntil ?? day) >= day);
+      return part ? { part, day: firstDayOf(part.event) } : { day };
+    },
     set(part, day, values, { uid, reachesLater } = {}) {
       if (!part || !isSeries(part.event)) {
         lone.delete(part);
@@ -52,9 +57,11 @@ function openDates(parts) {
         return;
       }
       let changed = [values ? overrideDate(part, day, valuesOf(values)) : cancelDates(part, [day])];
-      if (reachesLater && !values) changed = [splitPart(part, day).head ?? []].flat();
-      else if (reachesLater && firstDayOf(values) === day)
-        changed = changeLaterDates([part], [{ day, values: valuesOf(values) }], part.event);
+      if (reachesLater) {
+        changed = values
+          ? changeLaterDates([part], [{ day, values: valuesOf(values) }], part.event)
+          : (splitPart(part, day).head ?? []);
+      }
       series = series.flatMap((each) => (each === part ? changed : each));
     },
   };
@@ -79,7 +86,7 @@ function keepNewerDates(version, earlier, arrival) {
     const { part } = version.dates.find({ dayIn: () => day });
     if (part) version.dates.set(part, day, valuesOn(earlier.parts, day));
     edits.set(day, sequence);
-    version.hasOlderDates = true;
+    version.leftOut.add('older');
   }
   for (const [day, sequence] of edits) version.sequences.set(day, sequence);
 }
@@ -94,22 +101,31 @@ function partsWithSets({ uid, parts, calendar }, earlier) {
 }
 
 function addDate(version, earlier, arrival) {
-  const { part, day } = version.dates.find(arrival);
+  const found = version.dates.find(arrival);
+  const { day } = found;
+  const wasMoved = !found.part && arrival.reachesLater && earlier.sequences.has(day);
+  const { part, day: ruleDay } = wasMoved ? version.dates.findMoved(day) : found;
   const seriesName = part ? sourceUidOf(part.event) : arrival.meetingId;
   if (arrival.sequence < (earlier.sequences.get(day) ?? earlier.sequences.get(seriesName))) {
-    version.hasOlderDates = true;
+    version.leftOut.add('older');
     return;
   }
   const own = arrival.parts[0]?.event;
   const values = own && part ? withUnsaid(own, arrival.unsaid, part.event) : own;
-  version.dates.set(part, day, values, arrival);
+  try {
+    version.dates.set(part, ruleDay, values, arrival);
+  } catch (error) {
+    if (!(error instanceof LeftOut)) throw error;
+    version.dates.set(part, ruleDay, values);
+    version.leftOut.add('laterDates');
+  }
   if (day) version.sequences.set(day, arrival.sequence);
 }
 
 /**
  * What a file says of the meeting `name` once its `arrivals` are added to the `earlier` version,
- * `{ parts, sequences, isRemembered }`. Gives `{ parts, sequences, isWhole, hasOlderDates }`, where `isWhole`
- * says that no earlier part is left in it, or null if the file is the older.
+ * `{ parts, sequences, isRemembered }`. Gives `{ parts, sequences, isWhole, leftOut }`, where `isWhole`
+ * says that no earlier part is left in it and `leftOut` has reasons, or null if the file is the older.
  */
 export function nextVersion(name, earlier, arrivals) {
   const whole = arrivals.filter(({ dayIn }) => !dayIn);
@@ -119,7 +135,7 @@ export function nextVersion(name, earlier, arrivals) {
   const version = {
     dates: openDates([...kept, ...whole.flatMap((each) => partsWithSets(each, earlier))]),
     sequences: new Map(isWhole && whole.length > 0 ? [] : earlier.sequences),
-    hasOlderDates: false,
+    leftOut: new Set(),
   };
   for (const arrival of whole) {
     if (arrival.sequence > 0) version.sequences.set(arrival.uid, arrival.sequence);

@@ -30,7 +30,6 @@ export async function pickCalendarFile() {
 export const previewOfferedFile = (uri) =>
   previewOnceOpen(whileCopying(() => openOfferedFile(uri)));
 
-// Not a `mutation`, which would rehearse the undo of a large import as soon as it is offered.
 export async function importPreviewed(previewed, choices, count) {
   const change = await withService('importing', async (ical, onProgress) => {
     const stored = await ical.importCalendar(previewed, choices, onProgress);

@@ -59,6 +59,16 @@ test.each([
   expect(await linkedStart()).toBe('2027-01-12T09:00:00+01:00');
 });
 
+test('the user’s split and end stay in their weeks when the file moves the series', async () => {
+  await take(sync('20270112T0900', WEEKLY));
+  await editOn('2027-01-19', 'following', { title: 'Mine' });
+  await remove((await targetOn('2027-02-02')).eventId, '2027-02-02', 'following');
+  await take(sync('20270111T0900', WEEKLY));
+  expect(await dates()).toEqual(['01-11 09:00 Sync', '01-18 09:00 Mine', '01-25 09:00 Mine']);
+  await take(sync('20270113T0900', WEEKLY));
+  expect(await dates()).toEqual(['01-13 09:00 Sync', '01-20 09:00 Mine', '01-27 09:00 Mine']);
+});
+
 test('they keep their month when the file moves a monthly series', async () => {
   await take(sync('20270115T0900', 'RRULE:FREQ=MONTHLY'));
   await removeOn('2027-02-15');

@@ -4,7 +4,7 @@ import { timesOn, timingOf } from '../../events/fields';
 import { isSamePattern, ruleFields, ruleOf } from '../../occurrences/rule';
 import { firstDayOf, isSeries, seriesDays } from '../../occurrences/series';
 import { findMovedDay } from './movedDays';
-import { lastDayOf } from './sides';
+import { lastDayOf, onMergedDays } from './sides';
 import { DETAIL_KEYS, mergeDetails, timesIn, timingKey, winner } from './values';
 
 // Merges the rules, and leaves single dates to `dates.js`. Time is cut into stretches wherever a series
@@ -14,11 +14,17 @@ const isSameDays = (a, b) => a.length === b.length && a.every((day, index) => da
 const daysOf = (side, low, high) => side.events.flatMap((event) => seriesDays(event, low, high));
 const endOf = (side) => side?.events.length > 0 && toDayNumber(lastDayOf(side.events.at(-1)));
 
-function listStretches({ base, mine, theirs }, comingFrom) {
-  const edges = [...(base?.events ?? []), ...mine.events, ...theirs.events].flatMap((event) => [
-    toDayNumber(firstDayOf(event)),
-    toDayNumber(event.recurrenceUntil ? lastDayOf(event) : LAST_DAY) + 1,
-  ]);
+function listStretches({ base, mine, theirs }, { comingFrom, weekStart }) {
+  const lists = [base?.events ?? [], mine.events, theirs.events];
+  // No edge may part a date from the day that it has on another side.
+  const twinsOf = (events, day) =>
+    lists.map((others) => toDayNumber(findMovedDay(events, others, day, weekStart) ?? day));
+  const edges = lists.flatMap((events) =>
+    events.flatMap((event) => [
+      Math.min(...twinsOf(events, firstDayOf(event))),
+      Math.max(...twinsOf(events, event.recurrenceUntil ? lastDayOf(event) : LAST_DAY)) + 1,
+    ]),
+  );
   const starts = [...new Set([...edges, toDayNumber(comingFrom)])].sort((a, b) => a - b);
   return starts.slice(1).map((next, index) => {
     const [old, own, said] = [base, mine, theirs].map(
@@ -71,13 +77,9 @@ function takesTheirDays({ from, old, own, said }, sides, isAllContested, judge) 
  * The events that a date on `day` takes after. A file with no series leaves them as they were, and so
  * does one whose series starts after that past date: this term's room says nothing of the last.
  */
-export function usualVersions({ base, mine, theirs }, day, { comingFrom, weekStart }) {
+export function usualVersions({ base, mine, theirs }, day, { comingFrom }) {
   const [old, own, said] = [base?.usualAt(day), mine.usualAt(day), theirs.seriesAt(day)];
-  const isSilent =
-    !said ||
-    (day < comingFrom &&
-      day < firstDayOf(said) &&
-      !findMovedDay(mine.events, theirs.events, day, weekStart));
+  const isSilent = !said || (day < comingFrom && day < firstDayOf(said) && !theirs.holderOf(day));
   return { base: old, mine: own, theirs: isSilent ? (old ?? own) : said };
 }
 
@@ -139,8 +141,11 @@ function toEvent({ heir, uid, details, timed, rules, first, last, isEndless }) {
 
 /** The series of one lane. Each has the id of the user's part that it continues, which several may share. */
 export function mergeSeries(sides, judge) {
-  const stretches = listStretches(sides, judge.comingFrom);
+  const stretches = listStretches(sides, judge);
   const isAllContested = stretches.some(isContested);
+  const [onOwnDays, onTheirDays] = [sides.mine, sides.theirs].map(({ events }) =>
+    onMergedDays(sides, events, judge.weekStart),
+  );
   const pieces = [];
   for (const stretch of stretches) {
     const { own, said } = stretch;
@@ -148,7 +153,7 @@ export function mergeSeries(sides, judge) {
     const days = isTheirs ? said : own;
     if (days.length === 0) continue;
     const givers = [!isTheirs && sides.mine, isSameDays(days, said) && sides.theirs];
-    const piece = toPiece(days, givers.filter(Boolean), sides, judge);
+    const piece = toPiece(days, givers.filter(Boolean), isTheirs ? onTheirDays : onOwnDays, judge);
     const joined = join(pieces.at(-1), piece, days);
     if (joined) pieces.pop();
     pieces.push(joined || piece);

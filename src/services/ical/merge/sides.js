@@ -34,38 +34,40 @@ function toLanes(parts) {
   return lanes;
 }
 
-/** `holderOf(key)` is the series whose rule gives a date, even if it is cancelled. */
-const withDates = (side, exceptions, holderOf) => ({
-  ...side,
-  exceptions: new Map(exceptions.map((each) => [each.day, each])),
-  holderOf: (key) => key === dayOfKey(key) && holderOf(key),
-  /** A date's fields and times, if it exists. */
-  dateAt(key) {
-    if (side.lone.has(key)) return side.lone.get(key).event;
-    const [holder, exception] = [this.holderOf(key), this.exceptions.get(key)];
-    return holder && exception?.kind !== 'cancelled'
-      ? eventOn(holder, key, exception?.overrides)
-      : null;
-  },
-});
+// `findHolder(day)` gives the series whose rule has that date, even if it is cancelled.
+function makeSide({ events, lone, sample }, dates, findHolder) {
+  const exceptions = new Map(dates.map((each) => [each.day, each]));
+  const holderOf = (key) => key === dayOfKey(key) && findHolder(key);
+  const seriesAt = (day) =>
+    findHolder(day) || (events.findLast((event) => firstDayOf(event) <= day) ?? events[0]);
+  return {
+    events,
+    exceptions,
+    lone,
+    sample,
+    holderOf,
+    /** The series that runs on a day, or else ran last. */
+    seriesAt,
+    /** The event that a date on that day would take after. */
+    usualAt: (day) => seriesAt(day) ?? sample(day),
+    /** A date's fields and times, if it exists. */
+    dateAt(key) {
+      if (lone.has(key)) return lone.get(key).event;
+      const [holder, exception] = [holderOf(key), exceptions.get(key)];
+      return holder && exception?.kind !== 'cancelled'
+        ? eventOn(holder, key, exception?.overrides)
+        : null;
+    },
+  };
+}
 
+// `sample(day)` stands in for the series of a side that has none.
 function toSide(series, lone = new Map(), sample = undefined) {
   const events = series.map(({ event }) => event);
-  const seriesAt = (day) => events.findLast((event) => firstDayOf(event) <= day) ?? events[0];
-  return withDates(
-    {
-      events,
-      lone,
-      /** The series that runs on a day, or else ran last. */
-      seriesAt,
-      /** The event that a date on that day would take after. */
-      usualAt: (day) => seriesAt(day) ?? (lone.get(sample) ?? lone.values().next().value)?.event,
-    },
-    series.flatMap(({ event, exceptions }) =>
-      exceptions.filter(({ day }) => isSeriesDay(event, day)),
-    ),
-    (day) => holderIn(events, day),
+  const dates = series.flatMap(({ event, exceptions }) =>
+    exceptions.filter(({ day }) => isSeriesDay(event, day)),
   );
+  return makeSide({ events, lone, sample }, dates, (day) => holderIn(events, day));
 }
 
 /** The sides with each date under the day that it has in the `merged` series. */
@@ -80,7 +82,7 @@ export function onMergedDays({ base, mine, theirs }, merged, weekStart) {
       return old && !isMatched(old) ? side.holderOf(old) : !newDayOf(day) && side.holderOf(day);
     }
     const exceptions = [...side.exceptions.values()];
-    return withDates(
+    return makeSide(
       side,
       exceptions.map((each) => ({ ...each, day: newDayOf(each.day) || each.day })),
       holderOf,
@@ -138,11 +140,11 @@ export function toSides({ base, mine, theirs }) {
   const sample = chooseSample(...lone);
   return Array.from({ length: Math.max(1, ...lanes.map(({ length }) => length)) }, (_, lane) => {
     const sides = lanes.map((own, index) => {
-      const side = toSide(own[lane] ?? [], lane === 0 ? lone[index] : undefined, sample);
+      const loneEvent = (lone[index].get(sample) ?? lone[index].values().next().value)?.event;
       // A rule that is new to the meeting takes after its first.
-      return own[lane]
-        ? side
-        : { ...side, usualAt: toSide(own[0] ?? [], lone[index], sample).usualAt };
+      const first = lane > 0 && toSide(own[0] ?? []);
+      const usualAt = (day) => (first && first.seriesAt(day)) || loneEvent;
+      return toSide(own[lane] ?? [], lane === 0 ? lone[index] : undefined, usualAt);
     });
     return { base: base && sides[0], mine: sides[1], theirs: sides[2] };
   });

@@ -13,7 +13,7 @@ const SCHEDULE_LINE = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURR
 // Home-made files write times as ISO 8601 allows: with dashes, colons, fractions or an offset.
 // A zone's name such as "(UTC+01:00)" hides where the value starts, so its line is looked at too.
 const ISO_LINE =
-  /\n(?:(?:DTSTART|DTEND|RDATE|EXDATE|RECURRENCE-ID)[^\n:]*:|RRULE.*UNTIL=)[\dTZ,/]*[-+.:)].*/gi;
+  /\n(?:(?:DTSTART|DTEND|RDATE|EXDATE|RECURRENCE-ID)[^\n:]*:|RRULE.*UNTIL=)[\dTZ,/]*[-+.:) ].*/gi;
 const ISO_TIME =
   /([:,/=]\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?(?:([+-]\d\d):?(\d\d)?)?)?/g;
 
@@ -76,7 +76,9 @@ function toComponent([name, properties, children]) {
  * lines could not be read, `damage` says whether they held the 'schedule' or only 'text'.
  */
 export function parseComponent(written) {
-  const lines = written.replace(ISO_LINE, (line) => line.replace(ISO_TIME, compactTime));
+  const lines = written.replace(ISO_LINE, (line) =>
+    line.replace(/: +(?=\d{4})/, ':').replace(ISO_TIME, compactTime),
+  );
   try {
     return toComponent(parseLines(lines));
   } catch {

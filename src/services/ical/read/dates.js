@@ -32,8 +32,8 @@ export const dayIn = (event, moment, zones) =>
 export function midnightDay(event, moment) {
   const [wall, instant] = [wallIn, instantOf].map((read) => read(moment, event.timeZone));
   // A start that is an hour off was written for the other half of the year.
-  const isStart =
-    Math.abs(Date.parse(originalStartOf(event, dayOfWall(wall))) - instant) <= HOUR_MS;
+  const gap = Math.abs(Date.parse(originalStartOf(event, dayOfWall(wall))) - instant);
+  const isStart = gap === 0 || gap === HOUR_MS;
   const midnight = isStart ? undefined : [wall, moment.wall].find((each) => each % DAY_MS === 0);
   return midnight === undefined ? null : dayOfWall(midnight);
 }
@@ -48,6 +48,10 @@ const isMidnight = (time) => time.slice(11, 16) === '00:00';
 export function withUnsaid(own, unsaid, series) {
   const values = { ...own };
   for (const field of unsaid) if (DETAIL_FIELDS.includes(field)) values[field] = series[field];
+  // With no start, it has only its name, which may be its midnight.
+  if (unsaid.includes('start') && (own.allDay || isMidnight(own.start))) {
+    return { ...values, ...timesOn(firstDayOf(own), timingOf(series)) };
+  }
   const hasEnd = !unsaid.includes('end');
   const fillsDays = isMidnight(own.start) && (!hasEnd || isMidnight(own.end));
   if (series.allDay && unsaid.includes('allDay') && fillsDays) {

@@ -108,6 +108,7 @@ const PROPERTIES = {
   location: ['location'],
   description: ['description', 'x-alt-desc', 'url'],
   tagIds: ['categories'],
+  start: ['dtstart'],
   end: ['dtend', 'duration'],
   allDay: ALL_DAY_MARKS,
 };

@@ -1,13 +1,12 @@
-import { t } from '../../locales';
-import { UserError } from '../../utils/UserError';
-import { read, write } from '../db/connection';
+import { write } from '../db/connection';
 import { readEventRows } from '../db/eventRows';
 import { pruneHiddenCategories } from '../db/hiddenCategories';
 import { importedMeetingTable } from '../db/importedMeetings';
-import { countWritesNear, canPutBack, replaceRows } from '../db/rowChanges';
+import { canPutBack, replaceRows } from '../db/rowChanges';
 import { stampEvents, withAlarms } from '../events/applyPlan';
 import { toRows } from '../events/parts';
 import { holdsReminders } from '../reminders';
+import { undoOf } from '../undoable';
 import { hashOf } from './memory';
 
 // `applyPlan` holds every row before and after a change, which a large import cannot afford. This
@@ -58,8 +57,6 @@ async function isUntouched(db, records, onBatch) {
   return true;
 }
 
-const countWrites = () => countWritesNear({ events: [], noteEventLinks: [] });
-
 /**
  * Runs `task(db, store)` in one transaction, and resolves as `applyPlan` does. Each call of
  * `store({ meetingIds, parts, memories, labels })` puts `parts` in the place of those meetings, and saves the
@@ -76,25 +73,13 @@ export async function storeInBatches(task) {
       hasReminders ||= stored.hasReminders;
     }),
   );
-  let checked = { writes: countWrites(), canUndo: true };
+  async function putBack(db) {
+    const isUndone = await isUntouched(db, records, (now, before) => replaceRows(db, now, before));
+    await pruneHiddenCategories(db);
+    return isUndone;
+  }
   return withAlarms({
     hasReminders,
-    undo: () =>
-      write(async (db) => {
-        const isUndone = await isUntouched(db, records, (now, before) =>
-          replaceRows(db, now, before),
-        );
-        if (!isUndone) throw new UserError(t('common.undoTooLate'));
-        await pruneHiddenCategories(db);
-      }),
-    async canUndo() {
-      if (countWrites() !== checked.writes) {
-        checked = {
-          writes: countWrites(),
-          canUndo: read((db) => isUntouched(db, records)).catch(() => false),
-        };
-      }
-      return checked.canUndo;
-    },
+    ...undoOf({ events: [], noteEventLinks: [] }, (db) => isUntouched(db, records), putBack),
   });
 }

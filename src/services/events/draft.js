@@ -195,19 +195,6 @@ export function changedFields(before, after) {
 export const isRetimed = (before, after) =>
   changedFields(before, after).some((field) => TIME_FIELDS.includes(field));
 
-/** The draft `current`, with the changes that turned `opened` into `draft`. */
-export function redoChanges(opened, draft, current) {
-  const take = (fields) => Object.fromEntries(fields.map((field) => [field, draft[field]]));
-  const merged = { ...current, ...take(changedFields(opened, draft)) };
-  if (!isRetimed(opened, draft)) return merged;
-  if (!isRetimed(opened, current) || draft.allDay !== current.allDay) {
-    return { ...merged, ...take(TIME_FIELDS) };
-  }
-  // Both have new times, and the end of one does not go with the start of the other.
-  const hasNewLength = draftDuration(draft) !== draftDuration(opened);
-  return setDuration(merged, draftDuration(hasNewLength ? draft : current));
-}
-
 const TEXT_LIMITS = {
   title: MAX_TITLE_LENGTH,
   location: MAX_LOCATION_LENGTH,

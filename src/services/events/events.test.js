@@ -261,4 +261,16 @@ describe('a form that was open while another was saved', () => {
     await settled(updateEvent({ ...first, opened }));
     expect([await january(), (await openDraft('call')).location]).toEqual([[line], room]);
   });
+
+  test('stores its own end of the repeat, and not the weekdays that it opened with', async () => {
+    await storeRows({ events: [eventRow('call', '2027-01-06T09:00', { recurrence: 'weekly' })] });
+    const opened = await openDraft('call', '2027-01-06');
+    const first = await editOf('call', '2027-01-06', 'all', { rule: { until: '2027-01-10' } });
+    await edit('call', '2027-01-06', 'all', { rule: { byDay: ['WE', 'FR'] } });
+    await settled(updateEvent({ ...first, opened }));
+    expect((await january()).map((line) => line.slice(0, 10))).toEqual([
+      '2027-01-06',
+      '2027-01-08',
+    ]);
+  });
 });

@@ -5,13 +5,14 @@ import { read } from '../db/connection';
 import { newId } from '../device/ids';
 import { firstDayOf } from '../occurrences/series';
 import { addPlan, applyPlan } from './applyPlan';
-import { changedFields, redoChanges, validateDraft } from './draft';
+import { changedFields, validateDraft } from './draft';
 import { exceptionOf, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
 import { isLone, toParts, toRows } from './parts';
 import { withoutDates, withoutFollowing } from './planDelete';
 import { assertStorable, planEdit, startPart } from './planEdit';
+import { redoChanges } from './redoChanges';
 import { openDate, readEditOf, readParts, rowsAround } from './stored';
 
 export { loadEventDetail } from './detail';

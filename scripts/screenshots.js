@@ -3,7 +3,7 @@ import { test } from '../e2e/support/fixtures';
 import { enlargeText } from '../e2e/support/largeText';
 import { TOURS, TOUR_TIME, takeTour, tourCrowdedDay } from '../e2e/support/tour';
 
-const IN_README = { light: ['month', 'week', 'event'], dark: ['notes', 'note'] };
+const IN_README = { light: ['month', 'week', 'minutes'], dark: ['actions', 'offers'] };
 const STRAINS = {
   narrow: { viewport: { width: 320, height: 568 } },
   'large-text': { viewport: { width: 390, height: 844 }, fontScale: 1.8 },

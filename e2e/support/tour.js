@@ -31,7 +31,7 @@ export async function tourCrowdedDay(page, app, visit) {
   const stop = stopper(page, visit);
   const long = app.button(/^Quarterly planning/);
   await app.seed(CROWDED_DAY, '/calendar/month/2027-01-13');
-  await stop('month', long);
+  await stop('month', app.button(/^Wednesday 13 January 2027, 40/));
   await stop('week', long, '/calendar/week/2027-01-13');
   await stop('day', long, '/calendar/day/2027-01-13');
   await stop('event', app.button(/^Unlink/), '/events/long');

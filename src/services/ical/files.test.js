@@ -40,13 +40,10 @@ test.each([
   expect([await titles(), leftOut, changed]).toEqual([['Café'], [], []]);
 });
 
-test.each([
-  ['Windows-1252', 'Caf\xe9 \x96 5 \x80 \x93\x9f', { western: ['Café – 5 € “Ÿ'] }],
-  ['UTF-8 with a cut letter', 'Caf\xc3\xa9 \xc3', { encoding: ['Café \ufffd'] }],
-  ['UTF-8 that had lost one', 'Caf\xef\xbf\xbd', { encoding: ['Caf\ufffd'] }],
-])('letters in %s are read as well as can be, and named', async (_, title, changed) => {
-  const bytes = Buffer.from(withTitle(title), 'latin1');
-  expect(byReason((await previewText(bytes)).changed)).toEqual(changed);
+test('letters that are not UTF-8 are named in the preview', async () => {
+  expect(byReason((await previewText(Buffer.from(CAFE, 'latin1'))).changed)).toEqual({
+    encoding: ['Caf\ufffd'],
+  });
 });
 
 test('a zip gives every calendar in it', async () => {

@@ -41,6 +41,10 @@ const ITEMS = ['vevent', 'vtodo', 'vjournal', 'vtimezone'];
 
 const decoder = new TextDecoder();
 
+/** The lines of an item, each opened by a line feed. SQLite could not store a NUL. */
+export const linesOf = ({ calendar, from, to }) =>
+  decoder.decode(calendar.bytes.subarray(from, to)).replaceAll('\0', '');
+
 /**
  * Finds the calendars in a file's bytes. Each is `{ bytes, header, items }`, and an item is a component:
  * `{ calendar, kind, from, to, name }`, where `name` is that of its meeting as it is written.

@@ -8,11 +8,10 @@ import { inSteps, stepOf } from '../steps';
 import { arrivalsOf, groupEntries } from './arrivals';
 import { parseComponent, textOf, unescapeText } from './components';
 import { limitCopies } from './copies';
-import { cutCalendars } from './cut';
+import { cutCalendars, linesOf } from './cut';
 import { titleOf } from './details';
 import { readEntry } from './entry';
 import { listFiles } from './files';
-import { readLines } from './text';
 import { readZones } from './zones';
 
 const BATCH = { items: 500, bytes: 2 ** 20 };
@@ -25,9 +24,7 @@ const SKIPPED = { vtodo: 'task', vjournal: 'journal' };
 function readHeader({ header, items }, source, clock) {
   const { first } = parseComponent(header);
   const writer = textOf(first.prodid);
-  const zoneTexts = items
-    .filter(({ kind }) => kind === 'vtimezone')
-    .map((item) => readLines(item).lines);
+  const zoneTexts = items.filter(({ kind }) => kind === 'vtimezone').map(linesOf);
   const method = textOf(first.method).toUpperCase();
   return {
     source,
@@ -82,13 +79,10 @@ function changesOf(entries) {
 }
 
 function readItem(item) {
-  const { lines, isGuessed } = readLines(item);
-  const [component, calendar] = [parseComponent(lines), item.calendar.facts];
-  if (item.kind in SKIPPED)
-    return { reason: SKIPPED[item.kind], title: titleOf(component), calendar };
-  const entry = readEntry(component, calendar);
-  if (isGuessed) entry.content?.changes.push('western');
-  return entry;
+  const [component, calendar] = [parseComponent(linesOf(item)), item.calendar.facts];
+  return item.kind in SKIPPED
+    ? { reason: SKIPPED[item.kind], title: titleOf(component), calendar }
+    : readEntry(component, calendar);
 }
 
 async function readBatch(items, countCopies, onProgress) {

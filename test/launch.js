@@ -23,7 +23,7 @@ import { media } from './fakes/media';
 import { settle } from './store';
 
 // On a busy machine with a cold cache, Babel compiles whatever a step loads during the wait for it.
-const PATIENCE = { timeout: 20_000 };
+const PATIENCE = { timeout: 60_000 };
 const iosMenu = jest
   .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
   .mockImplementation(() => {});

@@ -16,7 +16,6 @@ import { settle } from '../../../test/store';
 import { write } from '../db/connection';
 import { noteTable } from '../db/notes';
 import { listenToReminders } from '.';
-import { reminderState } from './state';
 
 beforeAll(listenToReminders);
 afterEach(settle);

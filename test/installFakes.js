@@ -16,7 +16,7 @@ jest.mock(
 );
 jest.mock('expo-file-system/legacy', () => require('./fakes/fileSystem').legacyFileSystem);
 jest.mock('expo-localization', () => require('./fakes/device').localization);
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('./fakes/ids'));
 jest.mock('expo-image-picker', () => require('./fakes/media').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./fakes/media').imageManipulator);
 jest.mock('expo-print', () => require('./fakes/media').printer);

@@ -4,7 +4,6 @@ import { storageState } from '../src/services/storageState';
 import { device } from './fakes/device';
 import { faults } from './fakes/faults';
 import { eraseDisk } from './fakes/fileSystem';
-import { ids } from './fakes/ids';
 import { media } from './fakes/media';
 import { system } from './fakes/notifeeNative';
 import { speech } from './fakes/speech';
@@ -29,7 +28,7 @@ async function uninstall() {
 beforeEach(async () => {
   await uninstall();
   storageState.setState(storageState.getInitialState());
-  for (const fake of [device, faults, ids, media, speech, system]) fake.reset();
+  for (const fake of [device, faults, media, speech, system]) fake.reset();
 });
 
 afterEach(() => {

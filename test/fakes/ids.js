@@ -1,15 +1,6 @@
-import { createHash } from 'node:crypto';
+import { randomUUID as realUUID } from 'node:crypto';
 
-/** Ids that look random and repeat with `SEED`. They order rows, and so steer a seeded test. */
-export const ids = {
-  count: 0,
-  reset() {
-    this.count = 0;
-  },
-};
+let rank = 0xffffffff;
 
-export function randomUUID() {
-  ids.count += 1;
-  const hex = createHash('md5').update(`${process.env.SEED} ${ids.count}`).digest('hex');
-  return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
-}
+/** Ids order rows, and so steer a seeded test. These sort the same on each run: the newest first. */
+export const randomUUID = () => (rank -= 1).toString(16) + realUUID().slice(8);

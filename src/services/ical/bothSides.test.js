@@ -9,14 +9,16 @@ import { restore } from '../../../test/pickBackup';
 import { reinstall, storeRows, storedRows } from '../../../test/store';
 import { addDays, startOfWeek } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
+import { compareText } from '../../utils/text';
 import { UserError } from '../../utils/UserError';
 import { buildBackup } from '../backup';
+import { meetingIdOf } from '../db/events';
 import { toParts } from '../events/parts';
 import { linkNote } from '../notes/links';
 import { loadOccurrences } from '../occurrences/load';
 import { isSeries } from '../occurrences/series';
 
-const RUNS = Number(process.env.RUNS ?? 6);
+const RUNS = Number(process.env.RUNS ?? 12);
 const FIELDS = ['title', 'location', 'description', 'time'];
 const NOTES = ['a', 'b', 'c'];
 
@@ -53,7 +55,8 @@ async function shownDates() {
     },
   );
   expect(new Map(dates).size).toBe(dates.length);
-  return new Map(dates);
+  // Sorted, so that the ids cannot steer a seeded choice.
+  return new Map(dates.sort(([a], [b]) => compareText(a, b)));
 }
 
 async function changeAsUser(random) {
@@ -208,7 +211,7 @@ async function playRound(random, calendar, { between, takesFile = false }, total
     totals[kind] += lettersIn(preview[kind]).length;
   totals.splits +=
     after.events.filter(isSeries).length -
-    new Set(after.events.filter(isSeries).map(({ meetingId }) => meetingId)).size;
+    new Set(after.events.filter(isSeries).map(meetingIdOf)).size;
 }
 
 async function backUpAndRestore() {

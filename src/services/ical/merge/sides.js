@@ -102,10 +102,19 @@ function keyLoneParts(versions, firstLanes) {
       .map(({ event }) => [uidOf(event), originOf(event)]),
   );
   const originIn = ({ event }) => origins.get(uidOf(event));
+  const [base, mine] = firstLanes;
+  // The user has brought the series to a day on which the file has an extra date at another time.
+  const meetsOwnDate = (day, { event }) =>
+    base.events.length > 0 &&
+    !base.holderOf(day) &&
+    (mine.dateAt(day) ?? event).start !== event.start;
   const crowded = new Set(
     lists.flatMap((parts, index) =>
       [...groupBy(parts, (part) => dayOfKey(originIn(part)))]
-        .filter(([day, sharing]) => sharing.length > 1 || firstLanes[index].dateAt(day))
+        .filter(
+          ([day, sharing]) =>
+            sharing.length > 1 || firstLanes[index].dateAt(day) || meetsOwnDate(day, sharing[0]),
+        )
         .map(([day]) => day),
     ),
   );

@@ -28,6 +28,18 @@ async function useFinger(page) {
   };
 }
 
+// On a busy page, the click that follows a touch comes well after the release.
+function delayNextClick() {
+  function delay(event) {
+    event.stopPropagation();
+    setTimeout(() => {
+      event.target.dispatchEvent(new PointerEvent('click', event));
+      window.hasClicked = true;
+    }, 100);
+  }
+  addEventListener('click', delay, { capture: true, once: true });
+}
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true, isMobile: true });
 
@@ -93,7 +105,9 @@ test.describe('with a finger', () => {
     const { x, y, width, height } = await app.button(/^Sync, /).boundingBox();
     await finger.down(x + 20, y + 20);
     await app.text('Tue 12 Jan, 09:00 – 10:00').waitFor();
+    await page.evaluate(delayNextClick);
     await finger.up();
+    await page.waitForFunction(() => window.hasClicked);
     await page.getByTestId('resize-handle').waitFor();
     await finger.down(x + width / 2, y + height);
     await finger.moveBy(0, 48);

@@ -3,17 +3,11 @@ import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useAppWidth } from '../../hooks/useLayout';
+import { swallowClick } from '../../services/device/dragging';
 import { clamp } from '../../utils/clamp';
 
 const SWIPE_START = 16;
 const SLIDE_MS = 140;
-
-// The mouse button that ends a swipe must not press what it went down on.
-function swallowClick() {
-  const swallow = (event) => event.stopPropagation();
-  document.addEventListener('click', swallow, true);
-  setTimeout(() => document.removeEventListener('click', swallow, true));
-}
 
 /** The element that carries the pages. As on a phone, it moves with no help from React. */
 function createTrack() {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { holdScrollWhile } from '../../../services/device/dragScroll';
+import { holdScrollWhile, swallowClick } from '../../../services/device/dragging';
 import { tapHaptic } from '../../../services/device/haptics';
 import { createDrag } from './utils/drag';
 import { dragShift } from './utils/dragRules';
@@ -37,12 +37,18 @@ export function useTimelineDrag({ days, blocks, geometry, viewport, actions }) {
     if (held) start({ ...held, grip: 'end', isResting: false }, yOf(held.bottom, geometry));
   }
 
+  function handleEnd(_, isCompleted) {
+    if (!drag.isFingerDown()) return;
+    swallowClick();
+    drag.end(isCompleted, handleDrop);
+  }
+
   const pan = () =>
     Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .onUpdate((event) => drag.move(event))
-      .onEnd((_, isCompleted) => drag.end(isCompleted, handleDrop));
+      .onEnd(handleEnd);
 
   return {
     store: drag.store,

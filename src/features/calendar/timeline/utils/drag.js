@@ -61,18 +61,14 @@ export function createDrag(viewport) {
     },
     /** The ghost stays until `onDrop(held, shift)` has settled. */
     async end(isCompleted, onDrop) {
-      if (!finger) return;
       const { held, shift } = store.getState();
       const canResize = ['block', 'end'].includes(held.grip) && !held.continues;
       const stays = isCompleted && canResize && !finger.moved;
       const lands = held.grip === 'slot' || shift.days !== 0 || shift.minutes !== 0;
       liftFinger();
       if (isCompleted && lands) await onDrop(held, shift);
-      // In a browser a click follows the release, and must still find the drag under way.
-      setTimeout(() => {
-        if (store.getState().held !== held) return;
-        store.setState(stays ? { hasHandle: true, held: { ...held, isResting: true } } : IDLE);
-      });
+      if (store.getState().held !== held) return;
+      store.setState(stays ? { hasHandle: true, held: { ...held, isResting: true } } : IDLE);
     },
     /** Lets go of a block that was left with its handle. */
     putDown() {

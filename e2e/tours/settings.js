@@ -12,6 +12,7 @@ export default async function tour({ page, app, stop }) {
   await stop('about', app.text('Yours alone'), '/settings/about');
   await page.goto('/');
   await app.createEvent({ title: 'Dentist' });
+  await app.button(/^Dentist, /).waitFor();
   await app.tab('Settings');
   await app.text(/Last exported/).waitFor();
   await page.clock.setSystemTime(new Date('2027-02-15T10:41:00+01:00'));

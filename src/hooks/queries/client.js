@@ -26,11 +26,12 @@ export const TOPICS = {
 };
 
 export async function refresh(topics) {
+  // Ahead of the reads, so that a change that has been shown is known to need a backup.
+  if (topics.includes(TOPICS.events) || topics.includes(TOPICS.notes)) recordChange();
   const predicate = ({ queryKey }) => topics.includes(queryKey[0]);
   // A first read that is still under way may predate the write, and would not be repeated.
   await queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
-  if (topics.includes(TOPICS.events) || topics.includes(TOPICS.notes)) await recordChange();
 }
 
 /** A write, followed by fresh reads of the `topics` that it may have changed. */

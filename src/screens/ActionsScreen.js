@@ -14,6 +14,7 @@ import { useOverview } from '../hooks/queries/actions';
 import { attempt } from '../hooks/queries/client';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { t } from '../locales';
+import { toggled } from '../utils/toggled';
 
 const PAGE_SIZE = 24;
 
@@ -31,11 +32,6 @@ export default function ActionsScreen({ navigation }) {
     setLimit(PAGE_SIZE);
   }
 
-  function handleToggle(id) {
-    const others = toggledIds.filter((each) => each !== id);
-    setFilter({ query, toggledIds: toggledIds.includes(id) ? others : [...others, id] });
-  }
-
   function renderBody() {
     if (overview.isError) return <ReadError query={overview} />;
     if (!data) return null;
@@ -43,7 +39,7 @@ export default function ActionsScreen({ navigation }) {
       return (
         <ActionList
           overview={data}
-          onToggle={handleToggle}
+          onToggle={(id) => setFilter({ query, toggledIds: toggled(toggledIds, id) })}
           onShowOverdue={() => setCutsOverdue(false)}
           onEndReached={() => data.hasMore && setLimit(2 * limit)}
         />

@@ -34,13 +34,13 @@ function renderTimes({ allDay, firstDay, lastDay, startMinute, endMinute }, day,
 
 /**
  * One line of a day's schedule. `remark` ends its details, `suffix` its spoken name, and `children`
- * is a second control at its end.
+ * is a second control at its end. With `now`, it says when the occurrence is under way.
  */
 export default function OccurrenceRow({
   occurrence,
   day,
   color,
-  isNow,
+  now,
   remark,
   suffix = remark,
   style,
@@ -49,37 +49,40 @@ export default function OccurrenceRow({
 }) {
   const styles = SHEETS[useScheme()];
   const { is24Hour } = useClock();
-  const { title, event } = occurrence;
+  const { title, event, allDay, start, end } = occurrence;
+  const isNow = !allDay && start <= now && now < end;
   const detail = [describeReach(occurrence, day, is24Hour), event.location, remark]
     .filter(Boolean)
     .join(' · ');
-  return (
-    <View style={[styles.row, style]}>
-      <Tap
-        aria-label={[spokenOccurrence(occurrence, is24Hour), isNow && t('events.now'), suffix]
-          .filter(Boolean)
-          .join(', ')}
-        style={styles.button}
-        onPress={onPress}
-      >
-        <Text
-          style={[styles.times, { minWidth: (is24Hour ? 46 : 62) * PixelRatio.getFontScale() }]}
-        >
-          {renderTimes(occurrence, day, is24Hour, styles)}
+  const button = (
+    <Tap
+      aria-label={[spokenOccurrence(occurrence, is24Hour), isNow && t('events.now'), suffix]
+        .filter(Boolean)
+        .join(', ')}
+      style={[styles.button, children ? styles.beside : style]}
+      onPress={onPress}
+    >
+      <Text style={[styles.times, { minWidth: (is24Hour ? 46 : 62) * PixelRatio.getFontScale() }]}>
+        {renderTimes(occurrence, day, is24Hour, styles)}
+      </Text>
+      <View style={[styles.edge, { backgroundColor: color }]} />
+      <View style={styles.words}>
+        <Text numberOfLines={1} style={styles.title}>
+          {title}
         </Text>
-        <View style={[styles.edge, { backgroundColor: color }]} />
-        <View style={styles.words}>
-          <Text numberOfLines={1} style={styles.title}>
-            {title}
+        {detail !== '' && (
+          <Text numberOfLines={1} style={styles.detail}>
+            {detail}
           </Text>
-          {detail !== '' && (
-            <Text numberOfLines={1} style={styles.detail}>
-              {detail}
-            </Text>
-          )}
-        </View>
-        {isNow && <Badge label={t('events.now')} />}
-      </Tap>
+        )}
+      </View>
+      {isNow && <Badge label={t('events.now')} />}
+    </Tap>
+  );
+  if (!children) return button;
+  return (
+    <View style={styles.row}>
+      {button}
       {children}
     </View>
   );
@@ -87,7 +90,8 @@ export default function OccurrenceRow({
 
 const SHEETS = themedSheets((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 6 },
+  beside: { flex: 1 },
   times: { fontSize: 12, lineHeight: 17, color: colors.muted },
   start: { fontSize: 13, fontWeight: '600', color: colors.ink },
   edge: { width: 4, alignSelf: 'stretch', borderRadius: 2 },

@@ -8,17 +8,17 @@ import Tap from '../../../components/ui/Tap';
 import Txt from '../../../components/ui/Txt';
 import { hideCategories } from '../../../hooks/queries/calendarFilter';
 import { cn } from '../../../utils/cn';
+import { toggled } from '../../../utils/toggled';
 import { useCategoryFilter } from './useCategoryFilter';
 
 const hide = (categories) => hideCategories(categories.map(({ id }) => id));
-const without = (categories, category) => categories.filter((each) => each !== category);
 
 export default function FilterSheet({ onClose }) {
   const { t } = useTranslation();
   const { all, hidden } = useCategoryFilter();
 
   function showOnly(category) {
-    hide(without(all, category));
+    hide(toggled(all, category));
     onClose();
   }
 
@@ -31,7 +31,7 @@ export default function FilterSheet({ onClose }) {
           role="checkbox"
           aria-checked={isShown}
           className="min-h-[50px] flex-1 flex-row items-center gap-3"
-          onPress={() => hide(isShown ? [...hidden, category] : without(hidden, category))}
+          onPress={() => hide(toggled(hidden, category))}
         >
           <Icon
             name={isShown ? 'checkbox' : 'square-outline'}

@@ -29,7 +29,7 @@ export default function AgendaRow({ row, now, today, colorOf, onOpenEvent, onUnf
       occurrence={occurrence}
       day={day}
       color={colorOf(occurrence.event.categoryId)}
-      isNow={day === today && occurrence.start <= now && now < occurrence.end}
+      now={day === today ? now : undefined}
       style={INSET}
       onPress={() => onOpenEvent(targetOf(occurrence))}
     />

@@ -9,7 +9,7 @@ import Header from '../../../components/ui/Header';
 import { targetOf } from '../../../services/occurrences/find';
 import { useEventForm } from './useEventForm';
 import { useOpenRow } from './useOpenRow';
-import { toggled } from '../utils/toggled';
+import { toggled } from '../../../utils/toggled';
 import ClashLine from './ClashLine';
 import DraftField from './DraftField';
 import LabelRow from './LabelRow';

@@ -1,5 +1,3 @@
-/** @jsxImportSource react */
-import { StyleSheet } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import { t } from '../../../locales';
@@ -11,7 +9,7 @@ export default function ActionBox({ text, isDone, onPress }) {
       aria-checked={isDone}
       aria-label={text.trim() || t('actions.blank')}
       disabled={!onPress}
-      style={styles.box}
+      className="w-11 items-center"
       onPress={onPress}
     >
       <Icon
@@ -22,5 +20,3 @@ export default function ActionBox({ text, isDone, onPress }) {
     </Tap>
   );
 }
-
-const styles = StyleSheet.create({ box: { width: 44, alignItems: 'center' } });

@@ -1,10 +1,8 @@
-/** @jsxImportSource react */
-import { StyleSheet } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
 import { useClock } from '../../../hooks/useClock';
 import { t } from '../../../locales';
-import { briefDate } from '../../../services/wording';
+import { describeDue } from '../../../services/actions/listed';
 import DueChip from './DueChip';
 
 /** Says an action's due day, and changes it while the action is open. It is an icon unless `isChip`. */
@@ -12,14 +10,14 @@ export default function DueButton({ action: { words, due, isDone }, isChip, onPr
   const { today } = useClock();
   const isFixed = isDone || !onPress;
   const isLate = due && !isDone && due < today;
-  const label = due && t('actions.due.on', { date: briefDate(due, today) });
+  const label = due && describeDue(due, today);
   const state = isLate ? t('actions.due.late', { due: label }) : label;
   const name = t(due ? 'actions.due.change' : 'actions.due.set', { state, words });
   return (
     <Tap
       aria-label={isFixed && due ? state : name}
       disabled={isFixed}
-      style={!isChip && styles.icon}
+      className={isChip ? '' : 'w-11 items-center'}
       onPress={onPress}
     >
       {isChip ? (
@@ -30,5 +28,3 @@ export default function DueButton({ action: { words, due, isDone }, isChip, onPr
     </Tap>
   );
 }
-
-const styles = StyleSheet.create({ icon: { width: 44, alignItems: 'center' } });

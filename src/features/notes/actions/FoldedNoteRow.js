@@ -1,40 +1,26 @@
-/** @jsxImportSource react */
-import { Text } from 'react-native';
 import Badge from '../../../components/ui/Badge';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
+import Txt from '../../../components/ui/Txt';
 import { t } from '../../../locales';
 import { describeSource } from '../../../services/actions/listed';
 
 /** A note that stands for its actions with no day, and unfolds them. */
 export default function FoldedNoteRow({ note, today, onToggle }) {
-  const styles = SHEETS[useScheme()];
   const { noteId, count, isUnfolded } = note;
   const name = describeSource(note, today);
   return (
     <Tap
       aria-label={`${name}, ${t('actions.count', { count })}`}
       aria-expanded={isUnfolded}
-      style={styles.row}
+      className="flex-row items-center gap-[13px] px-[13px] py-3.5"
       onPress={() => onToggle(noteId)}
     >
       <Icon name={isUnfolded ? 'chevron-down' : 'chevron-forward'} size={18} />
-      <Text numberOfLines={2} style={styles.name}>
+      <Txt numberOfLines={2} className="flex-1 text-[15px] font-semibold leading-5">
         {name}
-      </Text>
+      </Txt>
       {count > 0 && <Badge label={String(count)} />}
     </Tap>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 13,
-    paddingHorizontal: 13,
-    paddingVertical: 14,
-  },
-  name: { flex: 1, fontSize: 15, lineHeight: 20, fontWeight: '600', color: colors.ink },
-}));

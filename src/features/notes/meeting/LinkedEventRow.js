@@ -1,14 +1,12 @@
-/** @jsxImportSource react */
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
+import Txt from '../../../components/ui/Txt';
 import { t } from '../../../locales';
 import LinkSheet from './LinkSheet';
 
 export default function LinkedEventRow({ link, onStartPicking, ...sheetProps }) {
-  const styles = SHEETS[useScheme()];
   const [isOpen, setIsOpen] = useState(false);
   const name = t('minutes.link.row');
   const when = link?.when ?? t('minutes.link.choose');
@@ -23,7 +21,7 @@ export default function LinkedEventRow({ link, onStartPicking, ...sheetProps }) 
     <>
       <Tap
         aria-label={[name, link?.title, when].filter(Boolean).join(', ')}
-        style={styles.row}
+        className="mx-4 flex-row items-center gap-2 rounded-xl bg-input px-3"
         onPress={handlePress}
       >
         <Icon
@@ -31,13 +29,13 @@ export default function LinkedEventRow({ link, onStartPicking, ...sheetProps }) 
           size={18}
           color={link ? 'link' : 'mutedStrong'}
         />
-        <View style={styles.words}>
-          <Text numberOfLines={1} style={styles.title}>
+        <View className="flex-1">
+          <Txt numberOfLines={1} className="text-[13px] font-semibold leading-[18px]">
             {link?.title ?? name}
-          </Text>
-          <Text numberOfLines={1} style={styles.when}>
+          </Txt>
+          <Txt numberOfLines={1} className="text-xs text-muted-strong">
             {when}
-          </Text>
+          </Txt>
         </View>
         <Icon name="chevron-down" size={16} color="mutedStrong" />
       </Tap>
@@ -45,18 +43,3 @@ export default function LinkedEventRow({ link, onStartPicking, ...sheetProps }) 
     </>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    marginHorizontal: 16,
-    paddingHorizontal: 12,
-    borderRadius: 12,
-    backgroundColor: colors.input,
-  },
-  words: { flex: 1 },
-  title: { fontSize: 13, lineHeight: 18, fontWeight: '600', color: colors.ink },
-  when: { fontSize: 12, lineHeight: 16, color: colors.mutedStrong },
-}));

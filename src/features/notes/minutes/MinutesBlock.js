@@ -1,28 +1,33 @@
-/** @jsxImportSource react */
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Thumbnail from '../../../components/domain/Thumbnail';
 import Icon from '../../../components/ui/Icon';
 import Tap from '../../../components/ui/Tap';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
+import Txt from '../../../components/ui/Txt';
 import { t } from '../../../locales';
+import { cn } from '../../../utils/cn';
 import LineBlock from '../reader/LineBlock';
 
 /** A block of one note's lines. The first has the note's heading, and the last its photos. */
 export default function MinutesBlock({ note, rows, isFirst, isLast, onOpen, onTick, onDue }) {
-  const styles = SHEETS[useScheme()];
   const { id, date, name, photos } = note;
   return (
-    <View style={[styles.block, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      className={cn(
+        'border-border bg-card',
+        isFirst && 'border-t',
+        isLast && 'mb-2.5 border-b pb-3',
+      )}
+    >
       {isFirst && (
         <Tap
           aria-label={[date, name].filter(Boolean).join(', ')}
           accessibilityHint={t('minutes.openNote')}
-          style={styles.heading}
+          className="flex-row items-center px-4 py-2"
           onPress={() => onOpen({ id })}
         >
-          <View style={styles.words}>
-            <Text style={styles.date}>{date}</Text>
-            {name !== '' && <Text style={styles.name}>{name}</Text>}
+          <View className="flex-1">
+            <Txt className="text-sm font-bold text-link">{date}</Txt>
+            {name !== '' && <Txt className="text-sm text-muted-strong">{name}</Txt>}
           </View>
           <Icon name="chevron-forward" size={18} />
         </Tap>
@@ -36,7 +41,7 @@ export default function MinutesBlock({ note, rows, isFirst, isLast, onOpen, onTi
       {isLast && photos.length > 0 && (
         <Tap
           aria-label={t('minutes.photos', { count: photos.length })}
-          style={styles.photos}
+          className="flex-row flex-wrap gap-2 self-start px-4 pt-2"
           onPress={() => onOpen({ id })}
         >
           {photos.map(({ fileName }) => (
@@ -47,26 +52,3 @@ export default function MinutesBlock({ note, rows, isFirst, isLast, onOpen, onTi
     </View>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  block: { borderColor: colors.border, backgroundColor: colors.card },
-  first: { borderTopWidth: 1 },
-  last: { marginBottom: 10, paddingBottom: 12, borderBottomWidth: 1 },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-  },
-  words: { flex: 1 },
-  date: { fontSize: 14, lineHeight: 20, fontWeight: '700', color: colors.link },
-  name: { fontSize: 14, lineHeight: 20, color: colors.mutedStrong },
-  photos: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'flex-start',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingTop: 8,
-  },
-}));

@@ -1,14 +1,13 @@
-/** @jsxImportSource react */
 import { useState } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import LabelChips from '../../../components/domain/LabelChips';
 import IconButton from '../../../components/ui/IconButton';
+import Txt from '../../../components/ui/Txt';
 import { attempt } from '../../../hooks/queries/client';
 import { setCategory, showNoteChanges } from '../../../hooks/queries/notes';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
 import { useUndoRoom } from '../../../hooks/useLayout';
 import { t } from '../../../locales';
 import DueCalendar from '../actions/DueCalendar';
@@ -30,7 +29,6 @@ import { useDictation } from './useDictation';
 export default function NoteToolbar({ note, typing, hiddenActionCount }) {
   const { session, category, link, outline, photos } = note;
   const { draft } = session;
-  const styles = SHEETS[useScheme()];
   const minHeight = Math.max(0, useUndoRoom() - useSafeAreaInsets().bottom);
   const dictation = useDictation(draft);
   // What a button has opened: 'category', 'style' or 'date'.
@@ -83,9 +81,9 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
     }
     if (dictation.isListening) {
       return (
-        <Text role="status" style={styles.listening}>
+        <Txt role="status" className="p-3 text-[13px] font-semibold text-error">
           {t('notes.voice.listening')}
-        </Text>
+        </Txt>
       );
     }
     if (isStyling) return <StyleRow draft={draft} onClose={() => setOpened(null)} />;
@@ -122,10 +120,14 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
 
   return (
     <>
-      <View style={[styles.bar, { minHeight }]} onMouseDown={keepFocus}>
+      <View
+        className="justify-end border-t border-input"
+        style={{ minHeight }}
+        onMouseDown={keepFocus}
+      >
         <View>{renderUpperRow()}</View>
-        <View style={styles.buttons}>
-          <View style={styles.status}>
+        <View className="flex-row items-center pl-2 pr-1">
+          <View className="flex-1 flex-row">
             <StatusSlot
               category={category}
               isChoosing={opened === 'category'}
@@ -165,10 +167,3 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
     </>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  bar: { justifyContent: 'flex-end', borderTopWidth: 1, borderColor: colors.input },
-  buttons: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8, paddingRight: 4 },
-  status: { flex: 1, flexDirection: 'row' },
-  listening: { padding: 12, fontSize: 13, fontWeight: '600', color: colors.error },
-}));

@@ -52,6 +52,14 @@ test.each([
   await expectFirstDays(days.split(' '));
 });
 
+test('the manual’s steps for the bins give one day of every second week', async () => {
+  await startOn('2027-01-09', 'Weekly');
+  await press('Less often');
+  await choose('Tuesday');
+  await findText('Every 2 weeks on Tuesday');
+  await expectFirstDays(['2027-01-12', '2027-01-26', '2027-02-09']);
+});
+
 test.each([
   [0, ['2027-01-10', '2027-01-11', '2027-01-24']],
   [1, ['2027-01-10', '2027-01-18', '2027-01-24']],

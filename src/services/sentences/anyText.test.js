@@ -21,9 +21,8 @@ const PIECES =
   #pm, #:30, #.15, 02:30, #-#, #-#pm, at #, #/#, #/#/#, # Feb, Oct #, #-# March, 31 Dec 2100, 1 Jan 1900,
   for # hours, for # min, for # days, in # minutes, in # hours, in # years, in two weeks, # weeks from,
   every # days, every # months, every #th, every Monday, every last Sunday, # times, except Monday,
-  end of month, end of May, until June, from March, #.#., for #h30, in # hours' time, night, 24:00`.split(
-    /,\s+/,
-  );
+  end of month, end of May, until June, from March, #.#., for #h30, in # hours' time, night, 24:00,
+  twice, x#, until #, in # weeks, a fortnight on, after next`.split(/,\s+/);
 
 const anyNumber = () => (chance(0.9) ? int(0, pick([12, 12, 32])) : int(0, 10 ** int(2, 12)));
 const anyPiece = () =>

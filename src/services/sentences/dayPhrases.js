@@ -1,8 +1,17 @@
-import { addDays, weekdayOf } from '../../utils/days';
+import { addDays, startOfWeek, weekdayOf } from '../../utils/days';
 import { writesDayFirst } from '../device/regionDates';
 import { PERIODS, fixed } from './dates';
 import { dateAlone, findOtherDays } from './otherDays';
-import { NUMBER_WORD, UP_TO, between, endsPhrase, numberOf, spansOverlap } from './spans';
+import {
+  MONTH,
+  NUMBER_WORD,
+  TAKEN,
+  UP_TO,
+  between,
+  endsPhrase,
+  numberOf,
+  spansOverlap,
+} from './spans';
 import { PART_OF_DAY } from './times';
 
 // Joins the days of `findDates` into what people say: "from Fri 15th to the 20th of January".
@@ -54,15 +63,50 @@ function asRange(text, first, last) {
   return !first.lastFrom && (isBetween || RANGE_JOINT.test(joint)) && rangeOf(first, last);
 }
 
-const LEAP = new RegExp(`\\b(?:in )?(a|\\d\\d?|${NUMBER_WORD}) (days? from|weeks? (?:from|on)) $`);
+const DAYS_IN = { day: 1, week: 7, fortnight: 14 };
+const LEAP = new RegExp(
+  `\\b(?:in )?(a|\\d\\d?|${NUMBER_WORD}) (day|week|fortnight)s? (?:from|(?<!days? |\\bin \\w+ weeks? )on) $`,
+);
 
 // "A week on Friday", "10 days from today".
 function withLeap(text, phrase, today) {
   const match = LEAP.exec(text.slice(0, phrase.start));
   const base = match && !text.slice(0, match.index).endsWith('for ') && phrase.from(today);
   if (!base || !(phrase.isFromToday || phrase.period === PERIODS.week)) return phrase;
-  const day = addDays(base, (numberOf(match[1]) || 1) * (match[2].startsWith('week') ? 7 : 1));
+  const day = addDays(base, (numberOf(match[1]) || 1) * DAYS_IN[match[2]]);
   return { start: match.index, end: phrase.end, ...fixed(day) };
+}
+
+/** The unit of a phrase such as "in 2 weeks" or "3 days from now", and otherwise undefined. */
+export const unitAheadOf = (text, { start, end }) =>
+  /^(?=in |.* from (?:now|today)$).*?(day|week|month|year)/.exec(text.slice(start, end))?.[1];
+
+// A time may stand between the two halves of a day.
+const GAP = `[ ,${TAKEN}]+`;
+const HALVES_JOINT = new RegExp(`^${GAP}(on )?$`);
+
+// "Friday in 2 weeks". Once this week's Friday has passed, people differ on which one that is.
+function inWeeks(text, first, last, { today, weekStart }) {
+  const [named, weeks] = first.period === PERIODS.week ? [first, last] : [last, first];
+  const isPair = named.period === PERIODS.week && unitAheadOf(text, weeks) === 'week';
+  const joint = isPair && HALVES_JOINT.exec(between(text, first, last));
+  const isNoun = text.slice(0, named.start).endsWith('the ') || !endsPhrase(text, named);
+  const base = joint && (joint[1] || !isNoun) && weeks.from(today);
+  if (!base) return null;
+  const day = named.from(base);
+  const isSameWeek = startOfWeek(day, weekStart) <= base;
+  return { start: first.start, end: last.end, ...fixed(isSameWeek ? day : undefined) };
+}
+
+const UNREAD_LEAP = new RegExp(
+  `^${GAP}((in a )?fortnight|week|(the week )?after next|next (month|year)|in ${MONTH})(?![\\w'’])`,
+);
+
+// "Friday after next" and "Friday next month" are some other day than Friday, and so give none.
+function unlessMoved(text, phrase) {
+  const [words] = UNREAD_LEAP.exec(text.slice(phrase.end)) ?? [];
+  const isMoved = words && endsPhrase(text, { end: phrase.end + words.length });
+  return isMoved ? { ...phrase, from: () => undefined } : phrase;
 }
 
 const LEAD =
@@ -85,7 +129,9 @@ function withLead(text, phrase) {
 export function phrasesOf(text, days, clock) {
   const single = withoutOverlaps(text, [...days, ...findOtherDays(text, clock)]);
   const whole = joinPairs(single, (a, b) => withWeekday(text, a, b));
-  return joinPairs(whole, (a, b) => asRange(text, a, b)).map((phrase) =>
-    withLead(text, withLeap(text, phrase, clock.today)),
+  const ranges = joinPairs(whole, (a, b) => asRange(text, a, b));
+  const leaps = ranges.map((phrase) => withLeap(text, phrase, clock.today));
+  return joinPairs(leaps, (a, b) => inWeeks(text, a, b, clock)).map((phrase) =>
+    withLead(text, unlessMoved(text, phrase)),
   );
 }

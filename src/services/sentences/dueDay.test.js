@@ -22,6 +22,7 @@ test.each([
   ['Budget (15 Jan)', '15 Jan', '2027-01-15'],
   ['Budget next Friday', 'next Friday', '2027-01-15'],
   ['Chase in 2 weeks', 'in 2 weeks', '2027-01-20'],
+  ['Chase by Friday in 2 weeks', 'by Friday in 2 weeks', '2027-01-22'],
   ['Book the room on 20 Jan by Friday', 'by Friday', '2027-01-08'],
 ])('"%s" is due', (line, words, day) => {
   const start = line.indexOf(words);
@@ -37,6 +38,7 @@ test.each([
   'Review the draft by Sun Li',
   'Answer the mail sent yesterday',
   'Report due 31 Feb',
+  'Report by Friday after next',
   'Report due:2027-01-15',
   'Report DUE: 2027-01-15',
 ])('"%s" names no due day', (line) => expect(findDueDay(line, clock)).toBeNull());

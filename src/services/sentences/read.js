@@ -5,23 +5,34 @@ import { draftInstants, moveStart, setAllDay, setDuration, validateDraft } from 
 import { WEEKDAY_CODES, findBadPart, firstRuleDay, makeRule } from '../occurrences/rule';
 import { PERIODS } from './dates';
 import { cutOut } from './spans';
-import { NOON, minutesUntil } from './times';
+import { NOON, isEndAlone, minutesUntil, runningUntil } from './times';
 import { readWords } from './words';
 
 // Room for a whole title and the words that will leave it.
 const LONGEST_SENTENCE = MAX_TITLE_LENGTH * 2;
 
+// "Tonight until 2". Any longer, as with "tonight until 7", it more likely starts before `start`.
+function endingAt(time, start) {
+  const reading = runningUntil(start, time);
+  const longestHours = time.readings.length > 1 ? 9 : 12;
+  return minutesUntil(start, reading.end) <= longestHours * 60 ? [reading] : [];
+}
+
 // A reading is the `start` and `end` minutes that one offer takes the words to mean, where they say.
 function readingsOf({ time, part }, form) {
   const isInPart = (minute) => minute >= part.from && minute <= part.to;
-  if (!time)
-    return [part && (form.allDay || !isInPart(form.startMinute)) ? { start: part.usual } : {}];
-  if (!part) return time.readings;
-  const inPart = (readings) => readings.filter(({ start, end }) => isInPart(start ?? end));
+  if (!part) return time?.readings ?? [{}];
+  const usual = !form.allDay && isInPart(form.startMinute) ? form.startMinute : part.usual;
+  if (!time) return [{ start: usual }];
+  if (isEndAlone(time)) return usual === undefined ? [] : endingAt(time, usual);
+  const inPart = (readings) => readings.filter(({ start }) => isInPart(start));
   // "Tonight at 12" and "Friday night 1am" are in the small hours of the next day.
   const smallHours = time.readings
     .filter(({ start }) => part.usual && start < NOON + 60)
-    .map(({ start, end }) => ({ start: (start % NOON) + DAY_MINUTES, end }));
+    .map(({ start, end }) => ({
+      start: (start % NOON) + DAY_MINUTES,
+      end: end && start >= NOON ? end % NOON : end,
+    }));
   return [inPart(time.readings), inPart(smallHours), time.readings].find(({ length }) => length);
 }
 

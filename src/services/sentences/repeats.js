@@ -1,5 +1,17 @@
 import { WEEKDAY_CODES, WORKING_DAYS } from '../occurrences/rule';
-import { MONTH, NAMED_DATE, NUMBER_WORD, UP_TO, WEEKDAY, monthOf, numberOf, spanOf } from './spans';
+import {
+  MONTH,
+  NAMED_DATE,
+  NUMBER_WORD,
+  TAKEN,
+  UP_TO,
+  WEEKDAY,
+  blank,
+  endsPhrase,
+  monthOf,
+  numberOf,
+  spanOf,
+} from './spans';
 import { PART_OF_DAY } from './times';
 
 const PLACES = { first: 1, second: 2, third: 3, fourth: 4, fifth: 5, last: -1 };
@@ -82,7 +94,9 @@ const FORMS = [
 ].map(([pattern, read]) => ({ pattern: new RegExp(`\\b${pattern}(?![\\w'’])`), read }));
 
 const EXCEPT = new RegExp(`\\b(?:except|but not|but) (?:on |for )?(${DAY_NAMES})`);
-const TIMES = new RegExp(`\\b(?:for )?(\\d+|${NUMBER_WORD}) times\\b(?! (a|per) )`);
+const TIMES = new RegExp(
+  `\\b(?:for )?(\\d+|${NUMBER_WORD}) times?\\b(?! (?:a|per|each|every|daily|weekly|tables?)\\b)`,
+);
 
 function without(parts, names) {
   const left = weekdaysIn(names);
@@ -104,4 +118,28 @@ export function findRepeat(text) {
     parts: { ...parts, ...fewer, count: times && numberOf(times[1]) },
     spans: [match, fewer && except, times].filter(Boolean).map(spanOf),
   };
+}
+
+const SHORT_COUNT = '(?:twice|thrice|[x×] ?\\d+|\\d+ ?[x×])';
+const COUNT_BESIDE = new RegExp(`(?<=${TAKEN},? \\(?)${SHORT_COUNT}(?!\\w|[ .]?\\d)`);
+const COUNT_LAST = new RegExp(`(?<!the|\\d)\\W(?:times|${SHORT_COUNT})[ ,.)${TAKEN}]*$`);
+const COUNT_BEFORE = /\b(times|twice|thrice|\d+ ?x) $/;
+
+/**
+ * The `words` of a repeat with the count that "twice" or "x3" gives right after them. Null where a
+ * count may as well say how often or how many: "3 times every week", "every day x3", "every Monday
+ * milk x3", and any count beside another end.
+ */
+export function withCount(text, words) {
+  const { repeat, ending, spans } = words;
+  const [{ start }] = repeat.spans;
+  if (COUNT_BEFORE.test(text.slice(0, start))) return null;
+  if (repeat.parts.count !== null) return ending ? null : words;
+  const rest = blank(text, [{ start: 0, end: start }, ...spans]);
+  const match = COUNT_BESIDE.exec(rest);
+  if (!match || !endsPhrase(rest, spanOf(match))) return COUNT_LAST.test(rest) ? null : words;
+  if (ending || repeat.parts.kind === 'daily') return null;
+  const count = { twice: 2, thrice: 3 }[match[0]] ?? Number(/\d+/.exec(match[0]));
+  const parts = { ...repeat.parts, count };
+  return { ...words, repeat: { ...repeat, parts }, spans: [...spans, spanOf(match)] };
 }

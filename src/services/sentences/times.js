@@ -61,6 +61,12 @@ export const minutesUntil = (start, end) =>
 const shortest = (readings) =>
   readings.sort((a, b) => minutesUntil(a.start, a.end) - minutesUntil(b.start, b.end)).slice(0, 1);
 
+/** The one reading that runs from `start` to the first of the ends that `until` can mean. */
+export const runningUntil = (start, until) =>
+  shortest(until.readings.map(({ end }) => ({ start, end })))[0];
+
+export const isEndAlone = (time) => time.readings[0].start === undefined;
+
 function readRange(first, last) {
   const pairs = (starts, ends) => starts.flatMap((start) => ends.map((end) => ({ start, end })));
   const sides = [first, last];

@@ -1,10 +1,26 @@
 import { PERIODS, findDates } from './dates';
-import { phrasesOf, rangeOf } from './dayPhrases';
+import { phrasesOf, rangeOf, unitAheadOf } from './dayPhrases';
 import { findLengths } from './lengths';
 import { findMonths } from './otherDays';
-import { findRepeat } from './repeats';
-import { TAKEN, areNeighbours, between, blank, endsPhrase, plainly, spanOf } from './spans';
-import { findLikelyTimes, findPartOfDay, findSureTimes, partNamedIn } from './times';
+import { findRepeat, withCount } from './repeats';
+import {
+  TAKEN,
+  areNeighbours,
+  between,
+  blank,
+  endsPhrase,
+  plainly,
+  spanOf,
+  spansOverlap,
+} from './spans';
+import {
+  findLikelyTimes,
+  findPartOfDay,
+  findSureTimes,
+  isEndAlone,
+  partNamedIn,
+  runningUntil,
+} from './times';
 
 // Chooses, among all the words that could be a day or a time, those that say when the event is.
 
@@ -45,7 +61,22 @@ function acrossDays(text, { phrases, times }) {
   return isJoined && { day, ending: day, time: { ...first, end: last.end, readings } };
 }
 
-function chooseWhen(text, { phrases, times, stay, delay }, repeat) {
+/** The `time`, and the `timeEnd` that stands apart from it in "9pm tonight until 2". */
+function chooseTime({ times, dayless }) {
+  // "John 3:16 at 7pm"
+  const isClear = ({ lead, readings }) => lead || readings.length === 1;
+  const timeEnd = times.find(isEndAlone);
+  const timeStart = times.find(
+    (time) => !isEndAlone(time) && (isClear(time) || endsPhrase(dayless, time)),
+  );
+  if (!timeEnd || !timeStart) return { time: times.find(isClear) ?? times[0] };
+  if (timeStart.readings[0].end !== undefined) return { time: timeStart };
+  const readings = timeStart.readings.map(({ start }) => runningUntil(start, timeEnd));
+  return { time: { ...timeStart, readings }, timeEnd };
+}
+
+function chooseWhen(text, candidates, repeat) {
+  const { phrases, times, stay, delay } = candidates;
   const day = bestDay(
     text,
     phrases.filter((phrase) => !isEnding(phrase)),
@@ -60,9 +91,9 @@ function chooseWhen(text, { phrases, times, stay, delay }, repeat) {
       : (day || repeat) && stay;
   // A range of days is all-day, so a time beside it stays in the title.
   if (ending && !repeat) return { day, ending, isAllDay: true };
-  // "John 3:16 at 7pm"
-  const time = times.find(({ lead, readings }) => lead || readings.length === 1) ?? times[0];
-  return repeat || day || time ? { day, ending, time } : delay && { delay };
+  return repeat || day || times.length > 0
+    ? { day, ending, ...chooseTime(candidates) }
+    : delay && { delay };
 }
 
 function findCandidates(whole, repeat, clock) {
@@ -74,8 +105,9 @@ function findCandidates(whole, repeat, clock) {
   const { days, stay } = findDates(untimed, clock);
   const months = repeat ? findMonths(untimed) : [];
   const phrases = phrasesOf(untimed, [...days, ...months], clock);
-  const likelyTimes = findLikelyTimes(blank(text, [...phrases, stay]));
-  return { length, delay, stay, phrases, times: [...sureTimes, ...likelyTimes] };
+  const dayless = blank(text, [...phrases, stay]);
+  const times = [...sureTimes, ...findLikelyTimes(dayless)];
+  return { length, delay, stay, phrases, times, dayless };
 }
 
 /** The "(Friday)" of "15 Jan (Friday)": words beside the `day` that name it again. */
@@ -92,22 +124,25 @@ const hasAlternative = (text, chosen, { phrases, times }) =>
     chosen.some((span) => span && /^,? (and|or|&) $/.test(between(text, span, other))),
   );
 
-/**
- * What a title says: a `repeat`, a `day` phrase, an `ending` with its `lastFrom`, a `time`, a `part`
- * of the day, a `length`, a `delay` and `isAllDay`. `spans` are all their words. Null if it names
- * no day, time or repeat.
- */
-export function readWords(title, clock) {
-  const text = plainly(title);
+// "In 2 months" is no day by itself where the words name one too, as in "Friday in 2 months".
+function hasLooseDay(text, day, taken, { phrases }) {
+  const namesDay = (phrase) =>
+    !phrase.isVague && (endsPhrase(text, phrase) || findPartOfDay(blank(text, [phrase]))?.span);
+  const isLeft = (phrase) => !taken.some((span) => spansOverlap(span, phrase));
+  return day && unitAheadOf(text, day) && phrases.filter(isLeft).some(namesDay);
+}
+
+function findWords(text, clock) {
   const repeat = findRepeat(text);
   const candidates = findCandidates(text, repeat, clock);
   const when = (!repeat && acrossDays(text, candidates)) || chooseWhen(text, candidates, repeat);
   if (!when) return null;
 
-  const { day, ending, time, delay } = when;
+  const { day, ending, time, timeEnd, delay } = when;
   if (hasAlternative(text, [day, time], candidates)) return null;
   const echo = findEcho(text, day, candidates.phrases, clock);
-  const taken = [...(repeat?.spans ?? []), day, echo, ending, time, delay].filter(Boolean);
+  const taken = [...(repeat?.spans ?? []), day, echo, ending, time, timeEnd, delay].filter(Boolean);
+  if (hasLooseDay(text, day, taken, candidates)) return null;
   if (when.isAllDay) return { ...when, spans: taken };
   const rest = blank(text, taken);
   const allDay = !time && !delay && ALL_DAY.exec(rest);
@@ -117,4 +152,15 @@ export function readWords(title, clock) {
   const part = findPartOfDay(rest) ?? partNamedIn(takenWords);
   const length = time?.readings[0].end === undefined && candidates.length;
   return { ...when, repeat, part, length, spans: [...taken, length, part?.span].filter(Boolean) };
+}
+
+/**
+ * What a title says: a `repeat`, a `day` phrase, an `ending` with its `lastFrom`, a `time`, a `part`
+ * of the day, a `length`, a `delay` and `isAllDay`. `spans` are all their words. Null if it names
+ * no day, time or repeat, or could mean two.
+ */
+export function readWords(title, clock) {
+  const text = plainly(title);
+  const words = findWords(text, clock);
+  return words?.repeat ? withCount(text, words) : words;
 }

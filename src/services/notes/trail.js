@@ -8,7 +8,7 @@ const LOSS_LENGTH = 20;
 
 const isIn = (piece, save) => piece.from <= save && save < piece.until;
 const isGone = (piece) => piece.until !== Infinity;
-const lengthOf = (pieces) => pieces.reduce((sum, { text }) => sum + text.length, 0);
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /** The index of the piece that begins at `place` in the present text, cut there if need be. */
 function cutAt(pieces, place) {
@@ -27,8 +27,8 @@ function cutAt(pieces, place) {
 }
 
 /**
- * The stretches in which a save has lost many letters by now. A few that are left do not part them: a
- * patch cannot tell which of two equal letters went, and new words share some with those they replace.
+ * The stretches of `pieces` in which a save has `lost` many letters by now. A few that are left do not part
+ * them: a patch cannot tell which of two equal letters went, and new words share some with those they replace.
  */
 function stretchesGoneFrom(pieces, save) {
   const found = [];
@@ -49,7 +49,7 @@ function stretchesGoneFrom(pieces, save) {
   }
   return found
     .filter(({ lost }) => lost >= LOSS_LENGTH)
-    .map(({ start, end }) => pieces.slice(start, end));
+    .map(({ start, end, lost }) => ({ pieces: pieces.slice(start, end), lost }));
 }
 
 /** Follows the edits of a stored note, and tells which of its saved texts must become versions. */
@@ -73,13 +73,13 @@ export function createTrail(note) {
     return { title, body, savedAt: savedAt[save], isMinor };
   }
 
-  /** The pieces that a save has lost in long stretches, which no version holds as they stood. */
-  function lossOf(save) {
-    const isHeld = (stretch) =>
-      kept.some((other) => stretch.every((piece) => isIn(piece, other) === isIn(piece, save)));
-    return FIELDS.flatMap((field) => stretchesGoneFrom(fields[field], save))
-      .filter((stretch) => !isHeld(stretch))
-      .flatMap((stretch) => stretch.filter((piece) => isGone(piece) && isIn(piece, save)));
+  /** The stretches that a save has lost, and that no version holds as they stood. */
+  function lossesOf(save) {
+    const isHeld = ({ pieces }) =>
+      kept.some((other) => pieces.every((piece) => isIn(piece, other) === isIn(piece, save)));
+    return FIELDS.flatMap((field) => stretchesGoneFrom(fields[field], save)).filter(
+      (stretch) => !isHeld(stretch),
+    );
   }
 
   return {
@@ -114,15 +114,17 @@ export function createTrail(note) {
       // The fullest goes first, since it mostly holds what the others lost too.
       const candidates = [...shortenedSaves]
         .filter((save) => save >= oldestTouched)
-        .map((save) => ({ save, length: lengthOf(lossOf(save)) }))
+        .map((save) => ({ save, length: sum(lossesOf(save).map(({ lost }) => lost)) }))
         .filter(({ length }) => length > 0)
         .sort((a, b) => b.length - a.length || b.save - a.save);
       for (const { save } of candidates) {
         // The rest would not outlast this save, and there may be hundreds.
         if (due.length >= MAX_VERSIONS && save !== last) continue;
-        const lost = lossOf(save);
-        const onlyHere = lost.filter((piece) => !kept.some((other) => isIn(piece, other)));
-        if (lost.length > 0) keep(save, lengthOf(onlyHere));
+        const isOnlyHere = (piece) =>
+          isGone(piece) && isIn(piece, save) && !kept.some((other) => isIn(piece, other));
+        const around = lossesOf(save).flatMap(({ pieces }) => pieces);
+        if (around.length > 0)
+          keep(save, sum(around.filter(isOnlyHere).map(({ text }) => text.length)));
       }
       oldestTouched = Infinity;
       savedAt.push(time);

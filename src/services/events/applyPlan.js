@@ -4,7 +4,7 @@ import { meetingIdOf } from '../db/events';
 import { listDifferingRows, replaceRows } from '../db/rowChanges';
 import { startReminding, updateReminders } from '../reminders';
 import { changeRows } from '../undoable';
-import { toRows } from './parts';
+import { toParts, toRows } from './parts';
 
 // Besides its own row, these say what an event is. A link is the note's.
 const EVENT_CHILDREN = ['eventExceptions', 'eventTags', 'reminders'];
@@ -54,19 +54,22 @@ export const withAlarms = (change) => ({
   },
 });
 
-/** Stores a plan for events as `changeRows` does, and resolves as `withAlarms`. */
-export const applyPlan = ({ readRows, plan }) =>
+/**
+ * Stores a plan for events as `changeRows` does, and resolves as `withAlarms`. `plan(parts, db)` gives
+ * the `parts` that they become, or none if nothing changes, and the rest of the result.
+ */
+export const applyPlan = (readRows, plan) =>
   changeRows({
     readRows,
     async plan(before, db) {
-      const planned = await plan(before, db);
-      return { ...planned, rows: stampEvents(before, planned.rows) };
+      const { parts, ...result } = await plan(toParts(before), db);
+      return { ...result, rows: parts ? stampEvents(before, toRows(parts, before)) : before };
     },
   }).then(withAlarms);
 
 /** As `applyPlan`, for the plan of a new event. It has no undo, and so need not read anything. */
-export async function addPlan({ rows, ...result }) {
+export async function addPlan({ parts, ...result }) {
   const none = toRows([]);
-  await write((db) => replaceRows(db, none, stampEvents(none, rows)));
+  await write((db) => replaceRows(db, none, stampEvents(none, toRows(parts))));
   return { ...result, alarmsSet: setAlarms(result) };
 }

@@ -3,7 +3,7 @@ import { findNearestOccurrence, findNeighbours } from '../occurrences/find';
 import { ruleOf } from '../occurrences/rule';
 import { scheduleOf } from './fields';
 import { listOutcomes } from './outcomes';
-import { meetingOf } from './parts';
+import { meetingOf, partOf } from './parts';
 import { isRescheduled } from './planEdit';
 import { openDate, readEditOf, readParts } from './stored';
 
@@ -19,7 +19,7 @@ async function readPlans(db, target, schedule, clock) {
   const parts = await readParts(db, target);
   const open = openDate(parts, target);
   const edit = await readEditOf(db, open, { ...open.before, ...schedule });
-  if (!isRescheduled(edit)) return [{ part: parts.find(({ event }) => event.id === edit.eventId) }];
+  if (!isRescheduled(edit)) return [{ part: partOf(parts, edit) }];
   return listOutcomes(parts, edit, clock.zone);
 }
 

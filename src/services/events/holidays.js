@@ -8,7 +8,7 @@ import { compareOccurrences, targetOf } from '../occurrences/find';
 import { loadOccurrences } from '../occurrences/load';
 import { isSeries } from '../occurrences/series';
 import { applyPlan } from './applyPlan';
-import { isLone, linksOf, meetingOf, toParts, toRows } from './parts';
+import { isLone, linksOf, meetingOf, toParts } from './parts';
 import { withoutDates } from './planDelete';
 
 /** Whether an occurrence lasts two days or more. A night shift only touches two. */
@@ -20,9 +20,9 @@ const startsDuring = (holiday, date) =>
     ? date.firstDay >= holiday.firstDay
     : date.start >= holiday.start && date.start < holiday.end;
 
-// For each meeting in `rows`: its `parts`, its `dates` in the holiday, and the parts `left` without them.
-function planSkips(rows, holiday, zone) {
-  const meetings = groupBy(toParts(rows), ({ event }) => meetingIdOf(event));
+// For each meeting among `all`: its `parts`, its `dates` in the holiday, and the parts `left` without them.
+function planSkips(all, holiday, zone) {
+  const meetings = groupBy(all, ({ event }) => meetingIdOf(event));
   return [...meetings].map(([meetingId, parts]) => {
     const dates = expandEvents(meetingOf(parts), holiday.firstDay, holiday.lastDay, zone)
       .filter((date) => startsDuring(holiday, date))
@@ -38,8 +38,8 @@ function listUnlinkedIds({ parts, left }) {
 
 /**
  * The other series with `dates` in the occurrence `holiday`, the soonest first. Each has its
- * `meetingId`, the headings of the notes that skipping would leave `unlinked`, and `isWhole` if it has
- * no other date.
+ * `meetingId`, the headings of the notes that skipping would leave `unlinked`, and `leavesNoDate` if it
+ * has no other date.
  */
 export async function loadSkippable(holiday, zone) {
   const during = await loadOccurrences(holiday.firstDay, holiday.lastDay, zone);
@@ -47,7 +47,8 @@ export async function loadSkippable(holiday, zone) {
     during.flatMap(({ event }) => (isSeries(event) || event.meetingId ? meetingIdOf(event) : [])),
   );
   meetingIds.delete(meetingIdOf(holiday.event));
-  const skips = planSkips(await read((db) => readEventRows(db, [...meetingIds])), holiday, zone)
+  const rows = await read((db) => readEventRows(db, [...meetingIds]));
+  const skips = planSkips(toParts(rows), holiday, zone)
     .filter(({ parts, dates }) => dates.length > 0 && !isLone(parts))
     .sort((a, b) => compareOccurrences(a.dates[0], b.dates[0]));
   const headings = await read((db) => readNoteHeadings(db, skips.flatMap(listUnlinkedIds)));
@@ -55,16 +56,13 @@ export async function loadSkippable(holiday, zone) {
     meetingId: skip.meetingId,
     dates: skip.dates,
     unlinked: listUnlinkedIds(skip).map((id) => headings.get(id)),
-    isWhole: skip.left.length === 0,
+    leavesNoDate: skip.left.length === 0,
   }));
 }
 
 /** Deletes the dates that these meetings have in a holiday. Resolves as `applyPlan` does. */
 export const skipHoliday = (holiday, meetingIds, zone) =>
-  applyPlan({
-    readRows: (db) => readEventRows(db, meetingIds),
-    plan(rows) {
-      const left = planSkips(rows, holiday, zone).flatMap((skip) => skip.left);
-      return { rows: toRows(left, rows) };
-    },
-  });
+  applyPlan(
+    (db) => readEventRows(db, meetingIds),
+    (parts) => ({ parts: planSkips(parts, holiday, zone).flatMap(({ left }) => left) }),
+  );

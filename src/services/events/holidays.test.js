@@ -54,7 +54,11 @@ test('a holiday lists the other series in it, the soonest first, with the notes 
   await edit('holiday', '2027-02-13', 'all', { rule: 'yearly' });
   const series = await offered();
   expect(Object.keys(series)).toEqual(['Tablets', 'Football', 'Swimming', 'Choir']);
-  expect(series.Swimming).toEqual({ days: '02-16 02-23', unlinked: ['Gala kit'], isWhole: false });
+  expect(series.Swimming).toEqual({
+    days: '02-16 02-23',
+    unlinked: ['Gala kit'],
+    leavesNoDate: false,
+  });
 });
 
 test('a holiday with times spares what starts before it or after it', async () => {
@@ -103,8 +107,8 @@ test('the ticked series lose their dates and those dates’ links, and one Undo 
 test('a series with no other date says so, and goes', async () => {
   const course = { recurrence: 'weekly', recurrenceUntil: '2027-02-23' };
   await storeClubs(eventRow('Swimming', '2027-02-16T16:30', course));
-  const { isWhole, unlinked } = (await offered()).Swimming;
-  expect([isWhole, unlinked.sort()]).toEqual([true, ['Coach’s number', 'Gala kit']]);
+  const { leavesNoDate, unlinked } = (await offered()).Swimming;
+  expect([leavesNoDate, unlinked.sort()]).toEqual([true, ['Coach’s number', 'Gala kit']]);
   await skip('Swimming');
   expect(await detailOf('Swimming')).toBeNull();
 });

@@ -9,7 +9,7 @@ import { changedFields, validateDraft } from './draft';
 import { exceptionOf, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf } from './fields';
 import { listOutcomes, scopesFor } from './outcomes';
-import { isLone, toParts, toRows } from './parts';
+import { isLone, partOf } from './parts';
 import { withoutDates, withoutFollowing } from './planDelete';
 import { assertStorable, planEdit, startPart } from './planEdit';
 import { redoChanges } from './redoChanges';
@@ -30,7 +30,7 @@ export async function createEvent(draft) {
   const part = startPart(event, draft);
   assertStorable(part);
   return addPlan({
-    rows: toRows([part]),
+    parts: [part],
     eventId: event.id,
     day: firstDayOf(event),
     hasReminders: draft.reminderOffsets.length > 0,
@@ -61,21 +61,17 @@ export const previewEdit = (request) =>
  * draft that it `opened` with, since another form may have been saved meanwhile.
  */
 export const updateEvent = (request) =>
-  applyPlan({
-    readRows: rowsAround(request.eventId),
-    async plan(rows, db) {
-      const parts = toParts(rows);
-      const edit = await readEdit(db, parts, request);
-      const { eventId, day, before, after } = edit;
-      if (changedFields(before, after).length === 0) return { rows, eventId, day };
-      const plan = planEdit(parts, edit);
-      return {
-        rows: toRows(plan.parts, rows),
-        eventId: plan.own.event.id,
-        day: plan.day,
-        hasReminders: after.reminderOffsets.length > 0,
-      };
-    },
+  applyPlan(rowsAround(request.eventId), async (parts, db) => {
+    const edit = await readEdit(db, parts, request);
+    const { eventId, day, before, after } = edit;
+    if (changedFields(before, after).length === 0) return { eventId, day };
+    const plan = planEdit(parts, edit);
+    return {
+      parts: plan.parts,
+      eventId: plan.own.event.id,
+      day: plan.day,
+      hasReminders: after.reminderOffsets.length > 0,
+    };
   });
 
 /** The scopes in which `{ eventId, day }` can be deleted, or null if it stands alone. */
@@ -89,25 +85,16 @@ const DELETES = { one: (parts, date) => withoutDates(parts, [date]), following: 
 
 /** Takes `{ eventId, day, scope }`. */
 export const deleteEvent = ({ scope, ...target }) =>
-  applyPlan({
-    readRows: rowsAround(target.eventId),
-    plan(rows) {
-      const parts = toParts(rows);
-      const left = scope === 'all' ? [] : DELETES[scope](parts, openDate(parts, target));
-      return { rows: toRows(left, rows) };
-    },
-  });
+  applyPlan(rowsAround(target.eventId), (parts) => ({
+    parts: scope === 'all' ? [] : DELETES[scope](parts, openDate(parts, target)),
+  }));
 
 /** Brings back a deleted `{ eventId, day }`, with whatever it had of its own. */
 export const restoreDate = ({ eventId, day }) =>
-  applyPlan({
-    readRows: rowsAround(eventId),
-    plan(rows) {
-      const parts = toParts(rows);
-      const own = parts.find(({ event }) => event.id === eventId);
-      if (!own) throw new UserError(t('events.gone'));
-      const { reminderOffsets } = { ...own.event, ...exceptionOf(own, day)?.overrides };
-      const next = parts.map((part) => (part === own ? overrideDate(part, day, {}) : part));
-      return { rows: toRows(next, rows), hasReminders: reminderOffsets.length > 0 };
-    },
+  applyPlan(rowsAround(eventId), (parts) => {
+    const own = partOf(parts, { eventId });
+    if (!own) throw new UserError(t('events.gone'));
+    const { reminderOffsets } = { ...own.event, ...exceptionOf(own, day)?.overrides };
+    const next = parts.map((part) => (part === own ? overrideDate(part, day, {}) : part));
+    return { parts: next, hasReminders: reminderOffsets.length > 0 };
   });

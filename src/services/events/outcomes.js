@@ -3,7 +3,7 @@ import { findFirstOccurrence, findLastOccurrence, findOccurrence } from '../occu
 import { isSeries } from '../occurrences/series';
 import { cutMeeting } from './cut';
 import { changedFields } from './draft';
-import { meetingOf } from './parts';
+import { meetingOf, partOf } from './parts';
 import { isRescheduled, planEdit } from './planEdit';
 
 const isEndless = ({ event }) => isSeries(event) && !event.recurrenceUntil;
@@ -39,8 +39,7 @@ function outcomeOf(parts, edit, zone) {
   return {
     scope: edit.scope,
     part: own,
-    changesNothing:
-      JSON.stringify(own) === JSON.stringify(parts.find(({ event }) => event.id === edit.eventId)),
+    changesNothing: JSON.stringify(own) === JSON.stringify(partOf(parts, edit)),
     event: isOwnAlone ? own.event : null,
     ...spanOf(isOwnAlone ? [own] : [own, ...others], zone),
     own: findOccurrence(own.event, meetingOf([own]).exceptions, day, zone),

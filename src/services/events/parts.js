@@ -54,6 +54,8 @@ export const meetingOf = (parts) => ({
   ),
 });
 
+export const partOf = (parts, { eventId }) => parts.find(({ event }) => event.id === eventId);
+
 export const isLone = (parts) => parts.length === 1 && !isSeries(parts[0].event);
 
 export const linksOf = (parts) => parts.flatMap(({ links }) => links);

@@ -10,7 +10,7 @@ import { changedFields, isRetimed } from './draft';
 import { exceptionOf, followExceptions, overrideDate } from './exceptionStep';
 import { detailsOf, scheduleOf, timesOn, timingOfDraft } from './fields';
 import { followLinks } from './linkStep';
-import { hasDates, keepSeriesLinks, linksOf } from './parts';
+import { hasDates, keepSeriesLinks, linksOf, partOf } from './parts';
 import { reschedule } from './seriesStep';
 import { countFrom, splitPart } from './split';
 
@@ -131,7 +131,7 @@ function assertApart(before, after, others) {
 
 // The parts that an edit leaves `alone`, its `own`, and the `others` that its details reach.
 function divide(parts, edit) {
-  const own = parts.find(({ event }) => event.id === edit.eventId);
+  const own = partOf(parts, edit);
   const rest = parts.filter((part) => part !== own);
   if (edit.scope === 'one') return { alone: rest, own, others: [], edit };
   if (edit.scope === 'all') return { alone: [], own, others: rest, edit };

@@ -10,7 +10,7 @@ const MOST_NAMED = 3;
 
 /** One of `loadSkippable`. Its warning shows before the tick, so that no row moves under a finger. */
 export default function SkipRow({ skip, isTicked, onToggle }) {
-  const { meetingId, dates, unlinked, isWhole } = skip;
+  const { meetingId, dates, unlinked, leavesNoDate } = skip;
   const { t } = useTranslation();
   const { is24Hour } = useClock();
   const [{ title, allDay, startMinute, firstDay }] = dates;
@@ -29,7 +29,7 @@ export default function SkipRow({ skip, isTicked, onToggle }) {
     .join(', ');
   const more = unlinked.length - MOST_NAMED;
   const warnings = [
-    isWhole && t('changes.skip.whole'),
+    leavesNoDate && t('changes.skip.whole'),
     names &&
       t('changes.skip.unlinked', {
         count: unlinked.length,

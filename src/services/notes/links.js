@@ -125,11 +125,8 @@ export async function findLatestNoteId(target, { orSeries = false } = {}) {
 export const loadMeetingDates = ({ eventId, near, earlier, later }, { today, zone }) =>
   read(async (db) => {
     const meeting = await readMeeting(db, eventId);
-    const nearest = findNearestOccurrence(
-      meeting,
-      near ? dayAt(Date.parse(near), zone) : today,
-      zone,
-    );
+    const day = near ? dayAt(Date.parse(near), zone) : today;
+    const nearest = findNearestOccurrence(meeting, day, zone);
     function walk(direction, count) {
       const found = [];
       while (nearest && found.length <= count) {

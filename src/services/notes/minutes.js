@@ -31,11 +31,8 @@ function withinDays(listed, { from, to }, zone) {
 }
 
 async function readPhotos(db, notes) {
-  const photos = await attachmentTable.listIn(
-    db,
-    'noteId',
-    notes.map(({ id }) => id),
-  );
+  const ids = notes.map(({ id }) => id);
+  const photos = await attachmentTable.listIn(db, 'noteId', ids);
   photos.sort((a, b) => compareText(a.createdAt + a.id, b.createdAt + b.id));
   return groupBy(photos, ({ noteId }) => noteId);
 }
@@ -61,15 +58,9 @@ async function readFirstCursor(db, filter, clock) {
   const meeting = await readMeeting(db, filter.eventId);
   const described = describeIn(meeting, { eventId: filter.eventId }, clock);
   if (!described) return null;
-  const listed = await listMinuteIds(
-    db,
-    meeting.events.map(({ id }) => id),
-  );
-  return {
-    title: described.title,
-    left: withinDays(listed, filter, clock.zone),
-    count: FIRST_COUNT,
-  };
+  const partIds = meeting.events.map(({ id }) => id);
+  const left = withinDays(await listMinuteIds(db, partIds), filter, clock.zone);
+  return { title: described.title, left, count: FIRST_COUNT };
 }
 
 /**

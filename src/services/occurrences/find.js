@@ -31,6 +31,10 @@ export function findOccurrence(event, exceptions, day, deviceZone) {
   return nearby.find((occurrence) => occurrence.day === originalDay) ?? null;
 }
 
+/** The occurrence that one exception edits, or null. */
+export const findEditedDate = (event, exception, deviceZone) =>
+  findOccurrence(event, [exception], originalDayOf(event, exception.originalStart), deviceZone);
+
 // A meeting is `{ events, exceptions }`: an event, or the parts of a series that was split.
 
 export const exceptionsOf = ({ exceptions }, { id }) =>
@@ -62,14 +66,7 @@ function occurrencesAround(meeting, day, deviceZone) {
       findOccurrence(event, own, closestPlainDay(event, own, to, 1), deviceZone),
       ...own
         .filter(({ overrides }) => overrides?.start)
-        .map((exception) =>
-          findOccurrence(
-            event,
-            [exception],
-            originalDayOf(event, exception.originalStart),
-            deviceZone,
-          ),
-        ),
+        .map((exception) => findEditedDate(event, exception, deviceZone)),
     ];
   });
   // Those are original days, and the dates between them may show a slack outside.

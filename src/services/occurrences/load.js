@@ -33,10 +33,7 @@ export async function loadOccurrencesWithNotes(from, to, zone) {
 export async function readMeeting(db, eventId) {
   const events = await listParts(db, eventId);
   const ids = events.filter(isSeries).map(({ id }) => id);
-  return {
-    events,
-    exceptions: ids.length > 0 ? await exceptionTable.listIn(db, 'eventId', ids) : [],
-  };
+  return { events, exceptions: await exceptionTable.listIn(db, 'eventId', ids) };
 }
 
 /**

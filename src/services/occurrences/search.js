@@ -22,13 +22,14 @@ import { tagTable } from '../db/tags';
 import { expandEvents } from './expand';
 import {
   compareOccurrences,
+  findEditedDate,
   findNearestOccurrence,
   findNeighbours,
   findOccurrence,
   occurrenceKey,
 } from './find';
 import { loadOccurrences } from './load';
-import { isSeries, originalDayOf } from './series';
+import { isSeries } from './series';
 
 export const NO_MATCHES = { found: [], hasMore: false };
 
@@ -78,8 +79,7 @@ async function readOwnDates(db, terms, zone) {
   const events = exceptions.size > 0 ? await listEventSummaries(db, [...exceptions.keys()]) : [];
   return events.flatMap((event) =>
     exceptions.get(event.id).flatMap((exception) => {
-      const day = originalDayOf(event, exception.originalStart);
-      const date = findOccurrence(event, [exception], day, zone);
+      const date = findEditedDate(event, exception, zone);
       return date ? { ...date, isOwnMatch: true } : [];
     }),
   );

@@ -2,8 +2,7 @@ import { addDays } from '../../utils/days';
 import { groupBy } from '../../utils/groupBy';
 import { ZONE_SLACK_DAYS } from '../../utils/zones';
 import { expandEvents } from './expand';
-import { compareOccurrences, exceptionsOf, findOccurrence } from './find';
-import { originalDayOf } from './series';
+import { compareOccurrences, exceptionsOf, findEditedDate } from './find';
 
 /** A meeting's deleted dates from `today` on, in order, as the occurrences that they would be again. */
 export function listSkippedDates(meeting, { today, zone }) {
@@ -14,10 +13,7 @@ export function listSkippedDates(meeting, { today, zone }) {
     .flatMap((event) =>
       exceptionsOf(meeting, event)
         .filter(mayCome)
-        .map((exception) => {
-          const day = originalDayOf(event, exception.originalStart);
-          return findOccurrence(event, [{ ...exception, kind: 'modified' }], day, zone);
-        }),
+        .map((exception) => findEditedDate(event, { ...exception, kind: 'modified' }, zone)),
     )
     .filter((date) => date?.firstDay >= today)
     .sort(compareOccurrences);

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../utils/days';
+import { isFinished } from '../../utils/isFinished';
 import { meetingIdOf } from '../db/events';
 import { keysOf, missedNotice, noticeFor } from './notices';
 import { alarmsBetween } from './plan';
@@ -34,10 +35,8 @@ export function noticesDueNow(alarms, { pending, given }, { now, today, zone }) 
   const owed = [...new Map(alarms.map((alarm) => [alarm.key, alarm])).values()].filter(
     ({ key }) => !given.has(key),
   );
-  function isOver({ occurrence, dueActions }) {
-    if (dueActions) return dueActions.day < today;
-    return occurrence.allDay ? occurrence.lastDay < today : occurrence.end <= now;
-  }
+  const isOver = ({ occurrence, dueActions }) =>
+    dueActions ? dueActions.day < today : isFinished(occurrence, { now, today });
   // Under its trigger's id, a late delivery by the system replaces it instead of doubling it.
   const triggerIds = new Map(pending.map((notice) => [keysOf(notice)[0], notice.id]));
   // One place is the count's, and one the next alarm's.

@@ -1,6 +1,6 @@
 import { t } from '../../locales';
 import { formatMinute } from '../../utils/days';
-import { isLongerThan, takeStart } from '../../utils/text';
+import { shorten } from '../../utils/text';
 import { dayAt } from '../../utils/zones';
 import { meetingIdOf } from '../db/events';
 import { newId } from '../device/ids';
@@ -35,11 +35,10 @@ function listTitles(titles, separator = ', ') {
 const titleOf = ({ occurrence, dueActions }) =>
   dueActions ? t('reminders.actionsDue', { count: dueActions.texts.length }) : occurrence.title;
 
-const shorten = (text) =>
-  isLongerThan(text, MAX_ACTION_LENGTH) ? `${takeStart(text, MAX_ACTION_LENGTH)}…` : text;
+const briefly = (text) => shorten(text, MAX_ACTION_LENGTH);
 
 function describe({ occurrence, dueActions, fireAt }, zone) {
-  if (dueActions) return { subtitle: null, body: listTitles(dueActions.texts.map(shorten), ' · ') };
+  if (dueActions) return { subtitle: null, body: listTitles(dueActions.texts.map(briefly), ' · ') };
   const { allDay, firstDay, startMinute } = occurrence;
   return {
     subtitle: firstDay === dayAt(fireAt, zone) ? null : briefDate(firstDay),

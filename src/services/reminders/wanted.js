@@ -37,14 +37,8 @@ async function readStored(db, held, { saves = [], snoozed = [] }, clock) {
     ...findJustMissed(runs, saves, clock),
   ];
   const hasReminders = runs.length + actionAlarms.length + rows.anyReminder.length > 0;
-  return {
-    ledger,
-    sources,
-    allSnoozes,
-    late,
-    hasReminders,
-    hasSnoozeRows: rows.snoozes.length > 0,
-  };
+  const hasSnoozeRows = rows.snoozes.length > 0;
+  return { ledger, sources, allSnoozes, late, hasReminders, hasSnoozeRows };
 }
 
 /** What to show now, and the snoozes, list and hand-over that the system should hold. */

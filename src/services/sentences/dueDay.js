@@ -1,5 +1,4 @@
 import { isDay } from '../../utils/days';
-import { regionalWeekStart } from '../device/region';
 import { findDates } from './dates';
 import { phrasesOf } from './dayPhrases';
 import { asTyped, endsPhrase, plainly } from './spans';
@@ -11,11 +10,12 @@ const DUE = /\b(due|before|deadline|by (eod|cob|end of day|noon|[\d:.]+ ?([ap]m)
 /**
  * The `{ day, start, end }` that words such as "by Friday", "due 15 Jan" or "tomorrow" give an
  * action, or null. `start` and `end` span the words. A day already set as `due:2027-01-15` is not one.
+ * `clock` is `{ today, weekStart }`.
  */
-export function findDueDay(line, { today, weekStart = regionalWeekStart() }) {
+export function findDueDay(line, clock) {
   if (line.length > LONGEST_LINE) return null;
   const text = plainly(line);
-  const clock = { today, weekStart };
+  const { today } = clock;
   const found = phrasesOf(text, findDates(text, clock).days, clock).flatMap((phrase) => {
     const { start, end, lead, isVague, lastFrom } = phrase;
     const [due = ''] = DUE.exec(text.slice(0, start)) ?? [];

@@ -2,7 +2,7 @@ import { device } from '../../../test/fakes/device';
 import { findDueDay } from './dueDay';
 
 // A Wednesday.
-const clock = { today: '2027-01-06' };
+const clock = { today: '2027-01-06', weekStart: 1 };
 
 test.each([
   ['Send the scorecard by tomorrow', 'by tomorrow', '2027-01-07'],

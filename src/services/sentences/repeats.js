@@ -95,7 +95,7 @@ const FORMS = [
 
 const EXCEPT = new RegExp(`\\b(?:except|but not|but) (?:on |for )?(${DAY_NAMES})`);
 const TIMES = new RegExp(
-  `\\b(?:for )?(\\d+|${NUMBER_WORD}) times?\\b(?! (?:a|per|each|every|daily|weekly|tables?)\\b)`,
+  `\\b(?:for )?(\\d+|${NUMBER_WORD}) times\\b(?! (?:a|per|each|every|daily|weekly|tables?)\\b)`,
 );
 
 function without(parts, names) {

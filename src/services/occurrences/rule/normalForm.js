@@ -107,19 +107,19 @@ export function ruleFields(rule, firstDay) {
   };
 }
 
-const isWhole = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
-const placeUpTo = (limit) => (value) => value !== 0 && isWhole(value, -limit, limit);
+const isIntegerIn = (value, low, high) => Number.isInteger(value) && value >= low && value <= high;
+const placeUpTo = (limit) => (value) => value !== 0 && isIntegerIn(value, -limit, limit);
 const listOf = (isItem) => (value) => Array.isArray(value) && value.every(isItem);
 const isDayEntry = (entry) => /^([+-]?([1-4]?\d|5[0-3]))?(SU|MO|TU|WE|TH|FR|SA)$/.test(entry);
 
 const PART_CHECKS = new Map([
-  ['interval', (value) => isWhole(value, 1, MAX_REPEAT_INTERVAL)],
+  ['interval', (value) => isIntegerIn(value, 1, MAX_REPEAT_INTERVAL)],
   ['byDay', listOf((entry) => typeof entry === 'string' && isDayEntry(entry))],
   ['byMonthDay', listOf(placeUpTo(31))],
-  ['byMonth', listOf((month) => isWhole(month, 1, 12))],
+  ['byMonth', listOf((month) => isIntegerIn(month, 1, 12))],
   ['bySetPos', listOf(placeUpTo(366))],
   ['weekStart', (value) => WEEKDAY_CODES.includes(value)],
-  ['count', (value) => value === null || isWhole(value, 1, MAX_REPEAT_COUNT)],
+  ['count', (value) => value === null || isIntegerIn(value, 1, MAX_REPEAT_COUNT)],
 ]);
 
 /** The name of the first part that `makeRule` could not take, or undefined. */

@@ -51,17 +51,15 @@ const dateNames = (byMonthDay) =>
   );
 
 /** "the first Monday", "the 1st and the 15th", or undefined for a rule that names no days. */
-function describeDays({ kind, byDay, byMonthDay, bySetPos }) {
+function describeDays({ byDay, byMonthDay, bySetPos }) {
   const weekdays = weekdayNames(byDay);
   const dates = dateNames(byMonthDay);
   const days = weekdays && dates ? word('both', { weekdays, dates }) : (weekdays ?? dates);
-  if (bySetPos.length > 0) {
-    const place = joinList(bySetPos.map(placeName));
-    return byDay.join() === WORKING_DAYS && !dates
-      ? word('nth', { place, day: days })
-      : word('nthOf', { place, days: days ?? word('day') });
-  }
-  return byDay.join() === WORKING_DAYS && !dates && kind !== 'weekly' ? word('workingDays') : days;
+  if (bySetPos.length === 0) return days;
+  const place = joinList(bySetPos.map(placeName));
+  return days === word('workingDay')
+    ? word('nth', { place, day: days })
+    : word('nthOf', { place, days: days ?? word('day') });
 }
 
 /** "Every 2 weeks on Tuesday", with no word of its end. */

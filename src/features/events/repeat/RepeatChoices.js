@@ -14,7 +14,7 @@ import {
   withChoice,
   withParts,
 } from '../../../services/occurrences/rule';
-import { toggledButOne } from '../utils/toggled';
+import { toggledButOne } from '../../../utils/toggled';
 import ChoiceGrid from '../pickers/ChoiceGrid';
 import CountRow from './CountRow';
 import RepeatEnd from './RepeatEnd';

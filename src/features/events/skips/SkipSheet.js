@@ -13,7 +13,7 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { briefDate } from '../../../services/wording';
 import { messageOf } from '../../../store/toast';
 import { offerUndo } from '../../../store/undoStore';
-import { toggled } from '../utils/toggled';
+import { toggled } from '../../../utils/toggled';
 import SkipRow from './SkipRow';
 
 const ROWS_ON_SCREEN = 12;

@@ -62,7 +62,7 @@ test('a drag moves an event, a swipe turns the page, and a tap on a slot starts 
 }) => {
   await app.seed({ events: [eventRow('Sync', '2027-01-12T09:00')] }, '/calendar/week/2027-01-12');
   const block = app.button(/^Sync, /);
-  await app.hold(block);
+  await app.hold(block, app.text('Tue 12 Jan, 09:00 – 10:00'));
   const { x, y, width, height } = await block.boundingBox();
   await page.mouse.move(x + width / 2 + 50, y + height / 2 + 92, { steps: 8 });
   await page.mouse.up();

@@ -89,6 +89,7 @@ test('a date, its series and the whole calendar leave as files', async ({ page, 
 });
 
 test('a large import shows growing progress, and can be undone', async ({ page, app }) => {
+  test.slow();
   await page.goto('/settings');
   await page.evaluate(() => {
     window.percents = new Set();
@@ -100,6 +101,7 @@ test('a large import shows growing progress, and can be undone', async ({ page, 
     });
   });
   await pickCalendar(app, workCalendar(20_000));
+  await app.button('Import').waitFor({ timeout: 60_000 });
   await app.press('Import');
   await app.text('19,000 events imported').waitFor({ timeout: 60_000 });
   await app.press('Undo');

@@ -10,13 +10,17 @@ async function useFinger(page) {
   const send = (type, touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   let at;
+  const down = (x, y) => send('touchStart', [(at = { x, y })]);
+  async function moveBy(x, y) {
+    for (let step = 0; step < 8; step += 1) {
+      await send('touchMove', [(at = { x: at.x + x / 8, y: at.y + y / 8 })]);
+    }
+  }
   return {
-    down: (x, y) => send('touchStart', [(at = { x, y })]),
-    async moveBy(x, y) {
-      for (let step = 0; step < 8; step += 1) {
-        await send('touchMove', [(at = { x: at.x + x / 8, y: at.y + y / 8 })]);
-      }
-    },
+    down,
+    moveBy,
+    // Sent together: on a busy page, a wait after the touch would make it a hold.
+    stroke: (from, by) => Promise.all([down(...from), moveBy(...by)]),
     async spread(x, y, from, to) {
       const pair = (gap) => [-1, 1].map((side, id) => ({ id, x, y: y + (side * gap) / 2 }));
       await send('touchStart', pair(from));
@@ -53,8 +57,7 @@ test.describe('with a finger', () => {
       const coming = page.locator(`[aria-hidden=true] [aria-label*="${content}"]`);
       await app.button(new RegExp(content)).first().waitFor();
       const finger = await useFinger(page);
-      await finger.down(340, 300);
-      await finger.moveBy(-250, 0);
+      await finger.stroke([340, 300], [-250, 0]);
       await coming.first().waitFor();
       const lefts = await coming
         .filter({ visible: true })
@@ -70,15 +73,14 @@ test.describe('with a finger', () => {
     const finger = await useFinger(page);
     const { x, y } = await app.button(/^Sync, /).boundingBox();
     await finger.down(x + 20, y + 30);
-    await page.waitForTimeout(700);
+    await app.text('Tue 12 Jan, 09:00 – 10:00').waitFor();
     await finger.moveBy(50, 92);
     await finger.up();
     const moved = app.button('Sync, 10:30 to 11:30');
     const top = async () => (await moved.boundingBox()).y;
     expect(await top()).toBe(y + 90);
 
-    await finger.down(x + 70, y + 120);
-    await finger.moveBy(0, 160);
+    await finger.stroke([x + 70, y + 120], [0, 160]);
     await finger.up();
     await expect.poll(top).toBeGreaterThan(y + 150);
     await expect(moved).toHaveCount(1);

@@ -25,7 +25,7 @@ test('acceptance 7: changing a link leaves it on the second event only', async (
 test('acceptance 8: the pinned note is first, and search ignores case', async ({ page, app }) => {
   const notes = notesByAge(['budget', 'roof', 'trip']);
   await app.seed({ notes }, '/notes');
-  await app.hold(app.button(/^Note 0/));
+  await app.hold(app.button(/^Note 0/), app.button('Pin'));
   await page.mouse.up();
   await app.pickFromMenu('Pin');
   const topOf = async (name) => (await app.button(name).boundingBox()).y;

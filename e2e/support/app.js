@@ -104,10 +104,11 @@ export function driveApp(page) {
       await devtools.detach();
     },
 
-    async hold(element) {
+    /** Keeps the mouse down on `element` until `sign` shows that the app took it for a hold. */
+    async hold(element, sign) {
       await element.hover();
       await page.mouse.down();
-      await page.waitForTimeout(700);
+      await sign.waitFor();
     },
   };
 }

@@ -62,6 +62,7 @@ function chooseMeeting(candidates, arrivals) {
 
 // In the app and its exports, each of those meetings has a name of its own.
 function renamed(arrivals, name, id) {
+  if (id === name) return arrivals;
   const rename = (uid) => (uid.startsWith(name) ? id + uid.slice(name.length) : uid);
   return arrivals.map((arrival) => ({
     ...arrival,
@@ -72,6 +73,16 @@ function renamed(arrivals, name, id) {
       event: { ...part.event, uid: rename(part.event.uid) },
     })),
   }));
+}
+
+// Where a file leaves the zone to the device, a meeting keeps the one that it came in.
+function inKnownZone(arrivals, stored, memory) {
+  if (stored.length === 0) return arrivals;
+  const { timeZone } = memory?.parts?.[0] ?? stored[0].event;
+  return arrivals.map((arrival) => {
+    const isElsewhere = arrival.parts.length > 0 && arrival.parts[0].event.timeZone !== timeZone;
+    return (isElsewhere && arrival.readIn(timeZone).get(arrival.uid)) || arrival;
+  });
 }
 
 /**
@@ -95,15 +106,13 @@ export async function findMeetings(db, arrivals) {
   return [...byName].map(([name, own]) => {
     const { isOwnExport } = own[0].calendar;
     const remembered = (memories.get(name) ?? []).filter((row) => row.isOwnExport === isOwnExport);
-    const meetingAt = (id) => ({
-      id,
-      name,
-      isOwnExport,
-      sources: [...new Set(own.flatMap(({ sources }) => sources))],
-      arrivals: id === name ? own : renamed(own, name, id),
-      stored: stored.get(id) ?? [],
-      memory: remembered.find(({ meetingId }) => meetingId === id),
-    });
+    const sources = [...new Set(own.flatMap((arrival) => arrival.sources))];
+    function meetingAt(id) {
+      const parts = stored.get(id) ?? [];
+      const memory = remembered.find(({ meetingId }) => meetingId === id);
+      const said = renamed(inKnownZone(own, parts, memory), name, id);
+      return { id, name, isOwnExport, sources, arrivals: said, stored: parts, memory };
+    }
     const candidates = [...new Set([name, ...remembered.map(({ meetingId }) => meetingId)])].map(
       meetingAt,
     );

@@ -46,21 +46,16 @@ function loneDates(edits) {
   return edits.map((edit) => edit.original && orLeaveOut(edit, () => arrive(edit))).filter(Boolean);
 }
 
+// If the event itself cannot come, its edited dates come alone.
 function wholeEvent(entry, uid, edits, countCopies) {
-  const parts =
-    !entry.reason &&
-    orLeaveOut(entry, () => {
-      const found = partsOf(entry, uid, edits);
-      countCopies(found);
-      return found;
-    });
-  if (!parts) return null;
+  const parts = !entry.reason && orLeaveOut(entry, () => countCopies(partsOf(entry, uid, edits)));
+  if (!parts) {
+    const isCancelled = CANCELLATIONS.includes(entry.reason);
+    return [...(isCancelled ? [toArrival(entry, uid, [])] : []), ...loneDates(edits)];
+  }
   const dates = edits.filter(({ original, sequence }) => original && sequence > entry.sequence);
-  return Object.assign(toArrival(entry, uid, parts), { dates: dates.map(dateOf) });
+  return [Object.assign(toArrival(entry, uid, parts), { dates: dates.map(dateOf) })];
 }
-
-const cancellationOf = (entry, uid) =>
-  CANCELLATIONS.includes(entry.reason) ? [{ ...toArrival(entry, uid, []), dates: [] }] : [];
 
 const nameByContent = ({ uid, writtenStart, title }) => `${uid}/${writtenStart}/${title}`;
 
@@ -81,12 +76,8 @@ export const groupEntries = (entries) => [
 ];
 
 /** The arrivals of one group. Each entry that is left out gets its `reason`. */
-export function arrivalsOf(entries, countCopies) {
-  const arrive = (entry, uid, edits = []) =>
-    wholeEvent(entry, uid, edits, countCopies) ?? [
-      ...cancellationOf(entry, uid),
-      ...loneDates(edits),
-    ];
+export function arrivalsOf(entries, countCopies = (parts) => parts) {
+  const arrive = (entry, uid, edits = []) => wholeEvent(entry, uid, edits, countCopies);
   const { uid, isEdit } = entries[0];
   // With no UID, an event is known again by its start and title.
   if (!uid)

@@ -10,7 +10,7 @@ const costOf = ({ event }) =>
   event.description.length + ROW_COST * (1 + event.tagIds.length + event.reminderOffsets.length);
 
 /**
- * Gives `copiesIn(batch)`, a function that takes the parts of each event in that batch, and throws if
+ * Gives `copiesIn(batch)`, a function that passes on the parts of each event in that batch, or throws if
  * their copies are too much for the file. A batch that is read again gets the same answers.
  */
 export function limitCopies() {
@@ -21,6 +21,7 @@ export function limitCopies() {
       const total = parts.slice(1).reduce((sum, part) => sum + costOf(part), totals[batch]);
       if (total > MAX_COPIED) throw new LeftOut('extraDates');
       totals[batch] = total;
+      return parts;
     };
   };
 }

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { t } from '../../../locales';
+import { remember } from '../../../utils/remember';
 import { isBlank, takeStart } from '../../../utils/text';
 import { UserError } from '../../../utils/UserError';
 import { PRODUCT_ID, invalidCalendar } from '../format';
@@ -78,17 +79,29 @@ function changesOf(entries) {
   return [...changes.values()];
 }
 
-function readItem(item) {
-  const [component, calendar] = [parseComponent(linesOf(item)), item.calendar.facts];
-  return item.kind in SKIPPED
-    ? { reason: SKIPPED[item.kind], title: titleOf(component), calendar }
-    : readEntry(component, calendar);
+function readItem(item, zone) {
+  const [component, calendar] = [parseComponent(linesOf(item)), item.calendar.factsIn(zone)];
+  const entry =
+    item.kind in SKIPPED
+      ? { reason: SKIPPED[item.kind], title: titleOf(component), calendar }
+      : readEntry(component, calendar);
+  return Object.assign(entry, { item });
 }
 
-async function readBatch(items, countCopies, onProgress) {
+// Each arrival's `readIn(zone)` gives a map from a UID to its arrival, as a device in that zone reads it.
+function readGroup(entries, countCopies) {
+  const items = entries.map(({ item }) => item);
+  const readIn = remember((zone) => {
+    const again = items.map((item) => readItem(item, zone));
+    return new Map(arrivalsOf(again).map((arrival) => [arrival.uid, arrival]));
+  });
+  return arrivalsOf(entries, countCopies).map((arrival) => Object.assign(arrival, { readIn }));
+}
+
+async function readBatch(items, zone, countCopies, onProgress) {
   const entries = [];
-  await inSteps(items, onProgress, (item) => entries.push(readItem(item)));
-  const arrivals = groupEntries(entries).flatMap((group) => arrivalsOf(group, countCopies));
+  await inSteps(items, onProgress, (item) => entries.push(readItem(item, zone)));
+  const arrivals = groupEntries(entries).flatMap((group) => readGroup(group, countCopies));
   const leftOut = entries
     .filter(({ reason }) => reason)
     .map(({ reason, title, uid, calendar }) => ({ reason, title, uid, source: calendar.source }));
@@ -107,18 +120,14 @@ export async function openCalendarFile(file, clock, onProgress) {
   for (const [index, { name, read }] of files.entries()) {
     const onShare = stepOf(onProgress, index, files.length);
     const calendars = await cutCalendars(await read(), onShare);
+    const source = sources.length;
     for (const calendar of calendars) {
-      calendar.facts = readHeader(calendar, sources.length, clock);
+      calendar.factsIn = remember((zone) => readHeader(calendar, source, { ...clock, zone }));
       itemLists.push(calendar.items.filter(({ kind }) => kind !== 'vtimezone'));
     }
-    if (calendars.length === 0) emptyFiles.push(name);
-    else
-      sources.push(
-        toSource(
-          calendars.map(({ facts }) => facts),
-          name,
-        ),
-      );
+    const headers = calendars.map(({ factsIn }) => factsIn(clock.zone));
+    if (headers.length === 0) emptyFiles.push(name);
+    else sources.push(toSource(headers, name));
   }
   if (sources.length === 0) throw invalidCalendar('notCalendar');
   const items = itemLists.flat();
@@ -128,7 +137,7 @@ export async function openCalendarFile(file, clock, onProgress) {
   const batches = toBatches(items).map((batch, index) => {
     let kept;
     return async (onBatchProgress) => {
-      const found = kept ?? (await readBatch(batch, copiesIn(index), onBatchProgress));
+      const found = kept ?? (await readBatch(batch, clock.zone, copiesIn(index), onBatchProgress));
       if (size <= MAX_BYTES_READ_ONCE) kept = found;
       return found;
     };

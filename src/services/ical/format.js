@@ -27,6 +27,9 @@ export const RULE_LISTS = ['byDay', 'byMonthDay', 'byMonth', 'bySetPos'];
 /** An event's name in a file. */
 export const uidOf = (event) => event.uid ?? event.id;
 
+/** Letters and digits mix like this in a UID that was drawn at random, and in none that was counted. */
+export const isRandomUid = (uid) => uid.match(/\d[a-z]/gi)?.length >= 3;
+
 /** A wall as ical.js takes it: `2027-03-15T09:00:00`. */
 export const clockText = (wall) => new Date(wall).toISOString().slice(0, 19);
 

@@ -78,9 +78,9 @@ async function importAll(db, store, { calendars, batches }, choices, onProgress)
 
   for (const [index, readBatch] of batches.entries()) {
     const onStep = stepOf(onProgress, index, batches.length);
-    const { arrivals } = await readBatch(shareOf(onStep, 0, 0.4));
+    const batch = await readBatch(shareOf(onStep, 0, 0.4));
     const changes = [];
-    await inSteps(await findMeetings(db, arrivals), shareOf(onStep, 0.4, 1), (meeting) => {
+    await inSteps(await findMeetings(db, batch), shareOf(onStep, 0.4, 1), (meeting) => {
       const calendar = calendars[meeting.sources.find(isChosen)];
       if (!calendar) return;
       const { parts, said } = reconcile(meeting, answers);

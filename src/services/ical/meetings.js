@@ -4,8 +4,10 @@ import { findMeetingIds, meetingIdOf } from '../db/events';
 import { importedMeetingTable } from '../db/importedMeetings';
 import { tagTable } from '../db/tags';
 import { toParts } from '../events/parts';
-import { fingerprint, hashOf, mapValues, recall, sequencesOf } from './memory';
+import { isRandomUid } from './format';
+import { fingerprint, hashOf, mapValues, recall, sequenceOf } from './memory';
 import { allDaysOf } from './read/dates';
+import { findRenumbered, wasRenumbered } from './renumbering';
 
 /** The stored parts of each of these meetings. As in a file's parts, `tagIds` holds the tags' names. */
 export async function readStored(db, meetingIds) {
@@ -21,43 +23,42 @@ export async function readStored(db, meetingIds) {
 const eventsOf = ({ stored, memory }) =>
   [...recall(memory?.parts ?? []), ...stored].map(({ event }) => event);
 
-function likeness(meeting, arrivals) {
-  const known = eventsOf(meeting);
-  const titles = new Set(known.map(({ title }) => fingerprint(title)));
-  const hasTitle = () => arrivals.some(({ title }) => titles.has(fingerprint(title)));
-  function hasDate() {
-    const days = new Set(known.flatMap(allDaysOf));
-    return arrivals.some(({ parts }) =>
-      parts.some(({ event }) => allDaysOf(event).some((day) => days.has(day))),
-    );
-  }
-  return { meeting, hasTitle, hasDate };
+function sharesTitle(meeting) {
+  const titles = new Set(eventsOf(meeting).map(({ title }) => fingerprint(title)));
+  return meeting.arrivals.some(({ title }) => titles.has(fingerprint(title)));
 }
 
-// Letters and digits mix like this in a UID that was drawn at random, and in none that was counted.
-const isRandomName = (name) => name.match(/\d[a-z]/gi)?.length >= 3;
+function sharesDate(meeting) {
+  const days = new Set(eventsOf(meeting).flatMap(allDaysOf));
+  return (
+    days.size > 0 &&
+    meeting.arrivals.some(({ parts }) =>
+      parts.some(({ event }) => allDaysOf(event).some((day) => days.has(day))),
+    )
+  );
+}
 
 const wasEdited = ({ event }) => event.updatedAt > event.createdAt;
 
 // Whether the file itself says that it has another version of this meeting, however unlike.
-function isAnotherVersion(meeting, arrivals) {
-  const whole = arrivals.find(({ dayIn, parts }) => !dayIn && parts.length > 0);
+function isAnotherVersion(meeting) {
+  const whole = meeting.arrivals.find(({ dayIn, parts }) => !dayIn && parts.length > 0);
   if (!whole || whole.calendar.isOwnExport || eventsOf(meeting).length === 0) return true;
   // A later part of a series has other dates, and may have another title.
-  if (whole.uid !== meeting.name) return true;
+  if (whole.uid !== meeting.id) return true;
   // With nothing remembered, the other title and dates may be the user's own.
-  if (!meeting.memory && isRandomName(meeting.name) && meeting.stored.some(wasEdited)) return true;
-  const remembered = sequencesOf(meeting.memory).get(meeting.id) ?? 0;
+  if (!meeting.memory && isRandomUid(meeting.name) && meeting.stored.some(wasEdited)) return true;
+  const remembered = sequenceOf(meeting.memory);
   return whole.sequence > remembered || (whole.sequence < remembered && whole.calendar.isMessage);
 }
 
 // Some timetables number their events from 0 each term, so one UID can stand for several meetings.
-function chooseMeeting(candidates, arrivals) {
-  const likes = candidates.map((each) => likeness(each, arrivals)).reverse();
-  const titled = likes.filter(({ hasTitle }) => hasTitle());
-  const pool = titled.length > 0 ? titled : likes;
-  const alike = (titled.length !== 1 && pool.find(({ hasDate }) => hasDate())) || titled[0];
-  return alike?.meeting ?? (isAnotherVersion(candidates.at(-1), arrivals) && candidates.at(-1));
+function chooseMeeting(latestFirst) {
+  const titled = latestFirst.filter(sharesTitle);
+  if (titled.length > 1) return titled.find(sharesDate) ?? titled[0];
+  return (
+    titled[0] ?? latestFirst.find(sharesDate) ?? latestFirst.slice(0, 1).find(isAnotherVersion)
+  );
 }
 
 // In the app and its exports, each of those meetings has a name of its own.
@@ -85,11 +86,13 @@ function inKnownZone(arrivals, stored, memory) {
   });
 }
 
+const idOf = ({ meetingId }) => meetingId;
+
 /**
- * Sorts arrivals into meetings: `{ id, name, arrivals, sources, stored, memory, isOwnExport, reusesUid }`. A new one
+ * Sorts a batch's arrivals into meetings: `{ id, name, arrivals, sources, stored, memory, isOwnExport, reusesUid }`. A new one
  * takes the file's name for it as its id, so that it is found again whichever of its parts are left.
  */
-export async function findMeetings(db, arrivals) {
+export async function findMeetings(db, { arrivals, isWholeFile }) {
   const known = await findMeetingIds(
     db,
     arrivals.flatMap(({ uid, meetingId }) => [uid, meetingId]),
@@ -98,29 +101,33 @@ export async function findMeetings(db, arrivals) {
     arrivals,
     ({ uid, meetingId }) => known.get(meetingId) ?? known.get(uid) ?? meetingId,
   );
-  const names = [...byName.keys()];
-  const rows = await importedMeetingTable.listIn(db, 'uid', names);
-  const [memories, ids] = [groupBy(rows, ({ uid }) => uid), rows.map(({ meetingId }) => meetingId)];
-  const stored = await readStored(db, [...new Set([...known.values(), ...ids])]);
+  const rows = (await importedMeetingTable.listIn(db, 'uid', [...byName.keys()])).filter(
+    ({ uid, isOwnExport }) => isOwnExport === byName.get(uid)[0].calendar.isOwnExport,
+  );
+  const memories = groupBy(rows, ({ uid }) => uid);
+  const renumbered = isWholeFile ? await findRenumbered(db, byName, rows) : new Map();
+  const claimed = new Set([...renumbered.values()].map(idOf));
+  const moved = new Set(rows.filter(wasRenumbered).map(idOf));
+  const stored = await readStored(db, [
+    ...new Set([...known.values(), ...rows.map(idOf), ...claimed]),
+  ]);
 
   return [...byName].map(([name, own]) => {
     const { isOwnExport } = own[0].calendar;
-    const remembered = (memories.get(name) ?? []).filter((row) => row.isOwnExport === isOwnExport);
     const sources = [...new Set(own.flatMap((arrival) => arrival.sources))];
+    const remembered = renumbered.has(name) ? [renumbered.get(name)] : (memories.get(name) ?? []);
     function meetingAt(id) {
-      const parts = stored.get(id) ?? [];
-      const memory = remembered.find(({ meetingId }) => meetingId === id);
+      const [parts, memory] = [stored.get(id) ?? [], remembered.find((row) => idOf(row) === id)];
       const said = renamed(inKnownZone(own, parts, memory), name, id);
       return { id, name, isOwnExport, sources, arrivals: said, stored: parts, memory };
     }
-    const candidates = [...new Set([name, ...remembered.map(({ meetingId }) => meetingId)])].map(
-      meetingAt,
-    );
-    if (remembered.length === 0 && !stored.has(name)) return candidates[0];
-    const chosen = chooseMeeting(candidates, own);
+    if (renumbered.has(name)) return meetingAt(idOf(remembered[0]));
+    const ids = new Set([...(moved.has(name) ? [] : [name]), ...remembered.map(idOf)]);
+    const candidates = [...ids].filter((id) => !claimed.has(id)).map(meetingAt);
+    const chosen = chooseMeeting(candidates.reverse());
+    if (chosen) return chosen;
     const { title, parts } = own.find((arrival) => arrival.parts.length > 0) ?? own[0];
-    return (
-      chosen || { ...meetingAt(`${name}/${hashOf(title + parts[0].event.start)}`), reusesUid: true }
-    );
+    const id = `${name}/${hashOf(title + parts[0]?.event.start)}`;
+    return { ...meetingAt(id), reusesUid: parts.length > 0 };
   });
 }

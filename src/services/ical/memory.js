@@ -80,6 +80,9 @@ export const recall = (remembered, name) =>
 
 export const sequencesOf = (memory) => new Map(Object.entries(memory?.sequences ?? {}));
 
+/** The SEQUENCE of the meeting as a whole. */
+export const sequenceOf = (memory) => sequencesOf(memory).get(memory?.meetingId) ?? 0;
+
 /** The parts with `change(values)` applied to each event, and to each date's overrides. */
 export const mapValues = (parts, change) =>
   parts.map(({ event, exceptions, links }) => ({

@@ -114,10 +114,10 @@ export async function previewImport(file, onProgress) {
 
   for (const [index, readBatch] of batches.entries()) {
     const onStep = stepOf(shareOf(onProgress, 0.15, 1), index, batches.length);
-    const { arrivals, leftOut, changed } = await readBatch(shareOf(onStep, 0, 0.7));
+    const batch = await readBatch(shareOf(onStep, 0, 0.7));
     const removing = new Set();
     await inSteps(
-      await read((db) => findMeetings(db, arrivals)),
+      await read((db) => findMeetings(db, batch)),
       shareOf(onStep, 0.7, 1),
       (meeting) => {
         const outcome = reconcile(meeting, answers);
@@ -127,13 +127,13 @@ export async function previewImport(file, onProgress) {
         if (outcome.removedFrom) removing.add(meeting.name);
       },
     );
-    for (const { reason, title, uid = '', source } of leftOut) {
+    for (const { reason, title, uid = '', source } of batch.leftOut) {
       // An event that cannot be read has not gone, and one that is to be removed is named as such.
       inFile.add(unsplitUid(uid));
       if (reason !== 'cancelled' || !removing.has(unsplitUid(uid)))
         tallyOf([source]).notices.push({ kind: 'leftOut', reason, title });
     }
-    for (const { reason, title, source } of changed)
+    for (const { reason, title, source } of batch.changed)
       tallyOf([source]).notices.push({ kind: 'changed', reason, title });
   }
   for (const title of emptyFiles)

@@ -112,7 +112,8 @@ async function readBatch(items, zone, countCopies, onProgress) {
 /**
  * Opens a picked file, and touches no data. `sources` has a `{ name, isMessage }` for it, or for each
  * calendar file in it if it `isZip`, and `emptyFiles` names the others. Each of `batches` is a function
- * that resolves to some `arrivals`, and a `{ reason, title, source }` for all that is `leftOut` or `changed`.
+ * that resolves to some `arrivals`, whether that `isWholeFile`, and a `{ reason, title, source }` for all
+ * that is `leftOut` or `changed`.
  */
 export async function openCalendarFile(file, clock, onProgress) {
   const { isZip, size, files } = await listFiles(file);
@@ -134,12 +135,12 @@ export async function openCalendarFile(file, clock, onProgress) {
   if (items.length === 0) throw new UserError(t('calendarFiles.noEvents'));
 
   const copiesIn = limitCopies();
-  const batches = toBatches(items).map((batch, index) => {
+  const batches = toBatches(items).map((batch, index, all) => {
     let kept;
     return async (onBatchProgress) => {
       const found = kept ?? (await readBatch(batch, clock.zone, copiesIn(index), onBatchProgress));
       if (size <= MAX_BYTES_READ_ONCE) kept = found;
-      return found;
+      return { ...found, isWholeFile: all.length === 1 };
     };
   });
   return { isZip, sources, emptyFiles, batches };

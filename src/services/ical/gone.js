@@ -2,7 +2,7 @@ import { importedMeetingTable, listMeetingsFrom } from '../db/importedMeetings';
 import { readStored } from './meetings';
 import { hashOf, recall } from './memory';
 import { endMeeting } from './merge';
-import { spanOfParts } from './span';
+import { overlap, reaches, spanOfParts } from './span';
 import { inBatches } from './steps';
 
 // A file does not say what was deleted from its calendar. That shows only beside the meetings that came
@@ -22,14 +22,14 @@ export function createRoll({ isMessage }) {
      * Resolves to the `sourceId` of these meetings, the earlier ones that they are only an `excerptOf` and
      * stay with, and those `lacking` of the earlier ones that they hold most of, as `[meetingId, sourceId]`.
      */
-    async close(db, isInFile) {
+    async close(db, inFile) {
       const isInvitation = isMessage && count === 1;
       const [excerptOf, lacking] = [new Set(), []];
       for (const [sourceId, holds] of held) {
         const members = await listMeetingsFrom(db, sourceId);
         if (isInvitation || members.length > 2 * count) excerptOf.add(sourceId);
         else if (holds > (members.length - 1) / 2)
-          lacking.push(members.filter((id) => !isInFile(id)).map((id) => [id, sourceId]));
+          lacking.push(members.filter((id) => !inFile.has(id)).map((id) => [id, sourceId]));
       }
       const sourceId = isInvitation ? null : `${count}.${hash.toString(36)}`;
       return { sourceId, excerptOf, lacking: lacking.flat() };
@@ -54,24 +54,22 @@ export async function readLacking(db, lacking) {
 }
 
 /**
- * Calls `onGone(meeting, outcome)` for those `lacking` that have coming dates within a calendar's `span`.
- * Resolves to the coming ones outside it, which a later file may span.
+ * Sorts those `lacking` that have coming dates into the `gone`, which lie within a calendar's `span`, and
+ * the `unspanned`, which a later file may span. Calls `onGone(meeting, outcome)` for each of the first.
  */
 export async function findGone(db, lacking, span, clock, onGone) {
-  const unspanned = [];
-  const reaches = ({ lastDay }, day) => lastDay === null || lastDay >= day;
+  const [gone, unspanned] = [[], []];
   await inBatches(lacking, async (batch) => {
     for (const meeting of await readLacking(db, batch)) {
       const own = spanOfParts(recall(meeting.memory.parts), clock.zone);
-      if (
-        reaches(span, own.firstDay) &&
-        reaches(span, clock.today) &&
-        reaches(own, span.firstDay)
-      ) {
+      const key = [meeting.id, meeting.memory.sourceId];
+      if (overlap(span, own) && reaches(span, clock.today)) {
         const outcome = endMeeting(meeting.stored, { removes: true, clock });
-        if (outcome.removedFrom) onGone(meeting, outcome);
-      } else if (reaches(own, clock.today)) unspanned.push([meeting.id, meeting.memory.sourceId]);
+        if (!outcome.removedFrom) continue;
+        gone.push(key);
+        onGone(meeting, { ...outcome, kind: 'gone' });
+      } else if (reaches(own, clock.today)) unspanned.push(key);
     }
   });
-  return unspanned;
+  return { gone, unspanned };
 }

@@ -30,11 +30,9 @@ function sharesTitle(meeting) {
 
 function sharesDate(meeting) {
   const days = new Set(eventsOf(meeting).flatMap(allDaysOf));
-  return (
-    days.size > 0 &&
-    meeting.arrivals.some(({ parts }) =>
-      parts.some(({ event }) => allDaysOf(event).some((day) => days.has(day))),
-    )
+  if (days.size === 0) return false;
+  return meeting.arrivals.some(({ parts }) =>
+    parts.some(({ event }) => allDaysOf(event).some((day) => days.has(day))),
   );
 }
 
@@ -89,8 +87,9 @@ function inKnownZone(arrivals, stored, memory) {
 const idOf = ({ meetingId }) => meetingId;
 
 /**
- * Sorts a batch's arrivals into meetings: `{ id, name, arrivals, sources, stored, memory, isOwnExport, reusesUid }`. A new one
- * takes the file's name for it as its id, so that it is found again whichever of its parts are left.
+ * Sorts a batch's arrivals into meetings: `{ id, name, arrivals, sources, stored, memory, isOwnExport,
+ * reusesUid }`. A new one takes the file's name for it as its id, so that it is found again whichever of
+ * its parts are left.
  */
 export async function findMeetings(db, { arrivals, isWholeFile }) {
   const known = await findMeetingIds(
@@ -105,6 +104,7 @@ export async function findMeetings(db, { arrivals, isWholeFile }) {
     ({ uid, isOwnExport }) => isOwnExport === byName.get(uid)[0].calendar.isOwnExport,
   );
   const memories = groupBy(rows, ({ uid }) => uid);
+  // A later batch could claim a meeting that an earlier one has already stored over.
   const renumbered = isWholeFile ? await findRenumbered(db, byName, rows) : new Map();
   const claimed = new Set([...renumbered.values()].map(idOf));
   const moved = new Set(rows.filter(wasRenumbered).map(idOf));
@@ -122,6 +122,7 @@ export async function findMeetings(db, { arrivals, isWholeFile }) {
       return { id, name, isOwnExport, sources, arrivals: said, stored: parts, memory };
     }
     if (renumbered.has(name)) return meetingAt(idOf(remembered[0]));
+    // A meeting that goes by another name now is none of this one's.
     const ids = new Set([...(moved.has(name) ? [] : [name]), ...remembered.map(idOf)]);
     const candidates = [...ids].filter((id) => !claimed.has(id)).map(meetingAt);
     const chosen = chooseMeeting(candidates.reverse());

@@ -14,6 +14,9 @@ const COUNTS = ['new', 'changed', 'unchanged', 'deleted', 'unreminded', 'deleted
 
 const NOTICE_KINDS = ['conflicts', 'removals', 'deleted', 'updates', 'leftOut', 'changed'];
 
+// The source of a notice that shows whichever calendars are skipped.
+const NO_SOURCE = -1;
+
 const countDated = (parts) => linksOf(parts).filter(({ day }) => day).length;
 
 // What the preview tells, kept apart for each set of a zip's calendars that a meeting can be in.
@@ -109,6 +112,7 @@ export async function previewImport(file, onProgress) {
     shareOf(onProgress, 0, 0.15),
   );
   const { tallyOf, summarize } = createTallies();
+  const notify = (source, ...notices) => tallyOf([source]).notices.push(...notices);
   const rolls = sources.map(createRoll);
   const inFile = new Set();
 
@@ -116,46 +120,36 @@ export async function previewImport(file, onProgress) {
     const onStep = stepOf(shareOf(onProgress, 0.15, 1), index, batches.length);
     const batch = await readBatch(shareOf(onStep, 0, 0.7));
     const removing = new Set();
-    await inSteps(
-      await read((db) => findMeetings(db, batch)),
-      shareOf(onStep, 0.7, 1),
-      (meeting) => {
-        const outcome = reconcile(meeting, answers);
-        addMeeting(tallyOf(meeting.sources), meeting, outcome, answers);
-        if (outcome.kind !== 'cancelled' || outcome.said) rolls[meeting.sources[0]].add(meeting);
-        if (meeting.memory) inFile.add(meeting.memory.meetingId);
-        if (outcome.removedFrom) removing.add(meeting.name);
-      },
-    );
+    const meetings = await read((db) => findMeetings(db, batch));
+    await inSteps(meetings, shareOf(onStep, 0.7, 1), (meeting) => {
+      const outcome = reconcile(meeting, answers);
+      addMeeting(tallyOf(meeting.sources), meeting, outcome, answers);
+      if (outcome.kind !== 'cancelled' || outcome.said) rolls[meeting.sources[0]].add(meeting);
+      if (meeting.memory) inFile.add(meeting.memory.meetingId);
+      if (outcome.removedFrom) removing.add(meeting.name);
+    });
     for (const { reason, title, uid = '', source } of batch.leftOut) {
       // An event that cannot be read has not gone, and one that is to be removed is named as such.
       inFile.add(unsplitUid(uid));
       if (reason !== 'cancelled' || !removing.has(unsplitUid(uid)))
-        tallyOf([source]).notices.push({ kind: 'leftOut', reason, title });
+        notify(source, { kind: 'leftOut', reason, title });
     }
     for (const { reason, title, source } of batch.changed)
-      tallyOf([source]).notices.push({ kind: 'changed', reason, title });
+      notify(source, { kind: 'changed', reason, title });
   }
-  for (const title of emptyFiles)
-    tallyOf([-1]).notices.push({ kind: 'leftOut', reason: 'file', title });
+  for (const title of emptyFiles) notify(NO_SOURCE, { kind: 'leftOut', reason: 'file', title });
 
   const calendars = [];
   for (const [source, { name }] of sources.entries()) {
     const { count, span } = summarize([...sources.keys()].filter((other) => other !== source));
-    const { lacking, ...group } = await read((db) =>
-      rolls[source].close(db, (id) => inFile.has(id)),
-    );
-    const gone = [];
-    const unspanned = await read((db) =>
+    const { lacking, ...group } = await read((db) => rolls[source].close(db, inFile));
+    const missing = await read((db) =>
       findGone(db, lacking, span, answers.clock, (meeting, outcome) => {
         inFile.add(meeting.id);
-        gone.push([meeting.id, meeting.memory.sourceId]);
-        tallyOf([source]).notices.push(
-          ...noticesOf(meeting, { ...outcome, kind: 'gone' }, answers),
-        );
+        notify(source, ...noticesOf(meeting, outcome, answers));
       }),
     );
-    calendars.push({ name, count, gone, unspanned, ...group });
+    calendars.push({ name, count, ...missing, ...group });
   }
   return { isZip, calendars, batches, summarize };
 }

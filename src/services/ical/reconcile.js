@@ -75,7 +75,7 @@ export function reconcile(meeting, answers) {
   if (stored.length === 0) return arrive(meeting, base, version, answers);
 
   const isCancelled = version.parts.length === 0;
-  const said = toMemory(meeting, version, Boolean(base) || version.isWhole);
+  const said = toMemory(meeting, version, Boolean(base) || version.replacesAll);
   const unchanged = {
     kind: isCancelled ? 'cancelled' : 'unchanged',
     parts: stored,

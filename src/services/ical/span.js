@@ -29,9 +29,9 @@ export const joinSpans = (a, b) => ({
   lastDay: a.lastDay && b.lastDay && (a.lastDay > b.lastDay ? a.lastDay : b.lastDay),
 });
 
+export const reaches = ({ lastDay }, day) => lastDay === null || lastDay >= day;
+export const overlap = (a, b) => reaches(a, b.firstDay) && reaches(b, a.firstDay);
+
 /** Whether a new part is upcoming, and brings no reminder. */
-export function wantsReminder(part, { today, zone }) {
-  if (part.event.reminderOffsets.length > 0) return false;
-  const { lastDay } = spanOfParts([part], zone);
-  return lastDay === null || lastDay >= today;
-}
+export const wantsReminder = (part, { today, zone }) =>
+  part.event.reminderOffsets.length === 0 && reaches(spanOfParts([part], zone), today);

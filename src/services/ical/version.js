@@ -3,22 +3,16 @@ import { cancelDates, exceptionOf, overrideDate } from '../events/exceptionStep'
 import { eventOn } from '../events/fields';
 import { hasDates } from '../events/parts';
 import { splitPart } from '../events/split';
-import { DETAIL_FIELDS } from '../occurrences/overrides';
 import { firstDayOf, isSeries, isSeriesDay } from '../occurrences/series';
 import { LeftOut, dayInUid, originOf, sourceUidOf } from './format';
 import { partsBeyond } from './googleParts';
 import { SET_FIELDS } from './memory';
-import { withUnsaid } from './read/dates';
+import { valuesOf } from './merge/values';
+import { toPart, withUnsaid } from './read/dates';
 import { changeLaterDates } from './read/laterDates';
 
 // A file may speak of a whole meeting, of one part or of one date. Laid over what was said before, that
 // gives the file's whole version of the meeting.
-
-const DATE_FIELDS = [...DETAIL_FIELDS, 'allDay', 'start', 'end', 'timeZone'];
-const valuesOf = (event) =>
-  Object.fromEntries(
-    DATE_FIELDS.filter((field) => field in event).map((field) => [field, event[field]]),
-  );
 
 // A meeting's parts, open to changes of single dates. Null `values` cancel a date.
 function openDates(parts) {
@@ -53,7 +47,7 @@ function openDates(parts) {
       if (!part || !isSeries(part.event)) {
         lone.delete(part);
         const event = values && { ...part?.event, ...values, uid: part?.event.uid ?? uid };
-        if (event) lone.add({ event, exceptions: [], links: [] });
+        if (event) lone.add(toPart(event));
         return;
       }
       let changed = [values ? overrideDate(part, day, valuesOf(values)) : cancelDates(part, [day])];
@@ -92,11 +86,11 @@ function keepNewerDates(version, earlier, arrival) {
 }
 
 function partsWithSets({ uid, parts, calendar }, earlier) {
-  if (!calendar.isMessage || !earlier.isRemembered) return parts;
   const known = earlier.parts.find(({ event }) => event.uid === uid) ?? earlier.parts.at(-1);
+  if (!known || !calendar.isMessage || !earlier.isRemembered) return parts;
   return parts.map((part) => {
-    const unsaid = SET_FIELDS.filter((field) => known && part.event[field].length === 0);
-    return { ...part, event: withUnsaid(part.event, unsaid, known?.event ?? part.event) };
+    const unsaid = SET_FIELDS.filter((field) => part.event[field].length === 0);
+    return { ...part, event: withUnsaid(part.event, unsaid, known.event) };
   });
 }
 
@@ -124,24 +118,22 @@ function addDate(version, earlier, arrival) {
 
 /**
  * What a file says of the meeting `name` once its `arrivals` are added to the `earlier` version,
- * `{ parts, sequences, isRemembered }`. Gives `{ parts, sequences, isWhole, leftOut }`, where `isWhole`
- * says that no earlier part is left in it and `leftOut` has reasons, or null if the file is the older.
+ * `{ parts, sequences, isRemembered }`. Gives its `parts` and `sequences`, whether it `replacesAll` the
+ * earlier parts, and the reasons that anything is `leftOut`. Gives null if the file is the older.
  */
 export function nextVersion(name, earlier, arrivals) {
   const whole = arrivals.filter(({ dayIn }) => !dayIn);
   if (whole.some(({ uid, sequence }) => sequence < earlier.sequences.get(uid))) return null;
   const kept = partsBeyond(name, whole, earlier.parts);
-  const isWhole = kept.length === 0;
-  const version = {
-    dates: openDates([...kept, ...whole.flatMap((each) => partsWithSets(each, earlier))]),
-    sequences: new Map(isWhole && whole.length > 0 ? [] : earlier.sequences),
-    leftOut: new Set(),
-  };
+  const replacesAll = kept.length === 0;
+  const dates = openDates([...kept, ...whole.flatMap((each) => partsWithSets(each, earlier))]);
+  const sequences = new Map(replacesAll && whole.length > 0 ? [] : earlier.sequences);
+  const leftOut = new Set();
+  const version = { dates, sequences, leftOut };
   for (const arrival of whole) {
-    if (arrival.sequence > 0) version.sequences.set(arrival.uid, arrival.sequence);
+    if (arrival.sequence > 0) sequences.set(arrival.uid, arrival.sequence);
     if (arrival.parts.length > 0) keepNewerDates(version, earlier, arrival);
   }
   for (const arrival of arrivals) if (arrival.dayIn) addDate(version, earlier, arrival);
-  const { dates, ...rest } = version;
-  return { ...rest, isWhole, parts: dates.list() };
+  return { parts: dates.list(), sequences, replacesAll, leftOut };
 }

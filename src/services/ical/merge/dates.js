@@ -2,9 +2,18 @@ import { eventOn, trimOverrides } from '../../events/fields';
 import { ruleFields } from '../../occurrences/rule';
 import { isSeriesDay } from '../../occurrences/series';
 import { extraDateUid, uidOf } from '../format';
+import { cancelledOn, toPart } from '../read/dates';
 import { usualVersions } from './series';
 import { dayOfKey } from './sides';
-import { DETAIL_KEYS, SHARED_KEYS, mergeDetails, timesIn, timesKey, winner } from './values';
+import {
+  DETAIL_KEYS,
+  SHARED_KEYS,
+  mergeDetails,
+  timesIn,
+  timesKey,
+  valuesOf,
+  winner,
+} from './values';
 
 // Merges each date that some side has edited, cancelled or added, on top of the merged rules.
 
@@ -85,10 +94,10 @@ function mergeDate(key, sides, series, judge) {
 
 function toException(key, series, values, { mine }) {
   const stored = mine.exceptions.get(key);
-  const cancelled = { id: stored?.id, day: key, kind: 'cancelled', overrides: null };
+  const cancelled = { id: stored?.id, ...cancelledOn(key) };
   if (!values) return stored?.kind === 'cancelled' ? stored : cancelled;
   const overrides = trimOverrides(series, key, values);
-  return Object.keys(overrides).length > 0 && { ...cancelled, kind: 'modified', overrides };
+  return Object.keys(overrides).length > 0 ? { ...cancelled, kind: 'modified', overrides } : null;
 }
 
 function toLoneEvent(key, values, { mine, theirs }) {
@@ -102,14 +111,9 @@ function toLoneEvent(key, values, { mine, theirs }) {
   };
 }
 
-const onlyValues = (date) => ({
-  ...Object.fromEntries(Object.keys(DETAIL_KEYS).map((field) => [field, date[field]])),
-  ...timesIn(date),
-});
-
 /** The parts of one lane, from its merged `events`. One that does not repeat has its `key`. */
 export function mergeDates(sides, events, judge) {
-  const series = events.map((event) => ({ event, exceptions: [], links: [] }));
+  const series = events.map((event) => toPart(event));
   const lone = [];
   const keys = Object.values(sides).flatMap((side) =>
     side ? [...side.exceptions.keys(), ...side.lone.keys()] : [],
@@ -117,10 +121,10 @@ export function mergeDates(sides, events, judge) {
   for (const key of [...new Set(keys)].sort()) {
     const holder = key === dayOfKey(key) && series.find(({ event }) => isSeriesDay(event, key));
     const date = mergeDate(key, sides, holder?.event, judge);
-    const values = date && onlyValues(date);
-    if (holder) holder.exceptions.push(toException(key, holder.event, values, sides) || []);
-    else if (date)
-      lone.push({ key, event: toLoneEvent(key, values, sides), exceptions: [], links: [] });
+    const values = date && valuesOf(date);
+    const exception = holder && toException(key, holder.event, values, sides);
+    if (exception) holder.exceptions.push(exception);
+    else if (date && !holder) lone.push({ key, ...toPart(toLoneEvent(key, values, sides)) });
   }
-  return [...series.map((part) => ({ ...part, exceptions: part.exceptions.flat() })), ...lone];
+  return [...series, ...lone];
 }

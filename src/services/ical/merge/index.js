@@ -1,4 +1,5 @@
-import { addDays } from '../../../utils/days';
+import { addDays, listDays } from '../../../utils/days';
+import { ZONE_SLACK_DAYS } from '../../../utils/zones';
 import { exceptionOf } from '../../events/exceptionStep';
 import { eventOn } from '../../events/fields';
 import { hasDates, keepSeriesLinks } from '../../events/parts';
@@ -13,8 +14,8 @@ function judgeOf(mine, { takesFile, removes, clock, weekStart }, report) {
   const isPast = ({ allDay, start }) =>
     allDay ? start < clock.today : Date.parse(start) < clock.now;
   const series = mine.seriesAt(clock.today);
-  // The series' zone can be two days from the device's.
-  const near = [-2, -1, 0, 1, 2, 3].map((days) => addDays(clock.today, days));
+  // Every day that can be today or tomorrow in the series' zone.
+  const near = listDays(addDays(clock.today, -ZONE_SLACK_DAYS), 2 * ZONE_SLACK_DAYS + 2);
   return {
     isPast,
     weekStart,
@@ -39,8 +40,10 @@ function judgeOf(mine, { takesFile, removes, clock, weekStart }, report) {
 function nameParts(parts) {
   const taken = new Set();
   return parts.map((part) => {
-    const isFirst = !part.event.id || (!taken.has(part.event.id) && taken.add(part.event.id));
-    return isFirst ? part : { ...part, event: { ...part.event, id: null, uid: null } };
+    const { event } = part;
+    if (taken.has(event.id)) return { ...part, event: { ...event, id: null, uid: null } };
+    if (event.id) taken.add(event.id);
+    return part;
   });
 }
 

@@ -101,6 +101,24 @@ test('what the file changes of a date reaches the weekday that the user chose', 
   ]);
 });
 
+test.each([
+  ['at another time is a date of its own', '2000', ['01-12 09:00 Sync', '01-12 20:00 Sync']],
+  ['at the same time is not doubled', '0900', ['01-12 09:00 Sync']],
+])('the file’s extra date on the weekday that the user chose, %s', async (_, time, expected) => {
+  await take(sync('20270111T0900', WEEKLY));
+  await editOn('2027-01-11', 'all', { startDay: '2027-01-12' });
+  const { conflicts } = await take(sync('20270111T0900', WEEKLY, `RDATE:20270112T${time}00`));
+  expect([conflicts, await dates('2027-01-17')]).toEqual([[], expected]);
+});
+
+test('a date that the file excludes and adds at another time is still that date', async () => {
+  await take(sync('20270111T0900', WEEKLY));
+  await linkOn('2027-01-18');
+  await take(sync('20270111T0900', WEEKLY, 'EXDATE:20270118T090000', 'RDATE:20270118T140000'));
+  expect(await dates('2027-01-24')).toEqual(['01-11 09:00 Sync', '01-18 14:00 Sync']);
+  expect(await linkedStart()).toBe('2027-01-18T09:00:00+01:00');
+});
+
 test('a course that goes on next term leaves last term’s dates as they were held', async () => {
   await take(sync('20261207T0900', `${WEEKLY};COUNT=2`));
   await linkOn('2026-12-14');

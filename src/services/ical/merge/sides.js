@@ -91,6 +91,13 @@ export function onMergedDays({ base, mine, theirs }, merged, weekStart) {
   return { base: base && follow(base), mine: follow(mine), theirs: follow(theirs) };
 }
 
+// Whether the `lone` parts that a `side` has on a day are not that day's only date. A day that the user's
+// series has gained is one that no file knows of, so its date counts on every side that lacks it.
+function isCrowded(day, lone, side, [base, mine]) {
+  const gained = base.events.length > 0 && !base.holderOf(day) && mine.dateAt(day);
+  return lone.length > 1 || side.dateAt(day) || (gained && gained.start !== lone[0].event.start);
+}
+
 // For each version, its parts that do not repeat, by key.
 function keyLoneParts(versions, firstLanes) {
   const lists = versions.map((parts) => parts.filter(({ event }) => !isSeries(event)));
@@ -102,19 +109,10 @@ function keyLoneParts(versions, firstLanes) {
       .map(({ event }) => [uidOf(event), originOf(event)]),
   );
   const originIn = ({ event }) => origins.get(uidOf(event));
-  const [base, mine] = firstLanes;
-  // The user has brought the series to a day on which the file has an extra date at another time.
-  const meetsOwnDate = (day, { event }) =>
-    base.events.length > 0 &&
-    !base.holderOf(day) &&
-    (mine.dateAt(day) ?? event).start !== event.start;
   const crowded = new Set(
     lists.flatMap((parts, index) =>
       [...groupBy(parts, (part) => dayOfKey(originIn(part)))]
-        .filter(
-          ([day, sharing]) =>
-            sharing.length > 1 || firstLanes[index].dateAt(day) || meetsOwnDate(day, sharing[0]),
-        )
+        .filter(([day, lone]) => isCrowded(day, lone, firstLanes[index], firstLanes))
         .map(([day]) => day),
     ),
   );

@@ -1,5 +1,6 @@
 import { nameKey } from '../../../utils/text';
 import { timingOf } from '../../events/fields';
+import { DETAIL_FIELDS } from '../../occurrences/overrides';
 import { SET_FIELDS, TEXT_FIELDS, isFingerprint } from '../memory';
 
 // Each merge is of three versions: the `base` that the file last gave, if it is remembered, `mine` and
@@ -20,6 +21,14 @@ export function timingKey(event) {
 
 export const timesIn = ({ allDay, start, end, timeZone }) => ({ allDay, start, end, timeZone });
 
+/** A date's fields and times, without its event's name or rule. A file's has no category. */
+export const valuesOf = (date) => ({
+  ...Object.fromEntries(
+    DETAIL_FIELDS.filter((field) => field in date).map((field) => [field, date[field]]),
+  ),
+  ...timesIn(date),
+});
+
 const fieldKey = (field) => (values) =>
   SET_FIELDS.includes(field) ? setKey(values[field]) : values[field];
 
@@ -27,7 +36,7 @@ const fieldKey = (field) => (values) =>
 export const SHARED_KEYS = [...TEXT_FIELDS.map(fieldKey), timesKey];
 
 export const DETAIL_KEYS = Object.fromEntries(
-  [...TEXT_FIELDS, ...SET_FIELDS, 'categoryId'].map((field) => [field, fieldKey(field)]),
+  DETAIL_FIELDS.map((field) => [field, fieldKey(field)]),
 );
 
 /** The version, `mine` or `theirs`, whose `keyOf` holds. */

@@ -2,7 +2,8 @@ import { groupBy } from '../../../utils/groupBy';
 import { LeftOut, clockText, loneDateUid } from '../format';
 import { unsplitUid } from '../googleParts';
 import { namedDay } from './dates';
-import { lonePart, orLeaveOut, partsOf } from './meeting';
+import { orLeaveOut } from './entry';
+import { lonePart, partsOf } from './meeting';
 import { instantOf, timesOf, wallIn } from './times';
 
 // An arrival is what a file says under one name: `{ uid, meetingId, title, sequence, calendar, parts }`,

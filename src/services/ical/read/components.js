@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { isRealDate } from '../../../utils/days';
+import { groupBy } from '../../../utils/groupBy';
 import { clockText } from '../format';
 
 // ical.js gives jCal: a component is `[name, properties, components]`, and a property is
@@ -30,36 +31,35 @@ function compactTime(_, opening, month, day, hour, minute, second = '00', ...off
   );
 }
 
-const parseLines = (lines) => {
+function parseLines(lines) {
   const component = ICAL.parse(`BEGIN:VEVENT${lines}\nEND:VEVENT`);
   if (typeof component[0] !== 'string') throw new Error('A component ends that never began');
-  return component;
-};
+  return toComponent(component);
+}
 
 // Exchange puts spaces in a rule's lists, and the format allows small letters there.
 const tidyRule = (line) => (/^RRULE:/i.test(line) ? line.toUpperCase().replaceAll(' ', '') : line);
 
+const isBoundary = (line) => /^(BEGIN|END):/i.test(line);
+
 function isReadable(line) {
   try {
-    return /^(BEGIN|END):/i.test(line) || Boolean(ICAL.parse.property(line));
+    return isBoundary(line) || Boolean(ICAL.parse.property(line));
   } catch {
     return false;
   }
 }
 
 function parseLeniently(text) {
-  const lines = text.split('\n').filter(Boolean).map(tidyRule);
-  const unreadable = lines.filter((line) => !isReadable(line));
-  const readable = ['', ...lines.filter(isReadable)];
+  const lines = groupBy(text.split('\n').filter(Boolean).map(tidyRule), isReadable);
+  const [readable = [], unreadable] = [lines.get(true), lines.get(false)];
   try {
-    const damage = unreadable.some((line) => SCHEDULE_LINE.test(line)) ? 'schedule' : 'text';
-    return { ...toComponent(parseLines(readable.join('\n'))), damage: unreadable[0] && damage };
+    const damage = unreadable?.some((line) => SCHEDULE_LINE.test(line)) ? 'schedule' : 'text';
+    return { ...parseLines(['', ...readable].join('\n')), damage: unreadable && damage };
   } catch {
-    const flat = readable.filter((line) => !/^(BEGIN|END):/i.test(line));
-    return {
-      ...toComponent(['', flat.slice(1).map((line) => ICAL.parse.property(line)), []]),
-      damage: 'schedule',
-    };
+    const flat = readable.filter((line) => !isBoundary(line));
+    const properties = flat.map((line) => ICAL.parse.property(line));
+    return { ...toComponent(['', properties, []]), damage: 'schedule' };
   }
 }
 
@@ -80,7 +80,7 @@ export function parseComponent(written) {
     line.replace(/: +(?=\d{4})/, ':').replace(ISO_TIME, compactTime),
   );
   try {
-    return toComponent(parseLines(lines));
+    return parseLines(lines);
   } catch {
     return parseLeniently(lines);
   }

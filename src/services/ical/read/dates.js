@@ -21,6 +21,11 @@ const MAX_RULES = 10;
 // Where an event's rules overlap, each shared date costs a row.
 const MAX_SHARED_DAYS = 1000;
 
+/** A part with no links yet. */
+export const toPart = (event, exceptions = []) => ({ event, exceptions, links: [] });
+
+export const cancelledOn = (day) => ({ day, kind: 'cancelled', overrides: null });
+
 /** Every day number on which an event starts. */
 export const allDaysOf = (event) => seriesDays(event, -Infinity, toDayNumber(LAST_DAY));
 
@@ -109,11 +114,9 @@ export function ruleParts(entry, times, details) {
     const taken = new Set(events.slice(0, index).flatMap(allDaysOf));
     const shared = index > 0 ? allDaysOf(event).filter((day) => taken.has(day)) : [];
     if (shared.length > MAX_SHARED_DAYS) throw new LeftOut('rule');
-    return { event, exceptions: shared.map((day) => cancelledOn(fromDayNumber(day))), links: [] };
+    return toPart(event, shared.map(fromDayNumber).map(cancelledOn));
   });
 }
-
-export const cancelledOn = (day) => ({ day, kind: 'cancelled', overrides: null });
 
 /** The times of an RDATE. What it leaves unsaid is as on the event's first date. */
 export function extraTimes(period, times, zones) {

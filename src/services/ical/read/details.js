@@ -104,7 +104,6 @@ export const ALL_DAY_MARKS = [
 ];
 
 const PROPERTIES = {
-  title: ['summary'],
   location: ['location'],
   description: ['description', 'x-alt-desc', 'url'],
   tagIds: ['categories'],
@@ -116,14 +115,12 @@ const PROPERTIES = {
 /** The fields that an edited date leaves to its series. Most calendars repeat them all. */
 export function listUnsaid({ first, children }, { omitsUnchanged, isMessage }) {
   const hasTitle = !isBlank(textOf(first.summary));
-  if (hasTitle && !omitsUnchanged && !isMessage) return [];
-  const unsaid = [
-    ...Object.keys(PROPERTIES).filter((field) =>
-      field === 'title' ? !hasTitle : !PROPERTIES[field].some((name) => first[name]),
-    ),
-    ...(children.some(({ name }) => name === 'valarm') ? [] : ['reminderOffsets']),
-  ];
-  return hasTitle && !omitsUnchanged
-    ? unsaid.filter((field) => SET_FIELDS.includes(field))
-    : unsaid;
+  const repeatsAll = hasTitle && !omitsUnchanged;
+  if (repeatsAll && !isMessage) return [];
+  const unsaid = Object.keys(PROPERTIES).filter((field) =>
+    PROPERTIES[field].every((name) => !first[name]),
+  );
+  if (!hasTitle) unsaid.push('title');
+  if (!children.some(({ name }) => name === 'valarm')) unsaid.push('reminderOffsets');
+  return repeatsAll ? unsaid.filter((field) => SET_FIELDS.includes(field)) : unsaid;
 }

@@ -75,6 +75,16 @@ function readContent(component, calendar) {
   };
 }
 
+/** Runs `task`, and if that fails, marks the entry as left out. */
+export function orLeaveOut(entry, task) {
+  try {
+    return task();
+  } catch (error) {
+    entry.reason = error.reason ?? 'broken';
+    return null;
+  }
+}
+
 /**
  * An entry is one VEVENT: who it is, and either its `content` or the `reason` that it is left out.
  * One that edits a date of a series has that date's moment as `original`.
@@ -97,16 +107,14 @@ export function readEntry(component, calendar) {
     content: null,
     reason: null,
   };
-  try {
+  orLeaveOut(entry, () => {
     if (entry.isEdit)
       entry.original = readOriginal(original, calendar.zones, isDay(entry.writtenStart));
     const isCancelled =
       calendar.method === 'CANCEL' || textOf(first.status).toUpperCase() === 'CANCELLED';
     if (isCancelled) entry.reason = 'cancelled';
     else entry.content = readContent(component, calendar);
-  } catch (error) {
-    entry.reason = error.reason ?? 'broken';
-  }
+  });
   entry.title = entry.content?.details.title ?? titleOf(component);
   return entry;
 }

@@ -1,4 +1,4 @@
-import { instantToIso } from '../../../utils/zones';
+import { dayOfWall, instantToIso } from '../../../utils/zones';
 import { trimExceptions } from '../../events/exceptionStep';
 import { hasDates } from '../../events/parts';
 import { firstDayOf, isSeriesDay, originalStartOf } from '../../occurrences/series';
@@ -11,26 +11,14 @@ import {
   midnightDay,
   ruleParts,
   toEvent,
+  toPart,
   withUnsaid,
 } from './dates';
+import { orLeaveOut } from './entry';
 import { changeLaterDates } from './laterDates';
 import { instantOf, timesOf } from './times';
 
-export const lonePart = (uid, details, times) => ({
-  event: toEvent({ ...details, uid }, times),
-  exceptions: [],
-  links: [],
-});
-
-/** Runs `task`, and if that fails, marks the entry as left out. */
-export function orLeaveOut(entry, task) {
-  try {
-    return task();
-  } catch (error) {
-    entry.reason = error.reason ?? 'broken';
-    return null;
-  }
-}
+export const lonePart = (uid, details, times) => toPart(toEvent({ ...details, uid }, times));
 
 // The dates of one event while its RDATEs, EXDATEs and edits are applied. A date is
 // `{ day, start }`: a date's original day, and its original start as a number.
@@ -82,10 +70,7 @@ export function partsOf(entry, uid, editEntries) {
     uid,
   });
   const nameAt = (start) =>
-    extraDateUid(
-      uid,
-      instantToIso(start, times.allDay ? 'UTC' : zone).slice(0, times.allDay ? 10 : 16),
-    );
+    extraDateUid(uid, times.allDay ? dayOfWall(start) : instantToIso(start, zone));
   const modify = (part, day, overrides) =>
     part.exceptions.set(day, { day, kind: 'modified', overrides });
 
@@ -130,11 +115,7 @@ export function partsOf(entry, uid, editEntries) {
   for (const edit of editEntries) if (edit.original) orLeaveOut(edit, () => applyEdit(edit));
 
   const usual = [
-    ...series.map(({ event, exceptions }) => ({
-      event,
-      exceptions: [...exceptions.values()],
-      links: [],
-    })),
+    ...series.map(({ event, exceptions }) => toPart(event, [...exceptions.values()])),
     ...[...extras].map(([start, own]) => lonePart(nameAt(start), details, own)),
   ];
   const parts = [...changeLaterDates(usual, laterChanges, times), ...edited]

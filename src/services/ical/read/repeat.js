@@ -3,7 +3,8 @@ import { WEEKDAY_CODES, endOfRule, findBadPart, makeRule } from '../../occurrenc
 import { LeftOut, RULE_LISTS } from '../format';
 
 const KINDS = ['daily', 'weekly', 'monthly', 'yearly'];
-const KNOWN_PART = /^(freq|interval|count|until|wkst|rscale|skip|by(second|minute|hour)|x-.*|)$/;
+const KNOWN_PART =
+  /^(freq|interval|count|until|wkst|rscale|skip|by(second|minute|hour|day|monthday|month|setpos)|x-.*|)$/;
 
 const asList = (value) => (value === undefined ? [] : [value].flat());
 
@@ -31,18 +32,15 @@ function assertByWholeDays(recur, startMinute) {
 export function toRule(recur, { firstDay, startMinute, until = null }) {
   if (!recur.freq) throw new LeftOut('broken');
   assertByWholeDays(recur, startMinute);
-  const lists = RULE_LISTS.map((part) => part.toLowerCase());
   // A misspelt UNTIL would make the series endless.
-  if (Object.keys(recur).some((name) => !KNOWN_PART.test(name) && !lists.includes(name))) {
-    throw new LeftOut('broken');
-  }
+  if (!Object.keys(recur).every((name) => KNOWN_PART.test(name))) throw new LeftOut('broken');
   const parts = {
     interval: recur.interval ?? 1,
     weekStart: recur.wkst ? WEEKDAY_CODES[recur.wkst - 1] : 'MO',
     // Confluence writes -1 for no count.
     count: recur.count >= 0 && recur.count < MAX_REPEAT_COUNT ? recur.count || 1 : null,
   };
-  RULE_LISTS.forEach((part, index) => (parts[part] = asList(recur[lists[index]])));
+  for (const part of RULE_LISTS) parts[part] = asList(recur[part.toLowerCase()]);
   if (findBadPart(parts)) throw new LeftOut('rule');
   const rule = makeRule({ kind: recur.freq.toLowerCase(), ...parts }, firstDay);
   const endsByCount = rule.count !== null && (until === null || endOfRule(rule, firstDay) <= until);

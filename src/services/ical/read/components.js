@@ -9,6 +9,9 @@ import { clockText } from '../format';
 // Real files give dates that do not say VALUE=DATE, and times that do.
 ICAL.design.strict = false;
 
+// A third of an exported event's lines can be these, which say nothing that the app keeps.
+const UNUSED_LINE = /\n(?:DTSTAMP|CREATED|LAST-MODIFIED|TRANSP|CLASS):[^\n]*/g;
+
 const SCHEDULE_LINE = /^(DTSTART|DTEND|DURATION|RRULE|RDATE|EXRULE|EXDATE|RECURRENCE-ID)[;:]/i;
 
 // Home-made files write times as ISO 8601 allows: with dashes, colons, fractions or an offset.
@@ -76,9 +79,9 @@ function toComponent([name, properties, children]) {
  * lines could not be read, `damage` says whether they held the 'schedule' or only 'text'.
  */
 export function parseComponent(written) {
-  const lines = written.replace(ISO_LINE, (line) =>
-    line.replace(/: +(?=\d{4})/, ':').replace(ISO_TIME, compactTime),
-  );
+  const lines = written
+    .replace(UNUSED_LINE, '')
+    .replace(ISO_LINE, (line) => line.replace(/: +(?=\d{4})/, ':').replace(ISO_TIME, compactTime));
   try {
     return parseLines(lines);
   } catch {

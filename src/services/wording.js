@@ -1,5 +1,5 @@
 import { t } from '../locales';
-import { daysBetween, formatDay, formatMinute } from '../utils/days';
+import { DAY_MINUTES, daysBetween, formatDay, formatMinute } from '../utils/days';
 import { dayAt, minuteAt } from '../utils/zones';
 
 // Dates and times as the user reads them.
@@ -38,7 +38,7 @@ export const spokenOccurrence = (occurrence, is24Hour) =>
   `${occurrence.title}, ${spokenTimes(occurrence, is24Hour)}${spokenDays(occurrence)}${occurrence.hasNotes ? SPOKEN.notes : ''}`;
 
 const timeOrMidnight = (minute, is24Hour) =>
-  minute === 1440 ? t('common.midnight') : formatTime(minute, is24Hour);
+  minute === DAY_MINUTES ? t('common.midnight') : formatTime(minute, is24Hour);
 
 export const shownTimes = ({ allDay, startMinute, endMinute }, is24Hour) =>
   allDay
@@ -77,15 +77,17 @@ export function describeWhen(occurrence, is24Hour) {
 
 export const zoneCity = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 
+/** Two instants as the days and minutes that they show in `zone`. */
+export const clockTimesOf = ({ start, end }, zone) => ({
+  firstDay: dayAt(start, zone),
+  lastDay: dayAt(end - 1, zone),
+  startMinute: minuteAt(start, zone),
+  endMinute: minuteAt(end, zone) || DAY_MINUTES,
+});
+
 /** The times on the clock of `zone`, with their date if that differs too. Null if `shownZone` agrees. */
-export function describeInOtherZone({ start, end }, zone, shownZone, is24Hour) {
-  const read = (inZone) => ({
-    firstDay: dayAt(start, inZone),
-    lastDay: dayAt(end - 1, inZone),
-    startMinute: minuteAt(start, inZone),
-    endMinute: minuteAt(end, inZone) || 1440,
-  });
-  const [other, shown] = [zone, shownZone].map(read);
+export function describeInOtherZone(instants, zone, shownZone, is24Hour) {
+  const [other, shown] = [clockTimesOf(instants, zone), clockTimesOf(instants, shownZone)];
   if (describeWhen(other, is24Hour) === describeWhen(shown, is24Hour)) return null;
   const isSameDate = [other.firstDay, other.lastDay].every((day) => day === shown.firstDay);
   const when = isSameDate ? shownTimes(other, is24Hour) : describeWhen(other, is24Hour);

@@ -9,6 +9,11 @@ export function showToast(type, title, detail) {
   announce(detail ? `${title}. ${detail}` : title);
 }
 
+/** Takes what sharing text resolved to. Where a browser could only copy it, says so under `title`. */
+export function sayIfCopied(outcome, title) {
+  if (outcome === 'copied') showToast('success', title, t('sharing.copiedHint'));
+}
+
 export const messageOf = (error, fallback = t('common.saveFailed')) =>
   error instanceof UserError ? error.message : fallback;
 

@@ -3,7 +3,7 @@ import { read } from '../db/connection';
 import { SCHEMA_VERSION } from '../db/migrations';
 import { readAllRows } from '../db/allRows';
 import { fileSize, readFile } from '../device/files';
-import { startOutgoingFile } from '../device/outbox';
+import { writeOutgoingFile } from '../device/outbox';
 import { exportName } from '../exportName';
 import { photoPath, withPhotoSet } from '../photos/store';
 import { writeArchive } from './archive';
@@ -50,12 +50,6 @@ export const buildBackup = (onProgress) =>
     for (const fileName of fileNames) {
       entries.push({ name: `photos/${fileName}`, read: () => readFile(photoPath(set, fileName)) });
     }
-    const output = startOutgoingFile(exportName('zip'));
-    try {
-      await writeArchive(entries, output.write, onProgress);
-    } catch (error) {
-      output.abandon();
-      throw error;
-    }
-    return { file: output.finish(), missingPhotos };
+    const fill = (write) => writeArchive(entries, write, onProgress);
+    return { file: await writeOutgoingFile(exportName('zip'), fill), missingPhotos };
   });

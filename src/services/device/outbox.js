@@ -27,8 +27,8 @@ export async function sweepOutbox() {
   }
 }
 
-/** `finish()` gives the file for `shareFile` or `saveFileToFolder`. */
-export function startOutgoingFile(name) {
+/** Resolves to what `fill(write)` has written, as a file for `shareFile` or `saveFileToFolder`. */
+export async function writeOutgoingFile(name, fill) {
   const file = outboxFile(name);
   // A shared export has to outlast its share sheet, but not the next export of its kind.
   for (const earlier of file.parentDirectory.list()) {
@@ -36,17 +36,15 @@ export function startOutgoingFile(name) {
   }
   file.create();
   const handle = file.open();
-  return {
-    write: (bytes) => handle.writeBytes(bytes),
-    finish() {
-      handle.close();
-      return file;
-    },
-    abandon() {
-      handle.close();
-      file.delete();
-    },
-  };
+  try {
+    await fill((bytes) => handle.writeBytes(bytes));
+  } catch (error) {
+    handle.close();
+    file.delete();
+    throw error;
+  }
+  handle.close();
+  return file;
 }
 
 export const shareFile = (file, mimeType) =>

@@ -8,22 +8,19 @@ const ignoreCancel = (error) => {
 
 export async function sweepOutbox() {}
 
-export function startOutgoingFile(name) {
+export async function writeOutgoingFile(name, fill) {
   const blobs = [];
   let batch = [];
   let batchBytes = 0;
-  return {
-    write(bytes) {
-      batch.push(bytes);
-      batchBytes += bytes.length;
-      if (batchBytes < BATCH_BYTES) return;
-      blobs.push(new Blob(batch));
-      batch = [];
-      batchBytes = 0;
-    },
-    finish: () => new File([...blobs, ...batch], name),
-    abandon() {},
-  };
+  await fill((bytes) => {
+    batch.push(bytes);
+    batchBytes += bytes.length;
+    if (batchBytes < BATCH_BYTES) return;
+    blobs.push(new Blob(batch));
+    batch = [];
+    batchBytes = 0;
+  });
+  return new File([...blobs, ...batch], name);
 }
 
 // A browser chooses the folder itself.

@@ -7,16 +7,11 @@ import { expandEvents } from '../occurrences/expand';
 import { compareOccurrences } from '../occurrences/find';
 import { loadOccurrences } from '../occurrences/load';
 import { firstDayOf } from '../occurrences/series';
-import { dayAt } from '../../utils/zones';
+import { clockTimesOf } from '../wording';
 
 export const CLASH_WEEKS = 8;
 
 const lastDayFrom = (day) => clampDay(addDays(day, CLASH_WEEKS * 7 - 1));
-
-function onlyDateOf(schedule, { zone }) {
-  const { start, end } = draftInstants(schedule);
-  return { start, end, firstDay: dayAt(start, zone), lastDay: dayAt(end - 1, zone) };
-}
 
 // Of the answers to Save's question, the last changes the most dates.
 async function datesOfRepeat(schedule, target, clock) {
@@ -31,9 +26,10 @@ async function datesOfRepeat(schedule, target, clock) {
  */
 export async function loadClashes(schedule, edited, clock) {
   const { meetingId, ...target } = edited ?? {};
+  const instants = draftInstants(schedule);
   const dates = schedule.rule
     ? await datesOfRepeat(schedule, edited && target, clock)
-    : [onlyDateOf(schedule, clock)];
+    : [{ ...instants, ...clockTimesOf(instants, clock.zone) }];
   const own = dates.filter(({ allDay }) => !allDay);
   if (own.length === 0) return [];
   const days = own.flatMap(({ firstDay, lastDay }) => [firstDay, lastDay]).sort();

@@ -1,20 +1,13 @@
 import { takeStart } from '../../utils/text';
-import { dayAt, minuteAt } from '../../utils/zones';
-import { describeWhen, shownTimes } from '../wording';
+import { clockTimesOf, describeWhen, shownTimes } from '../wording';
 import { isFingerprint } from './memory';
 
 const SHOWN_LENGTH = 120;
 
 function describeTime({ allDay, start, end }, isOfSeries, { zone, is24Hour }) {
-  const [from, to] = [start, end].map(Date.parse);
   const times = allDay
     ? { allDay, firstDay: start, lastDay: end }
-    : {
-        firstDay: dayAt(from, zone),
-        lastDay: dayAt(to - 1, zone),
-        startMinute: minuteAt(from, zone),
-        endMinute: minuteAt(to, zone) || 1440,
-      };
+    : clockTimesOf({ start: Date.parse(start), end: Date.parse(end) }, zone);
   return (isOfSeries ? shownTimes : describeWhen)(times, is24Hour);
 }
 

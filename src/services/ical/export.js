@@ -3,7 +3,7 @@ import { UserError } from '../../utils/UserError';
 import { readClock } from '../clock';
 import { read } from '../db/connection';
 import { eventTable, meetingIdOf } from '../db/events';
-import { startOutgoingFile } from '../device/outbox';
+import { writeOutgoingFile } from '../device/outbox';
 import { exportName } from '../exportName';
 import { fileNameFor } from '../sharing/fileName';
 import { readStored } from './meetings';
@@ -23,14 +23,9 @@ async function toFile(name, meetingIds, toVevents, onProgress) {
   });
   if (count === 0) return null;
   const pieces = await calendar.finish(shareOf(onProgress, 0.9, 1));
-  const output = startOutgoingFile(name);
-  try {
-    for (const piece of pieces) output.write(piece);
-  } catch (error) {
-    output.abandon();
-    throw error;
-  }
-  return output.finish();
+  return writeOutgoingFile(name, (write) => {
+    for (const piece of pieces) write(piece);
+  });
 }
 
 /** Writes every event to a temporary file, and resolves to it. */

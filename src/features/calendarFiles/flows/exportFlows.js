@@ -8,7 +8,7 @@ import {
   shareText,
 } from '../../../services/device/outbox';
 import { shortDate } from '../../../services/wording';
-import { showToast } from '../../../store/toast';
+import { sayIfCopied, showToast } from '../../../store/toast';
 import { eventAsText } from '../utils/eventAsText';
 import { withService } from './withService';
 
@@ -45,20 +45,17 @@ function askForForm({ occurrence, previous, next }) {
   });
 }
 
-async function shareAsText(occurrence) {
-  if ((await shareText(eventAsText(occurrence, readClock()))) === 'copied') {
-    showToast('success', t('calendarFiles.share.copied'), t('sharing.copiedHint'));
-  }
-}
-
 /** Takes an event's detail, and asks whether to send it as text, or its date or series as a file. */
 export async function shareEvent(detail) {
   const { occurrence } = detail;
   const scope = await askForForm(detail);
-  if (scope === 'text') await shareAsText(occurrence);
-  if (!scope || scope === 'text') return;
-  const file = await withService('exporting', (ical, onProgress) =>
-    ical.exportEvent(occurrence, scope, onProgress),
-  );
-  await shareFile(file, ICS);
+  if (scope === 'text') {
+    const outcome = await shareText(eventAsText(occurrence, readClock()));
+    sayIfCopied(outcome, t('calendarFiles.share.copied'));
+  } else if (scope) {
+    const file = await withService('exporting', (ical, onProgress) =>
+      ical.exportEvent(occurrence, scope, onProgress),
+    );
+    await shareFile(file, ICS);
+  }
 }

@@ -5,8 +5,8 @@ import ChoiceRow from '../../../components/ui/ChoiceRow';
 import EmptyState from '../../../components/ui/EmptyState';
 import ReadError from '../../../components/ui/ReadError';
 import ScrollBody from '../../../components/ui/ScrollBody';
+import SearchField from '../../../components/ui/SearchField';
 import Sheet from '../../../components/ui/Sheet';
-import TextField from '../../../components/ui/TextField';
 import { attempt } from '../../../hooks/queries/client';
 import { useZoneChoices } from '../../../hooks/queries/editor';
 import { useClock } from '../../../hooks/useClock';
@@ -38,15 +38,7 @@ export default function ZoneSheet({ draft: { timeZone, startDay, startMinute }, 
   return (
     <Sheet isTall title={t('events.fields.timeZone')} onClose={onClose}>
       <View className="px-4 py-3">
-        <TextField
-          autoFocus
-          icon="search"
-          autoCorrect={false}
-          enterKeyHint="search"
-          label={t('events.zone.search')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField autoFocus label={t('events.zone.search')} onSearch={setQuery} />
       </View>
       <ScrollBody clearance={16}>
         {choices.isError && <ReadError query={choices} />}

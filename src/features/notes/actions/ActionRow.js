@@ -59,8 +59,7 @@ function ActionRow({ action, lines = 2, showsDay, hidesSource }) {
       <DueButton action={action} onPress={() => setIsChoosing(true)} />
       {isChoosing && (
         <DueDaySheet
-          text={words}
-          due={due}
+          action={action}
           eventId={eventId}
           onPick={(day) => attempt(setActionDay(action, day))}
           onClose={() => setIsChoosing(false)}

@@ -1,35 +1,27 @@
-/** @jsxImportSource react */
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '../../../components/ui/Icon';
+import Txt from '../../../components/ui/Txt';
 import { DENSE_FONT_SCALE } from '../../../constants/layout';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
+import { cn } from '../../../utils/cn';
 
 export default function DueChip({ label, isLate }) {
-  const styles = SHEETS[useScheme()];
   return (
-    <View style={[styles.chip, isLate && styles.lateChip]}>
+    <View
+      className={cn(
+        'flex-row items-center gap-[3px] rounded-md px-1.5 py-0.5',
+        isLate ? 'bg-warning-tint' : 'bg-input',
+      )}
+    >
       {isLate && <Icon name="alert-circle" size={14} color="warning" />}
-      <Text
+      <Txt
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={[styles.date, isLate && styles.lateDate]}
+        className={cn(
+          'text-xs',
+          isLate ? 'font-bold text-warning' : 'font-medium text-muted-strong',
+        )}
       >
         {label}
-      </Text>
+      </Txt>
     </View>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 6,
-    backgroundColor: colors.input,
-  },
-  lateChip: { backgroundColor: colors.warningTint },
-  date: { fontSize: 12, lineHeight: 16, fontWeight: '500', color: colors.mutedStrong },
-  lateDate: { fontWeight: '700', color: colors.warning },
-}));

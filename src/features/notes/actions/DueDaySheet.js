@@ -12,20 +12,14 @@ import { briefDate } from '../../../services/wording';
 import DayPicker from './DayPicker';
 import { useDueChoices } from './useDueChoices';
 
-/** Chooses the day of the action with this `text`, in a note of that event. `onPick(dayOrNull)`. */
-export default function DueDaySheet({
-  text,
-  due,
-  eventId,
-  startsOnDates = false,
-  onPick,
-  onClose,
-}) {
+/** Chooses the day of an `action` in a note of that event. `onPick(dayOrNull)`. */
+export default function DueDaySheet({ action, eventId, startsOnDates = false, onPick, onClose }) {
+  const { words, due } = action;
   const { today } = useClock();
   const [isPicking, setIsPicking] = useState(startsOnDates);
   // The sheet grows upwards, so the choices that arrive late lie on top and move no other.
   // Words count from today, so last week's "by Friday" would contradict the day that it has.
-  const choices = useDueChoices(due ? '' : text, eventId);
+  const choices = useDueChoices(due ? '' : words, eventId);
   // A search's keyboard would leave the choices no room.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -38,7 +32,7 @@ export default function DueDaySheet({
     <Sheet title={t('actions.due.title')} onClose={onClose}>
       <ScrollBody clearance={8}>
         <Txt numberOfLines={2} className="mx-4 my-3 text-sm text-muted">
-          {text}
+          {words}
         </Txt>
         {isPicking ? (
           <DayPicker firstDay={due ?? today} onPick={pick} onCancel={() => setIsPicking(false)} />

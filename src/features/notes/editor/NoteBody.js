@@ -66,8 +66,7 @@ export default function NoteBody({ draft, eventId, typing, header, isHeaderTall,
       </Pressable>
       {dating && (
         <DueDaySheet
-          text={dating.words}
-          due={dating.due}
+          action={dating}
           eventId={eventId}
           onPick={(day) => changeAction(withDue, dating, day)}
           onClose={() => setDating(null)}

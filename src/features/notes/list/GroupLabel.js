@@ -1,6 +1,4 @@
-/** @jsxImportSource react */
-import { Text } from 'react-native';
-import { themedSheets, useScheme } from '../../../hooks/useColors';
+import SectionLabel from '../../../components/ui/SectionLabel';
 
 const LINE = 20;
 const PADDING = 6;
@@ -9,19 +7,8 @@ export const heightOfLabel = (fontScale) => Math.ceil(LINE * fontScale) + 2 * PA
 
 export default function GroupLabel({ text, height }) {
   return (
-    <Text role="heading" aria-level={2} style={[SHEETS[useScheme()].label, { height }]}>
+    <SectionLabel className="py-1.5" style={{ height }}>
       {text}
-    </Text>
+    </SectionLabel>
   );
 }
-
-const SHEETS = themedSheets((colors) => ({
-  label: {
-    paddingHorizontal: 16,
-    paddingVertical: PADDING,
-    fontSize: 14,
-    lineHeight: LINE,
-    fontWeight: '700',
-    color: colors.muted,
-  },
-}));

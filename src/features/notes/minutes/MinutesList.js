@@ -75,8 +75,7 @@ export default function MinutesList({ notes, filter, onEndReached }) {
       />
       {dueAction && (
         <DueDaySheet
-          text={dueAction.words}
-          due={dueAction.due}
+          action={dueAction}
           eventId={filter.eventId}
           onPick={(day) => changeAction(withDue, dueAction, day)}
           onClose={() => setDueAction(null)}

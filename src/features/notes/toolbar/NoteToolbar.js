@@ -95,18 +95,6 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
     );
   }
 
-  function renderDateSheet() {
-    const { words, due } = actionAtCursor(draft.getState());
-    return (
-      <DueCalendar
-        text={words}
-        due={due}
-        onPick={(day) => draft.rewrite((input) => setDueDay(input, day))}
-        onClose={() => typeWith(null)}
-      />
-    );
-  }
-
   const historyButton = (name, isOn) => (
     <IconButton
       icon={`arrow-${name}-outline`}
@@ -163,7 +151,13 @@ export default function NoteToolbar({ note, typing, hiddenActionCount }) {
           <AddPhotoButton session={session} photoCount={photos.length} />
         </View>
       </View>
-      {opened === 'date' && renderDateSheet()}
+      {opened === 'date' && (
+        <DueCalendar
+          action={actionAtCursor(draft.getState())}
+          onPick={(day) => draft.rewrite((input) => setDueDay(input, day))}
+          onClose={() => typeWith(null)}
+        />
+      )}
     </>
   );
 }

@@ -3,14 +3,13 @@ import { attempt } from '../../../hooks/queries/client';
 import { t } from '../../../locales';
 import { loadNoteToShare, prepareMinutes, prepareNote } from '../../../services/sharing';
 import { withProgress } from '../../../store/progressStore';
-import { showToast } from '../../../store/toast';
+import { sayIfCopied, showToast } from '../../../store/toast';
 
 async function prepareAndSend(asPdf, prepare) {
   const label = t(asPdf ? 'sharing.makingPdf' : 'sharing.preparing');
   const { openSheet, missingCount } = await withProgress(label, prepare);
   if (missingCount > 0) showToast('info', t('sharing.missing', { count: missingCount }));
-  if ((await openSheet()) === 'copied')
-    showToast('success', t('sharing.copied'), t('sharing.copiedHint'));
+  sayIfCopied(await openSheet(), t('sharing.copied'));
 }
 
 const deliver = (asPdf, prepare) =>

@@ -65,11 +65,11 @@ function withTitle(paper) {
   const [line, ...rest] = first.lines;
   const words = line ? joinSpans(line.spans).trim() : '';
   const title = oneLine(words) || t('sharing.untitled');
-  const isWhole = title === words && !signOf(line);
+  const saysItAll = title === words && !signOf(line);
   return {
     ...paper,
     title,
-    sections: isWhole ? [{ ...first, lines: rest }, ...others] : paper.sections,
+    sections: saysItAll ? [{ ...first, lines: rest }, ...others] : paper.sections,
   };
 }
 

@@ -54,6 +54,17 @@ test('an event saved at the end of a full day is scrolled into view', async () =
   await eventually(() => expect(scrollTo.mock.lastCall[0].y).toBeGreaterThan(500));
 });
 
+test('a return to the app within the minute draws no row again', async () => {
+  await storeRows({ events: meetingsAt('14') });
+  launch('/calendar/month/2027-01-06');
+  await findText('Nothing else in the year that follows.');
+  const { renderItem } = list().props;
+  setClock('12:00:40');
+  expect(list().props.renderItem).toBe(renderItem);
+  setClock('12:01:00');
+  expect(list().props.renderItem).not.toBe(renderItem);
+});
+
 test('each day of a trip has its row, and the list runs on over empty months to its end', async () => {
   const events = [
     eventRow('Trip', '2027-01-30', { end: '2027-02-01' }),

@@ -14,11 +14,17 @@ export function loadIconFont() {
  * `color` names a token. Icons are hidden from screen readers: their controls carry the names.
  * It draws the glyph itself, since the library's component is three deep and loads the font late.
  */
-export default function Icon({ name, size = 20, color = 'muted' }) {
+export default function Icon({ name, size = 20, color = 'muted', style, testID }) {
   const { isLoaded } = useFontStore();
-  const style = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color: useColors()[color] };
+  const glyph = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color: useColors()[color] };
   return (
-    <Text aria-hidden allowFontScaling={false} selectable={false} style={style}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[glyph, style]}
+      testID={testID}
+    >
       {isLoaded && String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>
   );

@@ -1,6 +1,6 @@
 /** @jsxImportSource react */
 import { memo } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import Icon from '../../../components/ui/Icon';
 import { spokenOccurrence } from '../../../services/wording';
 import { blockSheets } from './utils/blockStyles';
@@ -52,16 +52,13 @@ function EventBlock({ block, barFrame, color, geometry, scheme, onPress }) {
       </Text>
       {occurrence.hasNotes && (
         // Not at the block's foot, which a later block may cover.
-        <View
+        <Icon
           testID="notes-mark"
+          name="document-text"
+          size={MARK_SIZES[type]}
+          color={tints.text ? 'accent' : 'mutedStrong'}
           style={[styles.mark, isRoomy ? { top: 1 } : { bottom: frame.height - clearHeight }]}
-        >
-          <Icon
-            name="document-text"
-            size={MARK_SIZES[type]}
-            color={tints.text ? 'accent' : 'mutedStrong'}
-          />
-        </View>
+        />
       )}
     </GridButton>
   );

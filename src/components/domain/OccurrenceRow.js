@@ -81,7 +81,7 @@ export default function OccurrenceRow({
   );
   if (!children) return button;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {button}
       {children}
     </View>

@@ -40,7 +40,7 @@ const MONTH_ALONE = new RegExp(
   'g',
 );
 
-const lastOf = (month) => addDays(dayInMonth(month + 1, 1), -1);
+const lastOf = (month) => dayInMonth(month, 31);
 
 /** The next month of that name, or the one in `year`, as the day that `dayOf` picks in it. */
 function monthNamed(name, year, dayOf) {
